@@ -1,0 +1,17 @@
+import { COMMISSION_PERCENT } from './fare.js';
+
+const ENTRY_DESCRIPTIONS = {
+  fare: 'Trip fare',
+  commission: `Commission, ${COMMISSION_PERCENT}%`,
+  cash_kept: 'Cash you kept',
+  bonus: 'Bonus',
+  adjustment: 'Adjustment by dispatch',
+  payout: 'Payout',
+};
+
+export const ENTRY_TYPES = Object.keys(ENTRY_DESCRIPTIONS);
+
+/** Names a ledger entry in the driver's words, for the app and the statement. */
+export function describeEntry({ type, amount }) {
+  return type === 'payout' && amount > 0 ? 'Failed payout returned' : ENTRY_DESCRIPTIONS[type];
+}

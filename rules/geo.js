@@ -1,0 +1,45 @@
+import CheapRuler from 'cheap-ruler';
+
+// A position is {lat, lng}. A coordinate is GeoJSON's [lng, lat].
+
+export function toCoordinate({ lat, lng }) {
+  return [lng, lat];
+}
+
+export function toPosition([lng, lat]) {
+  return { lat, lng };
+}
+
+export function createRuler(lat) {
+  return new CheapRuler(lat, 'meters');
+}
+
+export function getDistanceM(from, to) {
+  return createRuler((from.lat + to.lat) / 2).distance(toCoordinate(from), toCoordinate(to));
+}
+
+export function getPathLengthM(coordinates) {
+  return createRuler(coordinates[0][1]).lineDistance(coordinates);
+}
+
+/** Converts metres to kilometres, rounded to the billing precision of 0.01 km. */
+export function toRoundedKm(distanceM) {
+  return Math.round(distanceM / 10) / 100;
+}
+
+export function getBounds(coordinates) {
+  const lngs = coordinates.map(([lng]) => lng);
+  const lats = coordinates.map(([, lat]) => lat);
+  return {
+    southWest: [Math.min(...lngs), Math.min(...lats)],
+    northEast: [Math.max(...lngs), Math.max(...lats)],
+  };
+}
+
+export function getPickup(trip) {
+  return { lat: trip.pickupLat, lng: trip.pickupLng };
+}
+
+export function getDropOff(trip) {
+  return { lat: trip.dropLat, lng: trip.dropLng };
+}

@@ -1,0 +1,19 @@
+import { formatMoney, toMinorUnits } from './money.js';
+import { Refusal } from './refusals.js';
+
+const MINIMUM_PAYOUT_MAJOR_UNITS = 500;
+
+export function getMinimumPayout(city) {
+  return toMinorUnits(MINIMUM_PAYOUT_MAJOR_UNITS, city);
+}
+
+/** Returns the reason why a payout cannot be requested, or null if it can. */
+export function getPayoutRefusal({ balance, payoutMethod, pendingPayout }, city) {
+  if (pendingPayout) return new Refusal('payout_pending');
+  const minimum = getMinimumPayout(city);
+  if (balance < minimum) {
+    const message = `The minimum payout is ${formatMoney(minimum, city)}.`;
+    return new Refusal('balance_below_minimum', { message });
+  }
+  return payoutMethod ? null : new Refusal('payout_method_missing');
+}

@@ -1,0 +1,41 @@
+import { SECOND_MS } from './time.js';
+
+export const TRIP_PING_INTERVAL_MS = 5 * SECOND_MS;
+export const IDLE_PING_INTERVAL_MS = 15 * SECOND_MS;
+export const MAX_FIX_AGE_MS = 60 * SECOND_MS;
+export const MAX_PINGS_PER_REQUEST = 1000;
+
+const MAX_SPEED_KMH = 500;
+const MAX_ACCURACY_M = 1_000_000;
+const ISO_TIMESTAMP_PATTERN = /^2\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
+
+function isInRange(value, min, max) {
+  return typeof value === 'number' && value >= min && value <= max;
+}
+
+// iOS reports an unknown speed or heading as a negative number.
+function parseMeasurement(value, max) {
+  return isInRange(value, 0, max) ? value : null;
+}
+
+/**
+ * Returns the ping with `recordedAt` as `timeMs`, or null if its position or time is invalid.
+ * The meter and the server's storage both use it, so both sides discard the same pings.
+ */
+export function parsePing(ping) {
+  const { lat, lng, recordedAt } = ping ?? {};
+  if (!isInRange(lat, -85, 85) || !isInRange(lng, -180, 180)) return null;
+  // Receivers without a fix report (0, 0).
+  if (lat === 0 && lng === 0) return null;
+  if (typeof recordedAt !== 'string' || !ISO_TIMESTAMP_PATTERN.test(recordedAt)) return null;
+  const timeMs = Date.parse(recordedAt);
+  if (Number.isNaN(timeMs)) return null;
+  return {
+    lat,
+    lng,
+    timeMs,
+    heading: parseMeasurement(ping.heading, 360),
+    speedKmh: parseMeasurement(ping.speedKmh, MAX_SPEED_KMH),
+    accuracyM: parseMeasurement(ping.accuracyM, MAX_ACCURACY_M),
+  };
+}

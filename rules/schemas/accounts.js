@@ -1,0 +1,114 @@
+import * as z from 'zod';
+import { normalizeEmail, normalizePhone, normalizeTypedCode } from '../contacts.js';
+import {
+  amountSchema,
+  cityIdSchema,
+  createDigitsSchema,
+  createIntegerSchema,
+  createLineSchema,
+} from './fields.js';
+
+export const CODE_LENGTH = 6;
+export const CODE_RESEND_INTERVAL_S = 30;
+export const ALERT_KINDS = ['offer', 'message', 'trip_update', 'document', 'payout'];
+const MIN_VEHICLE_YEAR = 1990;
+const MAX_PASSWORD_LENGTH = 200;
+
+function createPasswordSchema(minLength, message) {
+  return z
+    .string(message)
+    .normalize('NFKC')
+    .min(minLength, message)
+    .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`);
+}
+
+export const passwordSchema = createPasswordSchema(1, 'Enter your password.');
+const newPasswordSchema = createPasswordSchema(8, 'Use 8 characters or more.');
+const identifierSchema = createLineSchema(254, 'Enter your phone number or email.');
+const codeSchema = createDigitsSchema(CODE_LENGTH, 'Enter the 6-digit code.');
+
+export function createPhoneSchema(country) {
+  const message = 'Enter a full phone number, with its area code.';
+  return z
+    .string(message)
+    .max(60, message)
+    .refine((text) => normalizePhone(text, country) !== null, message)
+    .transform((text) => normalizePhone(text, country));
+}
+
+function createEmailSchema(isRequired) {
+  const addressSchema = z.email('Enter an email such as name@example.com.').max(254);
+  return z
+    .string()
+    .nullish()
+    .transform((text) => normalizeEmail(text ?? '') || null)
+    .pipe(isRequired ? addressSchema : addressSchema.nullable());
+}
+
+function createContactFields({ country, isSmsEnabled }) {
+  return {
+    fullName: createLineSchema(100, 'Enter your full name.'),
+    phone: createPhoneSchema(country),
+    // Without SMS, email is the only channel for one-time codes.
+    email: createEmailSchema(!isSmsEnabled),
+  };
+}
+
+/** `country` is the selected city's ISO 3166 code. */
+export function createPersonalDetailsSchema({ country, isSmsEnabled }) {
+  const contactFields = createContactFields({ country, isSmsEnabled });
+  return z.object({ ...contactFields, city: cityIdSchema, password: newPasswordSchema });
+}
+
+export function createVehicleSchema(currentYear) {
+  const plateMessage = 'Use 4 to 12 letters and digits.';
+  const yearMessage = `Enter a year from ${MIN_VEHICLE_YEAR} to ${currentYear}.`;
+  return z.object({
+    make: createLineSchema(40, 'Enter the make.'),
+    model: createLineSchema(40, 'Enter the model.'),
+    year: createIntegerSchema(MIN_VEHICLE_YEAR, currentYear, yearMessage),
+    colour: createLineSchema(30, 'Enter the colour.'),
+    plate: z
+      .string(plateMessage)
+      .overwrite((text) => normalizeTypedCode(text).replace(/[\s.·\u2010-\u2015-]/g, ''))
+      .toUpperCase()
+      .regex(/^[A-Z0-9]{4,12}$/, plateMessage),
+    seats: createIntegerSchema(2, 8, 'Enter 2 to 8 seats.'),
+  });
+}
+
+export function createRegistrationSchema({ currentYear, ...options }) {
+  return createPersonalDetailsSchema(options).extend({ vehicle: createVehicleSchema(currentYear) });
+}
+
+/** `password` is required by the server only when the phone or the email changes. */
+export function createDetailsUpdateSchema(options) {
+  return z.object({
+    ...createContactFields(options),
+    password: createPasswordSchema(0).optional(),
+  });
+}
+
+export const codeRequestSchema = z.object({ identifier: identifierSchema });
+export const passwordSignInSchema = codeRequestSchema.extend({ password: passwordSchema });
+export const codeSignInSchema = codeRequestSchema.extend({ code: codeSchema });
+export const signInSchema = codeRequestSchema
+  .extend({ password: passwordSchema.optional(), code: codeSchema.optional() })
+  .refine(({ password, code }) => Boolean(password) !== Boolean(code), {
+    path: ['password'],
+    message: 'Give either a password or a code.',
+  });
+export const passwordResetSchema = codeSignInSchema.extend({ password: newPasswordSchema });
+export const passwordChangeSchema = z.object({
+  password: passwordSchema,
+  newPassword: newPasswordSchema,
+});
+export const contactConfirmationSchema = z.object({ code: codeSchema });
+
+export const preferencesSchema = z
+  .object({
+    dailyGoal: amountSchema.positive().nullable(),
+    alertSettings: z.partialRecord(z.enum(ALERT_KINDS), z.boolean()),
+    pushToken: createLineSchema(2000).nullable(),
+  })
+  .partial();

@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import { normalizeTypedCode } from '../contacts.js';
+import { toMinorUnits } from '../money.js';
+
+const MESSAGE = 'Enter a whole amount, such as 2000.';
+const GROUPED_DIGITS_PATTERN = /^\d{1,3}([.,]\d{2,3})*[.,]\d{3}$/;
+
+/** Reads "2000", "$2,000", "2.000", "2 000" and "2000.00" alike. Returns NaN for anything else. */
+function parseWholeAmount(text, { currencyDecimals, currencySymbol }) {
+  const number = normalizeTypedCode(text)
+    .replace(currencySymbol, '')
+    .replace(/[\s'’]/g, '')
+    .replace(/[.,]00?$/, '');
+  // With three decimals, "2.500" could be two and a half.
+  const isGrouped = currencyDecimals !== 3 && GROUPED_DIGITS_PATTERN.test(number);
+  const digits = isGrouped ? number.replace(/[.,]/g, '') : number;
+  return /^\d{1,8}$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** The goal as typed in whole units of the city's currency, parsed to minor units. */
+export function createDailyGoalSchema(city) {
+  return z.object({
+    dailyGoal: z
+      .string(MESSAGE)
+      .transform((text) => toMinorUnits(parseWholeAmount(text, city), city))
+      .pipe(z.int(MESSAGE).positive(MESSAGE)),
+  });
+}

@@ -1,0 +1,50 @@
+import * as z from 'zod';
+import { normalizeTypedCode } from '../contacts.js';
+
+// PostgreSQL rejects NUL in text, and unpaired surrogates in jsonb.
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\u200b\ud800-\udfff]/gu;
+
+function cleanText(text) {
+  return text.replace(UNSTORABLE_CHARACTER_PATTERN, '').normalize('NFC').trim();
+}
+
+function limitLength(schema, maxLength, emptyMessage) {
+  return schema.min(1, emptyMessage).max(maxLength, `Use ${maxLength} characters or fewer.`);
+}
+
+/** A required single line of text, with whitespace collapsed. */
+export function createLineSchema(maxLength, emptyMessage = 'This is required.') {
+  const schema = z.string(emptyMessage).overwrite((text) => cleanText(text).replace(/\s+/g, ' '));
+  return limitLength(schema, maxLength, emptyMessage);
+}
+
+/** Required text that keeps its line breaks. */
+export function createTextSchema(maxLength, emptyMessage = 'This is required.') {
+  return limitLength(z.string(emptyMessage).overwrite(cleanText), maxLength, emptyMessage);
+}
+
+/** A string of `length` digits, typed with or without separators. */
+export function createDigitsSchema(length, message) {
+  return z
+    .string(message)
+    .overwrite((text) => normalizeTypedCode(text).replace(/[\s-]/g, ''))
+    .regex(new RegExp(`^\\d{${length}}$`), message);
+}
+
+/** An integer from `min` to `max`, given as a number or as the digits typed into a field. */
+export function createIntegerSchema(min, max, message = `Enter a number from ${min} to ${max}.`) {
+  const parseDigits = (value) =>
+    typeof value === 'string' && /^\d+$/.test(normalizeTypedCode(value))
+      ? Number(normalizeTypedCode(value))
+      : value;
+  return z.preprocess(parseDigits, z.int(message).min(min, message).max(max, message));
+}
+
+export const idSchema = z.guid('Expected a UUID.').toLowerCase();
+export const cityIdSchema = z.string('Choose a city.').regex(/^[a-z0-9-]{1,60}$/, 'Choose a city.');
+export const latitudeSchema = z.number().min(-85).max(85);
+export const longitudeSchema = z.number().min(-180).max(180);
+export const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
+export const timestampSchema = z.iso.datetime({ offset: true });
+export const dateSchema = z.iso.date('Use YYYY-MM-DD.').regex(/^[12]/, 'The year is out of range.');
+export const amountSchema = z.int().min(-1e12).max(1e12);
