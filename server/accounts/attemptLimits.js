@@ -1,0 +1,58 @@
+import { Refusal } from '@flagfall/rules/refusals.js';
+import { CODE_RESEND_INTERVAL_S } from '@flagfall/rules/schemas/accounts.js';
+import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
+
+const HOUR_S = 3600;
+
+// `points` attempts per `duration` seconds, counted in PostgreSQL across all processes.
+const SHARED_LIMITS = {
+  password: { points: 10, duration: 15 * 60 },
+  codeResend: { points: 1, duration: CODE_RESEND_INTERVAL_S },
+  codeRequest: { points: 6, duration: HOUR_S },
+  // Carriers put many phones behind one address.
+  addressSignIn: { points: 1000, duration: HOUR_S },
+  addressRegistration: { points: 300, duration: HOUR_S },
+  upload: { points: 30, duration: HOUR_S },
+};
+
+const PER_PROCESS_LIMITS = {
+  socketFrame: { points: 100, duration: 5 },
+};
+
+function createLimitRefusal({ msBeforeNext }) {
+  const retryAfterS = Math.max(1, Math.ceil(msBeforeNext / 1000));
+  const wait = retryAfterS < 60 ? `${retryAfterS} s` : `${Math.ceil(retryAfterS / 60)} min`;
+  return new Refusal('rate_limited', {
+    message: `Too many tries. Try again in ${wait}.`,
+    retryAfterS,
+  });
+}
+
+export function createAttemptLimits(db, cipher) {
+  const limiters = {};
+  for (const [name, limit] of Object.entries(SHARED_LIMITS)) {
+    limiters[name] = new RateLimiterPostgres({
+      ...limit,
+      keyPrefix: name,
+      storeClient: db,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+    });
+  }
+  for (const [name, limit] of Object.entries(PER_PROCESS_LIMITS)) {
+    limiters[name] = new RateLimiterMemory(limit);
+  }
+
+  // Keys are hashed so that the table holds no contact or IP address.
+  return {
+    /** Counts one attempt, and throws `rate_limited` when the limit is exceeded. */
+    async consume(name, key) {
+      await limiters[name].consume(cipher.hashText(key)).catch((rejection) => {
+        throw rejection instanceof Error ? rejection : createLimitRefusal(rejection);
+      });
+    },
+    reset: (name, key) => limiters[name].delete(cipher.hashText(key)),
+  };
+}

@@ -1,0 +1,27 @@
+import { getContactChannel, normalizeEmail, normalizePhone } from '@flagfall/rules/contacts.js';
+import { createFieldRefusal } from '@flagfall/rules/refusals.js';
+import { listCities } from '../cities/queries.js';
+import { listDriversByContacts } from './queries.js';
+
+/** A number without a country code may belong to any country that the network operates in. */
+async function listPhoneCandidates(db, identifier) {
+  const countries = (await listCities(db)).map((city) => city.country);
+  const phones = [undefined, ...countries].map((country) => normalizePhone(identifier, country));
+  return [...new Set(phones.filter(Boolean))];
+}
+
+/**
+ * Resolves a typed phone number or email to {channel, driver, limitKey}. `driver` is null unless
+ * exactly one account matches. `limitKey` exists either way, so limits do not reveal accounts.
+ */
+export async function resolveIdentifier({ db }, identifier) {
+  const channel = getContactChannel(identifier);
+  const contacts =
+    channel === 'email' ? [normalizeEmail(identifier)] : await listPhoneCandidates(db, identifier);
+  if (contacts.length === 0) {
+    throw createFieldRefusal('invalid_input', 'identifier', 'Enter a full phone number or email.');
+  }
+  const drivers = await listDriversByContacts(db, contacts);
+  const driver = drivers.length === 1 ? drivers[0] : null;
+  return { channel, driver, limitKey: driver?.id ?? contacts[0] };
+}

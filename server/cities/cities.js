@@ -1,0 +1,28 @@
+import { createFieldRefusal } from '@flagfall/rules/refusals.js';
+import currencyCodes from 'currency-codes';
+import { findCity, upsertCity } from './queries.js';
+
+// Resolved here because Hermes does not support narrow symbols on every platform.
+function getCurrencySymbol(currency) {
+  const options = { style: 'currency', currency, currencyDisplay: 'narrowSymbol' };
+  const parts = new Intl.NumberFormat('en', options).formatToParts(0);
+  return parts.find((part) => part.type === 'currency').value;
+}
+
+export async function saveCity({ db }, cityId, input) {
+  const city = await upsertCity(db, {
+    ...input,
+    id: cityId,
+    currencyDecimals: currencyCodes.code(input.currency).digits,
+    currencySymbol: getCurrencySymbol(input.currency),
+  });
+  if (!city) throw createFieldRefusal('currency_locked', 'currency');
+  return city;
+}
+
+/** Returns the city that a request's `city` field names. */
+export async function requireCity(db, cityId) {
+  const city = await findCity(db, cityId);
+  if (!city) throw createFieldRefusal('invalid_input', 'city', 'We don’t operate in that city.');
+  return city;
+}

@@ -1,0 +1,28 @@
+import sql from 'sql-template-tag';
+
+export function listCities(db) {
+  return db.queryRows(sql`select * from cities order by name`);
+}
+
+export function findCity(db, cityId) {
+  return db.queryRow(sql`select * from cities where id = ${cityId}`);
+}
+
+/** Returns null if the update would change the currency of a city that has drivers or trips. */
+export function upsertCity(db, city) {
+  return db.queryRow(sql`
+    insert into cities (id, name, country, time_zone, currency, currency_decimals, currency_symbol,
+                        rates, support_phone, emergency_phone)
+    values (${city.id}, ${city.name}, ${city.country}, ${city.timeZone}, ${city.currency},
+            ${city.currencyDecimals}, ${city.currencySymbol}, ${city.rates}, ${city.supportPhone},
+            ${city.emergencyPhone})
+    on conflict (id) do update set
+      name = excluded.name, country = excluded.country, time_zone = excluded.time_zone,
+      currency = excluded.currency, currency_decimals = excluded.currency_decimals,
+      currency_symbol = excluded.currency_symbol, rates = excluded.rates,
+      support_phone = excluded.support_phone, emergency_phone = excluded.emergency_phone
+    where cities.currency = excluded.currency
+      or not exists (select from drivers where city = cities.id
+                     union all select from trips where city = cities.id)
+    returning *`);
+}

@@ -1,0 +1,33 @@
+import { createAttemptLimits } from './accounts/attemptLimits.js';
+import { createCipher } from './cipher.js';
+import { openDatabase } from './database/database.js';
+import { createPingBatcher } from './pings/pingBatcher.js';
+import { startWebhookQueue } from './webhooks/webhookQueue.js';
+
+/** Creates the first argument of every feature function: the dependencies and shared resources. */
+export async function createContext(dependencies) {
+  const { settings, logger, clock } = dependencies;
+  const db = openDatabase(settings.databaseUrl, logger);
+  const cipher = createCipher(settings.dataKey);
+  const webhookQueue = await startWebhookQueue({ db, settings, logger });
+
+  const context = {
+    ...dependencies,
+    db,
+    cipher,
+    webhookQueue,
+    attemptLimits: createAttemptLimits(db, cipher),
+    pingBatcher: createPingBatcher(db, clock),
+
+    /** Calls `work` with `tx`: a context whose `db` is one transaction and whose `now` is fixed. */
+    runTransaction(work) {
+      return db.runTransaction((txDb) => work({ ...context, db: txDb, now: clock.now() }));
+    },
+
+    async close() {
+      await webhookQueue.stop();
+      await db.close();
+    },
+  };
+  return context;
+}

@@ -1,0 +1,92 @@
+import pg from 'pg';
+import { rowTypes, toRowObjects } from './rows.js';
+
+export const CONNECT_TIMEOUT_MS = 5000;
+const STATEMENT_TIMEOUT_MS = 10_000;
+const POOL_SIZE = 10;
+// SQLSTATE classes: connection failure, rollback, insufficient resources, operator intervention.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+
+export class DatabaseUnavailableError extends Error {
+  constructor(cause) {
+    super('PostgreSQL is unavailable', { cause });
+    this.name = 'DatabaseUnavailableError';
+  }
+}
+
+async function runQuery(client, config, values) {
+  try {
+    return await client.query(config, values);
+  } catch (error) {
+    const isQueryError =
+      error instanceof pg.DatabaseError && !TRANSIENT_SQLSTATE_PATTERN.test(error.code);
+    throw isQueryError ? error : new DatabaseUnavailableError(error);
+  }
+}
+
+/** A statement is {text, values}, as the `sql` tag returns it. With a `name` it is prepared. */
+function createQueryMethods(query) {
+  async function queryRows({ name, text, values }) {
+    return toRowObjects(await query({ name, text, values, rowMode: 'array' }));
+  }
+  return {
+    /** pg's own interface, for libraries that bring their SQL. */
+    query,
+    queryRows,
+    queryRow: async (statement) => (await queryRows(statement))[0] ?? null,
+    /** Returns the number of affected rows. */
+    execute: async ({ name, text, values }) => (await query({ name, text, values })).rowCount,
+  };
+}
+
+export function openDatabase(databaseUrl, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    types: rowTypes,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+    // Client-side backstop for a server that has stopped responding.
+    query_timeout: STATEMENT_TIMEOUT_MS + 2000,
+  });
+  // An unhandled error event, on an idle or a checked-out client, would end the process.
+  pool.on('error', (error) => logger.warn({ error }, 'idle database connection failed'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  async function withClient(work) {
+    const client = await pool.connect().catch((error) => {
+      throw new DatabaseUnavailableError(error);
+    });
+    let isBroken = false;
+    try {
+      return await work((config, values) => runQuery(client, config, values));
+    } catch (error) {
+      isBroken = error instanceof DatabaseUnavailableError;
+      throw error;
+    } finally {
+      client.release(isBroken);
+    }
+  }
+
+  function runTransaction(work) {
+    return withClient(async (query) => {
+      await query('begin');
+      try {
+        const result = await work(createQueryMethods(query));
+        await query('commit');
+        return result;
+      } catch (error) {
+        // A broken client is destroyed on release, which also rolls back.
+        if (!(error instanceof DatabaseUnavailableError)) await query('rollback');
+        throw error;
+      }
+    });
+  }
+
+  return {
+    ...createQueryMethods((config, values) => withClient((query) => query(config, values))),
+    runTransaction,
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,74 @@
+import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
+import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
+import { lockDriver, updateDriverStatus } from '../drivers/queries.js';
+import { notifyDriver } from '../notifications/notifications.js';
+import { publishEvent } from '../realtime/events.js';
+import { queueWebhook } from '../webhooks/webhookQueue.js';
+import { prepareDocumentFile } from './files.js';
+import {
+  deleteApprovedDocument,
+  deleteUnapprovedDocument,
+  findDocument,
+  findDocumentFile,
+  replaceUnapprovedDocument,
+  updateDocumentReview,
+} from './queries.js';
+
+const FILE_EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png', 'application/pdf': 'pdf' };
+
+export async function uploadDocument(context, driverId, type, upload) {
+  const file = await prepareDocumentFile(type, upload);
+  return context.runTransaction(async (tx) => {
+    const { status } = await lockDriver(tx.db, driverId);
+    if (status === 'deletion_requested') throw new Refusal('account_deleted');
+    if (status === 'rejected') await updateDriverStatus(tx.db, driverId, 'pending_review');
+    const documentId = await replaceUnapprovedDocument(tx.db, driverId, file, tx.now);
+    await queueWebhook(tx, 'document.submitted', { documentId, driverId, type });
+    return findDocument(tx.db, documentId, tx.now);
+  });
+}
+
+export async function getDocumentFile({ db }, documentId, { driverId, isThumbnail }) {
+  const file = await findDocumentFile(db, documentId, { driverId, isThumbnail });
+  const content = requireFound(file?.content);
+  const contentType = isThumbnail ? 'image/jpeg' : file.contentType;
+  return { content, contentType, fileName: `${file.type}.${FILE_EXTENSIONS[contentType]}` };
+}
+
+/** Deletes the document whose approved or unapproved slot `document` is about to take. */
+async function deleteSupersededDocument(db, document, newState) {
+  const { driverId, type, state } = document;
+  if (state !== 'approved' && newState === 'approved')
+    await deleteApprovedDocument(db, driverId, type);
+  if (state === 'approved' && newState !== 'approved')
+    await deleteUnapprovedDocument(db, driverId, type);
+}
+
+export function reviewDocument(context, documentId, { state, rejectReason, expiresOn }) {
+  return context.runTransaction(async (tx) => {
+    const getDocument = async () => requireFound(await findDocument(tx.db, documentId, tx.now));
+    const { driverId } = await getDocument();
+    await lockDriver(tx.db, driverId);
+    // Read again, because the driver may have replaced the document before the lock was taken.
+    const document = await getDocument();
+
+    const isApproved = state === 'approved';
+    await deleteSupersededDocument(tx.db, document, state);
+    await updateDocumentReview(tx.db, documentId, {
+      state,
+      rejectReason: isApproved ? null : rejectReason,
+      expiresOn: expiresOn === undefined ? document.expiresOn : expiresOn,
+      reviewedAt: tx.now,
+    });
+    if (state !== document.state) {
+      await notifyDriver(tx, driverId, {
+        kind: 'document',
+        refId: documentId,
+        title: `${DOCUMENT_NAMES[document.type]} ${isApproved ? 'approved' : 'needs another try'}`,
+        body: isApproved ? 'It passed our review.' : rejectReason,
+      });
+    }
+    await publishEvent(tx, driverId, 'state.changed');
+    return getDocument();
+  });
+}

@@ -1,0 +1,54 @@
+import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
+import { createFieldRefusal } from '@flagfall/rules/refusals.js';
+import { fileTypeFromBuffer } from 'file-type';
+import sharp from 'sharp';
+
+const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png'];
+const MAX_MEGAPIXELS = 110;
+const MAX_STORED_SIZE_PX = 3000;
+const THUMBNAIL_SIZE_PX = 240;
+const PDF_TRAILER_SEARCH_BYTES = 2048;
+const DAMAGED_FILE_MESSAGE = 'That file is damaged or cut off. Choose it again, or take a photo.';
+
+function createFileRefusal(type, message) {
+  return createFieldRefusal('invalid_file', type, message);
+}
+
+/** Re-encoding applies the EXIF rotation and drops all metadata, including GPS tags. */
+async function normalizeImage(type, buffer) {
+  try {
+    const content = await sharp(buffer, { limitInputPixels: MAX_MEGAPIXELS * 1e6, failOn: 'error' })
+      .autoOrient()
+      .resize(MAX_STORED_SIZE_PX, MAX_STORED_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
+      .toBuffer();
+    const thumbnail = await sharp(content)
+      .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX)
+      .flatten({ background: 'white' })
+      .jpeg()
+      .toBuffer();
+    return { content, thumbnail };
+  } catch (error) {
+    const isOverPixelLimit = error.message.includes('pixel limit');
+    const tooLargeMessage = `That image has too many pixels. The limit is ${MAX_MEGAPIXELS} megapixels.`;
+    throw createFileRefusal(type, isOverPixelLimit ? tooLargeMessage : DAMAGED_FILE_MESSAGE);
+  }
+}
+
+/** Validates an upload by its bytes, and returns {type, contentType, content, thumbnail}. */
+export async function prepareDocumentFile(type, buffer) {
+  if (!buffer) throw createFileRefusal(type, `Add your ${DOCUMENT_NAMES[type].toLowerCase()}.`);
+  if (buffer.length === 0) throw createFileRefusal(type, 'That file is empty.');
+
+  const contentType = (await fileTypeFromBuffer(buffer))?.mime;
+  if (IMAGE_CONTENT_TYPES.includes(contentType)) {
+    return { type, contentType, ...(await normalizeImage(type, buffer)) };
+  }
+  if (type === 'photo') throw createFileRefusal(type, 'Your photo must be a JPEG or PNG image.');
+  if (contentType !== 'application/pdf') {
+    throw createFileRefusal(type, 'That file isn’t a JPEG, PNG or PDF.');
+  }
+  if (!buffer.subarray(-PDF_TRAILER_SEARCH_BYTES).includes('%%EOF')) {
+    throw createFileRefusal(type, DAMAGED_FILE_MESSAGE);
+  }
+  return { type, contentType, content: buffer, thumbnail: null };
+}

@@ -1,0 +1,66 @@
+import sql from 'sql-template-tag';
+import { queryPage } from '../database/pagination.js';
+
+const SELECT_ENTRIES = sql`
+  select earning_entries.*,
+    (select pickup_address from trips where trips.id = trip_id),
+    (select drop_address from trips where trips.id = trip_id)
+  from earning_entries`;
+
+/** Inserts {type, amount} `lines` that share the other columns. A trigger updates the balance. */
+export function insertEntries(
+  db,
+  { driverId, tripId, payoutId, reference, note, createdAt },
+  lines,
+) {
+  return db.execute(sql`
+    insert into earning_entries (driver_id, trip_id, payout_id, reference, note, created_at, type, amount)
+    select ${driverId}, ${tripId}, ${payoutId}, ${reference}, ${note}, ${createdAt}, type, amount
+    from jsonb_to_recordset(${JSON.stringify(lines)}) as line (type text, amount bigint)`);
+}
+
+export function findEntryByReference(db, driverId, reference) {
+  return db.queryRow(
+    sql`${SELECT_ENTRIES} where driver_id = ${driverId} and reference = ${reference}`,
+  );
+}
+
+export function listEntries(db, driverId, page) {
+  return queryPage(db, sql`${SELECT_ENTRIES} where driver_id = ${driverId}`, {
+    ...page,
+    listName: 'entries',
+    timeColumn: sql`created_at`,
+    tieBreakerColumn: sql`sequence`,
+  });
+}
+
+export function listEntriesInRange(db, driverId, { start, end }) {
+  return db.queryRows(sql`
+    ${SELECT_ENTRIES}
+    where driver_id = ${driverId} and created_at >= ${start} and created_at < ${end}
+    order by created_at, sequence`);
+}
+
+// Working back from the current balance reads only the entries since `time`.
+export async function getBalanceAt(db, driverId, time) {
+  const { balance } = await db.queryRow(sql`
+    select balance - (
+      select coalesce(sum(amount), 0) from earning_entries
+      where driver_id = ${driverId} and created_at >= ${time}
+    ) as balance
+    from drivers where id = ${driverId}`);
+  return balance;
+}
+
+export function sumEntriesByDay(db, driverId, { start, end }, timeZone) {
+  return db.queryRows(sql`
+    select (created_at at time zone ${timeZone})::date as date,
+      count(*) filter (where type = 'fare') as trip_count,
+      coalesce(sum(amount) filter (where type = 'fare'), 0) as fares,
+      coalesce(-sum(amount) filter (where type = 'commission'), 0) as commission,
+      coalesce(sum(amount) filter (where type = 'bonus'), 0) as bonuses,
+      coalesce(sum(amount) filter (where type in ('fare', 'commission', 'bonus')), 0) as earnings
+    from earning_entries
+    where driver_id = ${driverId} and created_at >= ${start} and created_at < ${end}
+    group by 1`);
+}

@@ -1,0 +1,65 @@
+import { ENTRY_TYPES } from '@flagfall/rules/entries.js';
+import {
+  amountSchema,
+  createIntegerSchema,
+  createLineSchema,
+  dateSchema,
+  timestampSchema,
+} from '@flagfall/rules/schemas/fields.js';
+import * as z from 'zod';
+import { payoutMethodSchema, payoutSchema } from '../payouts/schemas.js';
+
+const periodUnitSchema = z.enum(['day', 'week', 'month']);
+
+export const periodQuerySchema = z.object({
+  period: periodUnitSchema.default('day'),
+  offset: createIntegerSchema(0, 5000).default(0).describe('Periods before the current one'),
+});
+
+const sumsSchema = z.object({
+  tripCount: z.int(),
+  fares: z.int(),
+  commission: z.int(),
+  bonuses: z.int(),
+  earnings: z.int().describe('Fares less commission, plus bonuses'),
+});
+
+export const earningsSummarySchema = z.object({
+  balance: z.int(),
+  payoutMethod: payoutMethodSchema.nullable(),
+  pendingPayout: payoutSchema.nullable(),
+  period: z.object({
+    unit: periodUnitSchema,
+    offset: z.int(),
+    startsOn: dateSchema,
+    endsOn: dateSchema,
+    hasEarlier: z.boolean(),
+  }),
+  totals: sumsSchema.extend({ onlineMs: z.int(), earningsPerHour: z.int().nullable() }),
+  days: z.array(sumsSchema.extend({ date: dateSchema })),
+});
+
+export const entrySchema = z.object({
+  id: z.guid(),
+  driverId: z.guid(),
+  tripId: z.guid().nullable(),
+  payoutId: z.guid().nullable(),
+  type: z.enum(ENTRY_TYPES),
+  amount: z.int(),
+  note: z.string().nullable(),
+  pickupAddress: z.string().nullable(),
+  dropAddress: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+
+export const entryInputSchema = z
+  .object({
+    reference: createLineSchema(200),
+    type: z.enum(['bonus', 'adjustment']),
+    amount: amountSchema,
+    note: createLineSchema(300).nullish(),
+  })
+  .refine(({ type, amount }) => (type === 'bonus' ? amount > 0 : amount !== 0), {
+    path: ['amount'],
+    message: 'A bonus must be positive, and an adjustment must not be zero.',
+  });

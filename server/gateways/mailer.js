@@ -1,0 +1,17 @@
+import nodemailer from 'nodemailer';
+
+const TIMEOUT_MS = 10_000;
+
+export function createMailer({ smtpUrl, mailFrom }) {
+  const url = new URL(smtpUrl);
+  // nodemailer ignores an options object when it is given a URL.
+  for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
+    url.searchParams.set(option, TIMEOUT_MS);
+  }
+  const transport = nodemailer.createTransport(url.href);
+  return {
+    async sendMail({ to, subject, text }) {
+      await transport.sendMail({ from: mailFrom, to: { address: to }, subject, text });
+    },
+  };
+}

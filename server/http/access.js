@@ -1,0 +1,43 @@
+import { timingSafeEqual } from 'node:crypto';
+import { Refusal } from '@flagfall/rules/refusals.js';
+import { authenticateToken, hashToken } from '../accounts/sessions.js';
+
+const UNRESTRICTED_STATUSES = ['pending_review', 'approved'];
+
+export function getBearerToken(request) {
+  const token = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw new Refusal('missing_token');
+  return token;
+}
+
+function hasDispatchKey({ settings }, request) {
+  return timingSafeEqual(hashToken(getBearerToken(request)), hashToken(settings.dispatchApiKey));
+}
+
+/** The values of a route's `access`. Each check returns properties for the handler's input. */
+export const ACCESS_CHECKS = {
+  public: () => ({}),
+
+  /** The handler verifies the token itself. */
+  token: (context, request) => ({ token: getBearerToken(request) }),
+
+  /** Any signed-in driver, including a rejected or suspended one. */
+  async account(context, request) {
+    return { driver: await authenticateToken(context, getBearerToken(request)) };
+  },
+
+  async driver(context, request) {
+    const driver = await authenticateToken(context, getBearerToken(request));
+    if (!UNRESTRICTED_STATUSES.includes(driver.status)) throw new Refusal('account_restricted');
+    return { driver };
+  },
+
+  dispatch(context, request) {
+    if (!hasDispatchKey(context, request)) throw new Refusal('invalid_dispatch_key');
+    return {};
+  },
+
+  accountOrDispatch(context, request) {
+    return hasDispatchKey(context, request) ? {} : ACCESS_CHECKS.account(context, request);
+  },
+};

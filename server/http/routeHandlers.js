@@ -1,0 +1,46 @@
+import { parseInput } from '@flagfall/rules/refusals.js';
+import express from 'express';
+import { ACCESS_CHECKS } from './access.js';
+import { createMultipartParser } from './multipart.js';
+
+const parseJson = express.json({ limit: '256kb' });
+
+function parseRequest(route, request) {
+  const input = { ...request.caller, files: request.files };
+  for (const part of ['params', 'query', 'body']) {
+    if (route[part]) input[part] = parseInput(route[part], request[part] ?? {});
+  }
+  return input;
+}
+
+function sendFile(response, { fileName, contentType, content }) {
+  response.attachment(fileName).type(contentType).send(content);
+}
+
+/**
+ * Returns the Express handlers of a route definition:
+ * - `method`, `path`, `summary`, and `access`, a key of ACCESS_CHECKS;
+ * - `addressLimit` and `driverLimit`, optional: attempt limits to consume per IP address or driver;
+ * - `params`, `query` and `body`, optional zod schemas, and `multipart` for an upload;
+ * - `handle(context, input)`, whose result is sent with `status` (default 200);
+ * - `response`, a zod schema that also strips undeclared properties, or `fileTypes` for a download.
+ */
+export function createRouteHandlers(context, route) {
+  async function checkAccess(request, response, next) {
+    request.caller = await ACCESS_CHECKS[route.access](context, request);
+    const { consume } = context.attemptLimits;
+    if (route.addressLimit) await consume(route.addressLimit, request.ip);
+    if (route.driverLimit) await consume(route.driverLimit, request.caller.driver.id);
+    next();
+  }
+
+  async function handleRequest(request, response) {
+    const result = await route.handle(context, parseRequest(route, request));
+    response.status(route.status ?? 200).setHeader('Cache-Control', 'no-store');
+    if (route.fileTypes) sendFile(response, result);
+    else response.json(route.response.parse(result ?? {}));
+  }
+
+  const parseBody = route.multipart ? createMultipartParser(route.multipart) : parseJson;
+  return [checkAccess, parseBody, handleRequest];
+}

@@ -1,0 +1,175 @@
+-- Up Migration
+
+create table shifts (
+  id uuid primary key default gen_random_uuid(),
+  driver_id uuid not null references drivers,
+  started_at timestamptz not null,
+  ended_at timestamptz check (ended_at >= started_at),
+  is_last_ride boolean not null default false
+);
+create unique index shifts_one_open_per_driver on shifts (driver_id) where ended_at is null;
+create index shifts_by_driver on shifts (driver_id, coalesce(ended_at, 'infinity'));
+
+-- Neither ping table has a foreign key: the check would lock the driver's row on every ping.
+create table location_pings (
+  driver_id uuid not null,
+  recorded_at timestamptz not null,
+  lat double precision not null,
+  lng double precision not null,
+  heading double precision,
+  speed_kmh double precision,
+  accuracy_m double precision,
+  primary key (driver_id, recorded_at)
+);
+create index location_pings_by_time on location_pings using brin (recorded_at);
+
+-- Mercator has the same local scale in both axes, so the nearest point is the nearest driver.
+create function project_mercator(lat double precision, lng double precision) returns point
+  language sql immutable parallel safe
+  as 'select point(radians(lng), asinh(tan(radians(lat))))';
+
+-- The newest position of each online driver. Every ping rewrites a row, so it is vacuumed early.
+create table driver_positions (
+  driver_id uuid primary key,
+  lat double precision not null,
+  lng double precision not null,
+  heading double precision,
+  speed_kmh double precision,
+  recorded_at timestamptz not null,
+  received_at timestamptz not null
+) with (
+  fillfactor = 50,
+  autovacuum_vacuum_scale_factor = 0,
+  autovacuum_vacuum_threshold = 5000,
+  autovacuum_vacuum_cost_delay = 0
+);
+create index driver_positions_nearest on driver_positions using gist (project_mercator(lat, lng));
+
+create table trips (
+  id uuid primary key default gen_random_uuid(),
+  -- Incremented by every update, so that clients can discard an out-of-order copy.
+  version integer not null default 1,
+  reference text not null unique,
+  city text not null references cities,
+  driver_id uuid references drivers,
+  status text not null default 'requested'
+    check (status in ('requested', 'assigned', 'arrived', 'in_progress', 'completed', 'cancelled')),
+
+  -- Null only after anonymisation, except passenger_phone, which is optional.
+  passenger_name text,
+  passenger_phone text,
+  pickup_address text,
+  pickup_lat double precision,
+  pickup_lng double precision,
+  drop_address text,
+  drop_lat double precision,
+  drop_lng double precision,
+  route jsonb,
+
+  pin text not null check (pin ~ '^[0-9]{4}$'),
+  wrong_pin_count integer not null default 0,
+  pin_locked_until timestamptz,
+
+  rates jsonb not null,
+  currency_decimals integer not null,
+  est_fare bigint not null check (est_fare >= 0),
+  final_fare bigint check (final_fare >= 0),
+  -- The fare of a trip that was driven but ended as cancelled. It is not booked.
+  metered_fare bigint,
+  distance_km double precision,
+  duration_min integer,
+  is_estimated boolean not null default false,
+  track jsonb,
+
+  payment_method text not null check (payment_method in ('cash', 'online')),
+  payment_state text not null default 'pending',
+  is_reported_unpaid boolean not null default false,
+  cancelled_by text check (cancelled_by in ('driver', 'passenger', 'dispatch')),
+  cancel_reason text,
+  rating_by_passenger integer check (rating_by_passenger between 1 and 5),
+
+  requested_at timestamptz not null,
+  next_match_at timestamptz not null,
+  accepted_at timestamptz,
+  arrived_at timestamptz check (arrived_at >= accepted_at),
+  started_at timestamptz check (started_at >= arrived_at),
+  completed_at timestamptz check (completed_at >= started_at),
+  cancelled_at timestamptz,
+  ended_at timestamptz generated always as (coalesce(completed_at, cancelled_at)) stored,
+
+  constraint trips_payment_state_matches_method check (
+    payment_state = 'pending'
+    or (payment_method, payment_state) in (('cash', 'cash_collected'), ('online', 'paid'))
+  ),
+  constraint trips_driver_matches_status
+    check (status = 'cancelled' or (status = 'requested') = (driver_id is null)),
+  constraint trips_completed_with_fare check (
+    (status = 'completed') = (num_nulls(completed_at, final_fare, distance_km, duration_min) = 0)
+  ),
+  constraint trips_cancelled_with_actor
+    check ((status = 'cancelled') = (num_nulls(cancelled_at, cancelled_by) = 0))
+);
+create unique index trips_one_active_per_driver on trips (driver_id)
+  where status in ('assigned', 'arrived', 'in_progress');
+create index trips_unmatched on trips (next_match_at) where status = 'requested';
+create index trips_history on trips (driver_id, ended_at, id) where ended_at is not null;
+create index trips_cancelled_history on trips (driver_id, ended_at, id) where status = 'cancelled';
+create index trips_awaiting_cash on trips (driver_id, ended_at)
+  where status = 'completed' and payment_method = 'cash' and payment_state = 'pending'
+    and not is_reported_unpaid;
+create index trips_by_request on trips (requested_at, id);
+
+-- The outcome of each action that changed something, replayed when the phone repeats its id.
+create table trip_actions (
+  trip_id uuid not null references trips,
+  id uuid not null,
+  type text not null,
+  performed_at timestamptz not null,
+  refusal jsonb,
+  primary key (trip_id, id)
+);
+
+create table trip_flags (
+  id uuid primary key default gen_random_uuid(),
+  trip_id uuid not null references trips,
+  reason text not null
+    check (reason in ('estimated_fare', 'late_stage', 'pin_unavailable', 'unpaid', 'problem')),
+  note text,
+  answer text,
+  created_at timestamptz not null,
+  answered_at timestamptz
+);
+create unique index trip_flags_one_per_reason on trip_flags (trip_id, reason)
+  where reason <> 'problem';
+create index trip_flags_by_trip on trip_flags (trip_id);
+create index trip_flags_by_state on trip_flags ((answered_at is null), created_at, id);
+
+create table ride_offers (
+  id uuid primary key default gen_random_uuid(),
+  trip_id uuid not null references trips,
+  driver_id uuid not null references drivers,
+  -- The driver's position when the offer was sent, cleared when the offer closes.
+  origin_lat double precision,
+  origin_lng double precision,
+  sent_at timestamptz not null,
+  expires_at timestamptz not null check (expires_at > sent_at),
+  response text not null default 'pending'
+    check (response in ('pending', 'accepted', 'declined', 'expired', 'withdrawn')),
+  unique (trip_id, driver_id)
+);
+create unique index ride_offers_one_pending_per_driver on ride_offers (driver_id)
+  where response = 'pending';
+create unique index ride_offers_one_accepted_per_trip on ride_offers (trip_id)
+  where response = 'accepted';
+create index ride_offers_by_expiry on ride_offers (expires_at) where response = 'pending';
+create index ride_offers_by_driver on ride_offers (driver_id, sent_at);
+
+create table messages (
+  trip_id uuid not null references trips,
+  id uuid not null,
+  sequence bigint generated always as identity,
+  sender text not null check (sender in ('driver', 'passenger')),
+  body text not null check (char_length(body) between 1 and 500),
+  sent_at timestamptz not null,
+  primary key (trip_id, id)
+);

@@ -1,0 +1,28 @@
+import { lockDriver } from '../drivers/queries.js';
+import { publishEvent } from '../realtime/events.js';
+import { runInBatches } from '../tasks/batches.js';
+import { listPendingTripOffers, lockOverdueOffers, updatePendingOffer } from './queries.js';
+
+/** Closes the driver's pending offer and returns it, or returns null if none passes `filters`. */
+export async function closeDriverOffer(tx, driverId, response, filters = {}) {
+  await lockDriver(tx.db, driverId);
+  const offer = await updatePendingOffer(tx.db, driverId, response, filters);
+  if (offer && (response === 'expired' || response === 'withdrawn')) {
+    await publishEvent(tx, driverId, 'offer.expired', offer.id);
+  }
+  return offer;
+}
+
+export async function withdrawTripOffers(tx, tripId) {
+  for (const offer of await listPendingTripOffers(tx.db, tripId)) {
+    await closeDriverOffer(tx, offer.driverId, 'withdrawn', { offerId: offer.id });
+  }
+}
+
+export function expireOffers(context) {
+  return runInBatches(
+    context,
+    (tx) => lockOverdueOffers(tx.db, tx.now),
+    (tx, offer) => closeDriverOffer(tx, offer.driverId, 'expired', { offerId: offer.id }),
+  );
+}

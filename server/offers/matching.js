@@ -1,0 +1,57 @@
+import { formatMoney } from '@flagfall/rules/money.js';
+import { MAX_FIX_AGE_MS } from '@flagfall/rules/pings.js';
+import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
+import { addMs, MINUTE_MS, SECOND_MS } from '@flagfall/rules/time.js';
+import { findCity } from '../cities/queries.js';
+import { notifyDriver } from '../notifications/notifications.js';
+import { publishEvent } from '../realtime/events.js';
+import { runInBatches } from '../tasks/batches.js';
+import { lockTripsDueForMatching, updateNextMatchTime } from '../trips/queries.js';
+import { cancelTrip } from '../trips/transitions.js';
+import { queueWebhook } from '../webhooks/webhookQueue.js';
+import { insertOffer, listPendingTripOffers, lockNearestAvailableDriver } from './queries.js';
+
+const SEARCH_RADIUS_M = 7000;
+const MAX_PENDING_OFFERS = 3;
+const NEXT_DRIVER_DELAY_MS = 5 * SECOND_MS;
+const SEARCH_RETRY_DELAY_MS = SECOND_MS;
+const MATCHING_TIMEOUT_MS = 3 * MINUTE_MS;
+
+async function offerToNearestDriver(tx, trip) {
+  const { db, now } = tx;
+  const search = { radiusM: SEARCH_RADIUS_M, oldestFixTime: addMs(now, -MAX_FIX_AGE_MS), now };
+  const driver = await lockNearestAvailableDriver(db, trip, search);
+  if (!driver) return false;
+
+  const expiresAt = addMs(now, OFFER_DURATION_MS);
+  const offer = await insertOffer(db, { tripId: trip.id, driver, sentAt: now, expiresAt });
+  await publishEvent(tx, driver.id, 'offer.new', offer.id);
+  await notifyDriver(tx, driver.id, {
+    kind: 'offer',
+    refId: offer.id,
+    read: true,
+    title: 'Ride offer',
+    body: `${formatMoney(trip.estFare, await findCity(db, trip.city))} · ${trip.pickupAddress}`,
+  });
+  return true;
+}
+
+/** Offers a locked, requested trip to one more driver, and schedules the next attempt. */
+export async function matchTrip(tx, trip) {
+  if (tx.now >= addMs(trip.requestedAt, MATCHING_TIMEOUT_MS)) {
+    await cancelTrip(tx, trip, { cancelledBy: 'dispatch', reason: 'no_driver' });
+    await queueWebhook(tx, 'trip.unmatched', { tripId: trip.id, reference: trip.reference });
+    return;
+  }
+  const pendingOffers = await listPendingTripOffers(tx.db, trip.id);
+  const isOffered =
+    pendingOffers.length < MAX_PENDING_OFFERS && (await offerToNearestDriver(tx, trip));
+  const delayMs = isOffered ? NEXT_DRIVER_DELAY_MS : SEARCH_RETRY_DELAY_MS;
+  await updateNextMatchTime(tx.db, trip.id, addMs(tx.now, delayMs));
+}
+
+export function matchDueTrips(context) {
+  // A fixed cutoff ends the run even when retries fall due faster than they are processed.
+  const cutoff = context.clock.now();
+  return runInBatches(context, (tx) => lockTripsDueForMatching(tx.db, cutoff), matchTrip);
+}

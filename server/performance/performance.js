@@ -1,0 +1,42 @@
+import { getLocalDayStart, toLocalDate } from '../cities/calendar.js';
+import { findCity } from '../cities/queries.js';
+import { sumOnlineMs } from '../shifts/queries.js';
+import { countCompletedTripsByRating, countOfferOutcomes } from './queries.js';
+
+function divideOrNull(dividend, divisor) {
+  return divisor === 0 ? null : dividend / divisor;
+}
+
+function sumBy(rows, getValue) {
+  return rows.reduce((sum, row) => sum + getValue(row), 0);
+}
+
+/** Returns the metrics of the city's last `dayCount` days, today included. No data gives null. */
+export async function getPerformance({ db, clock }, driver, dayCount) {
+  const now = clock.now();
+  const city = await findCity(db, driver.city);
+  const start = getLocalDayStart(toLocalDate(now, city), city, 1 - dayCount);
+  const [offers, tripGroups, onlineMs] = await Promise.all([
+    countOfferOutcomes(db, driver.id, start),
+    countCompletedTripsByRating(db, driver.id, start),
+    sumOnlineMs(db, driver.id, { start, end: now }, now),
+  ]);
+
+  const { acceptedCount, declinedCount, expiredCount, cancelledCount } = offers;
+  const ratings = [5, 4, 3, 2, 1].map(
+    (stars) => tripGroups.find((group) => group.stars === stars) ?? { stars, count: 0 },
+  );
+  const ratingCount = sumBy(ratings, ({ count }) => count);
+  const starTotal = sumBy(ratings, ({ stars, count }) => stars * count);
+  return {
+    ...offers,
+    days: dayCount,
+    acceptanceRate: divideOrNull(acceptedCount, acceptedCount + declinedCount + expiredCount),
+    cancellationRate: divideOrNull(cancelledCount, acceptedCount),
+    averageRating: divideOrNull(starTotal, ratingCount),
+    ratingCount,
+    ratings,
+    completedTripCount: sumBy(tripGroups, ({ count }) => count),
+    onlineMs,
+  };
+}

@@ -1,0 +1,74 @@
+import sql from 'sql-template-tag';
+
+// Positions are upserted in driver order, because unordered multi-row updates deadlock.
+const STORE_PING_REQUESTS = `
+  with sender as (
+    select request.number::integer, drivers.id as driver_id, online_state, tracking_ended_at
+    from unnest($1::bytea[]) with ordinality as request (token_hash, number)
+    join sessions using (token_hash)
+    join drivers on drivers.id = sessions.driver_id
+  ), ping as (
+    select * from (
+      select *, timestamptz 'epoch' + time_ms * interval '1 millisecond' as recorded_at
+      from unnest($2::integer[], $3::bigint[], $4::float8[], $5::float8[], $6::float8[],
+                  $7::float8[], $8::float8[])
+        as input (number, time_ms, lat, lng, heading, speed_kmh, accuracy_m)
+    ) as input
+    join sender using (number)
+    where tracking_ended_at is null or recorded_at <= tracking_ended_at
+  ), stored_pings as (
+    insert into location_pings (driver_id, recorded_at, lat, lng, heading, speed_kmh, accuracy_m)
+    select driver_id, recorded_at, lat, lng, heading, speed_kmh, accuracy_m from ping
+    order by driver_id, recorded_at
+    on conflict do nothing
+  ), stored_positions as (
+    insert into driver_positions (driver_id, lat, lng, heading, speed_kmh, recorded_at, received_at)
+    select distinct on (driver_id)
+      driver_id, lat, lng, heading, speed_kmh, least(recorded_at, $9), $9
+    from ping where online_state <> 'offline'
+    order by driver_id, recorded_at desc
+    on conflict (driver_id) do update set
+      lat = excluded.lat, lng = excluded.lng, heading = excluded.heading,
+      speed_kmh = excluded.speed_kmh, recorded_at = excluded.recorded_at,
+      received_at = excluded.received_at
+    where excluded.recorded_at >= driver_positions.recorded_at
+  )
+  select number, online_state, tracking_ended_at from sender`;
+
+const PING_PROPERTIES = ['timeMs', 'lat', 'lng', 'heading', 'speedKmh', 'accuracyM'];
+
+/**
+ * Authenticates and stores many {tokenHash, pings} requests in one statement. Returns, for each,
+ * the sender's {onlineState, trackingEndedAt}, or null for an unknown token.
+ */
+export async function storePingRequests(db, requests, now) {
+  const pings = requests.flatMap((request) => request.pings);
+  const rows = await db.queryRows({
+    name: 'store_ping_requests',
+    text: STORE_PING_REQUESTS,
+    values: [
+      requests.map((request) => request.tokenHash),
+      requests.flatMap((request, index) => request.pings.map(() => index + 1)),
+      ...PING_PROPERTIES.map((property) => pings.map((ping) => ping[property])),
+      now,
+    ],
+  });
+  const senders = requests.map(() => null);
+  for (const row of rows) senders[row.number - 1] = row;
+  return senders;
+}
+
+export function listPings(db, driverId, from, to) {
+  return db.queryRows(sql`
+    select lat, lng, heading, speed_kmh, accuracy_m, recorded_at from location_pings
+    where driver_id = ${driverId} and recorded_at between ${from} and ${to}
+    order by recorded_at`);
+}
+
+export function findDriverPosition(db, driverId) {
+  return db.queryRow(sql`select * from driver_positions where driver_id = ${driverId}`);
+}
+
+export function deleteDriverPosition(db, driverId) {
+  return db.execute(sql`delete from driver_positions where driver_id = ${driverId}`);
+}

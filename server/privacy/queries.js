@@ -1,0 +1,69 @@
+import sql, { raw } from 'sql-template-tag';
+
+const DELETE_BATCH_SIZE = 20_000;
+const TABLES_ERASED_BY_DRIVER = [
+  'vehicles',
+  'documents',
+  'one_time_codes',
+  'notifications',
+  'payout_methods',
+  'location_pings',
+  'driver_positions',
+];
+
+export function markDeletionRequested(db, driverId, requestedAt) {
+  return db.queryRow(sql`
+    update drivers
+    set status = 'deletion_requested', status_reason = null, deletion_requested_at = ${requestedAt}
+    where id = ${driverId} returning *`);
+}
+
+/** Locks one deleted driver with no pending payout, and a zero balance or an expired grace period. */
+export function lockDriversToAnonymize(db, graceCutoff) {
+  return db.queryRows(sql`
+    select id from drivers
+    where status = 'deletion_requested' and anonymized_at is null
+      and (balance = 0 or deletion_requested_at <= ${graceCutoff})
+      and not exists (
+        select from payouts where driver_id = drivers.id and state in ('requested', 'processing'))
+    limit 1 for no key update skip locked`);
+}
+
+export async function erasePersonalData(db, driverId, now) {
+  const isOwnTrip = sql`driver_id = ${driverId} and ended_at is not null`;
+  const tripIds = sql`(select id from trips where ${isOwnTrip})`;
+  const statements = [
+    ...TABLES_ERASED_BY_DRIVER.map(
+      (table) => sql`delete from ${raw(table)} where driver_id = ${driverId}`,
+    ),
+    sql`delete from messages where trip_id in ${tripIds}`,
+    sql`delete from trip_actions where trip_id in ${tripIds}`,
+    sql`update trip_flags set note = null, answer = null, answered_at = coalesce(answered_at, ${now})
+        where trip_id in ${tripIds}`,
+    sql`update trips set
+          passenger_name = null, passenger_phone = null, pickup_address = null, pickup_lat = null,
+          pickup_lng = null, drop_address = null, drop_lat = null, drop_lng = null, route = null,
+          track = null, cancel_reason = null
+        where ${isOwnTrip}`,
+    sql`update earning_entries set note = null where driver_id = ${driverId} and note is not null`,
+    sql`update payouts set holder_name = null, encrypted_account_ref = null, masked_account_ref = null
+        where driver_id = ${driverId}`,
+    sql`update drivers set
+          full_name = null, phone = null, email = null, password_hash = null, push_token = null,
+          is_phone_confirmed = false, is_email_confirmed = false, daily_goal = null,
+          anonymized_at = ${now}
+        where id = ${driverId}`,
+  ];
+  for (const statement of statements) await db.execute(statement);
+}
+
+/** Deletes the rows of `table` that match `condition`, in batches that stay under the timeout. */
+export async function deleteInBatches(db, table, condition) {
+  let deletedCount;
+  do {
+    deletedCount = await db.execute(sql`
+      delete from ${table} where ctid = any (array(
+        select ctid from ${table} where ${condition}
+        limit ${DELETE_BATCH_SIZE} for update skip locked))`);
+  } while (deletedCount === DELETE_BATCH_SIZE);
+}

@@ -1,0 +1,45 @@
+import { listSessionIds } from '../accounts/queries.js';
+import { listOfferedDriverIds } from '../offers/queries.js';
+
+// A reconnecting phone can leave a half-open socket behind.
+const MAX_CONNECTIONS_PER_DRIVER = 3;
+
+/** The driver connections held by this process. */
+export function createConnectionRegistry({ db }) {
+  const connectionsByDriverId = new Map();
+  const getConnections = (driverId) => connectionsByDriverId.get(driverId) ?? [];
+
+  function deliverEvent(event) {
+    for (const connection of getConnections(event.driverId)) connection.deliverEvent(event);
+  }
+
+  return {
+    deliverEvent,
+
+    addConnection(connection) {
+      const connections = [...getConnections(connection.driverId), connection];
+      if (connections.length > MAX_CONNECTIONS_PER_DRIVER) connections.shift().terminate();
+      connectionsByDriverId.set(connection.driverId, connections);
+    },
+
+    removeConnection(connection) {
+      const remaining = getConnections(connection.driverId).filter((other) => other !== connection);
+      if (remaining.length > 0) connectionsByDriverId.set(connection.driverId, remaining);
+      else connectionsByDriverId.delete(connection.driverId);
+    },
+
+    /** Recovers from events that were published while this process was not listening. */
+    async replayMissedEvents() {
+      const connections = [...connectionsByDriverId.values()].flat();
+      const sessionIds = new Set(await listSessionIds(db, [...connectionsByDriverId.keys()]));
+      for (const connection of connections) {
+        if (sessionIds.has(connection.sessionId))
+          connection.deliverEvent({ type: 'state.changed' });
+        else connection.closeAsSignedOut();
+      }
+      for (const driverId of await listOfferedDriverIds(db)) {
+        deliverEvent({ driverId, type: 'offer.new' });
+      }
+    },
+  };
+}

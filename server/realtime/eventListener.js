@@ -1,0 +1,55 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
+import { CONNECT_TIMEOUT_MS } from '../database/database.js';
+import { EVENT_CHANNEL } from './events.js';
+
+const PROBE_INTERVAL_MS = 500;
+
+/** Holds a LISTEN connection. Events are lost while it is down, so `onReconnect` must replay. */
+export async function startEventListener({ settings, logger }, { onEvent, onReconnect }) {
+  const stopController = new AbortController();
+  let client;
+
+  async function connect() {
+    client = new pg.Client({
+      connectionString: settings.databaseUrl,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      query_timeout: CONNECT_TIMEOUT_MS,
+    });
+    client.on('error', (error) => logger.warn({ error }, 'event listener disconnected'));
+    client.on('notification', ({ payload }) => onEvent(JSON.parse(payload)));
+    await client.connect();
+    await client.query(`listen ${EVENT_CHANNEL}`);
+  }
+
+  async function reconnect() {
+    try {
+      client.end();
+      await connect();
+      await onReconnect();
+    } catch (error) {
+      logger.warn({ error }, 'event listener failed to reconnect');
+      // Makes the next probe fail, so that a failed replay is retried too.
+      client.end();
+    }
+  }
+
+  // A query also detects a connection that has stalled without closing.
+  async function probeUntilStopped() {
+    const { signal } = stopController;
+    while (!signal.aborted) {
+      await client.query('select 1').catch(reconnect);
+      await sleep(PROBE_INTERVAL_MS, null, { signal }).catch(() => {});
+    }
+  }
+
+  await connect();
+  const probing = probeUntilStopped();
+  return {
+    async stop() {
+      stopController.abort();
+      await probing;
+      await client.end();
+    },
+  };
+}

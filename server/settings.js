@@ -1,0 +1,54 @@
+import * as z from 'zod';
+
+const HTTP_URL_SCHEMA = z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' });
+const MIN_SECRET_LENGTH = 32;
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+    DISPATCH_API_KEY: z
+      .string('is required')
+      .min(MIN_SECRET_LENGTH, `must have ${MIN_SECRET_LENGTH} characters or more`),
+    DATA_KEY: z.string('is required').regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits'),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'is required, as an smtp(s):// URL' }),
+    MAIL_FROM: z.string('is required').includes('@', 'must be an email address'),
+    PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(4000),
+    HOST: z.string().default('127.0.0.1'),
+    TRUST_PROXY: z.coerce.number('must be the number of proxies').int().min(0).default(0),
+    SMS_GATEWAY_URL: HTTP_URL_SCHEMA.optional(),
+    OSRM_URL: HTTP_URL_SCHEMA.optional(),
+    DISPATCH_WEBHOOK_URL: HTTP_URL_SCHEMA.optional(),
+    DISPATCH_WEBHOOK_SECRET: z
+      .string()
+      .regex(/^(whsec_)?[A-Za-z0-9+/]{32,}={0,2}$/, 'must be 32 base64 characters or more')
+      .optional(),
+  })
+  .refine((values) => !values.DISPATCH_WEBHOOK_URL || values.DISPATCH_WEBHOOK_SECRET, {
+    path: ['DISPATCH_WEBHOOK_SECRET'],
+    message: 'is required with DISPATCH_WEBHOOK_URL',
+  });
+
+/** Parses environment variables. Throws an error that names each missing or weak one. */
+export function parseSettings(environment) {
+  const nonEmptyEntries = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()])
+    .filter(([, value]) => value);
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));
+  if (error) {
+    throw new Error(error.issues.map(({ path, message }) => `${path[0]} ${message}`).join('\n'));
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    dispatchApiKey: data.DISPATCH_API_KEY,
+    dataKey: data.DATA_KEY,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    port: data.PORT,
+    host: data.HOST,
+    trustedProxyCount: data.TRUST_PROXY,
+    smsGatewayUrl: data.SMS_GATEWAY_URL,
+    osrmUrl: data.OSRM_URL,
+    webhookUrl: data.DISPATCH_WEBHOOK_URL,
+    webhookSecret: data.DISPATCH_WEBHOOK_SECRET,
+  };
+}

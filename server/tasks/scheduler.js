@@ -1,0 +1,32 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 200;
+
+/**
+ * Runs each {run, intervalMs} task at start-up and whenever `context.clock` has advanced by its
+ * interval. Every process runs every task, so a task must be safe to run concurrently.
+ */
+export function startScheduler(context, tasks) {
+  const { clock, logger } = context;
+  let isStopped = false;
+
+  async function runPeriodically({ run, intervalMs }) {
+    let lastRunMs = -Infinity;
+    while (!isStopped) {
+      const nowMs = clock.now().getTime();
+      if (Math.abs(nowMs - lastRunMs) >= intervalMs) {
+        lastRunMs = nowMs;
+        await run(context).catch((error) => logger.error({ error, task: run.name }, 'task failed'));
+      }
+      await sleep(POLL_INTERVAL_MS);
+    }
+  }
+
+  const loops = tasks.map(runPeriodically);
+  return {
+    async stop() {
+      isStopped = true;
+      await Promise.all(loops);
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import { getFirstName } from '@flagfall/rules/contacts.js';
+import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
+import { isTripActive } from '@flagfall/rules/stages.js';
+import { min } from 'date-fns';
+import { addToRatingTotals } from '../drivers/queries.js';
+import { listTripFlags } from '../flags/queries.js';
+import { notifyDriver } from '../notifications/notifications.js';
+import { listTripOffers } from '../offers/queries.js';
+import { findDriverPosition } from '../pings/queries.js';
+import { publishEvent } from '../realtime/events.js';
+import { meterCompletedTrip } from './metering.js';
+import { findTrip, lockTrip } from './queries.js';
+import { cancelTrip, saveTransition } from './transitions.js';
+
+// Each action returns the trip unchanged when it is repeated.
+
+function changeTrip(context, tripId, change) {
+  return context.runTransaction(async (tx) =>
+    change(tx, requireFound(await lockTrip(tx.db, tripId))),
+  );
+}
+
+function requireStatus(trip, allowedStatuses) {
+  if (allowedStatuses.includes(trip.status)) return;
+  const message = `The trip is ${trip.status}; expected ${allowedStatuses.join(' or ')}.`;
+  throw new Refusal('wrong_stage', { message });
+}
+
+async function completeTrip(tx, trip, at) {
+  const completedTrip = await saveTransition(tx, trip, await meterCompletedTrip(tx.db, trip, at));
+  await notifyDriver(tx, trip.driverId, {
+    kind: 'trip_update',
+    refId: trip.id,
+    title: 'Trip completed by dispatch',
+    body: 'The fare so far is in your earnings.',
+  });
+  return completedTrip;
+}
+
+export async function getTripForDispatch({ db }, tripId) {
+  const trip = requireFound(await findTrip(db, tripId));
+  const [offers, flags, driverPosition] = await Promise.all([
+    listTripOffers(db, tripId),
+    listTripFlags(db, tripId),
+    isTripActive(trip) ? findDriverPosition(db, trip.driverId) : null,
+  ]);
+  return { trip, offers, flags, driverPosition };
+}
+
+export function cancelBooking(context, tripId, cancellation) {
+  return changeTrip(context, tripId, (tx, trip) => {
+    if (trip.status === 'cancelled') return trip;
+    requireStatus(trip, ['requested', 'assigned', 'arrived']);
+    return cancelTrip(tx, trip, cancellation);
+  });
+}
+
+/** Without `at`, the trip ends at the driver's last ping, so that silent hours are not billed. */
+export function completeAbandonedTrip(context, tripId, { at }) {
+  return changeTrip(context, tripId, async (tx, trip) => {
+    if (trip.status === 'completed') return trip;
+    requireStatus(trip, ['in_progress']);
+    const position = await findDriverPosition(tx.db, trip.driverId);
+    const lastPingAt = position?.recordedAt > trip.startedAt ? position.recordedAt : tx.now;
+    return completeTrip(tx, trip, min([tx.now, at ?? lastPingAt]));
+  });
+}
+
+export function endTripForRestrictedDriver(tx, trip) {
+  if (trip.status === 'in_progress') return completeTrip(tx, trip, tx.now);
+  return cancelTrip(tx, trip, { cancelledBy: 'dispatch', reason: 'driver_restricted' });
+}
+
+export function recordPayment(context, tripId) {
+  return changeTrip(context, tripId, (tx, trip) => {
+    if (trip.paymentState !== 'pending') return trip;
+    const isCash = trip.paymentMethod === 'cash';
+    if (isCash) requireStatus(trip, ['completed']);
+    const paymentState = isCash ? 'cash_collected' : 'paid';
+    return saveTransition(tx, trip, { ...trip, paymentState, isReportedUnpaid: false });
+  });
+}
+
+export function recordRating(context, tripId, rating) {
+  return changeTrip(context, tripId, async (tx, trip) => {
+    if (trip.ratingByPassenger === rating) return trip;
+    requireStatus(trip, ['completed']);
+    if (!trip.passengerName) throw new Refusal('account_deleted');
+    await addToRatingTotals(tx.db, trip.driverId, {
+      sumDelta: rating - (trip.ratingByPassenger ?? 0),
+      countDelta: trip.ratingByPassenger ? 0 : 1,
+    });
+    await notifyDriver(tx, trip.driverId, {
+      kind: 'trip_update',
+      refId: trip.id,
+      title: `${getFirstName(trip.passengerName)} rated your trip`,
+      body: `${rating} ${rating === 1 ? 'star' : 'stars'} · ${trip.dropAddress}`,
+    });
+    await publishEvent(tx, trip.driverId, 'state.changed');
+    return saveTransition(tx, trip, { ...trip, ratingByPassenger: rating });
+  });
+}

@@ -1,0 +1,96 @@
+import { Refusal } from '@flagfall/rules/refusals.js';
+import {
+  applyTripAction,
+  canReportNoShow,
+  clampToPreviousStage,
+  isActionAllowed,
+  isAtPickup,
+  NO_SHOW_REASON,
+} from '@flagfall/rules/stages.js';
+import { addMs, SECOND_MS } from '@flagfall/rules/time.js';
+import { min } from 'date-fns';
+import { flagTrip } from '../flags/flags.js';
+import { requireOwnTrip, toDriverTrip } from './driverTrips.js';
+import { meterCompletedTrip, meterUnstartedTrip } from './metering.js';
+import { checkPin } from './pin.js';
+import { findLatestStartAction, findTripAction, insertTripAction, lockTrip } from './queries.js';
+import { saveTransition } from './transitions.js';
+
+// An outcome is {trip} or {refusal}. A returned refusal commits its side effects, such as a counted
+// PIN attempt, and is replayed for the same action id. A thrown refusal changes nothing.
+
+const MAX_CLOCK_SKEW_MS = 5 * SECOND_MS;
+const STAGE_ACTION_TYPES = ['arrive', 'start', 'complete', 'abandon'];
+const FLAG_REASONS = {
+  abandon: 'pin_unavailable',
+  'report-unpaid': 'unpaid',
+  'report-problem': 'problem',
+};
+
+/** The driver worked on without signal after the trip was cancelled, so dispatch must review it. */
+async function recordLateStage(tx, trip, action) {
+  if (action.type === 'complete' || action.type === 'abandon') {
+    await saveTransition(tx, trip, await meterUnstartedTrip(tx.db, trip, action.at));
+  }
+  await flagTrip(tx, trip, 'late_stage');
+  const message = 'This trip was cancelled while you had no signal. Dispatch will review it.';
+  return { refusal: new Refusal('trip_cancelled', { message }) };
+}
+
+async function checkPreconditions(tx, trip, action) {
+  const { type, at, reason } = action;
+  if (!isActionAllowed(trip, type)) {
+    throw new Refusal(trip.status === 'cancelled' ? 'trip_cancelled' : 'wrong_stage');
+  }
+  if (type === 'arrive' && !isAtPickup(trip, action)) throw new Refusal('too_far_from_pickup');
+  if (reason === NO_SHOW_REASON && !canReportNoShow(trip, at))
+    throw new Refusal('no_show_too_early');
+  if (type === 'abandon' && !(await findLatestStartAction(tx.db, trip.id))) {
+    throw new Refusal('wrong_stage');
+  }
+}
+
+function getChangedTrip(tx, trip, action) {
+  if (action.type === 'complete') return meterCompletedTrip(tx.db, trip, action.at);
+  const changedTrip = applyTripAction(trip, action);
+  return action.type === 'abandon'
+    ? meterUnstartedTrip(tx.db, changedTrip, action.at)
+    : changedTrip;
+}
+
+async function executeAction(tx, trip, action) {
+  const isCancelledByOthers = trip.status === 'cancelled' && trip.cancelledBy !== 'driver';
+  if (isCancelledByOthers && STAGE_ACTION_TYPES.includes(action.type)) {
+    return recordLateStage(tx, trip, action);
+  }
+  await checkPreconditions(tx, trip, action);
+  const refusal = action.type === 'start' ? await checkPin(tx, trip, action.pin) : null;
+  if (refusal) return { refusal };
+
+  if (FLAG_REASONS[action.type]) await flagTrip(tx, trip, FLAG_REASONS[action.type], action.note);
+  return { trip: await saveTransition(tx, trip, await getChangedTrip(tx, trip, action)) };
+}
+
+function replayOutcome(trip, previousAction, action) {
+  if (previousAction.type !== action.type) throw new Refusal('reference_reused');
+  if (!previousAction.refusal) return { trip };
+  const { code, ...details } = previousAction.refusal;
+  return { refusal: new Refusal(code, details) };
+}
+
+/** Performs {type, actionId, at, ...} once per `actionId`, as of the time of the tap. */
+export async function performTripAction(context, driverId, tripId, input) {
+  const outcome = await context.runTransaction(async (tx) => {
+    const trip = requireOwnTrip(await lockTrip(tx.db, tripId), driverId);
+    const previousAction = await findTripAction(tx.db, tripId, input.actionId);
+    if (previousAction) return replayOutcome(trip, previousAction, input);
+
+    const at = clampToPreviousStage(trip, min([input.at, addMs(tx.now, MAX_CLOCK_SKEW_MS)]));
+    const action = { ...input, at };
+    const newOutcome = await executeAction(tx, trip, action);
+    await insertTripAction(tx.db, tripId, action, newOutcome.refusal);
+    return newOutcome;
+  });
+  if (outcome.refusal) throw outcome.refusal;
+  return toDriverTrip(outcome.trip);
+}

@@ -1,0 +1,52 @@
+import { isTripActive } from '@flagfall/rules/stages.js';
+import { bookTripEarnings } from '../earnings/ledger.js';
+import { flagTrip } from '../flags/flags.js';
+import { notifyDriver } from '../notifications/notifications.js';
+import { withdrawTripOffers } from '../offers/closing.js';
+import { publishEvent } from '../realtime/events.js';
+import { releaseDriver } from '../shifts/shifts.js';
+import { queueWebhook } from '../webhooks/webhookQueue.js';
+import { updateTrip } from './queries.js';
+
+async function applyStatusEffects(tx, previousTrip, trip) {
+  if (previousTrip.status === 'requested') await withdrawTripOffers(tx, trip.id);
+  if (isTripActive(previousTrip) && !isTripActive(trip)) {
+    await releaseDriver(tx, trip.driverId, trip.endedAt);
+  }
+  if (trip.status === 'completed') {
+    await bookTripEarnings(tx, trip);
+    if (trip.isEstimated) await flagTrip(tx, trip, 'estimated_fare');
+  }
+  const { id: tripId, reference, status, driverId, finalFare, cancelledBy } = trip;
+  await queueWebhook(tx, 'trip.updated', {
+    tripId,
+    reference,
+    status,
+    driverId,
+    finalFare,
+    cancelledBy,
+  });
+}
+
+/** Stores a change to a locked trip. Every change goes through here, with all of its effects. */
+export async function saveTransition(tx, previousTrip, changedTrip) {
+  const trip = await updateTrip(tx.db, changedTrip);
+  if (trip.driverId) await publishEvent(tx, trip.driverId, 'trip.updated', trip.id);
+  if (trip.status !== previousTrip.status) await applyStatusEffects(tx, previousTrip, trip);
+  return trip;
+}
+
+/** Cancels a locked trip for the passenger or for dispatch, and tells its driver. */
+export async function cancelTrip(tx, trip, { cancelledBy, reason }) {
+  const changes = { status: 'cancelled', cancelledAt: tx.now, cancelledBy, cancelReason: reason };
+  const cancelledTrip = await saveTransition(tx, trip, { ...trip, ...changes });
+  if (trip.driverId) {
+    await notifyDriver(tx, trip.driverId, {
+      kind: 'trip_update',
+      refId: trip.id,
+      title: 'Trip cancelled',
+      body: `${cancelledBy === 'passenger' ? 'The passenger' : 'Dispatch'} cancelled before pickup.`,
+    });
+  }
+  return cancelledTrip;
+}
