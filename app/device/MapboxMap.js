@@ -1,0 +1,83 @@
+import {
+  Camera,
+  LineLayer,
+  MapView,
+  MarkerView,
+  setAccessToken,
+  setTelemetryEnabled,
+  ShapeSource,
+} from '@rnmapbox/maps';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { PlainMap } from '../components/map/PlainMap.js';
+
+const STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
+const CAMERA_ANIMATION_MS = 800;
+
+function RouteLine({ id, coordinates, color, isDashed }) {
+  const style = {
+    lineColor: color,
+    lineWidth: 5,
+    lineCap: 'round',
+    lineJoin: 'round',
+    lineDasharray: isDashed ? [0.4, 2.4] : [1, 0],
+  };
+  return (
+    <ShapeSource id={id} shape={{ type: 'LineString', coordinates }}>
+      <LineLayer id={`${id}-line`} style={style} />
+    </ShapeSource>
+  );
+}
+
+function MapboxMap(props) {
+  const { lines, markers, bounds, padding, attributionBottom, isInteractive, onUserMove } = props;
+  const isMotionReduced = useReducedMotion();
+  // Loading errors also fire beside a good load, so only a loaded style is taken as a signal.
+  const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+  return (
+    <>
+      <MapView
+        style={StyleSheet.absoluteFill}
+        styleURL={STYLE_URL}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        scaleBarEnabled={false}
+        logoPosition={{ left: 12, bottom: attributionBottom + 8 }}
+        attributionPosition={{ left: 100, bottom: attributionBottom + 8 }}
+        onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
+        onCameraChanged={({ gestures }) => gestures.isGestureActive && onUserMove()}
+      >
+        <Camera
+          bounds={bounds ? { sw: bounds.southWest, ne: bounds.northEast } : undefined}
+          padding={{
+            paddingTop: padding.top,
+            paddingBottom: padding.bottom,
+            paddingLeft: padding.left,
+            paddingRight: padding.right,
+          }}
+          animationMode="easeTo"
+          animationDuration={isStyleLoaded && !isMotionReduced ? CAMERA_ANIMATION_MS : 0}
+        />
+        {lines.map((line) => (
+          <RouteLine key={line.id} {...line} />
+        ))}
+        {markers.map(({ id, coordinate, element }) => (
+          <MarkerView key={id} coordinate={coordinate} allowOverlap>
+            {element}
+          </MarkerView>
+        ))}
+      </MapView>
+      {!isStyleLoaded && <PlainMap {...props} />}
+    </>
+  );
+}
+
+/** Mapbox can crash Android without a token, so it is not mounted then. */
+export function createMapView(accessToken) {
+  if (!accessToken) return PlainMap;
+  setAccessToken(accessToken).then(() => setTelemetryEnabled(false));
+  return MapboxMap;
+}

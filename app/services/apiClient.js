@@ -1,0 +1,34 @@
+import { Refusal } from '@flagfall/rules/refusals.js';
+import axios from 'axios';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+function toRefusal({ response }) {
+  const { code, ...details } = response?.data?.error ?? {};
+  // A response without our error body comes from a proxy or a captive portal, so it is retryable.
+  if (!code || !details.message) return new Refusal('no_connection');
+  return new Refusal(code, { ...details, status: response.status });
+}
+
+/**
+ * Creates an axios client whose calls resolve to the response body and reject with a Refusal.
+ * `getToken` and `onUnauthorized` are omitted for calls made before sign-in.
+ */
+export function createApiClient({ apiUrl, getToken, onUnauthorized }) {
+  const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+
+  client.interceptors.request.use(async (config) => {
+    if (getToken) config.headers.Authorization = `Bearer ${await getToken()}`;
+    return config;
+  });
+
+  client.interceptors.response.use(
+    (response) => response.data,
+    (error) => {
+      const refusal = toRefusal(error);
+      if (refusal.status === 401) onUnauthorized?.(refusal);
+      throw refusal;
+    },
+  );
+  return client;
+}

@@ -1,0 +1,10 @@
+import { useApiMutation, usePagedApiQuery } from './queryHooks.js';
+
+export function useNotifications() {
+  return usePagedApiQuery('/notifications');
+}
+
+/** Takes the ids to mark as read, or undefined for all. */
+export function useMarkNotificationsRead() {
+  return useApiMutation((api, ids) => api.post('/notifications/read', { ids }));
+}

@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useSession } from '../context/SessionContext.js';
+import { refetchServerData } from './queryCache.js';
+
+// Screens stay mounted under the navigators, so mounting alone would not refresh them.
+function useRefetchOnFocus(path) {
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      queryClient.refetchQueries({ queryKey: [path], type: 'active' }, { cancelRefetch: false });
+    }, [queryClient, path]),
+  );
+}
+
+export function useApiQuery(path, params, options) {
+  const { api } = useSession();
+  const query = useQuery({
+    queryKey: [path, params],
+    queryFn: () => api.get(path, { params }),
+    ...options,
+  });
+  useRefetchOnFocus(path);
+  return query;
+}
+
+export function usePagedApiQuery(path, params) {
+  const { api } = useSession();
+  const query = useInfiniteQuery({
+    queryKey: [path, params],
+    queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  useRefetchOnFocus(path);
+  return query;
+}
+
+/** Calls `send(api, input)`, and settles once the driver's state and the lists show the change. */
+export function useApiMutation(send) {
+  const { api, refreshState } = useSession();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => send(api, input),
+    onSuccess: () => Promise.all([refreshState(), refetchServerData(queryClient)]),
+  });
+}

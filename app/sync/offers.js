@@ -1,0 +1,79 @@
+import { Refusal } from '@flagfall/rules/refusals.js';
+import { toEpochMs } from '@flagfall/rules/time.js';
+
+/** Holds the pending offer, and the driver's response until the server has confirmed it. */
+export function createOffers({ store, clock, events, socket, showNotice, signal }) {
+  let response = null;
+  let expiryTimer;
+  const closedOfferIds = new Set();
+  const getOffer = () => store.getState().offer;
+  signal.addEventListener('abort', () => clearTimeout(expiryTimer));
+
+  function clearOffer() {
+    clearTimeout(expiryTimer);
+    store.setState({ offer: null, isAcceptingOffer: false });
+  }
+
+  /** Closes an offer for good: the server may send it twice. */
+  function closeOffer(offerId, { isUnavailable = false } = {}) {
+    closedOfferIds.add(offerId);
+    if (getOffer()?.id !== offerId) return;
+    clearOffer();
+    if (isUnavailable) showNotice(new Refusal('ride_unavailable').message);
+  }
+
+  function sendResponse(type, offerId) {
+    response = { type, offerId };
+    socket.sendFrame(type, { offerId });
+  }
+
+  function expireOffer(offerId) {
+    // An accept that is still in flight may yet win, and then its trip opens.
+    if (store.getState().isAcceptingOffer) showNotice('We couldn’t confirm that ride in time.');
+    closeOffer(offerId);
+  }
+
+  function receiveOffer(offer) {
+    if (!offer) return clearOffer();
+    // The offer is still pending, so the response was lost with its connection.
+    if (response?.offerId === offer.id) sendResponse(response.type, offer.id);
+
+    const remainingMs = toEpochMs(offer.expiresAt) - clock.now();
+    if (signal.aborted || closedOfferIds.has(offer.id) || remainingMs <= 0) return;
+    clearTimeout(expiryTimer);
+    expiryTimer = setTimeout(() => expireOffer(offer.id), remainingMs);
+    if (getOffer()?.id !== offer.id) store.setState({ offer, isAcceptingOffer: false });
+  }
+
+  events.on('offer.new', receiveOffer);
+  events.on('offer.expired', ({ id, reason }) => {
+    closeOffer(id, { isUnavailable: reason === 'withdrawn' || store.getState().isAcceptingOffer });
+  });
+  events.on('trip.updated', (trip) => {
+    if (trip.id === getOffer()?.tripId) closeOffer(getOffer().id);
+  });
+  events.on('error', ({ offerId, code, message }) => {
+    if (!offerId || offerId !== getOffer()?.id) return;
+    response = null;
+    if (code === 'ride_unavailable') return closeOffer(offerId, { isUnavailable: true });
+    store.setState({ isAcceptingOffer: false });
+    showNotice(message);
+  });
+
+  return {
+    getOffer,
+    receiveOffer,
+
+    acceptOffer(offerId) {
+      const { offer, connection, isAcceptingOffer } = store.getState();
+      if (offer?.id !== offerId || connection !== 'connected' || isAcceptingOffer) return;
+      store.setState({ isAcceptingOffer: true });
+      sendResponse('offer.accept', offerId);
+    },
+
+    declineOffer(offerId) {
+      sendResponse('offer.decline', offerId);
+      closeOffer(offerId);
+    },
+  };
+}

@@ -1,0 +1,73 @@
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+function getActionPath({ type, tripId }) {
+  return tripId ? `/trips/${tripId}/${type}` : `/shifts/${type}`;
+}
+
+/**
+ * Sends the outbox's entries one at a time, and retries transient failures indefinitely.
+ * Each callback receives an outcome, {response} or {refusal}. `onActionSettled` must remove or
+ * hold its entry.
+ */
+export function createOutboxSender({ outbox, api, signal }, { onActionSettled, onPingsSettled }) {
+  let activeRun = null;
+  let isRunRequested = false;
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let retryTimer;
+  signal.addEventListener('abort', () => clearTimeout(retryTimer));
+
+  async function postForOutcome(path, body) {
+    try {
+      return { response: await api.post(path, body) };
+    } catch (refusal) {
+      // After a 401 the entry waits for this driver's next sign-in.
+      if (refusal.isTransient || refusal.status === 401) throw refusal;
+      return { refusal };
+    }
+  }
+
+  async function sendEntry(entry) {
+    if (entry.action) {
+      const outcome = await postForOutcome(getActionPath(entry.action), entry.action.body);
+      if (!signal.aborted) await onActionSettled(entry, outcome);
+      return;
+    }
+    // More pings may be appended to the entry while the request is in flight.
+    const sentCount = entry.pings.length;
+    const outcome = await postForOutcome('/pings', { pings: entry.pings.slice(entry.sentCount) });
+    if (signal.aborted) return;
+    await outbox.updateEntry(entry, { sentCount });
+    await onPingsSettled(outcome);
+  }
+
+  async function sendEntries() {
+    clearTimeout(retryTimer);
+    try {
+      while (!signal.aborted && outbox.getNextEntry()) {
+        await sendEntry(outbox.getNextEntry());
+        retryDelayMs = MIN_RETRY_DELAY_MS;
+      }
+    } catch {
+      if (!signal.aborted) retryTimer = setTimeout(flushOutbox, retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    }
+  }
+
+  async function runWhileRequested() {
+    while (isRunRequested) {
+      isRunRequested = false;
+      await sendEntries();
+    }
+    activeRun = null;
+  }
+
+  /** Resolves once everything sendable is sent, or a request has failed. Never rejects. */
+  function flushOutbox() {
+    isRunRequested = true;
+    activeRun ??= runWhileRequested();
+    return activeRun;
+  }
+
+  return { flushOutbox };
+}

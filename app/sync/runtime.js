@@ -1,0 +1,123 @@
+import { Refusal } from '@flagfall/rules/refusals.js';
+import { isTripActive } from '@flagfall/rules/stages.js';
+import { createStore } from 'zustand/vanilla';
+import { createApiClient } from '../services/apiClient.js';
+import { createJsonStorage } from './jsonStorage.js';
+import { loadServerClock } from './serverClock.js';
+import { startSession } from './session.js';
+
+// The keychain outlives a reinstall, so this key, not the token, says who is signed in.
+const DRIVER_ID_KEY = 'driverId';
+export const REGISTRATION_DRAFT_KEY = 'registrationDraft';
+
+/**
+ * Creates the app's root object, which owns sign-in and sign-out. It uses no React, so the
+ * background location task can run it with no views mounted. device/platform.js lists `platform`.
+ */
+export function createRuntime(platform) {
+  const { tokenStore, location, files } = platform;
+  const storage = createJsonStorage(platform.storage, 'v1/');
+  const store = createStore(() => ({
+    isReady: false,
+    session: null,
+    signOutReason: null,
+    notice: null,
+  }));
+  let clock;
+  let cleanup = Promise.resolve();
+
+  function showNotice(message, tone = 'warning') {
+    store.setState({ notice: { message, tone } });
+  }
+
+  /** `keepsOutbox` preserves unsent work for this driver's next sign-in. */
+  function endSession(session, { signOutReason = null, keepsOutbox = false }) {
+    if (!session.signal.aborted) {
+      session.stop();
+      cleanup = Promise.allSettled([
+        storage.removeValue(DRIVER_ID_KEY),
+        tokenStore.deleteToken(),
+        files.deleteKeptFiles(),
+      ]);
+    }
+    store.setState({ session: null, signOutReason });
+    cleanup = Promise.allSettled([
+      cleanup,
+      session.storage.removeValues(keepsOutbox ? 'cache/' : ''),
+    ]);
+    return cleanup;
+  }
+
+  async function openSession(driverId, knownToken) {
+    let token = knownToken;
+    const session = await startSession({
+      driverId,
+      platform,
+      clock,
+      showNotice,
+      // Reading fails while an iPhone is locked; the request then fails as retryable.
+      getToken: async () => (token ??= await tokenStore.readToken()),
+      onUnauthorized({ message }) {
+        if (!session.signal.aborted)
+          endSession(session, { signOutReason: message, keepsOutbox: true });
+      },
+    });
+    return session;
+  }
+
+  async function restoreSession() {
+    clock = await loadServerClock(storage, platform.deviceClock);
+    const driverId = await storage.readValue(DRIVER_ID_KEY);
+    const session = driverId ? await openSession(driverId) : null;
+    store.setState({ isReady: true, session });
+  }
+
+  /** Sends the request that ends the session on the server, then clears the phone. */
+  async function leaveAccount(path, signOutReason) {
+    const { session } = store.getState();
+    if (isTripActive(session.store.getState().trip)) throw new Refusal('trip_active');
+    await session.actionQueue.flushOutbox();
+    if (session.store.getState().queuedActionCount > 0) {
+      const message = 'Your last trip hasn’t synced yet. Try again when you have signal.';
+      throw new Refusal('no_connection', { message });
+    }
+    await session.api.delete(path);
+    await endSession(session, { signOutReason });
+  }
+
+  const ready = restoreSession();
+
+  return {
+    platform,
+    store,
+    storage,
+    ready,
+    showNotice,
+    dismissNotice: () => store.setState({ notice: null }),
+    publicApi: createApiClient({ apiUrl: platform.apiUrl }),
+
+    /** Takes the {token, driver} that a sign-in or a registration returns. */
+    async signIn({ token, driver }) {
+      await cleanup;
+      await tokenStore.writeToken(token);
+      await storage.writeValue(DRIVER_ID_KEY, driver.id);
+      const session = await openSession(driver.id, token);
+      await session.refreshState();
+      if (!session.signal.aborted) store.setState({ session, signOutReason: null });
+      await Promise.allSettled([
+        storage.removeValue(REGISTRATION_DRAFT_KEY),
+        files.deleteKeptFiles(),
+      ]);
+    },
+
+    signOut: () => leaveAccount('/sessions/current'),
+    deleteAccount: () => leaveAccount('/me', 'We’ve received your request to delete your account.'),
+
+    async receiveFixes(fixes) {
+      await ready;
+      const { session } = store.getState();
+      if (session) await session.tracking.receiveFixes(fixes);
+      else if (!(await storage.readValue(DRIVER_ID_KEY))) await location.stopUpdates();
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { subscribeWithSelector } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+const INITIAL_STATE = {
+  // From `GET /me`. `driver` is null until the first snapshot has arrived.
+  driver: null,
+  vehicle: null,
+  documents: [],
+  city: null,
+  isSmsEnabled: false,
+  unreadNotificationCount: 0,
+
+  // The server's trip and shift, with the queued actions applied.
+  trip: null,
+  shift: null,
+  queuedActionCount: 0,
+  isPinRefused: false,
+
+  offer: null,
+  isAcceptingOffer: false,
+
+  // 'connecting' lasts only until the first attempt has succeeded or failed.
+  connection: 'connecting',
+  position: null,
+  isGpsStale: false,
+
+  messages: [],
+  unreadMessageCount: 0,
+};
+
+/** Creates the store that screens read. Only the modules of sync/ write to it. */
+export function createSessionStore() {
+  return createStore(subscribeWithSelector(() => INITIAL_STATE));
+}

@@ -1,0 +1,134 @@
+import { isActionAllowed } from '@flagfall/rules/stages.js';
+import { toIsoString } from '@flagfall/rules/time.js';
+
+const PIN_VERDICT_TIMEOUT_MS = 4000;
+
+export function createTripActions(session) {
+  const { store, clock, outbox, driverState, actionQueue, tracking, events, platform } = session;
+  let isQueueing = false;
+
+  function createAction(type, tripId, fields) {
+    const body = { actionId: platform.createId(), at: toIsoString(clock.now()), ...fields };
+    return { type, tripId, body };
+  }
+
+  /** Queues an action on the current trip. A repeated tap is ignored, and returns false. */
+  async function queueTripAction(type, fields) {
+    const { trip } = store.getState();
+    if (isQueueing || !trip || !isActionAllowed(trip, type)) return false;
+    isQueueing = true;
+    const action = createAction(type, trip.id, fields);
+    const bindsMeter = type === 'start' || type === 'complete';
+    // Both are appended in the same tick, so that no later ping can come between them.
+    await Promise.all([
+      bindsMeter && tracking.recordStagePing(action.body.at),
+      actionQueue.queueAction(action),
+    ]);
+    isQueueing = false;
+    return true;
+  }
+
+  /** Resolves to the action's refusal, or to undefined on success or if no answer comes in time. */
+  function waitForVerdict(actionId) {
+    if (store.getState().connection !== 'connected') return undefined;
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => onSettled({ actionId }), PIN_VERDICT_TIMEOUT_MS);
+      function onSettled(result) {
+        if (result.actionId !== actionId) return;
+        clearTimeout(timer);
+        events.off('actionSettled', onSettled);
+        resolve(result.refusal);
+      }
+      events.on('actionSettled', onSettled);
+    });
+  }
+
+  function findRefusedStart() {
+    return outbox.listActionEntries().find((entry) => entry.isPinRefused);
+  }
+
+  async function dismissTrip() {
+    const { trip } = store.getState();
+    if (!trip) return;
+    await driverState.updateSnapshot({ dismissedTripId: trip.id });
+    // An earlier trip may still await its cash confirmation.
+    session.refreshState();
+  }
+
+  return {
+    dismissTrip,
+
+    arriveAtPickup() {
+      const { lat, lng } = store.getState().position;
+      return queueTripAction('arrive', { lat, lng });
+    },
+
+    /** Rejects if the server refuses the PIN promptly. Otherwise the meter starts. */
+    async startTrip(pin) {
+      if (driverState.getUnverifiedActionId()) return;
+      const actionId = platform.createId();
+      driverState.setUnverifiedActionId(actionId);
+      await driverState.updateSnapshot({
+        meteredTripId: store.getState().trip?.id,
+        dismissedTripId: null,
+      });
+      const isQueued = await queueTripAction('start', { actionId, pin });
+      const refusal = isQueued && (await waitForVerdict(actionId));
+      driverState.setUnverifiedActionId(null);
+      if (refusal) throw refusal;
+    },
+
+    /** Resends a refused start with a new PIN and its original time. */
+    async correctPin(pin) {
+      const entry = findRefusedStart();
+      if (!entry) return;
+      const body = { ...entry.action.body, actionId: platform.createId(), pin };
+      await outbox.updateEntry(entry, { action: { ...entry.action, body }, isPinRefused: false });
+      actionQueue.flushOutbox();
+      const refusal = await waitForVerdict(body.actionId);
+      driverState.publish();
+      if (refusal) throw refusal;
+    },
+
+    /** Replaces a refused start and the trip's held actions with an `abandon`. */
+    async abandonTrip() {
+      const startEntry = findRefusedStart();
+      if (!startEntry) return;
+      const { tripId } = startEntry.action;
+      const isHeld = (entry) =>
+        entry !== startEntry &&
+        entry.action?.tripId === tripId &&
+        entry.action.type !== 'report-problem';
+      const completion = outbox
+        .listActionEntries()
+        .find((entry) => isHeld(entry) && entry.action.type === 'complete');
+      const action = createAction(
+        'abandon',
+        tripId,
+        completion && { at: completion.action.body.at },
+      );
+      await Promise.all([
+        outbox.updateEntry(startEntry, { action, isPinRefused: false }),
+        outbox.removeEntries(isHeld),
+      ]);
+      driverState.publish();
+      actionQueue.flushOutbox();
+    },
+
+    completeTrip: () => queueTripAction('complete'),
+
+    async cancelTrip(reason) {
+      if (await queueTripAction('cancel', { reason })) await dismissTrip();
+    },
+
+    confirmCash: () => queueTripAction('collect-cash'),
+
+    async reportUnpaid() {
+      if (await queueTripAction('report-unpaid')) await dismissTrip();
+    },
+
+    reportProblem(tripId, note) {
+      return actionQueue.queueAction(createAction('report-problem', tripId, { note }));
+    },
+  };
+}
