@@ -1,0 +1,50 @@
+import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
+import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
+import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { NoticeToast } from './components/NoticeToast.js';
+import { colors } from './constants/theme.js';
+import { RuntimeContext, useRuntimeState } from './context/RuntimeContext.js';
+import { SessionProvider } from './context/SessionContext.js';
+import { RootNavigator } from './navigation/RootNavigator.js';
+import { CrashScreen } from './screens/CrashScreen.js';
+
+const FONTS = { Barlow_500Medium, Barlow_600SemiBold, Barlow_700Bold, ...Ionicons.font };
+
+function AppContent() {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const isReady = useRuntimeState((state) => state.isReady);
+  const session = useRuntimeState((state) => state.session);
+  if (!isReady || !(areFontsLoaded || fontError)) return null;
+  return (
+    <SessionProvider key={session?.driverId} session={session}>
+      <RootNavigator />
+      <NoticeToast />
+    </SessionProvider>
+  );
+}
+
+export function App({ runtime }) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="light" />
+      <SafeAreaProvider>
+        <RuntimeContext value={runtime}>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <AppContent />
+          </ErrorBoundary>
+        </RuntimeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
+});

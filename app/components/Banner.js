@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { radii, tones } from '../constants/theme.js';
+import { Button } from './Button.js';
+import { Icon } from './Icon.js';
+import { Row } from './Layout.js';
+import { Text } from './Text.js';
+
+export function Banner({
+  icon = 'alert-circle',
+  message,
+  tone = 'warning',
+  actionTitle,
+  onAction,
+}) {
+  const { foreground, background } = tones[tone];
+  return (
+    <Row
+      role="alert"
+      aria-live="polite"
+      gap={10}
+      style={[styles.banner, { backgroundColor: background }]}
+    >
+      <Icon name={icon} size={20} color={foreground} />
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
+      {actionTitle && <Button variant="link" title={actionTitle} onPress={onAction} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: 14, borderRadius: radii.button },
+  message: { flex: 1, paddingVertical: 10 },
+});

@@ -1,0 +1,26 @@
+import { useIsDisconnected, useSessionState } from '../context/SessionContext.js';
+import { useDelayedFlag } from '../hooks/useDelayedFlag.js';
+import { Banner } from './Banner.js';
+
+// On a good connection an action syncs within this time, and the layout stays still.
+const SYNC_NOTICE_DELAY_MS = 1500;
+
+export function ConnectionBanner() {
+  const isDisconnected = useIsDisconnected();
+  const isMeterRunning = useSessionState((state) => state.trip?.status === 'in_progress');
+  const isSyncing = useSessionState((state) => state.queuedActionCount > 0 && !state.isPinRefused);
+  const isSyncSlow = useDelayedFlag(isSyncing, SYNC_NOTICE_DELAY_MS);
+  return (
+    <>
+      {isDisconnected && (
+        <Banner
+          icon="cloud-offline"
+          message={`No connection. ${isMeterRunning ? 'The meter keeps running.' : 'Reconnecting…'}`}
+        />
+      )}
+      {(isSyncSlow || (isSyncing && isDisconnected)) && (
+        <Banner icon="sync" tone="neutral" message="Syncing. Saved on this phone." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { IconCircle } from './IconCircle.js';
+import { Touchable } from './Touchable.js';
+
+export function describeUnread(label, count) {
+  return count > 0 ? `${label}, ${count} unread` : label;
+}
+
+export function IconButton({ label, onPress, isDisabled, color = 'text', style, ...circleProps }) {
+  return (
+    <Touchable
+      aria-label={describeUnread(label, circleProps.count)}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={style}
+    >
+      <IconCircle color={isDisabled ? 'divider' : color} {...circleProps} />
+    </Touchable>
+  );
+}

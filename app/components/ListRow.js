@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+import { IconCircle } from './IconCircle.js';
+import { Column, Row } from './Layout.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** A row of a feed: an icon, two lines of text, and `children` at the end. */
+export function ListRow({
+  icon,
+  iconColor,
+  iconBackground,
+  title,
+  titleVariant = 'strong',
+  subtitle,
+  onPress,
+  children,
+}) {
+  const content = (
+    <Row style={styles.row}>
+      <IconCircle icon={icon} color={iconColor} background={iconBackground} />
+      <Column isFlexible gap={2}>
+        <Text variant={titleVariant}>{title}</Text>
+        <Text variant="caption" color="muted">
+          {subtitle}
+        </Text>
+      </Column>
+      {children}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 9 },
+});

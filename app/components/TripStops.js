@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../constants/theme.js';
+import { IconCircle } from './IconCircle.js';
+import { Column, Row } from './Layout.js';
+import { Text } from './Text.js';
+
+function Stop({ icon, label, detail, address, hasConnector }) {
+  return (
+    <Row style={styles.stop}>
+      <Column isCentered gap={2}>
+        <IconCircle icon={icon} size={32} color="text" background="raised" />
+        {hasConnector && <View style={styles.connector} />}
+      </Column>
+      <Column isFlexible style={hasConnector && styles.spaced}>
+        <Text variant="overline" color="muted">
+          {detail ? `${label} · ${detail}` : label}
+        </Text>
+        <Text variant="strong" numberOfLines={2}>
+          {address}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+export function TripStops({ trip, pickupDetail, dropDetail }) {
+  return (
+    <View>
+      <Stop
+        icon="navigate"
+        label="Pickup"
+        detail={pickupDetail}
+        address={trip.pickupAddress}
+        hasConnector
+      />
+      <Stop icon="location" label="Drop-off" detail={dropDetail} address={trip.dropAddress} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stop: { alignItems: 'stretch' },
+  spaced: { paddingBottom: 10 },
+  connector: { flex: 1, width: 2, marginBottom: 2, backgroundColor: colors.amber },
+});

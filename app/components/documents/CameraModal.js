@@ -1,0 +1,63 @@
+import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
+import { useEffect } from 'react';
+import { Modal } from 'react-native';
+import { usePlatform } from '../../context/RuntimeContext.js';
+import { useSessionState } from '../../context/SessionContext.js';
+import { usePermission } from '../../hooks/usePermission.js';
+import { Button } from '../Button.js';
+import { EmptyState } from '../EmptyState.js';
+import { IconButton } from '../IconButton.js';
+import { Row } from '../Layout.js';
+import { Spinner } from '../QueryState.js';
+import { Screen } from '../Screen.js';
+import { Text } from '../Text.js';
+import { Viewfinder } from './Viewfinder.js';
+
+export function CameraModal({ type, onCapture, onChooseFile, onClose }) {
+  const { links } = usePlatform();
+  const { permission, requestPermission } = usePermission('camera');
+  // A modal would cover the offer sheet.
+  const hasOffer = useSessionState((state) => Boolean(state.offer));
+  useEffect(() => {
+    requestPermission();
+  }, [requestPermission]);
+
+  const header = (
+    <Row>
+      <IconButton icon="close" label="Close the camera" onPress={onClose} />
+      <Text role="heading" variant="heading">
+        {DOCUMENT_NAMES[type]}
+      </Text>
+    </Row>
+  );
+  return (
+    <Modal
+      visible={!hasOffer}
+      aria-label="Camera"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      {permission === 'granted' ? (
+        <Viewfinder type={type} header={header} onCapture={onCapture} />
+      ) : (
+        <Screen
+          header={header}
+          footer={<Button title="Choose a file instead" onPress={onChooseFile} />}
+        >
+          {permission === 'denied' ? (
+            <EmptyState
+              icon="camera-outline"
+              title="The camera is off"
+              message="Allow it for Flagfall in Settings, or choose a file that you already have."
+              actionTitle="Open Settings"
+              onAction={links.openSettings}
+            />
+          ) : (
+            <Spinner />
+          )}
+        </Screen>
+      )}
+    </Modal>
+  );
+}

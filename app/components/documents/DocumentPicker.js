@@ -1,0 +1,57 @@
+import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
+import { CAPTURE_HINTS } from '../../format/documents.js';
+import { formatFileSize } from '../../format/units.js';
+import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { Card } from '../Card.js';
+import { ErrorText } from '../forms/ErrorText.js';
+import { Icon } from '../Icon.js';
+import { Touchable } from '../Touchable.js';
+import { DocumentHeading } from './DocumentHeading.js';
+import { DocumentSourceButtons } from './DocumentSourceButtons.js';
+
+function ChosenFile({ type, file, onPress }) {
+  return (
+    <Touchable aria-label={`Replace ${DOCUMENT_NAMES[type].toLowerCase()}`} onPress={onPress}>
+      <DocumentHeading
+        type={type}
+        thumbnailUri={file.mimeType === 'image/jpeg' ? file.uri : null}
+        caption={`${file.name} · ${formatFileSize(file.sizeBytes)}`}
+      >
+        <Icon name="checkmark-circle" size={26} color="good" />
+      </DocumentHeading>
+    </Touchable>
+  );
+}
+
+/** Chooses a local `file` that the parent uploads later. */
+export function DocumentPicker({ type, file, errorMessage, onChange }) {
+  const replacement = useDisclosure();
+  const needsFile = !file || replacement.isOpen || Boolean(errorMessage);
+  const neutralBorder = needsFile ? 'amberMuted' : 'card';
+
+  function handleFile(newFile) {
+    replacement.close();
+    onChange(newFile);
+  }
+
+  return (
+    <Card
+      role="group"
+      aria-label={DOCUMENT_NAMES[type]}
+      border={errorMessage ? 'bad' : neutralBorder}
+      isCompact
+    >
+      {file ? (
+        <ChosenFile
+          type={type}
+          file={file}
+          onPress={replacement.isOpen ? replacement.close : replacement.open}
+        />
+      ) : (
+        <DocumentHeading type={type} caption={CAPTURE_HINTS[type]} />
+      )}
+      <ErrorText message={errorMessage} />
+      {needsFile && <DocumentSourceButtons type={type} onFile={handleFile} />}
+    </Card>
+  );
+}

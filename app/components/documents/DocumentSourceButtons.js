@@ -1,0 +1,63 @@
+import { useMutation } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
+import { usePlatform } from '../../context/RuntimeContext.js';
+import { getErrorMessage } from '../../format/errors.js';
+import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { Button } from '../Button.js';
+import { ErrorText } from '../forms/ErrorText.js';
+import { Row } from '../Layout.js';
+import { CameraModal } from './CameraModal.js';
+import { getAcceptedMimeTypes, prepareDocument } from './prepareDocument.js';
+
+/** "Take photo" and "Choose file". `onFile` receives the prepared document. */
+export function DocumentSourceButtons({ type, onFile }) {
+  const { files } = usePlatform();
+  const camera = useDisclosure();
+  const preparation = useMutation({
+    mutationFn: (source) => prepareDocument(files, type, source),
+    onSuccess: (file) => onFile(file),
+  });
+
+  function acceptSource(source) {
+    camera.close();
+    if (source) preparation.mutate(source);
+  }
+
+  const picking = useMutation({
+    mutationFn: () => files.pickFile(getAcceptedMimeTypes(type)),
+    onSuccess: acceptSource,
+  });
+  const error = picking.error ?? preparation.error;
+  const buttonProps = {
+    variant: 'outline',
+    textVariant: 'label',
+    isLoading: preparation.isPending,
+    style: styles.button,
+  };
+  return (
+    <>
+      <ErrorText message={error && getErrorMessage(error)} />
+      <Row gap={10}>
+        <Button icon="camera-outline" title="Take photo" onPress={camera.open} {...buttonProps} />
+        <Button
+          icon="folder-open-outline"
+          title="Choose file"
+          onPress={picking.mutate}
+          {...buttonProps}
+        />
+      </Row>
+      {camera.isOpen && (
+        <CameraModal
+          type={type}
+          onCapture={acceptSource}
+          onChooseFile={picking.mutate}
+          onClose={camera.close}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, minHeight: 48, paddingHorizontal: 4 },
+});

@@ -1,0 +1,103 @@
+import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
+import { useState } from 'react';
+import { useCity, useSessionState } from '../../context/SessionContext.js';
+import { formatClockTime, formatDate, toLocalDate } from '../../format/dates.js';
+import { describeDocument, getLatestDocuments } from '../../format/documents.js';
+import { getErrorMessage } from '../../format/errors.js';
+import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { useDocumentThumbnail, useDocumentUpload } from '../../services/documents.service.js';
+import { Badge } from '../Badge.js';
+import { Banner } from '../Banner.js';
+import { Button } from '../Button.js';
+import { Card } from '../Card.js';
+import { Text } from '../Text.js';
+import { Touchable } from '../Touchable.js';
+import { DocumentHeading } from './DocumentHeading.js';
+import { DocumentSourceButtons } from './DocumentSourceButtons.js';
+import { UploadProgress } from './UploadProgress.js';
+
+function describeDates({ state, expiresOn, submittedAt, reviewedAt }, city) {
+  if (state === 'approved' && expiresOn) return `Valid until ${formatDate(expiresOn)}`;
+  const time = reviewedAt ?? submittedAt;
+  return `${reviewedAt ? 'Reviewed' : 'Sent'} ${formatDate(toLocalDate(time, city), 'd MMM')}, ${formatClockTime(time, city)}`;
+}
+
+function DocumentUploader({ type }) {
+  const upload = useDocumentUpload(type);
+  const [progress, setProgress] = useState(0);
+  if (upload.isPending) return <UploadProgress ratio={progress} />;
+  return (
+    <>
+      {upload.error && (
+        <Banner
+          tone="bad"
+          message={getErrorMessage(upload.error)}
+          actionTitle={upload.error.isTransient ? 'Retry' : null}
+          onAction={() => upload.mutate(upload.variables)}
+        />
+      )}
+      <DocumentSourceButtons
+        type={type}
+        onFile={(file) => upload.mutate({ file, onProgress: setProgress })}
+      />
+    </>
+  );
+}
+
+function StoredDocument({ document, hasValidPredecessor }) {
+  const city = useCity();
+  const thumbnailUri = useDocumentThumbnail(document);
+  const uploader = useDisclosure();
+  const { type, rejectReason } = document;
+  const { label, tone, message } = describeDocument(document);
+  return (
+    <Card
+      role="group"
+      aria-label={DOCUMENT_NAMES[type]}
+      border={tone === 'bad' ? 'bad' : 'card'}
+      isCompact
+    >
+      <Touchable
+        aria-expanded={uploader.isOpen}
+        onPress={uploader.isOpen ? uploader.close : uploader.open}
+      >
+        <DocumentHeading
+          type={type}
+          thumbnailUri={thumbnailUri}
+          caption={describeDates(document, city)}
+        >
+          <Badge label={label} tone={tone} />
+        </DocumentHeading>
+      </Touchable>
+      {rejectReason && <Text>{rejectReason}</Text>}
+      {hasValidPredecessor && (
+        <Text variant="caption" color="muted">
+          Your approved one stays valid meanwhile.
+        </Text>
+      )}
+      {uploader.isOpen && <DocumentUploader type={type} />}
+      {!uploader.isOpen && message && (
+        <Button
+          title={rejectReason ? 'Upload again' : 'Upload the new one'}
+          onPress={uploader.open}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The driver's newest document of each type. Tapping one offers to replace it. */
+export function StoredDocuments() {
+  const documents = useSessionState((state) => state.documents);
+  const isValid = ({ state, daysUntilExpiry }) =>
+    state === 'approved' && (daysUntilExpiry ?? 0) >= 0;
+  return getLatestDocuments(documents).map((document) => (
+    <StoredDocument
+      key={document.id}
+      document={document}
+      hasValidPredecessor={documents.some(
+        (other) => other !== document && other.type === document.type && isValid(other),
+      )}
+    />
+  ));
+}

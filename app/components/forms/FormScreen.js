@@ -1,0 +1,38 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { Button } from '../Button.js';
+import { Dialog } from '../Dialog.js';
+import { Screen } from '../Screen.js';
+import { ScreenHeader } from '../ScreenHeader.js';
+import { SubmitButton } from './SubmitButton.js';
+
+/** A screen that saves `form`, and asks before unsaved changes are left behind. */
+export function FormScreen({ form, title, submitTitle = 'Save', children }) {
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
+
+  function discardChanges() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} />}
+      footer={isDirty && <SubmitButton form={form} title={submitTitle} />}
+    >
+      {children}
+      <Dialog
+        isOpen={Boolean(blockedAction)}
+        onClose={() => setBlockedAction(null)}
+        title="Discard your changes?"
+        message="They haven’t been saved."
+        actions={<Button variant="danger" title="Discard" onPress={discardChanges} />}
+        closeTitle="Keep editing"
+      />
+    </Screen>
+  );
+}

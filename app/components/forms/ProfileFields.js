@@ -1,0 +1,108 @@
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '../Layout.js';
+import { TextField } from './TextField.js';
+
+export function ContactFields({ form, isSmsEnabled, nextName }) {
+  return (
+    <>
+      <TextField
+        form={form}
+        name="fullName"
+        nextName="phone"
+        label="Full name"
+        icon="person-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField
+        form={form}
+        name="phone"
+        nextName="email"
+        label="Phone"
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="tel"
+      />
+      <TextField
+        form={form}
+        name="email"
+        nextName={nextName}
+        label={isSmsEnabled ? 'Email (optional)' : 'Email'}
+        icon="mail-outline"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+      />
+    </>
+  );
+}
+
+function FieldPair({ children: [first, second] }) {
+  return (
+    <Row style={styles.pair}>
+      <Column isFlexible>{first}</Column>
+      <Column isFlexible>{second}</Column>
+    </Row>
+  );
+}
+
+export function VehicleFields({ form }) {
+  return (
+    <>
+      <TextField
+        form={form}
+        name="make"
+        nextName="model"
+        label="Make"
+        icon="car-outline"
+        autoCapitalize="words"
+      />
+      <TextField
+        form={form}
+        name="model"
+        nextName="year"
+        label="Model"
+        icon="car-sport-outline"
+        autoCapitalize="words"
+      />
+      <FieldPair>
+        <TextField
+          form={form}
+          name="year"
+          nextName="seats"
+          label="Year"
+          icon="calendar-outline"
+          inputMode="numeric"
+          completeLength={4}
+        />
+        <TextField
+          form={form}
+          name="seats"
+          nextName="colour"
+          label="Seats"
+          icon="people-outline"
+          inputMode="numeric"
+          completeLength={1}
+        />
+      </FieldPair>
+      <TextField
+        form={form}
+        name="colour"
+        nextName="plate"
+        label="Colour"
+        icon="color-palette-outline"
+      />
+      <TextField
+        form={form}
+        name="plate"
+        label="Plate"
+        icon="barcode-outline"
+        autoCapitalize="characters"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'flex-start' },
+});

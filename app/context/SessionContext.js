@@ -1,0 +1,41 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { createContext, use, useState } from 'react';
+import { useStore } from 'zustand';
+import { createQueryCache } from '../services/queryCache.js';
+import { createSessionStore } from '../sync/sessionStore.js';
+
+const SessionContext = createContext(null);
+const signedOutStore = createSessionStore();
+
+/** Provides `session`, which is null while signed out. Key it by driver, so that no cache is shared. */
+export function SessionProvider({ session, children }) {
+  const [{ client, persistOptions }] = useState(() => createQueryCache(session));
+  return (
+    <SessionContext value={session}>
+      <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+        {children}
+      </PersistQueryClientProvider>
+    </SessionContext>
+  );
+}
+
+export function useSession() {
+  return use(SessionContext);
+}
+
+/** Re-renders only when the selected value changes. */
+export function useSessionState(selector) {
+  return useStore(useSession()?.store ?? signedOutStore, selector);
+}
+
+export function useDriver() {
+  return useSessionState((state) => state.driver);
+}
+
+export function useCity() {
+  return useSessionState((state) => state.city);
+}
+
+export function useIsDisconnected() {
+  return useSessionState((state) => state.connection === 'disconnected');
+}

@@ -1,0 +1,57 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+// Times are shown in the city's zone. A `date` is a calendar date there, as YYYY-MM-DD.
+
+const formattersByTimeZone = new Map();
+
+function getLocalFields(time, { timeZone }) {
+  if (!formattersByTimeZone.has(timeZone)) {
+    const fields = {
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    };
+    formattersByTimeZone.set(
+      timeZone,
+      new Intl.DateTimeFormat('en-GB', { ...fields, hourCycle: 'h23', timeZone }),
+    );
+  }
+  const text = formattersByTimeZone.get(timeZone).format(new Date(time));
+  const [day, month, year, hour, minute] = text.match(/\d+/g);
+  return { date: `${year}-${month}-${day}`, clockTime: `${hour}:${minute}` };
+}
+
+export function toLocalDate(time, city) {
+  return getLocalFields(time, city).date;
+}
+
+export function formatClockTime(time, city) {
+  return getLocalFields(time, city).clockTime;
+}
+
+export function formatDate(date, pattern = 'd MMM yyyy') {
+  return format(parseISO(date), pattern);
+}
+
+/** Returns "Today", "Yesterday" or a date such as "Mon 4 Jan". */
+export function formatDayHeading(date, today) {
+  const daysAgo = differenceInCalendarDays(parseISO(today), parseISO(date));
+  if (daysAgo === 0) return 'Today';
+  if (daysAgo === 1) return 'Yesterday';
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+}
+
+export function formatDateRange(from, to) {
+  if (from === to) return formatDate(from, 'd MMM');
+  const isSameMonth = from.slice(0, 7) === to.slice(0, 7);
+  return `${formatDate(from, isSameMonth ? 'd' : 'd MMM')} – ${formatDate(to, 'd MMM')}`;
+}
+
+/** The inverse of date-fns's `parseISO` for a calendar date. */
+export function toDateString(day) {
+  return format(day, 'yyyy-MM-dd');
+}

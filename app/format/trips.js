@@ -1,0 +1,45 @@
+import { NO_SHOW_REASON, PIN_UNAVAILABLE_REASON } from '@flagfall/rules/stages.js';
+
+export const PAYMENT_METHOD_NAMES = { cash: 'Cash', online: 'Online' };
+
+export const DRIVER_CANCEL_REASONS = {
+  [NO_SHOW_REASON]: 'Passenger didn’t show',
+  passenger_asked: 'Passenger asked me to cancel',
+  pickup_unreachable: 'I can’t reach the pickup',
+  vehicle_problem: 'Problem with my vehicle',
+  over_capacity: 'Too many people or bags',
+  unsafe: 'I don’t feel safe',
+};
+
+const CANCEL_REASONS = new Map([
+  ...Object.entries(DRIVER_CANCEL_REASONS),
+  [PIN_UNAVAILABLE_REASON, 'No PIN, sent to dispatch for review'],
+]);
+
+const CANCELLING_PARTIES = {
+  driver: 'You cancelled',
+  passenger: 'The passenger cancelled',
+  dispatch: 'Dispatch cancelled',
+};
+
+export function describeCancellation({ cancelReason, cancelledBy }) {
+  return CANCEL_REASONS.get(cancelReason) ?? CANCELLING_PARTIES[cancelledBy];
+}
+
+/** Returns the props of a Badge for a completed trip's payment. */
+export function describePayment({ paymentMethod, paymentState, isReportedUnpaid }) {
+  if (paymentState === 'cash_collected') return { label: 'Cash collected', tone: 'good' };
+  if (paymentState === 'paid') return { label: 'Paid online', tone: 'good' };
+  if (paymentMethod === 'online') return { label: 'Added to your balance', tone: 'good' };
+  if (isReportedUnpaid) return { label: 'Reported unpaid', tone: 'bad' };
+  return { label: 'Not collected yet', tone: 'warning' };
+}
+
+export const ENDED_TRIP_BADGES = {
+  completed: { label: 'Completed', tone: 'warning' },
+  cancelled: { label: 'Cancelled', tone: 'bad' },
+};
+
+export function getTripEndTime(trip) {
+  return trip.completedAt ?? trip.cancelledAt;
+}

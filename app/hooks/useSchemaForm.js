@@ -1,0 +1,26 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { getErrorMessage } from '../format/errors.js';
+
+/** Shows each of a refusal's `fields` beside its input, and anything else as the form's error. */
+export function showFormError(form, error) {
+  const fieldErrors = Object.entries(error.details?.fields ?? {});
+  const ownErrors = fieldErrors.filter(([name]) => name in form.getValues());
+  for (const [name, message] of ownErrors) form.setError(name, { type: 'server', message });
+  if (ownErrors.length === 0) {
+    form.setError('root', { message: getErrorMessage(error) });
+  }
+}
+
+/** Returns react-hook-form's object with `submit`, which calls `onSubmit` with the parsed values. */
+export function useSchemaForm({ schema, defaultValues, onSubmit }) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' });
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      showFormError(form, error);
+    }
+  });
+  return { ...form, submit };
+}

@@ -1,0 +1,31 @@
+import { codeSignInSchema, passwordResetSchema } from '@flagfall/rules/schemas/accounts.js';
+import { CodeField, ResendCodeButton } from '../../components/forms/CodeField.js';
+import { SubmitButton } from '../../components/forms/SubmitButton.js';
+import { PasswordField } from '../../components/forms/TextField.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useCodeRequest, usePasswordReset, useSignIn } from '../../services/auth.service.js';
+import { AuthShell } from './AuthShell.js';
+
+export function CodeSignInScreen({ route }) {
+  const { identifier, isPasswordReset } = route.params;
+  const signIn = useSignIn();
+  const passwordReset = usePasswordReset();
+  const codeRequest = useCodeRequest();
+  const form = useSchemaForm({
+    schema: isPasswordReset ? passwordResetSchema : codeSignInSchema,
+    defaultValues: { identifier, code: '', password: '' },
+    onSubmit: isPasswordReset ? passwordReset.mutateAsync : signIn.mutateAsync,
+  });
+
+  return (
+    <AuthShell
+      title={isPasswordReset ? 'Reset your password' : 'Enter your code'}
+      subtitle={`If ${identifier} is a confirmed contact, we’ve sent it a 6-digit code.`}
+    >
+      <CodeField form={form} />
+      {isPasswordReset && <PasswordField form={form} label="New password" isNew />}
+      <SubmitButton form={form} title={isPasswordReset ? 'Save and sign in' : 'Sign in'} />
+      <ResendCodeButton mutation={codeRequest} recipient={identifier} />
+    </AuthShell>
+  );
+}

@@ -1,0 +1,44 @@
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../../components/Banner.js';
+import { Button } from '../../components/Button.js';
+import { Column } from '../../components/Layout.js';
+import { Logo } from '../../components/Logo.js';
+import { Text } from '../../components/Text.js';
+import { sizes } from '../../constants/theme.js';
+import { useRuntimeState } from '../../context/RuntimeContext.js';
+import { CityIllustration } from './CityIllustration.js';
+
+const MIN_HERO_WIDTH = 380;
+
+export function WelcomeScreen({ navigation }) {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const signOutReason = useRuntimeState((state) => state.signOutReason);
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.page}>
+      <Column gap={16} style={[styles.illustration, { paddingTop: insets.top + 20 }]}>
+        <CityIllustration />
+        <Logo />
+        {signOutReason && <Banner icon="information-circle" message={signOutReason} />}
+      </Column>
+      <Column gap={12} style={[styles.content, { paddingBottom: insets.bottom + 20 }]}>
+        <Text role="heading" variant={width < MIN_HERO_WIDTH ? 'title' : 'hero'}>
+          {'Your hours.\nEvery fare counted.'}
+        </Text>
+        <Text color="muted" style={styles.pitch}>
+          See what you keep before you accept, and finish every trip, with or without signal.
+        </Text>
+        <Button title="Create account" onPress={() => navigation.navigate('Register')} />
+        <Button variant="outline" title="Sign in" onPress={() => navigation.navigate('SignIn')} />
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+  illustration: { flexGrow: 1, minHeight: 220, paddingHorizontal: sizes.pagePadding },
+  content: { paddingHorizontal: sizes.pagePadding },
+  pitch: { marginBottom: 10, fontSize: 17, lineHeight: 22 },
+});

@@ -1,0 +1,91 @@
+import { getFirstName } from '@flagfall/rules/contacts.js';
+import { MAX_MESSAGE_LENGTH, messageBodySchema } from '@flagfall/rules/schemas/trips.js';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { TextInput } from '../../components/forms/TextInput.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { colors, radii, sizes } from '../../constants/theme.js';
+import { useSession } from '../../context/SessionContext.js';
+
+const QUICK_REPLIES = ['On my way', 'Arrived', 'In traffic', 'Where are you?'];
+const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 100;
+
+export function Composer({ trip }) {
+  const { chat } = useSession();
+  const [draft, setDraft] = useState('');
+  const { data: body } = messageBodySchema.safeParse(draft);
+  const length = draft.trim().length;
+  const label = `Message ${getFirstName(trip.passengerName)}`;
+
+  function sendDraft() {
+    if (!body) return;
+    chat.sendMessage(body);
+    setDraft('');
+  }
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.replyScroller}
+        contentContainerStyle={styles.replies}
+      >
+        {QUICK_REPLIES.map((reply) => (
+          <Button
+            key={reply}
+            variant="outline"
+            textVariant="label"
+            title={reply}
+            onPress={() => chat.sendMessage(reply)}
+            style={styles.reply}
+          />
+        ))}
+      </ScrollView>
+      {length > COUNTER_THRESHOLD && (
+        <Text variant="caption" align="right" color={body ? 'muted' : 'bad'}>
+          {`${body ? '' : 'Too long: '}${length} of ${MAX_MESSAGE_LENGTH} characters`}
+        </Text>
+      )}
+      <Row gap={10}>
+        <TextInput
+          aria-label={label}
+          placeholder={label}
+          value={draft}
+          onChangeText={setDraft}
+          returnKeyType="send"
+          submitBehavior="submit"
+          onSubmitEditing={sendDraft}
+          style={styles.input}
+        />
+        <IconButton
+          icon="send"
+          label="Send"
+          size={52}
+          color="onAmber"
+          background={body ? 'amber' : 'amberMuted'}
+          isDisabled={!body}
+          onPress={sendDraft}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  replyScroller: { flexGrow: 0, marginHorizontal: -sizes.pagePadding },
+  replies: { gap: 8, paddingHorizontal: sizes.pagePadding, paddingBottom: 4 },
+  reply: { minHeight: sizes.touchTarget, paddingHorizontal: 15, borderRadius: radii.pill },
+  input: {
+    minHeight: 52,
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState.js';
+import { Column } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { colors, sizes } from '../../constants/theme.js';
+import { useCity } from '../../context/SessionContext.js';
+import { formatClockTime } from '../../format/dates.js';
+
+const DELIVERY_LABELS = { sending: 'Sending…', sent: 'Sent', failed: 'Not sent' };
+const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 1 };
+
+function MessageStatus({ message, onRetry }) {
+  const time = formatClockTime(message.sentAt, useCity());
+  if (message.delivery === 'failed' && onRetry) {
+    return (
+      <Touchable onPress={() => onRetry(message)} style={styles.retry}>
+        <Text variant="label" color="bad">
+          Not sent ·{' '}
+          <Text variant="label" color="bad" style={styles.underlined}>
+            Retry
+          </Text>
+        </Text>
+      </Touchable>
+    );
+  }
+  return (
+    <Text variant="caption" color="muted">
+      {message.sender === 'driver' ? `${time} · ${DELIVERY_LABELS[message.delivery]}` : time}
+    </Text>
+  );
+}
+
+function MessageBubble({ message, onRetry }) {
+  const isOwn = message.sender === 'driver';
+  return (
+    <Column gap={3} style={[styles.message, isOwn && styles.ownMessage]}>
+      <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.passengerBubble]}>
+        <Text selectable color={isOwn ? 'onAmber' : 'text'} style={styles.body}>
+          {message.body}
+        </Text>
+      </View>
+      <MessageStatus message={message} onRetry={onRetry} />
+    </Column>
+  );
+}
+
+/** Without `onRetry` the chat is read-only. */
+export function MessageList({ messages, onRetry }) {
+  if (messages.length === 0) {
+    const message = onRetry
+      ? 'Tap a quick reply to let your passenger know where you are.'
+      : 'Nothing was sent on this trip.';
+    return <EmptyState icon="chatbubbles-outline" title="No messages" message={message} />;
+  }
+  return (
+    <FlashList
+      data={messages}
+      keyExtractor={(message) => message.id}
+      renderItem={({ item }) => <MessageBubble message={item} onRetry={onRetry} />}
+      maintainVisibleContentPosition={SCROLL_BEHAVIOR}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignItems: 'flex-start', paddingHorizontal: sizes.pagePadding, paddingVertical: 5 },
+  ownMessage: { alignItems: 'flex-end' },
+  bubble: { maxWidth: '80%', paddingHorizontal: 14, paddingVertical: 10, borderRadius: 18 },
+  ownBubble: { borderBottomRightRadius: 4, backgroundColor: colors.amber },
+  passengerBubble: { borderBottomLeftRadius: 4, backgroundColor: colors.card },
+  body: { fontSize: 17, lineHeight: 22 },
+  retry: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -8 },
+  underlined: { textDecorationLine: 'underline' },
+});

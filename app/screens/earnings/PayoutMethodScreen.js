@@ -1,0 +1,75 @@
+import { payoutMethodInputSchema } from '@flagfall/rules/schemas/payouts.js';
+import { useController } from 'react-hook-form';
+import { FormScreen } from '../../components/forms/FormScreen.js';
+import { PasswordField, TextField } from '../../components/forms/TextField.js';
+import { GroupRow, RowGroup } from '../../components/RowGroup.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { Text } from '../../components/Text.js';
+import { useDriver } from '../../context/SessionContext.js';
+import { formatAccount, PAYOUT_KIND_NAMES } from '../../format/payouts.js';
+import { useFinishEditing } from '../../hooks/useFinishEditing.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useEarnings } from '../../services/earnings.service.js';
+import { usePayoutMethodUpdate } from '../../services/payouts.service.js';
+
+const KIND_OPTIONS = Object.entries(PAYOUT_KIND_NAMES).map(([value, label]) => ({ value, label }));
+const ACCOUNT_LABELS = { bank: 'Account number or IBAN', wallet: 'Wallet number or ID' };
+
+export function PayoutMethodScreen() {
+  const savedMethod = useEarnings('day').data?.payoutMethod;
+  const update = usePayoutMethodUpdate();
+  const finishEditing = useFinishEditing('Payout method saved.');
+  const form = useSchemaForm({
+    schema: payoutMethodInputSchema,
+    defaultValues: { kind: 'bank', holderName: useDriver().fullName, accountRef: '', password: '' },
+    onSubmit: (method) => update.mutateAsync(method).then(finishEditing),
+  });
+  const { value: kind, onChange: setKind } = useController({
+    control: form.control,
+    name: 'kind',
+  }).field;
+
+  return (
+    <FormScreen form={form} title="Payout method">
+      {savedMethod && (
+        <RowGroup>
+          <GroupRow
+            icon="card-outline"
+            title={formatAccount(savedMethod)}
+            subtitle={savedMethod.holderName}
+          />
+        </RowGroup>
+      )}
+      <Text color="muted">
+        {savedMethod
+          ? 'Enter another account to replace it. A payout that is on its way keeps the old one.'
+          : 'Where should we send your payouts?'}
+      </Text>
+      <SegmentedControl
+        label="Account type"
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={setKind}
+      />
+      <TextField
+        form={form}
+        name="holderName"
+        nextName="accountRef"
+        label="Account holder"
+        icon="person-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField
+        form={form}
+        name="accountRef"
+        nextName="password"
+        label={ACCOUNT_LABELS[kind]}
+        icon="card-outline"
+        autoComplete="off"
+        autoCapitalize="none"
+      />
+      <PasswordField form={form} hint="To make sure it’s you." />
+    </FormScreen>
+  );
+}

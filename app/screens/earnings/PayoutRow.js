@@ -1,0 +1,28 @@
+import { formatMoney } from '@flagfall/rules/money.js';
+import { Badge } from '../../components/Badge.js';
+import { ListRow } from '../../components/ListRow.js';
+import { useCity } from '../../context/SessionContext.js';
+import { formatDate, toLocalDate } from '../../format/dates.js';
+import { formatAccount } from '../../format/payouts.js';
+
+const STATE_BADGES = {
+  requested: { label: 'Requested', tone: 'warning' },
+  processing: { label: 'Processing', tone: 'warning' },
+  paid: { label: 'Paid', tone: 'good' },
+  failed: { label: 'Failed', tone: 'bad' },
+};
+
+export function PayoutRow({ payout }) {
+  const city = useCity();
+  const isFailed = payout.state === 'failed';
+  const date = formatDate(toLocalDate(payout.requestedAt, city), 'd MMM');
+  return (
+    <ListRow
+      icon={isFailed ? 'arrow-undo' : 'arrow-up'}
+      title={formatMoney(payout.amount, city)}
+      subtitle={`${date} · ${isFailed ? 'Returned to your balance' : formatAccount(payout)}`}
+    >
+      <Badge {...STATE_BADGES[payout.state]} />
+    </ListRow>
+  );
+}

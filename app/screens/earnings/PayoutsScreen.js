@@ -1,0 +1,28 @@
+import { EmptyState } from '../../components/EmptyState.js';
+import { PagedList } from '../../components/PagedList.js';
+import { Screen } from '../../components/Screen.js';
+import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { usePayouts } from '../../services/payouts.service.js';
+import { PayoutRow } from './PayoutRow.js';
+
+const getRequestTime = (payout) => payout.requestedAt;
+
+export function PayoutsScreen() {
+  return (
+    <Screen isScrollable={false} header={<ScreenHeader title="Payouts" />}>
+      <PagedList
+        query={usePayouts()}
+        listName="payouts"
+        getTime={getRequestTime}
+        renderItem={(payout) => <PayoutRow payout={payout} />}
+        emptyState={
+          <EmptyState
+            icon="card-outline"
+            title="No payouts yet"
+            message="Request one from Earnings, and follow it here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

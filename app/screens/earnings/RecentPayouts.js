@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button.js';
+import { Column, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { usePayouts } from '../../services/payouts.service.js';
+import { PayoutRow } from './PayoutRow.js';
+
+const RECENT_PAYOUT_COUNT = 3;
+
+export function RecentPayouts() {
+  const navigation = useNavigation();
+  const payouts = usePayouts().data?.pages[0].payouts.slice(0, RECENT_PAYOUT_COUNT);
+  return (
+    <Column>
+      <Row isSpread>
+        <Text role="heading" variant="subheading">
+          Payouts
+        </Text>
+        <Button variant="link" title="See all" onPress={() => navigation.navigate('Payouts')} />
+      </Row>
+      {payouts?.map((payout) => (
+        <PayoutRow key={payout.id} payout={payout} />
+      ))}
+      {payouts?.length === 0 && (
+        <Text color="muted">Payouts that you request will be listed here.</Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,105 @@
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { Dialog } from '../../components/Dialog.js';
+import { Icon } from '../../components/Icon.js';
+import { GroupRow, RadioRow, RowGroup } from '../../components/RowGroup.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { colors, radii, sizes } from '../../constants/theme.js';
+import { formatDateRange, toDateString } from '../../format/dates.js';
+import { useToday } from '../../hooks/useToday.js';
+import { RangeCalendar } from './RangeCalendar.js';
+
+export const ALL_DATES = { label: 'All dates' };
+
+function listPresets(today) {
+  const day = parseISO(today);
+  const yesterday = toDateString(addDays(day, -1));
+  return [
+    ALL_DATES,
+    { label: 'Today', from: today, to: today },
+    { label: 'Yesterday', from: yesterday, to: yesterday },
+    { label: 'This week', from: toDateString(startOfISOWeek(day)) },
+    { label: 'This month', from: toDateString(startOfMonth(day)) },
+  ];
+}
+
+/** Chooses {label, from, to} from presets or a calendar. */
+export function DateFilter({ value, onChange }) {
+  const today = useToday();
+  const [view, setView] = useState(null);
+  const [range, setRange] = useState(null);
+
+  function chooseRange(newValue) {
+    setView(null);
+    onChange(newValue);
+  }
+
+  const rangeLabel = range && formatDateRange(range.from, range.to);
+  const applyButton = (
+    <Button
+      title={range ? `Show ${rangeLabel}` : 'Tap the first and last day'}
+      isDisabled={!range}
+      onPress={() => chooseRange({ ...range, label: rangeLabel })}
+    />
+  );
+  return (
+    <>
+      <Touchable
+        aria-label={`Dates: ${value.label}`}
+        onPress={() => setView('presets')}
+        style={styles.chip}
+      >
+        <Icon name="calendar-outline" size={18} />
+        <Text numberOfLines={1}>{value.label}</Text>
+        <Icon name="chevron-down" size={16} color="text" />
+      </Touchable>
+      <Dialog
+        isOpen={Boolean(view)}
+        onClose={() => setView(null)}
+        title="Show trips from"
+        actions={view === 'calendar' && applyButton}
+      >
+        {view === 'calendar' ? (
+          <RangeCalendar today={today} range={range} onChange={setRange} />
+        ) : (
+          <RowGroup>
+            {listPresets(today).map((preset) => (
+              <RadioRow
+                key={preset.label}
+                title={preset.label}
+                isSelected={preset.label === value.label}
+                onPress={() => chooseRange(preset)}
+              />
+            ))}
+            <GroupRow
+              icon="calendar-outline"
+              title="Choose dates"
+              onPress={() => setView('calendar')}
+            />
+          </RowGroup>
+        )}
+      </Dialog>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '62%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 7,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,33 @@
+import { Badge } from '../../components/Badge.js';
+import { Card } from '../../components/Card.js';
+import { Divider, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+
+const FLAG_TITLES = {
+  estimated_fare: 'Estimated fare',
+  late_stage: 'Cancelled while you had no signal',
+  pin_unavailable: 'Driven without a PIN',
+  unpaid: 'Passenger didn’t pay',
+  problem: 'Your report',
+};
+
+export function FlagCard({ flag: { reason, note, answer } }) {
+  return (
+    <Card gap={8}>
+      <Row isSpread>
+        <Text variant="strong">{FLAG_TITLES[reason]}</Text>
+        {answer ? <Badge label="Answered" tone="good" /> : <Badge label="In review" />}
+      </Row>
+      {note && <Text color="muted">{note}</Text>}
+      {answer && (
+        <>
+          <Divider />
+          <Text variant="overline" color="muted">
+            Dispatch
+          </Text>
+          <Text>{answer}</Text>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,104 @@
+import { addMonths } from 'date-fns/addMonths';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton.js';
+import { Column, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { colors, radii, sizes } from '../../constants/theme.js';
+import { formatDate, toDateString } from '../../format/dates.js';
+
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const CELL_WIDTH_PERCENT = 14.28;
+
+/** A tap after a single day completes the range; any other tap starts a new one. */
+function extendRange(range, date) {
+  if (!range || range.from !== range.to) return { from: date, to: date };
+  return date < range.from ? { from: date, to: range.to } : { from: range.from, to: date };
+}
+
+function DayCell({ date, range, isDisabled, onPress }) {
+  const isEndpoint = date === range?.from || date === range?.to;
+  const isInRange = Boolean(range) && date >= range.from && date <= range.to;
+  const enabledColor = isEndpoint ? 'onAmber' : 'text';
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isInRange}
+      aria-label={formatDate(date, 'd MMMM yyyy')}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.cell, isInRange && styles.inRange, isEndpoint && styles.endpoint]}
+    >
+      <Text color={isDisabled ? 'divider' : enabledColor}>{formatDate(date, 'd')}</Text>
+    </Touchable>
+  );
+}
+
+export function RangeCalendar({ today, range, onChange }) {
+  const [monthOffset, setMonthOffset] = useState(0);
+  const monthStart = addMonths(startOfMonth(parseISO(today)), monthOffset);
+  const dates = eachDayOfInterval({ start: monthStart, end: endOfMonth(monthStart) }).map(
+    toDateString,
+  );
+  return (
+    <Column gap={8}>
+      <Row isSpread>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => setMonthOffset(monthOffset - 1)}
+        />
+        <Text variant="strong">{formatDate(dates[0], 'MMMM yyyy')}</Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          isDisabled={monthOffset === 0}
+          onPress={() => setMonthOffset(monthOffset + 1)}
+        />
+      </Row>
+      <Row gap={0} style={styles.grid}>
+        {WEEKDAYS.map((weekday) => (
+          <Text
+            key={weekday}
+            variant="caption"
+            color="muted"
+            align="center"
+            numberOfLines={1}
+            style={styles.weekday}
+          >
+            {weekday}
+          </Text>
+        ))}
+        <View style={{ width: `${(getISODay(monthStart) - 1) * CELL_WIDTH_PERCENT}%` }} />
+        {dates.map((date) => (
+          <DayCell
+            key={date}
+            date={date}
+            range={range}
+            isDisabled={date > today}
+            onPress={() => onChange(extendRange(range, date))}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexWrap: 'wrap' },
+  weekday: { width: `${CELL_WIDTH_PERCENT}%`, paddingBottom: 4 },
+  cell: {
+    width: `${CELL_WIDTH_PERCENT}%`,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  inRange: { backgroundColor: colors.amberTint },
+  endpoint: { borderRadius: radii.field, backgroundColor: colors.amber },
+});

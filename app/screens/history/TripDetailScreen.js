@@ -1,0 +1,82 @@
+import { getFirstName } from '@flagfall/rules/contacts.js';
+import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge.js';
+import { FareBreakdown } from '../../components/FareBreakdown.js';
+import { RideMap } from '../../components/map/RideMap.js';
+import { QueryState } from '../../components/QueryState.js';
+import { GroupRow, RowGroup } from '../../components/RowGroup.js';
+import { Screen } from '../../components/Screen.js';
+import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { Stars } from '../../components/Stars.js';
+import { radii } from '../../constants/theme.js';
+import { describePayment } from '../../format/trips.js';
+import { useTripDetail } from '../../services/trips.service.js';
+import { CancellationCard } from '../ride/CancellationCard.js';
+import { ProblemReport } from '../ride/ProblemReport.js';
+import { FlagCard } from './FlagCard.js';
+import { TripTimeline } from './TripTimeline.js';
+
+function DrivenRouteMap({ trip }) {
+  // Without a track, the planned route is drawn dashed.
+  const route =
+    trip.track?.length > 1 ? { coordinates: trip.track } : { ...trip.route, isApproximate: true };
+  return (
+    <View style={styles.map}>
+      <RideMap
+        isInteractive={false}
+        pickup={getPickup(trip)}
+        dropOff={getDropOff(trip)}
+        route={route}
+      />
+    </View>
+  );
+}
+
+export function TripDetailScreen({ navigation, route }) {
+  const { tripId } = route.params;
+  const query = useTripDetail(tripId);
+  return (
+    <Screen header={<ScreenHeader title="Trip" />} onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {({ trip, flags }) => (
+          <>
+            <DrivenRouteMap trip={trip} />
+            <TripTimeline trip={trip} />
+            {trip.status === 'completed' && <FareBreakdown trip={trip} />}
+            {trip.status === 'cancelled' && <CancellationCard trip={trip} />}
+            <RowGroup>
+              {trip.status === 'completed' && (
+                <GroupRow
+                  icon="cash-outline"
+                  title="Payment"
+                  accessory={<Badge {...describePayment(trip)} />}
+                />
+              )}
+              {trip.ratingByPassenger && (
+                <GroupRow
+                  icon="star-outline"
+                  title="Rating"
+                  accessory={<Stars rating={trip.ratingByPassenger} size={18} />}
+                />
+              )}
+              <GroupRow
+                icon="chatbubble-ellipses-outline"
+                title={`Chat with ${getFirstName(trip.passengerName)}`}
+                onPress={() => navigation.navigate('Chat', { tripId })}
+              />
+            </RowGroup>
+            {flags.map((flag) => (
+              <FlagCard key={flag.id} flag={flag} />
+            ))}
+            <ProblemReport tripId={tripId} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 220, overflow: 'hidden', borderRadius: radii.card },
+});

@@ -1,0 +1,44 @@
+import { Badge } from '../../components/Badge.js';
+import { Card } from '../../components/Card.js';
+import { Column, Divider, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { TripStops } from '../../components/TripStops.js';
+import { useCity } from '../../context/SessionContext.js';
+import { formatClockTime, formatDayHeading, toLocalDate } from '../../format/dates.js';
+import { ENDED_TRIP_BADGES, getTripEndTime } from '../../format/trips.js';
+import { useToday } from '../../hooks/useToday.js';
+
+export function TripTimeline({ trip }) {
+  const city = useCity();
+  const today = useToday();
+  const badge = ENDED_TRIP_BADGES[trip.status];
+  const stages = [
+    { label: 'Accepted', time: trip.acceptedAt },
+    { label: 'Arrived', time: trip.arrivedAt },
+    { label: 'Started', time: trip.startedAt },
+    { label: 'Ended', time: getTripEndTime(trip) },
+  ].filter(({ time }) => time);
+
+  return (
+    <Card>
+      <Row isSpread>
+        <Text variant="subheading">
+          {formatDayHeading(toLocalDate(stages.at(-1).time, city), today)}
+        </Text>
+        {badge && <Badge {...badge} />}
+      </Row>
+      <TripStops trip={trip} />
+      <Divider />
+      <Row gap={4}>
+        {stages.map(({ label, time }) => (
+          <Column key={label} accessible isFlexible>
+            <Text variant="strong">{formatClockTime(time, city)}</Text>
+            <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
+              {label}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}

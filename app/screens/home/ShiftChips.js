@@ -1,0 +1,64 @@
+import { formatMoney } from '@flagfall/rules/money.js';
+import { SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../components/Icon.js';
+import { Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { colors, radii, sizes } from '../../constants/theme.js';
+import { useCity, useSessionState } from '../../context/SessionContext.js';
+import { formatDuration, NO_DATA } from '../../format/units.js';
+import { useServerTimeValue } from '../../hooks/useServerTime.js';
+import { useEarnings } from '../../services/earnings.service.js';
+
+function Chip({ icon, value, caption }) {
+  return (
+    <Row accessible gap={6} style={styles.chip}>
+      <Icon name={icon} size={18} />
+      <Text variant="strong">{value}</Text>
+      <Text variant="caption" color="muted">
+        {caption}
+      </Text>
+    </Row>
+  );
+}
+
+function ShiftDurationChip({ startedAt }) {
+  const duration = useServerTimeValue(
+    (nowMs) => formatDuration(nowMs - toEpochMs(startedAt)),
+    SECOND_MS,
+  );
+  return <Chip icon="time" value={duration} caption="online" />;
+}
+
+export function ShiftChips() {
+  const navigation = useNavigation();
+  const city = useCity();
+  const startedAt = useSessionState((state) => state.shift?.startedAt);
+  const { data } = useEarnings('day');
+  return (
+    <Row gap={8} style={styles.chips}>
+      <Touchable onPress={() => navigation.navigate('Earnings', { period: 'day', offset: 0 })}>
+        <Chip
+          icon="wallet"
+          value={data ? formatMoney(data.totals.earnings, city) : NO_DATA}
+          caption="today"
+        />
+      </Touchable>
+      {startedAt && <ShiftDurationChip startedAt={startedAt} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexWrap: 'wrap', pointerEvents: 'box-none' },
+  chip: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 13,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+});

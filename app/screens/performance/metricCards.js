@@ -1,0 +1,74 @@
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { Icon } from '../../components/Icon.js';
+import { Column, Row } from '../../components/Layout.js';
+import { ProgressBar } from '../../components/ProgressBar.js';
+import { Stars } from '../../components/Stars.js';
+import { Text } from '../../components/Text.js';
+import { formatCount, formatPercent, NO_DATA } from '../../format/units.js';
+
+export function RatingCard({ metrics: { averageRating, ratingCount, ratings } }) {
+  const average = averageRating?.toFixed(1);
+  return (
+    <Card role="group" aria-label="Average rating" background="navy" border="amberMuted">
+      <Row gap={24}>
+        <Column isCentered gap={2} style={styles.average}>
+          <Text variant="money">{average ?? NO_DATA}</Text>
+          <Stars rating={Number(average ?? 0)} />
+          <Text variant="caption" color="muted">
+            {ratingCount > 0 ? formatCount(ratingCount, 'rating') : 'No ratings'}
+          </Text>
+        </Column>
+        <Column isFlexible gap={2}>
+          {ratings.map(({ stars, count }) => (
+            <Row
+              key={stars}
+              accessible
+              role="img"
+              aria-label={`${formatCount(stars, 'star')}: ${count}`}
+              gap={6}
+            >
+              <Text variant="caption" color="muted" style={styles.stars}>
+                {stars}
+              </Text>
+              <ProgressBar ratio={count / Math.max(1, ratingCount)} style={styles.bar} />
+            </Row>
+          ))}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function RateCard({ title, rate, color, detail }) {
+  return (
+    <Card role="group" aria-label={title}>
+      <Row isSpread>
+        <Text variant="strong">{title}</Text>
+        <Text variant="title">{formatPercent(rate)}</Text>
+      </Row>
+      <ProgressBar ratio={rate ?? 0} color={color} />
+      <Text variant="caption" color="muted">
+        {detail}
+      </Text>
+    </Card>
+  );
+}
+
+export function MetricTile({ icon, label, value }) {
+  return (
+    <Card role="group" aria-label={label} background="navy" gap={4} isFlexible>
+      <Icon name={icon} />
+      <Text variant="title">{value}</Text>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  average: { minWidth: 100 },
+  stars: { fontVariant: ['tabular-nums'] },
+  bar: { flex: 1 },
+});

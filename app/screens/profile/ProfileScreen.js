@@ -1,0 +1,55 @@
+import { Badge } from '../../components/Badge.js';
+import { DriverIdentity } from '../../components/DriverIdentity.js';
+import { GroupRow, RowGroup } from '../../components/RowGroup.js';
+import { Screen } from '../../components/Screen.js';
+import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { useSession, useSessionState } from '../../context/SessionContext.js';
+import { describeDocumentProblem } from '../../format/documents.js';
+import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { SignOutDialog } from './SignOutDialog.js';
+
+export function ProfileScreen({ navigation }) {
+  const { refreshState } = useSession();
+  const documentProblem = describeDocumentProblem(useSessionState((state) => state.documents));
+  const signOutDialog = useDisclosure();
+  const linkTo = (route) => () => navigation.navigate(route);
+  return (
+    <Screen header={<ScreenHeader title="Profile" />} onRefresh={refreshState}>
+      <DriverIdentity avatarSize={76} />
+      <RowGroup>
+        <GroupRow
+          icon="person-outline"
+          title="Personal details"
+          onPress={linkTo('PersonalDetails')}
+        />
+        <GroupRow icon="car-outline" title="Vehicle" onPress={linkTo('Vehicle')} />
+        <GroupRow
+          icon="document-text-outline"
+          title="Documents"
+          accessory={documentProblem && <Badge {...documentProblem} />}
+          onPress={linkTo('Documents')}
+        />
+        <GroupRow icon="card-outline" title="Payout method" onPress={linkTo('PayoutMethod')} />
+      </RowGroup>
+      <RowGroup>
+        <GroupRow
+          icon="notifications-outline"
+          title="Notifications"
+          onPress={linkTo('AlertSettings')}
+        />
+        <GroupRow icon="pulse-outline" title="Ready to drive?" onPress={linkTo('Readiness')} />
+        <GroupRow icon="lock-closed-outline" title="Password" onPress={linkTo('Password')} />
+      </RowGroup>
+      <RowGroup>
+        <GroupRow icon="log-out-outline" title="Sign out" onPress={signOutDialog.open} />
+        <GroupRow
+          icon="trash-outline"
+          color="bad"
+          title="Delete account"
+          onPress={linkTo('DeleteAccount')}
+        />
+      </RowGroup>
+      {signOutDialog.isOpen && <SignOutDialog onClose={signOutDialog.close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { getNoShowTime, NO_SHOW_REASON } from '@flagfall/rules/stages.js';
+import { useState } from 'react';
+import { Button } from '../../components/Button.js';
+import { Dialog } from '../../components/Dialog.js';
+import { RadioRow, RowGroup } from '../../components/RowGroup.js';
+import { useSession } from '../../context/SessionContext.js';
+import { DRIVER_CANCEL_REASONS } from '../../format/trips.js';
+import { formatTimer } from '../../format/units.js';
+import { useSecondsUntil } from '../../hooks/useServerTime.js';
+
+function NoShowRow({ trip, ...props }) {
+  const secondsLeft = useSecondsUntil(getNoShowTime(trip));
+  const subtitle =
+    secondsLeft > 0 ? `Available in ${formatTimer(secondsLeft)}` : 'Doesn’t count against you';
+  return <RadioRow subtitle={subtitle} isDisabled={secondsLeft > 0} {...props} />;
+}
+
+export function CancelDialog({ trip, onClose }) {
+  const { tripActions } = useSession();
+  const [selectedReason, setSelectedReason] = useState(null);
+  const getRowProps = (reason) => ({
+    title: DRIVER_CANCEL_REASONS[reason],
+    isSelected: reason === selectedReason,
+    onPress: () => setSelectedReason(reason),
+  });
+  const ownReasons = Object.keys(DRIVER_CANCEL_REASONS).filter(
+    (reason) => reason !== NO_SHOW_REASON,
+  );
+
+  return (
+    <Dialog
+      isOpen
+      onClose={onClose}
+      title="Why are you cancelling?"
+      message="Choose a reason. Cancelling counts towards your cancellation rate."
+      actions={
+        <Button
+          variant="danger"
+          title="Cancel trip"
+          isDisabled={!selectedReason}
+          onPress={() => tripActions.cancelTrip(selectedReason)}
+        />
+      }
+      closeTitle="Keep trip"
+    >
+      <RowGroup role="radiogroup" aria-label="Reason">
+        {trip.status === 'arrived' && <NoShowRow trip={trip} {...getRowProps(NO_SHOW_REASON)} />}
+        {ownReasons.map((reason) => (
+          <RadioRow key={reason} {...getRowProps(reason)} />
+        ))}
+      </RowGroup>
+    </Dialog>
+  );
+}

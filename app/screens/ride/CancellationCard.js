@@ -1,0 +1,25 @@
+import { formatMoney } from '@flagfall/rules/money.js';
+import { Card } from '../../components/Card.js';
+import { Text } from '../../components/Text.js';
+import { useCity } from '../../context/SessionContext.js';
+import { describeCancellation } from '../../format/trips.js';
+
+export function CancellationCard({ trip }) {
+  const city = useCity();
+  return (
+    <Card background="navy" gap={4}>
+      <Text variant="subheading">{describeCancellation(trip)}</Text>
+      <Text color="muted">
+        {trip.cancelledBy === 'driver'
+          ? 'This counts towards your cancellation rate.'
+          : 'This doesn’t count against you.'}
+      </Text>
+      {trip.meteredFare !== null && (
+        <Text color="muted">
+          The meter read {formatMoney(trip.meteredFare, city)}. Dispatch has the route you drove,
+          and will review it.
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import { getFirstName } from '@flagfall/rules/contacts.js';
+import { priceTrip } from '@flagfall/rules/fare.js';
+import { formatMoney } from '@flagfall/rules/money.js';
+import { TRIP_PING_INTERVAL_MS } from '@flagfall/rules/pings.js';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { useCity, useSession } from '../../context/SessionContext.js';
+import { formatMinutes } from '../../format/units.js';
+import { useServerTimeValue } from '../../hooks/useServerTime.js';
+
+function Reading({ value, caption }) {
+  return (
+    <Column accessible style={styles.reading}>
+      <Text variant="subheading" style={styles.figures}>
+        {value}
+      </Text>
+      <Text variant="caption" color="muted" numberOfLines={1}>
+        {caption}
+      </Text>
+    </Column>
+  );
+}
+
+export function LiveMeter({ trip }) {
+  const { outbox, clock } = useSession();
+  const city = useCity();
+  // Measuring reads the whole track, so it runs once per ping interval and not on every fix.
+  useServerTimeValue((nowMs) => Math.floor(nowMs / TRIP_PING_INTERVAL_MS));
+  const { fare, distanceKm, durationMin, isEstimated } = priceTrip(
+    trip,
+    outbox.getTrack(trip.id),
+    clock.now(),
+  );
+  return (
+    <Row isSpread gap={4} style={styles.meter}>
+      <Column accessible>
+        <Text variant="overline" color="muted">
+          {isEstimated ? 'Estimated fare' : 'Fare so far'}
+        </Text>
+        <Text variant="money" color="amber">
+          {formatMoney(fare, city)}
+        </Text>
+      </Column>
+      <Row gap={18}>
+        <Reading value={`${distanceKm.toFixed(1)} km`} caption="driven" />
+        <Reading
+          value={formatMinutes(durationMin)}
+          caption={`with ${getFirstName(trip.passengerName)}`}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { flexWrap: 'wrap' },
+  reading: { maxWidth: 130 },
+  figures: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,54 @@
+import { toEpochMs } from '@flagfall/rules/time.js';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Column, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { formatRoute, formatTimer } from '../../format/units.js';
+import { useLinks } from '../../hooks/useLinks.js';
+import { useServerTimeValue } from '../../hooks/useServerTime.js';
+import { useNextStop } from './useNextStop.js';
+
+const STAGE_LABELS = { assigned: 'Pickup', arrived: 'At pickup', in_progress: 'Drop-off' };
+
+function WaitingTime({ arrivedAt }) {
+  return useServerTimeValue(
+    (nowMs) => `Waiting ${formatTimer((nowMs - toEpochMs(arrivedAt)) / 1000)}`,
+  );
+}
+
+export function NextStopCard({ trip }) {
+  const links = useLinks();
+  const { isPickup, stop, route } = useNextStop(trip);
+  const routeSummary = route ? formatRoute(route) : 'Finding your position…';
+  return (
+    <Card background="navy" style={styles.card}>
+      <Row>
+        <Column isFlexible>
+          <Text variant="overline" color="muted">
+            {STAGE_LABELS[trip.status]}
+          </Text>
+          <Text role="heading" variant="subheading" numberOfLines={2}>
+            {isPickup ? trip.pickupAddress : trip.dropAddress}
+          </Text>
+          <Text variant="label" color="amber" style={styles.progress}>
+            {trip.status === 'arrived' ? <WaitingTime arrivedAt={trip.arrivedAt} /> : routeSummary}
+          </Text>
+        </Column>
+        <IconButton
+          icon="navigate"
+          label="Open in external navigation"
+          size={52}
+          color="onAmber"
+          background="amber"
+          onPress={() => links.openNavigation(stop)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 13 },
+  progress: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,69 @@
+import { calculateNetFare, estimateHourlyPay } from '@flagfall/rules/fare.js';
+import { formatMoney, roundToMajorUnit } from '@flagfall/rules/money.js';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../components/Badge.js';
+import { Icon } from '../../components/Icon.js';
+import { Column, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { TripStops } from '../../components/TripStops.js';
+import { colors, radii } from '../../constants/theme.js';
+import { useCity } from '../../context/SessionContext.js';
+import { PAYMENT_METHOD_NAMES } from '../../format/trips.js';
+import { formatRoute } from '../../format/units.js';
+import { useOfferPickupRoute } from '../../services/trips.service.js';
+import { OfferCountdown } from './OfferCountdown.js';
+
+export function OfferDetails({ offer }) {
+  const city = useCity();
+  const pickupRoute = useOfferPickupRoute(offer);
+  const hourlyPay = roundToMajorUnit(estimateHourlyPay(offer, pickupRoute), city);
+  return (
+    <>
+      <Row>
+        <Column isFlexible>
+          <Row gap={8}>
+            <Text role="heading" variant="overline" color="muted">
+              New ride
+            </Text>
+            <Badge label={PAYMENT_METHOD_NAMES[offer.paymentMethod]} />
+          </Row>
+          <Row gap={8} style={styles.fare}>
+            <Text variant="money" color="amber">
+              {formatMoney(offer.estFare, city)}
+            </Text>
+            <Text color="muted">estimated fare</Text>
+          </Row>
+        </Column>
+        <OfferCountdown expiresAt={offer.expiresAt} />
+      </Row>
+      <Row isSpread gap={2} style={styles.pay}>
+        <Row gap={10}>
+          <Icon name="wallet-outline" size={20} />
+          <Text>
+            You keep{' '}
+            <Text variant="strong">{formatMoney(calculateNetFare(offer.estFare), city)}</Text>
+          </Text>
+        </Row>
+        <Text variant="caption" color="muted">
+          about {formatMoney(hourlyPay, city)} an hour
+        </Text>
+      </Row>
+      <TripStops
+        trip={offer}
+        pickupDetail={`${formatRoute(pickupRoute)} away`}
+        dropDetail={formatRoute(offer.route)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fare: { flexWrap: 'wrap', alignItems: 'baseline' },
+  pay: {
+    flexWrap: 'wrap',
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+    borderRadius: radii.button,
+    backgroundColor: colors.navy,
+  },
+});

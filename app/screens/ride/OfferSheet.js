@@ -1,0 +1,89 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button.js';
+import { panelSurfaceStyle } from '../../components/Panel.js';
+import { StageButton } from '../../components/StageButton.js';
+import { Text } from '../../components/Text.js';
+import { sizes } from '../../constants/theme.js';
+import { useIsDisconnected, useSession, useSessionState } from '../../context/SessionContext.js';
+import { OfferDetails } from './OfferDetails.js';
+
+/** The sheet's usual height above the safe area, for fitting the map around it. */
+export const OFFER_SHEET_HEIGHT = 388;
+
+function SheetBackground({ style }) {
+  return <View style={[style, panelSurfaceStyle]} />;
+}
+
+function OfferActions({ offerId }) {
+  const { offers } = useSession();
+  const isAccepting = useSessionState((state) => state.isAcceptingOffer);
+  const isDisconnected = useIsDisconnected();
+  return (
+    <>
+      {isDisconnected && (
+        <Text variant="caption" color="amber" align="center">
+          {isAccepting
+            ? 'Reconnecting to confirm your ride…'
+            : 'You can accept once you’re connected again.'}
+        </Text>
+      )}
+      <StageButton
+        title="Accept"
+        isLoading={isAccepting}
+        isDisabled={isDisconnected}
+        onPress={() => offers.acceptOffer(offerId)}
+      />
+      <Button
+        variant="outline"
+        title="Decline"
+        isDisabled={isAccepting}
+        onPress={() => offers.declineOffer(offerId)}
+        style={styles.decline}
+      />
+    </>
+  );
+}
+
+function OpenOfferSheet({ offer }) {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <BottomSheet
+      // By default the sheet is one accessible slider, which hides its buttons from screen readers.
+      accessible={false}
+      accessibilityRole="alert"
+      accessibilityLabel="Ride offer"
+      animateOnMount={!isMotionReduced}
+      enableContentPanningGesture={false}
+      handleComponent={null}
+      backgroundComponent={SheetBackground}
+      topInset={insets.top}
+    >
+      <BottomSheetScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, 16) }]}
+      >
+        <OfferDetails offer={offer} />
+        <OfferActions offerId={offer.id} />
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+/** Shows the pending offer over any screen. Each offer mounts a new sheet, with no closing phase. */
+export function OfferSheet() {
+  const offer = useSessionState((state) => state.city && state.offer);
+  return offer && <OpenOfferSheet key={offer.id} offer={offer} />;
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12, padding: sizes.pagePadding },
+  decline: { minHeight: 48 },
+});

@@ -1,0 +1,53 @@
+import { getFirstName } from '@flagfall/rules/contacts.js';
+import { calculateCommission, calculateNetFare } from '@flagfall/rules/fare.js';
+import { formatMoney } from '@flagfall/rules/money.js';
+import { isAwaitingCash } from '@flagfall/rules/stages.js';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../components/Badge.js';
+import { Card } from '../../components/Card.js';
+import { Text } from '../../components/Text.js';
+import { useCity } from '../../context/SessionContext.js';
+import { describePayment } from '../../format/trips.js';
+
+function describeCollection(trip) {
+  const firstName = getFirstName(trip.passengerName);
+  if (trip.paymentMethod === 'online') return `${firstName} pays online. Collect nothing`;
+  return isAwaitingCash(trip) ? `Collect in cash from ${firstName}` : `${firstName} paid in cash`;
+}
+
+export function PaymentCard({ trip }) {
+  const city = useCity();
+  return (
+    <Card background="navy" border="amberMuted" gap={4} isCentered style={styles.card}>
+      <Text variant="overline" color="muted" align="center">
+        {describeCollection(trip)}
+      </Text>
+      <Text
+        variant="money"
+        color="amber"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.amount}
+      >
+        {formatMoney(trip.finalFare, city)}
+      </Text>
+      <Badge {...describePayment(trip)} />
+    </Card>
+  );
+}
+
+export function SettlementNote({ trip }) {
+  const city = useCity();
+  return (
+    <Text variant="caption" color="muted">
+      {trip.paymentMethod === 'cash'
+        ? `You hold the cash, so the ${formatMoney(calculateCommission(trip.finalFare), city)} commission comes off your balance.`
+        : `${formatMoney(calculateNetFare(trip.finalFare), city)} goes to your balance.`}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 18 },
+  amount: { fontSize: 56, lineHeight: 62 },
+});

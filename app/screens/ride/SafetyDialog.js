@@ -1,0 +1,52 @@
+import { Dialog } from '../../components/Dialog.js';
+import { GroupRow, RowGroup } from '../../components/RowGroup.js';
+import { useCity, useSession, useSessionState } from '../../context/SessionContext.js';
+import { formatClockTime } from '../../format/dates.js';
+import { useLinks } from '../../hooks/useLinks.js';
+
+// Mobile networks route 112 to the local emergency service.
+const DEFAULT_EMERGENCY_PHONE = '112';
+
+function describeWhereabouts({ position, vehicle, city }) {
+  const [lat, lng] = [position.lat.toFixed(5), position.lng.toFixed(5)];
+  return (
+    `I’m driving my ${vehicle.colour} ${vehicle.make} ${vehicle.model}, plate ${vehicle.plate}. ` +
+    `At ${formatClockTime(position.timeMs, city)} I was at ${lat}, ${lng}: ` +
+    `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}`
+  );
+}
+
+export function SafetyDialog({ onClose }) {
+  const { store } = useSession();
+  const links = useLinks();
+  const city = useCity();
+  const hasPosition = useSessionState((state) => Boolean(state.position));
+  const emergencyPhone = city.emergencyPhone ?? DEFAULT_EMERGENCY_PHONE;
+  return (
+    <Dialog isOpen onClose={onClose} title="Safety" closeTitle="Close">
+      <RowGroup>
+        <GroupRow
+          icon="warning"
+          color="bad"
+          title={`Call emergency, ${emergencyPhone}`}
+          onPress={() => links.callNumber(emergencyPhone)}
+        />
+        {city.supportPhone && (
+          <GroupRow
+            icon="headset"
+            title="Call dispatch"
+            onPress={() => links.callNumber(city.supportPhone)}
+          />
+        )}
+        {hasPosition && (
+          <GroupRow
+            icon="share-social"
+            title="Share my position"
+            subtitle="With your car and plate"
+            onPress={() => links.shareText(describeWhereabouts(store.getState()))}
+          />
+        )}
+      </RowGroup>
+    </Dialog>
+  );
+}

@@ -1,0 +1,83 @@
+import { isAwaitingCash, isTripActive } from '@flagfall/rules/stages.js';
+import { StyleSheet } from 'react-native';
+import { FareBreakdown } from '../../components/FareBreakdown.js';
+import { IconButton } from '../../components/IconButton.js';
+import { IconCircle } from '../../components/IconCircle.js';
+import { Column, Row } from '../../components/Layout.js';
+import { Screen } from '../../components/Screen.js';
+import { StageButton } from '../../components/StageButton.js';
+import { Text } from '../../components/Text.js';
+import { useCity, useSession, useSessionState } from '../../context/SessionContext.js';
+import { formatClockTime } from '../../format/dates.js';
+import { getTripEndTime } from '../../format/trips.js';
+import { CancellationCard } from './CancellationCard.js';
+import { CashConfirmationButton, UnpaidReport } from './CashActions.js';
+import { PaymentCard, SettlementNote } from './PaymentCard.js';
+import { PinCorrection } from './PinCorrection.js';
+import { ProblemReport } from './ProblemReport.js';
+
+function SummaryActions({ trip }) {
+  const { dismissTrip } = useSession().tripActions;
+  const isPinRefused = useSessionState((state) => state.isPinRefused);
+  const needsCash = isAwaitingCash(trip) && !trip.isReportedUnpaid;
+  return (
+    <>
+      {needsCash ? (
+        <CashConfirmationButton trip={trip} />
+      ) : (
+        <StageButton title="Back to Home" isDisabled={isPinRefused} onPress={dismissTrip} />
+      )}
+      <Row style={styles.links}>
+        {needsCash && <UnpaidReport />}
+        <ProblemReport tripId={trip.id} />
+      </Row>
+    </>
+  );
+}
+
+export function TripSummaryScreen({ navigation }) {
+  const city = useCity();
+  const trip = useSessionState((state) => state.trip);
+  // The trip changes one render before the navigator removes this screen.
+  if (!trip || isTripActive(trip)) return null;
+
+  const isCompleted = trip.status === 'completed';
+  return (
+    <Screen header={<PinCorrection />} footer={<SummaryActions key={trip.id} trip={trip} />}>
+      <Column isCentered gap={4}>
+        <IconCircle
+          icon={isCompleted ? 'checkmark' : 'close'}
+          size={60}
+          color="page"
+          background={isCompleted ? 'good' : 'bad'}
+        />
+        <Text role="heading" variant="title">
+          {isCompleted ? 'Trip complete' : 'Trip cancelled'}
+        </Text>
+        <Text color="muted" align="center">
+          {`${trip.pickupAddress} to ${trip.dropAddress} · ${formatClockTime(getTripEndTime(trip), city)}`}
+        </Text>
+        <IconButton
+          icon="chatbubble-ellipses-outline"
+          label="Chat"
+          onPress={() => navigation.navigate('Chat', { tripId: trip.id })}
+          style={styles.chat}
+        />
+      </Column>
+      {isCompleted ? (
+        <>
+          <PaymentCard trip={trip} />
+          <FareBreakdown trip={trip} />
+          <SettlementNote trip={trip} />
+        </>
+      ) : (
+        <CancellationCard trip={trip} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chat: { position: 'absolute', top: 0, right: 0 },
+  links: { justifyContent: 'space-around' },
+});

@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App.js';
+import { createRuntime } from './sync/runtime.js';
+
+/** Starts the app on `platform`. Call it at module scope: a background launch mounts no views. */
+export function startApp(platform) {
+  const runtime = createRuntime(platform);
+  platform.location.setFixHandler(runtime.receiveFixes);
+  registerRootComponent(() => <App runtime={runtime} />);
+  return runtime;
+}
