@@ -1,0 +1,119 @@
+import {
+  ActionButton,
+  Choice,
+  formatAmount,
+  html,
+  Section,
+  sendRequest,
+  usePolled,
+} from './shared.js';
+
+const OPEN_STATUS_NAMES = {
+  requested: 'Looking for a driver',
+  assigned: 'Driver on the way',
+  arrived: 'Driver at the pickup',
+  in_progress: 'On the trip',
+};
+const ON_OFF = [
+  [true, 'On'],
+  [false, 'Off'],
+];
+
+const runCommand = (name, body) => sendRequest('POST', `/commands/${name}`, body);
+
+function OpenRide({ trip, offers }) {
+  const hasPendingOffer = offers.some(({ response }) => response === 'pending');
+  const cancelRide = () =>
+    sendRequest('POST', `/dispatch/trips/${trip.id}/cancel`, { cancelledBy: 'passenger' });
+  return html`
+    <div class="row">
+      <div class="grow">
+        <b>${OPEN_STATUS_NAMES[trip.status]}</b>
+        <p>${trip.passengerName} · ${formatAmount(trip.estFare)} · ${trip.paymentMethod}</p>
+        <p class="muted">${trip.pickupAddress} to ${trip.dropAddress}</p>
+      </div>
+      <div>
+        <h2>Passenger’s PIN</h2>
+        <p class="pin">${trip.pin}</p>
+      </div>
+    </div>
+    <div class="row">
+      <${ActionButton} disabled=${trip.status === 'in_progress'} action=${cancelRide}
+        >Cancel as the passenger<//
+      >
+      <${ActionButton} disabled=${!hasPendingOffer} action=${() => runCommand('giveToRival')}
+        >Let another driver take it<//
+      >
+    </div>
+  `;
+}
+
+function BookingButtons() {
+  return html`
+    <p class="muted">No ride right now. Go online in the app to get one, or book it yourself.</p>
+    <div class="row">
+      <${ActionButton} action=${() => runCommand('book', { paymentMethod: 'cash' })}
+        >Book a cash ride<//
+      >
+      <${ActionButton} action=${() => runCommand('book', { paymentMethod: 'online' })}
+        >Book an online ride<//
+      >
+    </div>
+  `;
+}
+
+function PhoneControls({ pace }) {
+  const device = usePolled('/device');
+  const bindDevice = (key) => ({
+    value: device?.[key],
+    onChange: (value) => sendRequest('PATCH', '/device', { [key]: value }),
+  });
+  return html`
+    <${Choice}
+      label="Car"
+      options=${Object.entries({ paused: 'Pause', normal: 'Drive', hurry: 'Hurry' })}
+      value=${pace}
+      onChange=${(value) => runCommand('setPace', { pace: value })}
+    />
+    <${Choice}
+      label="Signal"
+      options=${Object.entries({ on: 'On', stalled: 'Stalled', off: 'Cut' })}
+      ...${bindDevice('signal')}
+    />
+    <${Choice} label="GPS" options=${ON_OFF} ...${bindDevice('hasGps')} />
+    <${Choice}
+      label="Location permission"
+      options=${Object.entries({ undetermined: 'Ask', always: 'Always', whileInUse: 'While in use', denied: 'Refused' })}
+      ...${bindDevice('locationPermission')}
+    />
+    <${Choice}
+      label="Notification permission"
+      options=${Object.entries({ undetermined: 'Ask', granted: 'Allowed', denied: 'Refused' })}
+      ...${bindDevice('alertPermission')}
+    />
+  `;
+}
+
+export function RideTab() {
+  const state = usePolled('/state');
+  if (!state) return null;
+  const { logins, ride, isAutomatic, pace } = state;
+  return html`
+    <${Section} title="Test logins">
+      <div>
+        ${logins.map(({ email, description }) => html`<div class="row"><code class="grow">${email}</code><span class="muted">${description}</span></div>`)}
+      </div>
+      <p>The password is <code>${logins[0].password}</code></p>
+    <//>
+    <${Section} title="Ride">
+      ${OPEN_STATUS_NAMES[ride?.trip.status] ? html`<${OpenRide} ...${ride} />` : html`<${BookingButtons} />`}
+      <${Choice}
+        label="Book rides automatically"
+        options=${ON_OFF}
+        value=${isAutomatic}
+        onChange=${(value) => runCommand('setAutomatic', { isAutomatic: value })}
+      />
+    <//>
+    <${Section} title="Car and phone"><${PhoneControls} pace=${pace} /><//>
+  `;
+}

@@ -1,0 +1,74 @@
+import { createMailer } from '@flagfall/server/gateways/mailer.js';
+import { createLogger } from '@flagfall/server/logger.js';
+import { startServer } from '@flagfall/server/startServer.js';
+import { startScheduler } from '@flagfall/server/tasks/scheduler.js';
+import { createTokenClient } from './apiClient.js';
+import { createControlRouter } from './gateway/controlRouter.js';
+import { startGateway } from './gateway/gateway.js';
+import { START_POSITION } from './seed/network.js';
+import { createDevSettings, LOOPBACK_HOST } from './settings.js';
+import { createCar } from './simulation/car.js';
+import { createRunningClock } from './simulation/clock.js';
+import { createDispatcher } from './simulation/dispatcher.js';
+import { startInbox } from './simulation/inbox.js';
+import { acceptAsRival } from './simulation/rival.js';
+import { streetRouter } from './streets/streetRouter.js';
+
+/** Starts the real server among its stand-ins, and the gateway in front of it. */
+export async function startDevStack({ serverSettings, gatewayPort = 0, appHandler }) {
+  const inbox = await startInbox();
+  const clock = createRunningClock();
+  const logger = createLogger({ level: 'warn' });
+  const settings = createDevSettings({ ...serverSettings, smtpUrl: inbox.smtpUrl });
+  const gateways = {
+    mailer: createMailer(settings),
+    smsGateway: inbox.smsGateway,
+    router: streetRouter,
+  };
+  const server = await startServer({ settings, logger, clock, ...gateways });
+
+  const apiUrl = `http://${LOOPBACK_HOST}:${server.port}`;
+  const dispatchApi = createTokenClient(apiUrl, settings.dispatchApiKey);
+  const car = createCar(START_POSITION);
+  const dispatcher = createDispatcher({ dispatchApi, car });
+  const controlRouter = createControlRouter({
+    dispatchApi,
+    dispatcher,
+    car,
+    inbox,
+    giveRideToRival,
+  });
+  const gateway = await startGateway({ port: gatewayPort, apiUrl, car, controlRouter, appHandler });
+  let dispatcherLoop;
+
+  /** The phone hears of it only after its next frame, so the driver can still tap Accept. */
+  function giveRideToRival(trip) {
+    dispatcher.rivalTripId = trip.id;
+    gateway.updateDevice({ isOfferNewsDelayed: true });
+    return acceptAsRival(apiUrl, trip);
+  }
+
+  return {
+    apiUrl,
+    car,
+    clock,
+    dispatchApi,
+    dispatcher,
+    gateway,
+    giveRideToRival,
+    inbox,
+    server,
+
+    startDispatcher() {
+      dispatcherLoop = startScheduler({ clock, logger }, [
+        { run: dispatcher.runStep, intervalMs: 1000 },
+      ]);
+    },
+
+    async stop() {
+      await dispatcherLoop?.stop();
+      gateway.stop();
+      await Promise.all([server.stop(), inbox.stop()]);
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import express from 'express';
+import { LOGINS } from '../seed/network.js';
+
+/** The desk's endpoints. /dispatch and /documents reach the real API with the dispatch key added. */
+export function createControlRouter({ dispatchApi, dispatcher, car, inbox, giveRideToRival }) {
+  const router = express.Router();
+
+  const commands = {
+    book: ({ paymentMethod }) => dispatcher.bookRide(paymentMethod),
+    setAutomatic: ({ isAutomatic }) => (dispatcher.isAutomatic = isAutomatic),
+    setPace: ({ pace }) => car.setPace(pace),
+    async giveToRival() {
+      const { trip } = await dispatcher.getLatestRide();
+      await giveRideToRival(trip);
+      await dispatchApi.post(`/dispatch/trips/${trip.id}/cancel`, {
+        reason: 'Taken by another driver',
+      });
+    },
+  };
+  for (const [name, runCommand] of Object.entries(commands)) {
+    router.post(`/commands/${name}`, async (request, response) => {
+      await runCommand(request.body);
+      response.json({});
+    });
+  }
+
+  router.get('/state', async (request, response) => {
+    response.json({
+      logins: Object.values(LOGINS),
+      ride: await dispatcher.getLatestRide(),
+      isAutomatic: dispatcher.isAutomatic,
+      pace: car.getPace(),
+      messages: inbox.messages.slice(0, 20),
+    });
+  });
+
+  router.use('/dispatch', async ({ method, url, body }, response) => {
+    response.json(await dispatchApi.request({ method, url: `/dispatch${url}`, data: body }));
+  });
+
+  router.get('/documents/:id/file', async ({ url }, response) => {
+    const content = await dispatchApi.get(url, { responseType: 'arraybuffer' });
+    response.type(content.subarray(0, 4).toString() === '%PDF' ? 'pdf' : 'jpeg').send(content);
+  });
+
+  router.use((error, request, response, next) => {
+    if (response.headersSent) next(error);
+    else response.status(error.status || 500).json({ error: { message: error.message } });
+  });
+  return router;
+}

@@ -1,0 +1,87 @@
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import express from 'express';
+import { createProxyMiddleware } from 'http-proxy-middleware';
+import { LOOPBACK_HOST } from '../settings.js';
+import { getStreetData } from '../streets/streetData.js';
+import { createSocketRelay } from './socketRelay.js';
+
+const DESK_DIRECTORY = fileURLToPath(new URL('../desk', import.meta.url));
+const { resolve } = createRequire(import.meta.url);
+
+function createDeskRouter() {
+  return express
+    .Router()
+    .use('/vendor/htm', express.static(path.dirname(resolve('htm/preact'))))
+    .use('/vendor/barlow', express.static(path.dirname(resolve('@expo-google-fonts/barlow'))))
+    .use(express.static(DESK_DIRECTORY));
+}
+
+/**
+ * Serves, from one origin, the app (`appHandler`), the API under /api, the desk, and the state of
+ * the simulated phone. `device.signal` is 'on', 'off', or 'stalled': open but passing nothing.
+ */
+export async function startGateway({ port, apiUrl, car, controlRouter, appHandler }) {
+  const device = {
+    signal: 'on',
+    isOfferNewsDelayed: false,
+    hasGps: true,
+    locationPermission: 'undetermined',
+    alertPermission: 'granted',
+  };
+  const relay = createSocketRelay(apiUrl, device);
+  const apiProxy = createProxyMiddleware({ target: apiUrl });
+
+  function updateDevice(changes) {
+    Object.assign(device, changes);
+    if (device.signal === 'off') relay.dropConnections();
+  }
+
+  function passIfConnected(tcpSocket, pass) {
+    if (device.signal === 'on') pass();
+    if (device.signal === 'off') tcpSocket.destroy();
+  }
+
+  const app = express();
+  app.use('/api', (request, response, next) =>
+    passIfConnected(request.socket, () => apiProxy(request, response, next)),
+  );
+  app.use('/desk', createDeskRouter());
+  app.use('/dev', express.json());
+  app.get('/dev/streets', (request, response) =>
+    response.json({ ...getStreetData(), addresses: undefined }),
+  );
+  app.get('/dev/device', (request, response) => response.json({ ...device, fix: car.getFix() }));
+  app.patch('/dev/device', (request, response) => {
+    updateDevice(request.body);
+    response.json(device);
+  });
+  app.use('/dev', controlRouter);
+  app.use(appHandler);
+
+  const server = app.listen(port, LOOPBACK_HOST);
+  const tcpSockets = new Set();
+  server.on('connection', (tcpSocket) => {
+    tcpSockets.add(tcpSocket);
+    tcpSocket
+      .on('error', () => tcpSocket.destroy())
+      .on('close', () => tcpSockets.delete(tcpSocket));
+  });
+  server.on('upgrade', (request, tcpSocket, head) => {
+    if (request.url.startsWith('/api'))
+      passIfConnected(tcpSocket, () => relay.handleUpgrade(request, tcpSocket, head));
+    else appHandler.upgrade?.(request, tcpSocket, head);
+  });
+  await once(server, 'listening');
+
+  return {
+    url: `http://localhost:${server.address().port}`,
+    updateDevice,
+    stop() {
+      server.close();
+      tcpSockets.forEach((tcpSocket) => tcpSocket.destroy());
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { SOCKET_PATH } from '@flagfall/rules/protocol.js';
+import { WebSocket, WebSocketServer } from 'ws';
+
+/**
+ * Returns an upgrade handler that relays the browser's WebSocket to the API, as `device` allows.
+ * A browser cannot set headers on a WebSocket, so it sends its token as the subprotocol.
+ */
+export function createSocketRelay(apiUrl, device) {
+  const webSocketServer = new WebSocketServer({ noServer: true });
+
+  function relayFrames(browserSocket, apiSocket) {
+    const heldFrames = [];
+    apiSocket.on('message', (buffer) => {
+      const frame = buffer.toString();
+      if (device.signal === 'off') browserSocket.terminate();
+      if (device.signal !== 'on') return;
+      if (device.isOfferNewsDelayed && JSON.parse(frame).type === 'offer.expired')
+        heldFrames.push(frame);
+      else browserSocket.send(frame);
+      if (!device.isOfferNewsDelayed)
+        heldFrames.splice(0).forEach((held) => browserSocket.send(held));
+    });
+    browserSocket.on('message', (buffer) => {
+      device.isOfferNewsDelayed = false;
+      if (device.signal === 'on') apiSocket.send(buffer.toString());
+    });
+    apiSocket.on('close', () => browserSocket.close());
+    browserSocket.on('error', () => browserSocket.terminate());
+  }
+
+  return {
+    handleUpgrade(request, tcpSocket, head) {
+      const headers = { Authorization: `Bearer ${request.headers['sec-websocket-protocol']}` };
+      const apiSocket = new WebSocket(apiUrl + SOCKET_PATH, { headers });
+      apiSocket.on('error', () => tcpSocket.destroy());
+      tcpSocket.on('close', () => apiSocket.terminate());
+      apiSocket.on('open', () => {
+        webSocketServer.handleUpgrade(request, tcpSocket, head, (socket) =>
+          relayFrames(socket, apiSocket),
+        );
+      });
+    },
+
+    dropConnections: () => webSocketServer.clients.forEach((socket) => socket.terminate()),
+  };
+}

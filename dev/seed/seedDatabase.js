@@ -1,0 +1,88 @@
+import { DAY_MS } from '@flagfall/rules/time.js';
+import { confirmContact } from '@flagfall/server/accounts/contactConfirmation.js';
+import { listDriversByContacts } from '@flagfall/server/accounts/queries.js';
+import { toLocalDate } from '@flagfall/server/cities/calendar.js';
+import { saveCity } from '@flagfall/server/cities/cities.js';
+import { findCity } from '@flagfall/server/cities/queries.js';
+import { createContext } from '@flagfall/server/context.js';
+import { migrateDatabase } from '@flagfall/server/database/migrate.js';
+import { reviewDocument } from '@flagfall/server/documents/documents.js';
+import { listDocuments } from '@flagfall/server/documents/queries.js';
+import { registerDriver } from '@flagfall/server/drivers/registration.js';
+import { setDriverStatus } from '@flagfall/server/drivers/review.js';
+import { createLogger } from '@flagfall/server/logger.js';
+import { createDevSettings } from '../settings.js';
+import { createManualClock } from '../simulation/clock.js';
+import { streetRouter } from '../streets/streetRouter.js';
+import { CITY, CITY_ID, LOGINS, RIVAL_LOGIN } from './network.js';
+import { SAMPLE_DOCUMENTS } from './sampleDocuments.js';
+import { HISTORY_DAYS, seedWorkHistory } from './seedWorkHistory.js';
+
+const VALIDITY_DAYS = { licence: 1500, registration: 400 };
+
+async function approveDriver(context, driverId, documents) {
+  for (const { id, type } of documents) {
+    const expiresOn =
+      VALIDITY_DAYS[type] && toLocalDate(Date.now() + VALIDITY_DAYS[type] * DAY_MS, CITY);
+    await reviewDocument(context, id, { state: 'approved', expiresOn });
+  }
+  await confirmContact(context, driverId, 'email');
+  await confirmContact(context, driverId, 'phone');
+  await setDriverStatus(context, driverId, { status: 'approved' });
+}
+
+async function rejectDriver(context, driverId, [licence, registration]) {
+  const rejectReason = 'The plate number is cut off. Show all four corners.';
+  await reviewDocument(context, licence.id, { state: 'approved' });
+  await reviewDocument(context, registration.id, { state: 'rejected', rejectReason });
+  await setDriverStatus(context, driverId, {
+    status: 'rejected',
+    reason: 'We couldn’t verify your vehicle.',
+  });
+}
+
+async function suspendDriver(context, driverId, documents) {
+  await approveDriver(context, driverId, documents);
+  await setDriverStatus(context, driverId, {
+    status: 'suspended',
+    reason: 'We’re looking into a passenger’s report.',
+  });
+}
+
+const ACCOUNTS = [
+  { login: LOGINS.newcomer, review: approveDriver },
+  { login: LOGINS.pending },
+  { login: LOGINS.rejected, review: rejectDriver },
+  { login: LOGINS.suspended, review: suspendDriver },
+  { login: RIVAL_LOGIN, review: approveDriver },
+  { login: LOGINS.experienced, review: approveDriver, hasHistory: true },
+];
+
+async function seedAccount(context, { login, review, hasHistory }) {
+  const { db, clock } = context;
+  if ((await listDriversByContacts(db, [login.phone, login.email])).length > 0) return;
+  clock.setTime(Date.now() - (hasHistory ? HISTORY_DAYS + 2 : 1) * DAY_MS);
+  const session = await registerDriver(context, login, SAMPLE_DOCUMENTS);
+  const driverId = session.driver.id;
+  await review?.(context, driverId, await listDocuments(db, driverId, clock.now()));
+  if (hasHistory) await seedWorkHistory(context, session);
+}
+
+/** Adds the city and the test logins that are missing, by running the server's logic in the past. */
+export async function seedDatabase(databaseUrl) {
+  const logger = createLogger({ level: 'warn' });
+  await migrateDatabase(databaseUrl, logger);
+  const settings = createDevSettings({ databaseUrl });
+  const context = await createContext({
+    settings,
+    logger,
+    clock: createManualClock(),
+    router: streetRouter,
+  });
+  try {
+    if (!(await findCity(context.db, CITY_ID))) await saveCity(context, CITY_ID, CITY);
+    for (const account of ACCOUNTS) await seedAccount(context, account);
+  } finally {
+    await context.close();
+  }
+}

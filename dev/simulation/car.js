@@ -1,0 +1,64 @@
+import {
+  createRuler,
+  getDistanceM,
+  getPathLengthM,
+  toCoordinate,
+  toPosition,
+} from '@flagfall/rules/geo.js';
+import { streetRouter } from '../streets/streetRouter.js';
+
+// The meter discards hops above 198 km/h.
+export const CAR_SPEEDS_KMH = { paused: 0, normal: 50, hurry: 130 };
+
+/** A car that drives itself along the streets, in real time. */
+export function createCar(startPosition) {
+  let position = startPosition;
+  let heading = 0;
+  let pace = 'normal';
+  let drive = null;
+  let updatedAtMs = Date.now();
+
+  function updatePosition() {
+    const elapsedS = (Date.now() - updatedAtMs) / 1000;
+    updatedAtMs = Date.now();
+    if (!drive) return;
+    const ruler = createRuler(position.lat);
+    drive.travelledM += (CAR_SPEEDS_KMH[pace] / 3.6) * elapsedS;
+    const coordinate = ruler.along(drive.coordinates, drive.travelledM);
+    if (getDistanceM(position, toPosition(coordinate)) > 0.5) {
+      heading = (ruler.bearing(toCoordinate(position), coordinate) + 360) % 360;
+    }
+    position = toPosition(coordinate);
+    if (drive.travelledM >= getPathLengthM(drive.coordinates)) drive = null;
+  }
+
+  return {
+    getPace: () => pace,
+
+    getFix() {
+      updatePosition();
+      return { ...position, heading, speedKmh: drive ? CAR_SPEEDS_KMH[pace] : 0, accuracyM: 5 };
+    },
+
+    setPace(newPace) {
+      updatePosition();
+      pace = newPace;
+    },
+
+    /** Drives to `destination`, or parks where it is if that is null. */
+    driveTo(destination) {
+      updatePosition();
+      drive = destination && {
+        coordinates:
+          streetRouter.findRoute(position, destination)?.coordinates ??
+          [position, destination].map(toCoordinate),
+        travelledM: 0,
+      };
+    },
+
+    placeAt({ lat, lng }) {
+      drive = null;
+      position = { lat, lng };
+    },
+  };
+}

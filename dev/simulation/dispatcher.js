@@ -1,0 +1,82 @@
+import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
+import { isAwaitingCash, isTripActive } from '@flagfall/rules/stages.js';
+import { SECOND_MS } from '@flagfall/rules/time.js';
+import { CITY_ID } from '../seed/network.js';
+import { createBooking } from './bookings.js';
+import { getPassengerReply } from './passenger.js';
+
+const FIRST_BOOKING_DELAY_MS = 3 * SECOND_MS;
+const NEXT_BOOKING_DELAY_MS = 20 * SECOND_MS;
+const DESTINATIONS = { assigned: getPickup, arrived: getPickup, in_progress: getDropOff };
+
+/** Stands in for the network through the dispatch API: books rides, plays passengers, steers the car. */
+export function createDispatcher({ dispatchApi, car }) {
+  let steeredStage = null;
+  let nextBookingMs = Infinity;
+  let bookingCount = 0;
+  const dispatcher = { isAutomatic: true, rivalTripId: null, bookRide, getLatestRide, runStep };
+
+  function bookRide(paymentMethod) {
+    const { lat, lng } = car.getFix();
+    return dispatchApi.post('/dispatch/trips', createBooking({ lat, lng }, { paymentMethod }));
+  }
+
+  async function getLatestRide() {
+    const { trips } = await dispatchApi.get('/dispatch/trips', { params: { limit: 5 } });
+    const trip = trips.find(isTripActive) ?? trips[0];
+    return trip ? dispatchApi.get(`/dispatch/trips/${trip.id}`) : null;
+  }
+
+  function steerCar({ trip, driverPosition }) {
+    const stage = `${trip.id}:${trip.status}`;
+    if (stage === steeredStage || trip.id === dispatcher.rivalTripId) return;
+    // After a restart in mid-trip, the car continues from its last ping.
+    if (!steeredStage && driverPosition) car.placeAt(driverPosition);
+    steeredStage = stage;
+    car.driveTo(DESTINATIONS[trip.status]?.(trip) ?? null);
+  }
+
+  async function playPassenger({ trip, offers }) {
+    const path = `/dispatch/trips/${trip.id}`;
+    const isTurnedDown =
+      offers.length > 0 && offers.every(({ response }) => response !== 'pending');
+    if (isTripActive(trip)) {
+      const body = getPassengerReply(trip, (await dispatchApi.get(`${path}/messages`)).messages);
+      if (body) await dispatchApi.post(`${path}/messages`, { body });
+    } else if (trip.status === 'requested' && isTurnedDown) {
+      await dispatchApi.post(`${path}/cancel`, { cancelledBy: 'passenger' });
+    } else if (
+      trip.status === 'completed' &&
+      trip.paymentMethod === 'online' &&
+      trip.paymentState === 'pending'
+    ) {
+      await dispatchApi.post(`${path}/payment`);
+    }
+  }
+
+  async function bookWhenIdle(trip) {
+    const params = { onlineState: 'online', city: CITY_ID, limit: 1 };
+    const { drivers } = await dispatchApi.get('/dispatch/drivers', { params });
+    const isBusy =
+      trip &&
+      (trip.status === 'requested' ||
+        isTripActive(trip) ||
+        (isAwaitingCash(trip) && !trip.isReportedUnpaid));
+    if (isBusy) nextBookingMs = Date.now() + NEXT_BOOKING_DELAY_MS;
+    else if (drivers.length === 0 || nextBookingMs === Infinity)
+      nextBookingMs = Date.now() + FIRST_BOOKING_DELAY_MS;
+    else if (Date.now() >= nextBookingMs)
+      await bookRide(bookingCount++ % 2 === 0 ? 'cash' : 'online');
+  }
+
+  async function runStep() {
+    const ride = await getLatestRide();
+    if (ride) {
+      steerCar(ride);
+      await playPassenger(ride);
+    }
+    if (dispatcher.isAutomatic) await bookWhenIdle(ride?.trip);
+  }
+
+  return dispatcher;
+}
