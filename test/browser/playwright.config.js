@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './support/chromium.js';
+
+export default defineConfig({
+  globalSetup: './support/globalSetup.js',
+  outputDir: '../../test-results/browser',
+  reporter: 'list',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    permissions: ['camera'],
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
+    },
+  },
+});

@@ -1,0 +1,89 @@
+import { CITY_ID, LOGINS } from '@flagfall/dev/seed/network.js';
+import { getPickup } from '@flagfall/rules/geo.js';
+import { expect } from '@playwright/test';
+import { bookTrip } from '../../support/trips.js';
+
+/** Operates the app as a driver does. Locators skip the screens that a navigator keeps hidden. */
+export class DriverApp {
+  constructor(page, stack) {
+    this.page = page;
+    this.stack = stack;
+    this.onlineSwitch = page.getByRole('switch', { name: 'Online' });
+  }
+
+  getButton(name) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getField(label) {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  getText(text) {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  async open() {
+    // Small phones have no notch.
+    const query = this.page.viewportSize().height > 700 ? '?notch' : '';
+    await this.page.goto(`${this.stack.gateway.url}/${query}`);
+  }
+
+  async openTab(name) {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async signIn({ email, password } = LOGINS.newcomer) {
+    await this.open();
+    await this.getButton('Sign in').click();
+    await this.getField('Phone or email').fill(email);
+    await this.getField('Password').fill(password);
+    await this.getButton('Sign in').click();
+    await expect(this.getField('Password')).toBeHidden();
+  }
+
+  async goOnline() {
+    await this.onlineSwitch.click();
+    await expect(this.onlineSwitch).toBeChecked();
+  }
+
+  // Each method below starts from Home while online, and resolves to the trip as booked.
+
+  async receiveOffer(booking) {
+    const trip = await bookTrip(this.stack, { city: CITY_ID, ...booking });
+    await expect(this.getButton('Accept')).toBeVisible();
+    return trip;
+  }
+
+  async acceptRide(booking) {
+    const trip = await this.receiveOffer(booking);
+    await this.getButton('Accept').click();
+    await expect(this.getButton('Arrived')).toBeVisible();
+    return trip;
+  }
+
+  async arriveAtPickup(booking) {
+    const trip = await this.acceptRide(booking);
+    this.stack.car.placeAt(getPickup(trip));
+    await this.getButton('Arrived').click();
+    return trip;
+  }
+
+  async startRide(booking) {
+    const trip = await this.arriveAtPickup(booking);
+    await this.submitPin(trip.pin);
+    await expect(this.getButton('Complete')).toBeVisible();
+    return trip;
+  }
+
+  async submitPin(pin) {
+    await this.getField('Passenger PIN').fill(pin);
+    await this.getButton('Start trip').click();
+  }
+
+  /** Moves the phone's and the server's clocks forward. Needs `page.clock.install()` before `open`. */
+  async advanceTime(durationMs) {
+    await this.page.clock.fastForward(durationMs);
+    this.stack.clock.advance(durationMs);
+  }
+}

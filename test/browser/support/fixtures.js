@@ -1,0 +1,33 @@
+import { fileURLToPath } from 'node:url';
+import { startDevStack } from '@flagfall/dev/devStack.js';
+import { test as baseTest, expect } from '@playwright/test';
+import express from 'express';
+import { createTestDatabase } from '../../support/database.js';
+import { DriverApp } from './DriverApp.js';
+
+const BUILD_DIRECTORY = fileURLToPath(new URL('../../../dev/browser/dist', import.meta.url));
+
+export { expect };
+
+export const test = baseTest.extend({
+  /** The real server on a copy of the seeded database. The car and the dispatcher stand still. */
+  async stack({}, use) {
+    const database = await createTestDatabase(process.env.FLAGFALL_TEMPLATE_DATABASE);
+    const stack = await startDevStack({
+      serverSettings: { databaseUrl: database.url },
+      appHandler: express.static(BUILD_DIRECTORY),
+    });
+    stack.gateway.updateDevice({ locationPermission: 'always' });
+    await use(stack);
+    await stack.stop();
+    await database.drop();
+  },
+
+  /** The app, not yet opened. An uncaught error in the page fails the test. */
+  async app({ stack, page }, use) {
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    await use(new DriverApp(page, stack));
+    expect(pageErrors).toEqual([]);
+  },
+});
