@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 200;
+// During a database outage a task fails on every poll.
+const ERROR_LOG_INTERVAL_MS = 10_000;
 
 /**
  * Runs each {run, intervalMs} task at start-up and whenever `context.clock` has advanced by its
@@ -12,11 +14,16 @@ export function startScheduler(context, tasks) {
 
   async function runPeriodically({ run, intervalMs }) {
     let lastRunMs = -Infinity;
+    let lastErrorLogMs = -Infinity;
     while (!isStopped) {
       const nowMs = clock.now().getTime();
       if (Math.abs(nowMs - lastRunMs) >= intervalMs) {
         lastRunMs = nowMs;
-        await run(context).catch((error) => logger.error({ error, task: run.name }, 'task failed'));
+        await run(context).catch((error) => {
+          if (Math.abs(nowMs - lastErrorLogMs) < ERROR_LOG_INTERVAL_MS) return;
+          lastErrorLogMs = nowMs;
+          logger.error({ error, task: run.name }, 'task failed');
+        });
       }
       await sleep(POLL_INTERVAL_MS);
     }

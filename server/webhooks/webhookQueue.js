@@ -1,53 +1,48 @@
-import axios from 'axios';
 import PgBoss from 'pg-boss';
 import sql from 'sql-template-tag';
-import { Webhook } from 'standardwebhooks';
+import { deliverWebhook } from './delivery.js';
 
 const QUEUE_NAME = 'webhooks';
-const DELIVERY_TIMEOUT_MS = 10_000;
+const MAX_CONCURRENT_DELIVERIES = 100;
 // Exponential backoff from 2 s: 16 retries span about two days.
-const RETRY_OPTIONS = { retryLimit: 16, retryDelay: 2, retryBackoff: true, expireInSeconds: 60 };
+const RETRY_OPTIONS = { retryLimit: 16, retryDelay: 2, retryBackoff: true, expireInSeconds: 30 };
+// Maintenance requeues the expired jobs of a process that died during their delivery.
+const MAINTENANCE_INTERVAL_S = 15;
 
 function toPgBossDatabase(db) {
   return { executeSql: db.query };
 }
 
-async function deliverWebhook({ webhookUrl, webhookSecret }, job) {
-  const body = JSON.stringify(job.data.event);
-  // Receivers compare the signature's timestamp with their own clock.
-  const sentAt = new Date();
-  await axios.post(webhookUrl, body, {
-    headers: {
-      'content-type': 'application/json',
-      'webhook-id': job.id,
-      'webhook-timestamp': Math.floor(sentAt.getTime() / 1000),
-      'webhook-signature': new Webhook(webhookSecret).sign(job.id, sentAt, body),
-    },
-    signal: AbortSignal.timeout(DELIVERY_TIMEOUT_MS),
-    maxRedirects: 0,
+/** pg-boss's schema and queue creation fail when two processes run them at once. */
+function installQueue(db, boss) {
+  return db.runTransaction(async (txDb) => {
+    await txDb.execute(sql`select pg_advisory_xact_lock(hashtext(${QUEUE_NAME}))`);
+    await boss.start();
+    await boss.createQueue(QUEUE_NAME);
   });
 }
 
 export async function startWebhookQueue({ db, settings, logger }) {
-  const boss = new PgBoss({ db: toPgBossDatabase(db), schedule: false });
-  boss.on('error', (error) => logger.error({ error }, 'webhook queue failed'));
-  await boss.start();
-  await boss.createQueue(QUEUE_NAME);
+  const deliveries = new Set();
+  const logQueueError = (error) => logger.error({ error }, 'webhook queue failed');
+  const boss = new PgBoss({
+    db: toPgBossDatabase(db),
+    schedule: false,
+    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_S,
+  });
+  boss.on('error', logQueueError);
+  await installQueue(db, boss);
 
-  async function processJob(job) {
+  async function processJob({ id, data: { event }, retryCount, retryLimit }) {
     try {
-      await deliverWebhook(settings, job);
+      await deliverWebhook(settings, id, event);
     } catch (error) {
-      logger.warn({ error, webhookId: job.id }, 'webhook delivery failed');
-      await boss.fail(QUEUE_NAME, job.id);
+      const fields = { error, webhookId: id, type: event.type, retryCount };
+      if (retryCount < retryLimit) logger.warn(fields, 'webhook delivery failed');
+      else logger.error(fields, 'webhook abandoned');
+      return boss.fail(QUEUE_NAME, id);
     }
-  }
-
-  if (settings.webhookUrl) {
-    const options = { batchSize: 200, pollingIntervalSeconds: 0.5 };
-    await boss.work(QUEUE_NAME, options, async (jobs) => {
-      await Promise.all(jobs.map(processJob));
-    });
+    return boss.deleteJob(QUEUE_NAME, id);
   }
 
   return {
@@ -55,8 +50,29 @@ export async function startWebhookQueue({ db, settings, logger }) {
       if (!settings.webhookUrl) return;
       await boss.send(QUEUE_NAME, data, { ...RETRY_OPTIONS, db: toPgBossDatabase(txDb) });
     },
-    stop: () => boss.stop({ timeout: DELIVERY_TIMEOUT_MS }),
+
+    // `boss.work` leaves its completion query unawaited, so a database fault would end the
+    // process. It also holds every later job until the slowest one of a batch has finished.
+    async startDueDeliveries() {
+      const batchSize = MAX_CONCURRENT_DELIVERIES - deliveries.size;
+      if (!settings.webhookUrl || batchSize === 0) return;
+      for (const job of await boss.fetch(QUEUE_NAME, { batchSize, includeMetadata: true })) {
+        const delivery = processJob(job)
+          .catch(logQueueError)
+          .finally(() => deliveries.delete(delivery));
+        deliveries.add(delivery);
+      }
+    },
+
+    async stop() {
+      await Promise.all(deliveries);
+      await boss.stop();
+    },
   };
+}
+
+export function sendDueWebhooks({ webhookQueue }) {
+  return webhookQueue.startDueDeliveries();
 }
 
 /**
