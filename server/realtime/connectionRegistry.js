@@ -3,6 +3,8 @@ import { listOfferedDriverIds } from '../offers/queries.js';
 
 // A reconnecting phone can leave a half-open socket behind.
 const MAX_CONNECTIONS_PER_DRIVER = 3;
+// 200 refreshes a second, so that they do not exhaust the pool of a database that has just returned.
+const REFRESH_SPACING_MS = 5;
 
 /** The driver connections held by this process. */
 export function createConnectionRegistry({ db }) {
@@ -32,14 +34,13 @@ export function createConnectionRegistry({ db }) {
     async replayMissedEvents() {
       const connections = [...connectionsByDriverId.values()].flat();
       const sessionIds = new Set(await listSessionIds(db, [...connectionsByDriverId.keys()]));
-      for (const connection of connections) {
-        if (sessionIds.has(connection.sessionId))
-          connection.deliverEvent({ type: 'state.changed' });
-        else connection.closeAsSignedOut();
-      }
       for (const driverId of await listOfferedDriverIds(db)) {
         deliverEvent({ driverId, type: 'offer.new' });
       }
+      connections.forEach((connection, index) => {
+        if (!sessionIds.has(connection.sessionId)) connection.closeAsSignedOut();
+        else connection.scheduleRefresh(index * REFRESH_SPACING_MS);
+      });
     },
   };
 }

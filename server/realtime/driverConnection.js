@@ -3,6 +3,7 @@ import { toRefusal } from '../http/errors.js';
 import { getCorrelationIds, handleFrame, parseFrame } from './clientFrames.js';
 import { EVENT_DATA_LOADERS } from './eventFrames.js';
 
+export const LIVENESS_INTERVAL_MS = 30_000;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
@@ -12,6 +13,8 @@ export class DriverConnection {
   #socket;
   #frameQueue = Promise.resolve();
   #eventQueue = Promise.resolve();
+  #isAwaitingPong = false;
+  #refreshTimer = null;
 
   constructor(context, socket, { driverId, sessionId }) {
     this.#context = context;
@@ -21,7 +24,13 @@ export class DriverConnection {
 
     // A timer per socket spreads the heartbeats; one shared timer would block the event loop.
     const heartbeatTimer = setInterval(() => this.#sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
-    socket.on('close', () => clearInterval(heartbeatTimer));
+    const livenessTimer = setInterval(() => this.#checkLiveness(), LIVENESS_INTERVAL_MS);
+    socket.on('close', () => {
+      clearInterval(heartbeatTimer);
+      clearInterval(livenessTimer);
+      clearTimeout(this.#refreshTimer);
+    });
+    socket.on('pong', () => (this.#isAwaitingPong = false));
     socket.on('error', (error) => context.logger.debug({ error }, 'socket failed'));
     socket.on('message', (buffer) => this.#receiveFrame(buffer));
   }
@@ -32,6 +41,20 @@ export class DriverConnection {
       return;
     }
     this.#eventQueue = this.#eventQueue.then(() => this.#sendEvent(event));
+  }
+
+  /** Tells the app to refresh its state after `delayMs`, unless that is already scheduled. */
+  scheduleRefresh(delayMs) {
+    this.#refreshTimer ??= setTimeout(() => {
+      this.#refreshTimer = null;
+      this.deliverEvent({ type: 'state.changed' });
+    }, delayMs);
+  }
+
+  /** The app refreshes its state when it reconnects, so closing recovers whatever has failed. */
+  closeAfterError(error) {
+    this.#context.logger.error({ error, driverId: this.driverId }, 'event delivery failed');
+    this.#socket.close(INTERNAL_ERROR_CLOSE_CODE);
   }
 
   closeAsSignedOut() {
@@ -51,18 +74,25 @@ export class DriverConnection {
     this.#sendFrame({ type: 'heartbeat', data: { serverTime: this.#context.clock.now() } });
   }
 
+  /** A phone that loses its signal sends no close frame, and a proxy keeps accepting writes. */
+  #checkLiveness() {
+    if (this.#isAwaitingPong) return this.terminate();
+    this.#isAwaitingPong = true;
+    this.#socket.ping();
+  }
+
   async #sendEvent({ type, id }) {
     try {
       const data = await EVENT_DATA_LOADERS[type](this.#context, { driverId: this.driverId, id });
       if (data) this.#sendFrame({ type, data });
     } catch (error) {
-      // The app refreshes its state when it reconnects, so closing recovers the event.
-      this.#context.logger.error({ error, type }, 'event delivery failed');
-      this.#socket.close(INTERNAL_ERROR_CLOSE_CODE);
+      this.closeAfterError(error);
     }
   }
 
   async #receiveFrame(buffer) {
+    // ws emits messages until the peer confirms the close, also after a session has ended.
+    if (this.#socket.readyState !== this.#socket.OPEN) return;
     let frame;
     try {
       frame = parseFrame(buffer);
@@ -72,7 +102,7 @@ export class DriverConnection {
       const reply = await result;
       if (reply) this.#sendFrame(reply);
     } catch (error) {
-      const refusal = toRefusal(error, this.#context.logger);
+      const refusal = toRefusal(error, this.#context.logger.child({ driverId: this.driverId }));
       const data = { ...refusal.toJSON(), ...getCorrelationIds(frame) };
       this.#sendFrame({ type: 'error', data });
     }
