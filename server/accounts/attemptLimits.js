@@ -15,8 +15,11 @@ const SHARED_LIMITS = {
   upload: { points: 30, duration: HOUR_S },
 };
 
-const PER_PROCESS_LIMITS = {
-  socketFrame: { points: 100, duration: 5 },
+// Counted in memory, because every ping passes through them. They stop a runaway client, and leave
+// room for a phone that sends hours of queued work at once.
+export const PER_PROCESS_LIMITS = {
+  driverRequest: { points: 6000, duration: 60 },
+  socketFrame: { points: 600, duration: 60 },
 };
 
 function createLimitRefusal({ msBeforeNext }) {

@@ -14,20 +14,29 @@ function hasDispatchKey({ settings }, request) {
   return timingSafeEqual(hashToken(getBearerToken(request)), hashToken(settings.dispatchApiKey));
 }
 
+/** Counts the request by its token, which needs no query. A driver has one token at a time. */
+async function getRateLimitedToken({ attemptLimits }, request) {
+  const token = getBearerToken(request);
+  await attemptLimits.consume('driverRequest', token);
+  return token;
+}
+
+async function authenticateDriver(context, request) {
+  return authenticateToken(context, await getRateLimitedToken(context, request));
+}
+
 /** The values of a route's `access`. Each check returns properties for the handler's input. */
 export const ACCESS_CHECKS = {
   public: () => ({}),
 
   /** The handler verifies the token itself. */
-  token: (context, request) => ({ token: getBearerToken(request) }),
+  token: async (context, request) => ({ token: await getRateLimitedToken(context, request) }),
 
   /** Any signed-in driver, including a rejected or suspended one. */
-  async account(context, request) {
-    return { driver: await authenticateToken(context, getBearerToken(request)) };
-  },
+  account: async (context, request) => ({ driver: await authenticateDriver(context, request) }),
 
   async driver(context, request) {
-    const driver = await authenticateToken(context, getBearerToken(request));
+    const driver = await authenticateDriver(context, request);
     if (!UNRESTRICTED_STATUSES.includes(driver.status)) throw new Refusal('account_restricted');
     return { driver };
   },
