@@ -1,31 +1,41 @@
+import { createIntegerSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 
 const HTTP_URL_SCHEMA = z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' });
 const MIN_SECRET_LENGTH = 32;
+const WEBHOOK_SECRET_PATTERN = /^(whsec_)?([A-Za-z\d+/]{4}){8,}([A-Za-z\d+/]{2}[A-Za-z\d+/=]=)?$/;
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error'];
 
 const environmentSchema = z
   .object({
     DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
     DISPATCH_API_KEY: z
       .string('is required')
-      .min(MIN_SECRET_LENGTH, `must have ${MIN_SECRET_LENGTH} characters or more`),
+      .min(MIN_SECRET_LENGTH, `must have ${MIN_SECRET_LENGTH} characters or more`)
+      .regex(/^[ -~]*$/, 'must be ASCII, because it is sent in a header'),
     DATA_KEY: z.string('is required').regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits'),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'is required, as an smtp(s):// URL' }),
     MAIL_FROM: z.string('is required').includes('@', 'must be an email address'),
-    PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(4000),
+    PORT: createIntegerSchema(0, 65535, 'must be a port number').default(4000),
     HOST: z.string().default('127.0.0.1'),
-    TRUST_PROXY: z.coerce.number('must be the number of proxies').int().min(0).default(0),
+    TRUST_PROXY: createIntegerSchema(0, 10, 'must be the number of proxies, such as 1').default(0),
     SMS_GATEWAY_URL: HTTP_URL_SCHEMA.optional(),
     OSRM_URL: HTTP_URL_SCHEMA.optional(),
     DISPATCH_WEBHOOK_URL: HTTP_URL_SCHEMA.optional(),
     DISPATCH_WEBHOOK_SECRET: z
       .string()
-      .regex(/^(whsec_)?[A-Za-z0-9+/]{32,}={0,2}$/, 'must be 32 base64 characters or more')
+      .regex(WEBHOOK_SECRET_PATTERN, 'must be base64 of 24 bytes or more')
       .optional(),
+    LOG_LEVEL: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`))
+      .default('info'),
   })
   .refine((values) => !values.DISPATCH_WEBHOOK_URL || values.DISPATCH_WEBHOOK_SECRET, {
     path: ['DISPATCH_WEBHOOK_SECRET'],
     message: 'is required with DISPATCH_WEBHOOK_URL',
+    when: () => true,
   });
 
 /** Parses environment variables. Throws an error that names each missing or weak one. */
@@ -50,5 +60,6 @@ export function parseSettings(environment) {
     osrmUrl: data.OSRM_URL,
     webhookUrl: data.DISPATCH_WEBHOOK_URL,
     webhookSecret: data.DISPATCH_WEBHOOK_SECRET,
+    logLevel: data.LOG_LEVEL,
   };
 }

@@ -2,15 +2,27 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createContext } from './context.js';
 import { migrateDatabase } from './database/migrate.js';
+import { verifyDataKey } from './dataKey.js';
 import { createHttpApp } from './http/createHttpApp.js';
 import { startSocketServer } from './realtime/socketServer.js';
 import { routes } from './routes.js';
 import { periodicTasks } from './tasks/periodicTasks.js';
 import { startScheduler } from './tasks/scheduler.js';
 
-// Node's default of 5 s equals the ping interval, so pings would race closing connections.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const HTTP_TIMEOUTS_MS = {
+  headersTimeout: 30_000,
+  // Covers three documents over a slow mobile link.
+  requestTimeout: 300_000,
+  // Node's default of 5 s equals the ping interval, so pings would race closing connections.
+  keepAliveTimeout: 65_000,
+};
 const SHUTDOWN_GRACE_MS = 10_000;
+
+async function startListening(httpServer, { port, host }) {
+  await once(httpServer.listen(port, host), 'listening').catch((cause) => {
+    throw new Error(`HOST and PORT cannot be used: ${cause.message}`, { cause });
+  });
+}
 
 async function closeHttpServer(httpServer) {
   const closed = once(httpServer, 'close');
@@ -31,14 +43,11 @@ export async function startServer(dependencies) {
   const { settings, logger } = dependencies;
   await migrateDatabase(settings.databaseUrl, logger);
   const context = await createContext(dependencies);
+  await verifyDataKey(context);
 
-  const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createHttpApp(context, routes),
-  );
+  const httpServer = createServer(HTTP_TIMEOUTS_MS, createHttpApp(context, routes));
   const socketServer = await startSocketServer(context, httpServer);
-  httpServer.listen(settings.port, settings.host);
-  await once(httpServer, 'listening');
+  await startListening(httpServer, settings);
   const scheduler = startScheduler(context, periodicTasks);
   const { port } = httpServer.address();
   logger.info({ host: settings.host, port }, 'server listening');

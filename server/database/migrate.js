@@ -12,6 +12,11 @@ export async function migrateDatabase(databaseUrl, logger) {
     migrationsTable: 'migrations',
     // Processes that start together take turns instead of failing.
     advisoryLockMode: 'wait',
+    singleTransaction: true,
     log: (message) => logger.debug(message),
+  }).catch((cause) => {
+    // A refused connection to a host with several addresses has a code and no message.
+    const reason = cause.message || cause.code;
+    throw new Error(`DATABASE_URL cannot be reached or migrated: ${reason}`, { cause });
   });
 }
