@@ -62,7 +62,8 @@ export function openDatabase(databaseUrl, logger) {
     try {
       return await work((config, values) => runQuery(client, config, values));
     } catch (error) {
-      isBroken = error instanceof DatabaseUnavailableError;
+      // pg-boss sends BEGIN inside its SQL, so its failure leaves the session in an aborted state.
+      isBroken = error instanceof DatabaseUnavailableError || error instanceof pg.DatabaseError;
       throw error;
     } finally {
       client.release(isBroken);
