@@ -1,6 +1,7 @@
 import { createIntegerSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 
+export const DEFAULT_PORT = 4000;
 const HTTP_URL_SCHEMA = z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' });
 const MIN_SECRET_LENGTH = 32;
 const WEBHOOK_SECRET_PATTERN = /^(whsec_)?([A-Za-z\d+/]{4}){8,}([A-Za-z\d+/]{2}[A-Za-z\d+/=]=)?$/;
@@ -16,7 +17,7 @@ const environmentSchema = z
     DATA_KEY: z.string('is required').regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits'),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'is required, as an smtp(s):// URL' }),
     MAIL_FROM: z.string('is required').includes('@', 'must be an email address'),
-    PORT: createIntegerSchema(0, 65535, 'must be a port number').default(4000),
+    PORT: createIntegerSchema(0, 65535, 'must be a port number').default(DEFAULT_PORT),
     HOST: z.string().default('127.0.0.1'),
     TRUST_PROXY: createIntegerSchema(0, 10, 'must be the number of proxies, such as 1').default(0),
     SMS_GATEWAY_URL: HTTP_URL_SCHEMA.optional(),

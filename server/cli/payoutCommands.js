@@ -1,0 +1,49 @@
+import { Argument } from 'commander';
+import { payoutStateSchema } from '../payouts/schemas.js';
+import { callApi, fetchList } from './api.js';
+import { createEnumOption, createLimitOption, parseId } from './input.js';
+import { createAction, formatAmount, formatRecord, formatTable } from './output.js';
+
+function toPayoutRow(payout) {
+  return {
+    Payout: payout.id,
+    Requested: payout.requestedAt,
+    State: payout.state,
+    Amount: formatAmount(payout.amount, payout.currency),
+    Holder: payout.holderName,
+    Kind: payout.kind,
+    Account: payout.accountRef,
+    'Provider ref': payout.providerRef,
+  };
+}
+
+function listPayouts({ driver, ...options }) {
+  return fetchList('/dispatch/payouts', 'payouts', { ...options, driverId: driver });
+}
+
+function setPayoutState(payoutId, state, { providerRef }) {
+  return callApi('patch', `/dispatch/payouts/${payoutId}`, { data: { state, providerRef } });
+}
+
+export function addPayoutCommands(group) {
+  group
+    .command('list')
+    .description('list payouts with their complete accounts, by default those that are requested')
+    .addOption(createEnumOption('--state <state>', payoutStateSchema).default('requested'))
+    .option('--driver <driver>', 'the driver’s id', parseId)
+    .addOption(createLimitOption())
+    .action(
+      createAction(listPayouts, ({ payouts }) =>
+        formatTable(payouts.map(toPayoutRow), 'No payouts.'),
+      ),
+    );
+
+  const laterStates = payoutStateSchema.exclude(['requested']).options;
+  group
+    .command('set')
+    .description('record a transfer’s state; failed returns the amount to the balance')
+    .argument('<payout>', 'the payout’s id', parseId)
+    .addArgument(new Argument('<state>', 'the new state').choices(laterStates))
+    .option('--provider-ref <text>', 'the bank’s or wallet’s id of the transfer')
+    .action(createAction(setPayoutState, ({ payout }) => formatRecord(toPayoutRow(payout))));
+}

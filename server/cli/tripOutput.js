@@ -1,0 +1,57 @@
+import { fetchCitiesById } from './api.js';
+import { toFlagRow } from './flagCommands.js';
+import { formatAmount, formatRecord, formatTable } from './output.js';
+
+function toOfferRow(offer) {
+  return { 'Offered to': offer.driverId, Sent: offer.sentAt, Response: offer.response };
+}
+
+export function toMessageRow(message) {
+  return { Sent: message.sentAt, From: message.sender, Message: message.body };
+}
+
+export async function formatTrips({ trips }) {
+  const citiesById = await fetchCitiesById();
+  const rows = trips.map((trip) => ({
+    Trip: trip.id,
+    Reference: trip.reference,
+    Requested: trip.requestedAt,
+    Status: trip.status,
+    Fare: formatAmount(trip.finalFare, citiesById.get(trip.city).currency),
+    Passenger: trip.passengerName,
+  }));
+  return formatTable(rows, 'No trips.');
+}
+
+export async function formatTrip({ trip, offers = [], flags = [], driverPosition: position }) {
+  const { currency } = (await fetchCitiesById()).get(trip.city);
+  const record = {
+    Trip: trip.id,
+    Reference: trip.reference,
+    Status: trip.status,
+    PIN: trip.pin,
+    Passenger: trip.passengerName,
+    Pickup: trip.pickupAddress,
+    'Drop-off': trip.dropAddress,
+    Driver: trip.driverId,
+    Position: position && `${position.lat},${position.lng} at ${position.recordedAt}`,
+    Estimate: formatAmount(trip.estFare, currency),
+    Fare: formatAmount(trip.finalFare, currency),
+    'Unbooked fare': formatAmount(trip.meteredFare, currency),
+    Kilometres: trip.distanceKm,
+    Minutes: trip.durationMin,
+    Payment: `${trip.paymentMethod}, ${trip.paymentState}`,
+    Rating: trip.ratingByPassenger,
+    Requested: trip.requestedAt,
+    Started: trip.startedAt,
+    Ended: trip.completedAt ?? trip.cancelledAt,
+    'Cancelled by': trip.cancelledBy,
+    Reason: trip.cancelReason,
+  };
+  const sections = [
+    formatRecord(record),
+    formatTable(offers.map(toOfferRow), ''),
+    formatTable(flags.map(toFlagRow), ''),
+  ];
+  return sections.filter(Boolean).join('\n\n');
+}
