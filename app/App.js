@@ -4,6 +4,7 @@ import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -17,11 +18,17 @@ import { CrashScreen } from './screens/CrashScreen.js';
 
 const FONTS = { Barlow_500Medium, Barlow_600SemiBold, Barlow_700Bold, ...Ionicons.font };
 
-function AppContent() {
+function AppContent({ onReady }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = useRuntimeState((state) => state.isReady);
   const session = useRuntimeState((state) => state.session);
-  if (!isReady || !(areFontsLoaded || fontError)) return null;
+  const canRender = isReady && (areFontsLoaded || Boolean(fontError));
+
+  useEffect(() => {
+    if (canRender) onReady?.();
+  }, [canRender, onReady]);
+
+  if (!canRender) return null;
   return (
     <SessionProvider key={session?.driverId} session={session}>
       <RootNavigator />
@@ -30,14 +37,15 @@ function AppContent() {
   );
 }
 
-export function App({ runtime }) {
+/** Calls `onReady` once there is a screen to show, even if that is the crash screen. */
+export function App({ runtime, onReady }) {
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
       <SafeAreaProvider>
         <RuntimeContext value={runtime}>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <AppContent />
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={onReady}>
+            <AppContent onReady={onReady} />
           </ErrorBoundary>
         </RuntimeContext>
       </SafeAreaProvider>

@@ -1,4 +1,5 @@
 import { platform } from './device/platform.js';
+import { hideSplashScreen } from './device/splashScreen.js';
 import { startApp } from './startApp.js';
 
-startApp(platform);
+startApp(platform, { onReady: hideSplashScreen });

@@ -3,9 +3,9 @@ import { App } from './App.js';
 import { createRuntime } from './sync/runtime.js';
 
 /** Starts the app on `platform`. Call it at module scope: a background launch mounts no views. */
-export function startApp(platform) {
+export function startApp(platform, { onReady } = {}) {
   const runtime = createRuntime(platform);
   platform.location.setFixHandler(runtime.receiveFixes);
-  registerRootComponent(() => <App runtime={runtime} />);
+  registerRootComponent(() => <App runtime={runtime} onReady={onReady} />);
   return runtime;
 }

@@ -7,13 +7,21 @@ import {
   setTelemetryEnabled,
   ShapeSource,
 } from '@rnmapbox/maps';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { PlainMap } from '../components/map/PlainMap.js';
 
 const STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
 const CAMERA_ANIMATION_MS = 800;
+
+let isTelemetryDisabled = false;
+
+// On Android each call builds a native map, so it is made once and never in a background launch.
+function disableTelemetry() {
+  if (!isTelemetryDisabled) setTelemetryEnabled(false);
+  isTelemetryDisabled = true;
+}
 
 function RouteLine({ id, coordinates, color, isDashed }) {
   const style = {
@@ -35,11 +43,16 @@ function MapboxMap(props) {
   const isMotionReduced = useReducedMotion();
   // Loading errors also fire beside a good load, so only a loaded style is taken as a signal.
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+  useEffect(disableTelemetry, []);
+
   return (
     <>
       <MapView
         style={StyleSheet.absoluteFill}
         styleURL={STYLE_URL}
+        projection="mercator"
+        // A SurfaceView ignores rounded clipping and screen transitions on Android.
+        surfaceView={false}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
         rotateEnabled={false}
@@ -64,11 +77,12 @@ function MapboxMap(props) {
         {lines.map((line) => (
           <RouteLine key={line.id} {...line} />
         ))}
-        {markers.map(({ id, coordinate, element }) => (
-          <MarkerView key={id} coordinate={coordinate} allowOverlap>
-            {element}
-          </MarkerView>
-        ))}
+        {isStyleLoaded &&
+          markers.map(({ id, coordinate, element }) => (
+            <MarkerView key={id} coordinate={coordinate} allowOverlap pointerEvents="none">
+              {element}
+            </MarkerView>
+          ))}
       </MapView>
       {!isStyleLoaded && <PlainMap {...props} />}
     </>
@@ -78,6 +92,6 @@ function MapboxMap(props) {
 /** Mapbox can crash Android without a token, so it is not mounted then. */
 export function createMapView(accessToken) {
   if (!accessToken) return PlainMap;
-  setAccessToken(accessToken).then(() => setTelemetryEnabled(false));
+  setAccessToken(accessToken);
   return MapboxMap;
 }

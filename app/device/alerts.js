@@ -8,22 +8,35 @@ const VIBRATION_PATTERN_MS = [0, 500, 1100];
 
 let player = null;
 
+// An offer must be heard with the silent switch on, and over a navigation app.
+setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+
+function startRinging() {
+  if (player) return;
+  Vibration.vibrate(VIBRATION_PATTERN_MS, true);
+  player = createAudioPlayer(offerSound);
+  player.loop = true;
+  try {
+    player.play();
+  } catch {
+    // iOS refuses the audio session during a phone call. The offer still shows and vibrates.
+  }
+}
+
+function stopRinging() {
+  if (!player) return;
+  Vibration.cancel();
+  // Pausing gives up the audio focus. The player is then destroyed, because expo-audio resumes, on
+  // return to the foreground, every player that was playing when the app left it.
+  player.pause();
+  player.remove();
+  player.release();
+  player = null;
+}
+
 export const alerts = {
   ...notifications,
+  startRinging,
+  stopRinging,
   vibrate: () => notificationAsync(),
-
-  startRinging() {
-    // An offer must be heard with the silent switch on, and over a navigation app.
-    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
-    player ??= createAudioPlayer(offerSound);
-    player.loop = true;
-    player.seekTo(0);
-    player.play();
-    Vibration.vibrate(VIBRATION_PATTERN_MS, true);
-  },
-
-  stopRinging() {
-    player?.pause();
-    Vibration.cancel();
-  },
 };

@@ -1,7 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-/** Resolves to {uri, name, mimeType}, or to null if the driver cancels. */
+/** Resolves to the {uri, name, mimeType} of a temporary copy, or to null if the driver cancels. */
 export async function pickFile(mimeTypes) {
-  const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
+  const { assets } = await getDocumentAsync({
+    type: mimeTypes,
+    base64: false,
+    copyToCacheDirectory: true,
+  });
   return assets?.[0] ?? null;
 }

@@ -1,3 +1,4 @@
+import { Refusal } from '@flagfall/rules/refusals.js';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { pickFile } from './filePicker.js';
@@ -12,8 +13,10 @@ export function getPrivateDirectory() {
 
 export const files = {
   pickFile,
-  shrinkImage,
   getFileSize: async (uri) => new File(uri).size,
+
+  /** Also deletes the temporary original, which would stay in the cache after sign-out. */
+  shrinkImage: (uri) => shrinkImage(uri).finally(() => new File(uri).delete()),
 
   /** Moves a temporary file to where it survives a restart, and returns its new URI. */
   async keepFile(uri) {
@@ -24,5 +27,13 @@ export const files = {
   },
 
   deleteKeptFiles: async () => getPrivateDirectory().delete(),
-  toUploadPart: async ({ uri, name, mimeType }) => ({ uri, name, type: mimeType }),
+
+  async toUploadPart({ uri, name, mimeType }) {
+    // An iOS update changes the app's paths, and XHR reports a missing file as a network error.
+    if (!new File(uri).exists) {
+      const message = `We can’t find ${name} on this phone. Add that document again.`;
+      throw new Refusal('invalid_file', { message });
+    }
+    return { uri, name, type: mimeType };
+  },
 };

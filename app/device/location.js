@@ -14,6 +14,7 @@ const UPDATE_OPTIONS = {
   pausesUpdatesAutomatically: false,
   activityType: Location.ActivityType.AutomotiveNavigation,
   showsBackgroundLocationIndicator: true,
+  // With a foreground service, updates continue in the background without the "always" permission.
   foregroundService: {
     notificationTitle: 'You’re online',
     notificationBody: 'Flagfall is using your location for offers and the meter.',
@@ -25,7 +26,8 @@ function toFix({ coords, timestamp }) {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
-    heading: coords.heading,
+    // Android reports an unknown heading as 0.
+    heading: coords.heading || null,
     speedKmh: coords.speed === null ? null : coords.speed * 3.6,
     accuracyM: coords.accuracy,
     timestamp,
@@ -36,7 +38,18 @@ function toFix({ coords, timestamp }) {
 async function getPermission() {
   const foreground = await Location.getForegroundPermissionsAsync();
   if (!foreground.granted) return foreground.status;
+  // An approximate fix is kilometres off, which is useless for matching and for the meter.
+  if (foreground.android?.accuracy === 'coarse' || foreground.ios?.accuracy === 'reduced')
+    return 'denied';
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'whileInUse';
+}
+
+/**
+ * In the background, Android fires timers only while a task is running. Awaiting a new timer keeps
+ * the task running until those that are due, such as a reconnection, have fired.
+ */
+function runDueTimers() {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 export const location = {
@@ -51,9 +64,11 @@ export const location = {
   setFixHandler(handleFixes) {
     defineTask(TASK_NAME, async ({ data, error }) => {
       if (!error) await handleFixes(data.locations.map(toFix));
+      await runDueTimers();
     });
   },
 
+  /** Restarts updates that are running. Android rejects it in the background, and leaves them on. */
   startUpdates: () => Location.startLocationUpdatesAsync(TASK_NAME, UPDATE_OPTIONS),
 
   // It rejects when updates are not running.

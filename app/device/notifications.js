@@ -1,9 +1,19 @@
+import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 // notifee is no longer maintained, so no other file imports it.
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { colors } from '../constants/theme.js';
 
+// Native resources, which plugins/withNotificationResources.js adds.
+const ICON_NAME = 'notification_icon';
+const OFFER_SOUND_NAME = 'offer_notification';
+
 const CHANNELS = {
-  offers: { id: 'offers', name: 'Ride offers', importance: AndroidImportance.HIGH, sound: 'offer' },
+  offers: {
+    id: 'offers',
+    name: 'Ride offers',
+    importance: AndroidImportance.HIGH,
+    sound: OFFER_SOUND_NAME,
+  },
   updates: {
     id: 'updates',
     name: 'Messages and updates',
@@ -12,28 +22,36 @@ const CHANNELS = {
   },
 };
 
+const pressedIds = new Set();
 let pressListener = null;
 let unhandledPress = null;
 
+// A press that launches the app can arrive as an event, as the initial notification, or as both.
+function handlePress({ id, data }) {
+  if (pressedIds.has(id) || !data?.kind) return;
+  pressedIds.add(id);
+  if (pressListener) pressListener(data);
+  else unhandledPress = data;
+}
+
 function handleEvent({ type, detail }) {
-  if (type !== EventType.PRESS) return;
-  if (pressListener) pressListener(detail.notification.data);
-  else unhandledPress = detail.notification.data;
+  if (type === EventType.PRESS) handlePress(detail.notification);
 }
 
 notifee.onForegroundEvent(handleEvent);
 notifee.onBackgroundEvent(async (event) => handleEvent(event));
 
-function toPermission({ authorizationStatus }) {
+async function toPermission({ authorizationStatus }) {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
-  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+  if (authorizationStatus === AuthorizationStatus.DENIED) return 'denied';
+  return (await notifee.isChannelBlocked(CHANNELS.offers.id)) ? 'denied' : 'granted';
 }
 
 export const notifications = {
   getPermission: async () => toPermission(await notifee.getNotificationSettings()),
   requestPermission: async () => toPermission(await notifee.requestPermission()),
 
-  async showNotification({ id, kind, title, body, refId, timeoutMs }) {
+  async showNotification({ id, kind, title, body, refId, timeoutMs = OFFER_DURATION_MS }) {
     const isOffer = kind === 'offer';
     await notifee.displayNotification({
       id,
@@ -42,12 +60,15 @@ export const notifications = {
       data: { kind, refId: refId ?? '' },
       android: {
         channelId: await notifee.createChannel(isOffer ? CHANNELS.offers : CHANNELS.updates),
-        smallIcon: 'notification_icon',
+        smallIcon: ICON_NAME,
         color: colors.amber,
         pressAction: { id: 'default' },
-        ...(isOffer && { loopSound: true, timeoutAfter: timeoutMs }),
+        // notifee throws unless timeoutAfter is positive.
+        ...(isOffer && { loopSound: true, timeoutAfter: Math.max(1, timeoutMs) }),
       },
-      ios: { sound: isOffer ? 'offer.wav' : 'default' },
+      ios: isOffer
+        ? { sound: `${OFFER_SOUND_NAME}.wav`, interruptionLevel: 'timeSensitive' }
+        : { sound: 'default' },
     });
   },
 
@@ -59,6 +80,7 @@ export const notifications = {
     pressListener = listener;
     if (unhandledPress) listener(unhandledPress);
     unhandledPress = null;
+    notifee.getInitialNotification().then((launch) => launch && handlePress(launch.notification));
     return () => {
       pressListener = null;
     };

@@ -5,7 +5,7 @@ import { getPrivateDirectory } from './files.js';
 export const sharing = {
   async shareCsvFile(fileName, bytes) {
     const file = new File(getPrivateDirectory(), fileName);
-    await file.write(bytes);
+    file.write(bytes);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
 };

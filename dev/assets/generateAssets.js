@@ -1,4 +1,4 @@
-// Writes the icons, the splash image and the offer sound to app/assets. Run with `npm run assets`.
+// Writes the icons, the splash image and the offer sounds to app/assets. Run with `npm run assets`.
 import { writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { FLAG_MARK } from '@flagfall/app/constants/mark.js';
@@ -7,6 +7,8 @@ import sharp from 'sharp';
 
 const SAMPLE_RATE_HZ = 11_025;
 const CHIME_DURATION_S = 1.6;
+// iOS plays a notification's sound once, so that file holds the repetitions.
+const NOTIFICATION_CHIME_COUNT = 6;
 const CHIME_NOTES = [
   { startS: 0, frequencyHz: 784 },
   { startS: 0.16, frequencyHz: 1047 },
@@ -40,11 +42,11 @@ function getChimeSample(timeS) {
   );
 }
 
-/** Encodes the chime as a mono 16-bit PCM WAV file. */
-function encodeChime() {
+/** Encodes `chimeCount` chimes as a mono 16-bit PCM WAV file. */
+function encodeChimes(chimeCount) {
   const samples = Int16Array.from(
-    { length: SAMPLE_RATE_HZ * CHIME_DURATION_S },
-    (_, index) => 32_767 * getChimeSample(index / SAMPLE_RATE_HZ),
+    { length: SAMPLE_RATE_HZ * CHIME_DURATION_S * chimeCount },
+    (_, index) => 32_767 * getChimeSample((index / SAMPLE_RATE_HZ) % CHIME_DURATION_S),
   );
   const toBytes = (typedArray) => Buffer.from(typedArray.buffer);
   return Buffer.concat([
@@ -66,4 +68,5 @@ await writeIcon('icon.png', { size: 1024, scale: 1.05, background: drawTile(0) }
 await writeIcon('adaptive-icon.png', { size: 1024, scale: 0.7 });
 await writeIcon('splash.png', { size: 512, scale: 1, background: drawTile(11) });
 await writeIcon('notification-icon.png', { size: 96, scale: 1.5, color: colors.text });
-await writeFile(getOutputPath('offer.wav'), encodeChime());
+await writeFile(getOutputPath('offer.wav'), encodeChimes(1));
+await writeFile(getOutputPath('offer_notification.wav'), encodeChimes(NOTIFICATION_CHIME_COUNT));

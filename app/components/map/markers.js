@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors, radii } from '../../constants/theme.js';
@@ -5,8 +6,17 @@ import { IconCircle } from '../IconCircle.js';
 
 const ARROW_PATH = 'M0-10 8 9 0 4.5-8 9z';
 
+/** A stationary receiver reports no heading, so the previous one is kept. */
+function useLastKnownHeading(heading) {
+  const [lastHeading, setLastHeading] = useState(heading ?? 0);
+  const knownHeading = heading ?? lastHeading;
+  if (knownHeading !== lastHeading) setLastHeading(knownHeading);
+  return knownHeading;
+}
+
 /** `isSearching` adds the rings that show a driver waiting for offers. */
 export function CarMarker({ heading, isSearching }) {
+  const rotation = useLastKnownHeading(heading);
   const radius = isSearching ? 110 : 28;
   const viewBox = `${-radius} ${-radius} ${2 * radius} ${2 * radius}`;
   return (
@@ -16,7 +26,7 @@ export function CarMarker({ heading, isSearching }) {
         {isSearching && <Circle r={64} fill={colors.amberHalo} />}
         <Circle r={28} fill={colors.amber} opacity={0.25} />
         <Circle r={18} fill={colors.amber} stroke={colors.page} strokeWidth={3} />
-        <Path d={ARROW_PATH} fill={colors.onAmber} transform={`rotate(${heading ?? 0})`} />
+        <Path d={ARROW_PATH} fill={colors.onAmber} transform={`rotate(${rotation})`} />
       </Svg>
     </View>
   );
