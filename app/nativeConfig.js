@@ -1,0 +1,107 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { colors } from './constants/theme.js';
+
+const LOCATION_PURPOSE =
+  'Flagfall shows you on the map and, while you are online, shares your precise location with dispatch to send you nearby rides and measure fares.';
+const BACKGROUND_LOCATION_PURPOSE =
+  'While you are online, Flagfall keeps sharing your location with dispatch when the app is closed, so that offers and the meter don’t stop.';
+const CAMERA_PURPOSE =
+  'Flagfall uses the camera to photograph your licence, your vehicle registration and you.';
+
+const NOTIFEE_MAVEN_DIRECTORY = path.join(
+  createRequire(import.meta.url).resolve('@notifee/react-native/package.json'),
+  '../android/libs',
+);
+
+const ANDROID_PERMISSIONS = [
+  'android.permission.POST_NOTIFICATIONS',
+  // expo-task-manager schedules a persisted job, which crashes without this permission.
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+];
+
+// Expo's template and the libraries declare these for features that the app does not use.
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SCHEDULE_EXACT_ALARM',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+const LIBRARY_PLUGINS = [
+  '@rnmapbox/maps',
+  [
+    'expo-audio',
+    { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+  ],
+  ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_DIRECTORY] } }],
+  [
+    'expo-camera',
+    {
+      cameraPermission: CAMERA_PURPOSE,
+      microphonePermission: false,
+      recordAudioAndroid: false,
+      barcodeScannerEnabled: false,
+    },
+  ],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission: LOCATION_PURPOSE,
+      locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+      isIosBackgroundLocationEnabled: true,
+      isAndroidBackgroundLocationEnabled: true,
+    },
+  ],
+  // Its backup rules also keep files and databases out of Android's device-to-device transfer.
+  ['expo-secure-store', { faceIDPermission: false }],
+];
+
+/** Returns the Expo config of a phone build. `appDirectory` is this directory, from the project. */
+export function createNativeConfig({ name, slug, applicationId, appDirectory }) {
+  const getAssetPath = (fileName) => `${appDirectory}/assets/${fileName}`;
+  return {
+    name,
+    slug,
+    version: '1.0.0',
+    orientation: 'portrait',
+    userInterfaceStyle: 'dark',
+    backgroundColor: colors.page,
+    primaryColor: colors.amber,
+    platforms: ['ios', 'android'],
+    icon: getAssetPath('icon.png'),
+    ios: {
+      bundleIdentifier: applicationId,
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
+    android: {
+      package: applicationId,
+      adaptiveIcon: {
+        foregroundImage: getAssetPath('adaptive-icon.png'),
+        backgroundColor: colors.amber,
+      },
+      allowBackup: false,
+      permissions: ANDROID_PERMISSIONS,
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+    },
+    plugins: [
+      ...LIBRARY_PLUGINS,
+      [
+        'expo-splash-screen',
+        { image: getAssetPath('splash.png'), imageWidth: 120, backgroundColor: colors.page },
+      ],
+      [
+        `${appDirectory}/plugins/withNotificationResources.js`,
+        {
+          iconPath: getAssetPath('notification-icon.png'),
+          soundPath: getAssetPath('offer_notification.wav'),
+        },
+      ],
+      `${appDirectory}/plugins/withoutBackgroundFetch.js`,
+      `${appDirectory}/plugins/withoutDocumentBackup.js`,
+    ],
+  };
+}
