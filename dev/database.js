@@ -67,8 +67,9 @@ export async function prepareDevDatabase() {
   const databaseUrl = getConfiguredDatabaseUrl();
   const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   await queryOnce(databaseUrl, 'select 1').catch((error) => {
-    if (error.cause.code !== UNKNOWN_DATABASE_SQLSTATE) throw error;
-    return createDatabase(name);
+    if (error.cause.code === UNKNOWN_DATABASE_SQLSTATE) return createDatabase(name);
+    error.message += '\nTo try the app without a database, run: npm run dev:fake';
+    throw error;
   });
   const [{ is_real: isReal }] = await queryOnce(
     databaseUrl,
