@@ -89,7 +89,8 @@ section {
   color: #ff8d83;
 }
 button,
-input {
+input,
+select {
   min-height: 36px;
   padding: 0 12px;
   border: 1px solid #444a55;

@@ -11,19 +11,27 @@ import { createSocketRelay } from './socketRelay.js';
 const DESK_DIRECTORY = fileURLToPath(new URL('../desk', import.meta.url));
 const { resolve } = createRequire(import.meta.url);
 
-function createDeskRouter() {
+function createDeskRouter(deskPage) {
   return express
     .Router()
     .use('/vendor/htm', express.static(path.dirname(resolve('htm/preact'))))
     .use('/vendor/barlow', express.static(path.dirname(resolve('@expo-google-fonts/barlow'))))
-    .use(express.static(DESK_DIRECTORY));
+    .use(express.static(DESK_DIRECTORY, { index: deskPage }));
 }
 
 /**
  * Serves, from one origin, the app (`appHandler`), the API under /api, the desk, and the state of
  * the simulated phone. `device.signal` is 'on', 'off', or 'stalled': open but passing nothing.
+ * `deskPage` is the file in dev/desk that /desk/ opens.
  */
-export async function startGateway({ port, apiUrl, car, controlRouter, appHandler }) {
+export async function startGateway({
+  port,
+  apiUrl,
+  car,
+  controlRouter,
+  appHandler,
+  deskPage = 'index.html',
+}) {
   const device = {
     signal: 'on',
     isOfferNewsDelayed: false,
@@ -48,7 +56,7 @@ export async function startGateway({ port, apiUrl, car, controlRouter, appHandle
   app.use('/api', (request, response, next) =>
     passIfConnected(request.socket, () => apiProxy(request, response, next)),
   );
-  app.use('/desk', createDeskRouter());
+  app.use('/desk', createDeskRouter(deskPage));
   app.use('/dev', express.json());
   app.get('/dev/streets', (request, response) =>
     response.json({ ...getStreetData(), addresses: undefined }),

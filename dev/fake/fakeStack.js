@@ -1,0 +1,81 @@
+import { createErrorHandler } from '@flagfall/server/http/errors.js';
+import { createLogger } from '@flagfall/server/logger.js';
+import { startScheduler } from '@flagfall/server/tasks/scheduler.js';
+import express from 'express';
+import { createTokenClient } from '../apiClient.js';
+import { createControlRouter } from '../gateway/controlRouter.js';
+import { startGateway } from '../gateway/gateway.js';
+import { START_POSITION } from '../seed/network.js';
+import { DEV_DISPATCH_API_KEY } from '../settings.js';
+import { createCar } from '../simulation/car.js';
+import { createRunningClock } from '../simulation/clock.js';
+import { createDispatcher } from '../simulation/dispatcher.js';
+import { startFakeApi } from './fakeApi.js';
+
+function createFaultRouter(faults, logger) {
+  const sendFaults = (response) =>
+    response.json({ calls: faults.calls, faults: faults.listFaults() });
+  const router = express.Router();
+  router
+    .route('/faults')
+    .get((request, response) => sendFaults(response))
+    .put(({ body }, response) => {
+      faults.setFault(body?.call, body);
+      sendFaults(response);
+    })
+    .delete((request, response) => {
+      faults.clearFaults();
+      sendFaults(response);
+    });
+  return router.use(createErrorHandler(logger));
+}
+
+/** The counterpart of `startDevStack` with the in-memory fake in place of the server. */
+export async function startFakeStack({ gatewayPort = 0, appHandler }) {
+  const clock = createRunningClock();
+  const logger = createLogger({ level: 'warn' });
+  const api = await startFakeApi({ clock, logger });
+  const { url: apiUrl, faults, inbox } = api;
+  const dispatchApi = createTokenClient(apiUrl, DEV_DISPATCH_API_KEY);
+  const car = createCar(START_POSITION);
+  const dispatcher = createDispatcher({ dispatchApi, car });
+
+  // No rival is needed: the desk's command goes on to cancel the trip, which withdraws the offer.
+  const giveRideToRival = () => gateway.updateDevice({ isOfferNewsDelayed: true });
+  const controlRouter = express
+    .Router()
+    .use(createFaultRouter(faults, logger))
+    .use(createControlRouter({ dispatchApi, dispatcher, car, inbox, giveRideToRival }));
+  const gateway = await startGateway({
+    port: gatewayPort,
+    apiUrl,
+    car,
+    controlRouter,
+    appHandler,
+    deskPage: 'fakePanel.html',
+  });
+  let dispatcherLoop;
+
+  return {
+    apiUrl,
+    car,
+    clock,
+    dispatchApi,
+    dispatcher,
+    faults,
+    gateway,
+    inbox,
+
+    startDispatcher() {
+      dispatcherLoop = startScheduler({ clock, logger }, [
+        { run: dispatcher.runStep, intervalMs: 1000 },
+      ]);
+    },
+
+    async stop() {
+      await dispatcherLoop?.stop();
+      gateway.stop();
+      await api.stop();
+    },
+  };
+}
