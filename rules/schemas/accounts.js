@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { normalizeEmail, normalizePhone, normalizeTypedCode } from '../contacts.js';
+import {
+  hasMobileLength,
+  normalizeEmail,
+  normalizePhone,
+  normalizeTypedCode,
+} from '../contacts.js';
 import {
   amountSchema,
   cityIdSchema,
@@ -48,7 +53,9 @@ function createEmailSchema(isRequired) {
 function createContactFields({ country, isSmsEnabled }) {
   return {
     fullName: createLineSchema(100, 'Enter your full name.'),
-    phone: createPhoneSchema(country),
+    phone: createPhoneSchema(country).pipe(
+      z.string().refine(hasMobileLength, 'That number has too few or too many digits.'),
+    ),
     // Without SMS, email is the only channel for one-time codes.
     email: createEmailSchema(!isSmsEnabled),
   };
@@ -61,7 +68,7 @@ export function createPersonalDetailsSchema({ country, isSmsEnabled }) {
 }
 
 export function createVehicleSchema(currentYear) {
-  const plateMessage = 'Use 4 to 12 letters and digits.';
+  const plateMessage = 'Use 4 to 12 letters and digits, from A–Z and 0–9.';
   const yearMessage = `Enter a year from ${MIN_VEHICLE_YEAR} to ${currentYear}.`;
   return z.object({
     make: createLineSchema(40, 'Enter the make.'),
@@ -70,7 +77,7 @@ export function createVehicleSchema(currentYear) {
     colour: createLineSchema(30, 'Enter the colour.'),
     plate: z
       .string(plateMessage)
-      .overwrite((text) => normalizeTypedCode(text).replace(/[\s.·\u2010-\u2015-]/g, ''))
+      .overwrite((text) => normalizeTypedCode(text).replace(/[\s.·•\u2010-\u2015\u2212-]/g, ''))
       .toUpperCase()
       .regex(/^[A-Z0-9]{4,12}$/, plateMessage),
     seats: createIntegerSchema(2, 8, 'Enter 2 to 8 seats.'),
