@@ -23,5 +23,8 @@ export function sendToContact({ mailer, smsGateway, logger }, driver, channel, m
     channel === 'email'
       ? mailer.sendMail({ to: driver.email, ...message })
       : smsGateway.sendSms({ to: driver.phone, text: message.text });
-  delivery.catch((error) => logger.error({ channel, errorCode: error.code }, 'message not sent'));
+  // The error's message can quote the recipient, so only its codes are logged.
+  delivery.catch(({ code, responseCode, status }) => {
+    logger.error({ channel, errorCode: code, status: responseCode ?? status }, 'message not sent');
+  });
 }

@@ -11,8 +11,8 @@ async function listPhoneCandidates(db, identifier) {
 }
 
 /**
- * Resolves a typed phone number or email to {channel, driver, limitKey}. `driver` is null unless
- * exactly one account matches. `limitKey` exists either way, so limits do not reveal accounts.
+ * Resolves a typed phone number or email to {channel, driver, limitKey}. `driver` is null if no
+ * account matches. `limitKey` exists either way, so limits do not reveal accounts.
  */
 export async function resolveIdentifier({ db }, identifier) {
   const channel = getContactChannel(identifier);
@@ -22,6 +22,10 @@ export async function resolveIdentifier({ db }, identifier) {
     throw createFieldRefusal('invalid_input', 'identifier', 'Enter a full phone number or email.');
   }
   const drivers = await listDriversByContacts(db, contacts);
-  const driver = drivers.length === 1 ? drivers[0] : null;
+  if (drivers.length > 1) {
+    const message = 'Start the number with + and its country code.';
+    throw createFieldRefusal('invalid_input', 'identifier', message);
+  }
+  const driver = drivers[0] ?? null;
   return { channel, driver, limitKey: driver?.id ?? contacts[0] };
 }

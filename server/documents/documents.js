@@ -7,9 +7,9 @@ import { queueWebhook } from '../webhooks/webhookQueue.js';
 import { prepareDocumentFile } from './files.js';
 import {
   deleteApprovedDocument,
-  deleteUnapprovedDocument,
   findDocument,
   findDocumentFile,
+  listDocuments,
   replaceUnapprovedDocument,
   updateDocumentReview,
 } from './queries.js';
@@ -35,13 +35,22 @@ export async function getDocumentFile({ db }, documentId, { driverId, isThumbnai
   return { content, contentType, fileName: `${file.type}.${FILE_EXTENSIONS[contentType]}` };
 }
 
-/** Deletes the document whose approved or unapproved slot `document` is about to take. */
-async function deleteSupersededDocument(db, document, newState) {
-  const { driverId, type, state } = document;
-  if (state !== 'approved' && newState === 'approved')
+/** Stores `review`, keeping at most one approved and one unapproved document of the type. */
+async function applyReview({ db, now }, document, review) {
+  const { id, driverId, type, state } = document;
+  if (state !== 'approved' && review.state === 'approved') {
     await deleteApprovedDocument(db, driverId, type);
-  if (state === 'approved' && newState !== 'approved')
-    await deleteUnapprovedDocument(db, driverId, type);
+  }
+  if (state === 'approved' && review.state === 'rejected') {
+    const documents = await listDocuments(db, driverId, now);
+    // The renewal is the newer upload, so it is the one to keep.
+    if (documents.some((other) => other.type === type && other.id !== id)) {
+      await deleteApprovedDocument(db, driverId, type);
+      return { ...document, ...review };
+    }
+  }
+  await updateDocumentReview(db, id, review);
+  return findDocument(db, id, now);
 }
 
 export function reviewDocument(context, documentId, { state, rejectReason, expiresOn }) {
@@ -53,12 +62,11 @@ export function reviewDocument(context, documentId, { state, rejectReason, expir
     const document = await getDocument();
 
     const isApproved = state === 'approved';
-    await deleteSupersededDocument(tx.db, document, state);
-    await updateDocumentReview(tx.db, documentId, {
+    const reviewedDocument = await applyReview(tx, document, {
       state,
       rejectReason: isApproved ? null : rejectReason,
       expiresOn: expiresOn === undefined ? document.expiresOn : expiresOn,
-      reviewedAt: tx.now,
+      reviewedAt: tx.now.toISOString(),
     });
     if (state !== document.state) {
       await notifyDriver(tx, driverId, {
@@ -69,6 +77,6 @@ export function reviewDocument(context, documentId, { state, rejectReason, expir
       });
     }
     await publishEvent(tx, driverId, 'state.changed');
-    return getDocument();
+    return reviewedDocument;
   });
 }

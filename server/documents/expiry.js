@@ -20,7 +20,9 @@ export async function warnOfExpiringDocuments(context) {
           kind: 'document',
           refId: document.id,
           title: `${DOCUMENT_NAMES[document.type]} ${describeExpiry(document.daysUntilExpiry)}`,
-          body: 'Upload the new one to keep driving.',
+          body: document.hasRenewal
+            ? 'We’re reviewing your new one.'
+            : 'Upload the new one to keep driving.',
         });
         await publishEvent(tx, document.driverId, 'state.changed');
       }

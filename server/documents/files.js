@@ -3,8 +3,9 @@ import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 
-const IMAGE_CONTENT_TYPES = ['image/jpeg', 'image/png'];
-const MAX_MEGAPIXELS = 110;
+// A JPEG is scaled down as it is decoded, but a PNG may need all of its pixels in memory.
+// The limits admit a 108-megapixel photo and an A4 scan at 600 dpi.
+const MAX_MEGAPIXELS = { 'image/jpeg': 110, 'image/png': 40 };
 const MAX_STORED_SIZE_PX = 3000;
 const THUMBNAIL_SIZE_PX = 240;
 const PDF_TRAILER_SEARCH_BYTES = 2048;
@@ -15,9 +16,9 @@ function createFileRefusal(type, message) {
 }
 
 /** Re-encoding applies the EXIF rotation and drops all metadata, including GPS tags. */
-async function normalizeImage(type, buffer) {
+async function normalizeImage(type, buffer, maxMegapixels) {
   try {
-    const content = await sharp(buffer, { limitInputPixels: MAX_MEGAPIXELS * 1e6, failOn: 'error' })
+    const content = await sharp(buffer, { limitInputPixels: maxMegapixels * 1e6, failOn: 'error' })
       .autoOrient()
       .resize(MAX_STORED_SIZE_PX, MAX_STORED_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
       .toBuffer();
@@ -29,7 +30,7 @@ async function normalizeImage(type, buffer) {
     return { content, thumbnail };
   } catch (error) {
     const isOverPixelLimit = error.message.includes('pixel limit');
-    const tooLargeMessage = `That image has too many pixels. The limit is ${MAX_MEGAPIXELS} megapixels.`;
+    const tooLargeMessage = `That image has too many pixels. The limit is ${maxMegapixels} megapixels.`;
     throw createFileRefusal(type, isOverPixelLimit ? tooLargeMessage : DAMAGED_FILE_MESSAGE);
   }
 }
@@ -40,8 +41,9 @@ export async function prepareDocumentFile(type, buffer) {
   if (buffer.length === 0) throw createFileRefusal(type, 'That file is empty.');
 
   const contentType = (await fileTypeFromBuffer(buffer))?.mime;
-  if (IMAGE_CONTENT_TYPES.includes(contentType)) {
-    return { type, contentType, ...(await normalizeImage(type, buffer)) };
+  const maxMegapixels = MAX_MEGAPIXELS[contentType];
+  if (maxMegapixels) {
+    return { type, contentType, ...(await normalizeImage(type, buffer, maxMegapixels)) };
   }
   if (type === 'photo') throw createFileRefusal(type, 'Your photo must be a JPEG or PNG image.');
   if (contentType !== 'application/pdf') {

@@ -1,3 +1,4 @@
+import { DOCUMENT_TYPES } from '@flagfall/rules/documents.js';
 import sql from 'sql-template-tag';
 import { filterIfDefined, queryPage } from '../database/pagination.js';
 
@@ -15,10 +16,11 @@ export function findDocument(db, documentId, now) {
   return db.queryRow(sql`${selectDocuments(now)} where documents.id = ${documentId}`);
 }
 
+/** Lists by type, each approved document before its renewal. */
 export function listDocuments(db, driverId, now) {
   return db.queryRows(sql`
     ${selectDocuments(now)} where driver_id = ${driverId}
-    order by array_position(array['licence', 'registration', 'photo'], type), submitted_at`);
+    order by array_position(${DOCUMENT_TYPES}::text[], type), state <> 'approved'`);
 }
 
 export function listDocumentsForReview(db, { state, ...page }, now) {
@@ -50,13 +52,9 @@ export function deleteApprovedDocument(db, driverId, type) {
   return deleteDocument(db, driverId, type, { isApproved: true });
 }
 
-export function deleteUnapprovedDocument(db, driverId, type) {
-  return deleteDocument(db, driverId, type, { isApproved: false });
-}
-
 /** Stores `file` as a submitted document, and returns its id. An approved one stays valid. */
 export async function replaceUnapprovedDocument(db, driverId, file, submittedAt) {
-  await deleteUnapprovedDocument(db, driverId, file.type);
+  await deleteDocument(db, driverId, file.type, { isApproved: false });
   const { documentId } = await db.queryRow(sql`
     with document as (
       insert into documents (driver_id, type, content_type, size_bytes, submitted_at)
@@ -93,5 +91,9 @@ export function claimExpiryWarnings(db, thresholdDays, now) {
     ) as expiring
     where documents.id = expiring.id and days_until_expiry <= ${thresholdDays}
       and (documents.warned_days is null or documents.warned_days > ${thresholdDays})
-    returning expiring.*`);
+    returning expiring.*, exists (
+      select from documents as renewal
+      where renewal.driver_id = expiring.driver_id and renewal.type = expiring.type
+        and renewal.state = 'submitted'
+    ) as has_renewal`);
 }
