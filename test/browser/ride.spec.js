@@ -1,7 +1,7 @@
 import { getDistanceM } from '@flagfall/rules/geo.js';
 import { MINUTE_MS, SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
 import { offsetPosition, ORIGIN } from '../support/tracks.js';
-import { getDispatchView } from '../support/trips.js';
+import { getDispatchView, getWrongPin } from '../support/trips.js';
 import { expect, test } from './support/fixtures.js';
 
 /** Drives 10 km to the east in 20 minutes of accelerated time, with a ping every 40 s. */
@@ -92,10 +92,9 @@ test('acceptance 7: three wrong PINs lock Start for 60 s', async ({ app, page })
   await app.signIn();
   await app.goOnline();
   const trip = await app.arriveAtPickup();
-  const wrongPin = trip.pin === '0000' ? '1111' : '0000';
 
   for (const expectedMessage of ['2 tries left', '1 try left', /Start is locked for (60|5\d) s/]) {
-    await app.submitPin(wrongPin);
+    await app.submitPin(getWrongPin(trip));
     await expect(app.getText(expectedMessage)).toBeVisible();
   }
   await app.advanceTime(45 * SECOND_MS);

@@ -80,3 +80,7 @@ export async function createCompletedRide(server, options) {
   await performAction(server, ride, 'complete');
   return ride;
 }
+
+export function getWrongPin(trip) {
+  return trip.pin === '0000' ? '1111' : '0000';
+}

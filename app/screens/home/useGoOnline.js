@@ -1,33 +1,39 @@
 import { useMutation } from '@tanstack/react-query';
+import { usePlatform } from '../../context/RuntimeContext.js';
 import { useSession } from '../../context/SessionContext.js';
-import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { isLocationGranted, usePermission } from '../../hooks/usePermission.js';
 
 /** Going online: explain why location is needed, ask for the permissions, then start the shift. */
 export function useGoOnline() {
   const { shiftActions } = useSession();
+  const { getPermission } = usePlatform().location;
   const location = usePermission('location');
   const alerts = usePermission('alerts');
-  const explanation = useDisclosure();
 
-  const mutation = useMutation({
-    async mutationFn() {
-      explanation.close();
-      if (!isLocationGranted(location.permission)) {
-        if (!isLocationGranted(await location.requestPermission())) return;
-        await alerts.requestPermission();
-      }
-      await shiftActions.goOnline();
-    },
-  });
+  async function attemptGoingOnline({ isExplained }) {
+    if (!isLocationGranted(await getPermission())) {
+      if (!isExplained) return 'needsExplanation';
+      if (!isLocationGranted(await location.requestPermission())) return 'locationRefused';
+    }
+    // The system shows no prompt once the driver has decided.
+    await alerts.requestPermission();
+    await shiftActions.goOnline();
+    return 'online';
+  }
 
-  const hasLocation = isLocationGranted(location.permission);
+  const {
+    data: outcome,
+    error,
+    isPending,
+    mutate,
+    reset,
+  } = useMutation({ mutationFn: attemptGoingOnline });
   return {
-    explanation,
-    error: mutation.error,
-    isPending: mutation.isPending,
-    isLocationRefused: mutation.isSuccess && !hasLocation,
-    beginGoingOnline: hasLocation ? mutation.mutate : explanation.open,
-    continueGoingOnline: mutation.mutate,
+    error,
+    isPending,
+    explanation: { isOpen: outcome === 'needsExplanation', close: reset },
+    isLocationRefused: outcome === 'locationRefused' && !isLocationGranted(location.permission),
+    beginGoingOnline: () => mutate({ isExplained: false }),
+    continueGoingOnline: () => mutate({ isExplained: true }),
   };
 }

@@ -76,6 +76,13 @@ export class DriverApp {
     return trip;
   }
 
+  /** Completes the started trip where the car stands, far from the drop-off. */
+  async completeEarly() {
+    await this.getButton('Complete').click();
+    await this.getButton('End trip here').click();
+    await expect(this.getText('Trip complete')).toBeVisible();
+  }
+
   async submitPin(pin) {
     await this.getField('Passenger PIN').fill(pin);
     await this.getButton('Start trip').click();
