@@ -1,12 +1,13 @@
 import { createMailer } from '@flagfall/server/gateways/mailer.js';
 import { createLogger } from '@flagfall/server/logger.js';
+import { findDriverPosition } from '@flagfall/server/pings/queries.js';
 import { startServer } from '@flagfall/server/startServer.js';
 import { startScheduler } from '@flagfall/server/tasks/scheduler.js';
 import { createTokenClient } from './apiClient.js';
 import { createControlRouter } from './gateway/controlRouter.js';
 import { startGateway } from './gateway/gateway.js';
 import { START_POSITION } from './seed/network.js';
-import { createDevSettings, LOOPBACK_HOST } from './settings.js';
+import { createDevSettings } from './settings.js';
 import { createCar } from './simulation/car.js';
 import { createRunningClock } from './simulation/clock.js';
 import { createDispatcher } from './simulation/dispatcher.js';
@@ -14,8 +15,11 @@ import { startInbox } from './simulation/inbox.js';
 import { acceptAsRival } from './simulation/rival.js';
 import { streetRouter } from './streets/streetRouter.js';
 
-/** Starts the real server among its stand-ins, and the gateway in front of it. */
-export async function startDevStack({ serverSettings, gatewayPort = 0, appHandler }) {
+/**
+ * Starts the real server among its stand-ins, and the gateway in front of it. With `hasRealGps`,
+ * rides are booked near the driver's last ping instead of near the simulated car.
+ */
+export async function startDevStack({ serverSettings, gatewayPort = 0, appHandler, hasRealGps }) {
   const inbox = await startInbox();
   const clock = createRunningClock();
   const logger = createLogger({ level: 'warn' });
@@ -27,10 +31,13 @@ export async function startDevStack({ serverSettings, gatewayPort = 0, appHandle
   };
   const server = await startServer({ settings, logger, clock, ...gateways });
 
-  const apiUrl = `http://${LOOPBACK_HOST}:${server.port}`;
+  const apiUrl = `http://${settings.host}:${server.port}`;
   const dispatchApi = createTokenClient(apiUrl, settings.dispatchApiKey);
   const car = createCar(START_POSITION);
-  const dispatcher = createDispatcher({ dispatchApi, car });
+  const findPhonePosition = hasRealGps
+    ? (driverId) => findDriverPosition(server.context.db, driverId)
+    : null;
+  const dispatcher = createDispatcher({ dispatchApi, car, findPhonePosition });
   const controlRouter = createControlRouter({
     dispatchApi,
     dispatcher,

@@ -1,9 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 
+const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 // With these, Expo contacts no outside service and opens no browser.
 const OFFLINE_ENVIRONMENT = {
@@ -13,10 +15,10 @@ const OFFLINE_ENVIRONMENT = {
   BROWSER: 'none',
 };
 
-/** Starts the Expo CLI in `projectPath`, which is relative to the repository root. */
+/** Starts the Expo CLI in `projectPath`, which is absolute or relative to the repository root. */
 export function spawnExpo(projectPath, args, { environment, stdio } = {}) {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
-    cwd: fileURLToPath(new URL(`../${projectPath}`, import.meta.url)),
+    cwd: path.resolve(ROOT_DIRECTORY, projectPath),
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
     stdio,
   });

@@ -1,47 +1,7 @@
 import { startBrowserBundler } from './bundler.js';
-import { prepareDevDatabase } from './database.js';
-import { startDevStack } from './devStack.js';
-import { requireFreePort } from './ports.js';
-import { LOGINS, TEST_PASSWORD } from './seed/network.js';
-import { seedDatabase } from './seed/seedDatabase.js';
-import { DEV_DISPATCH_API_KEY } from './settings.js';
+import { runDevCommand, startDevelopment } from './devCommand.js';
+import { LOOPBACK_HOST } from './settings.js';
 
-function printGuide({ gateway, apiUrl }) {
-  const loginLines = Object.values(LOGINS).map(
-    ({ email, description }) => `    ${email.padEnd(24)}${description}`,
-  );
-  console.log(`
-Flagfall is running. Press Ctrl-C to stop it.
-
-  App            ${gateway.url}
-  Dispatch desk  ${gateway.url}/desk/
-  API            ${apiUrl} (dispatch key: ${DEV_DISPATCH_API_KEY})
-
-  Test logins, all with the password ${TEST_PASSWORD}
-${loginLines.join('\n')}
-`);
-}
-
-// Exiting, unlike dying of the signal, also stops the bundler.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
-
-try {
-  const gatewayPort = await requireFreePort('DEV_PORT', 3000);
-  const port = await requireFreePort('PORT', 4000);
-  const databaseUrl = await prepareDevDatabase();
-
-  console.log('Building the app and preparing its data. The first run takes about a minute.');
-  const bundler = await startBrowserBundler();
-  await seedDatabase(databaseUrl);
-  const stack = await startDevStack({
-    serverSettings: { databaseUrl, port },
-    gatewayPort,
-    appHandler: bundler.handler,
-  });
-  stack.startDispatcher();
-  await bundler.ready;
-  printGuide(stack);
-} catch (error) {
-  console.error(error.message);
-  process.exit(1);
-}
+await runDevCommand(() =>
+  startDevelopment({ host: LOOPBACK_HOST, startBundler: startBrowserBundler }),
+);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getDistanceM, toPosition } from '@flagfall/rules/geo.js';
+import { createRuler, getDistanceM, toCoordinate, toPosition } from '@flagfall/rules/geo.js';
 import { CITY_ID } from '../seed/network.js';
 import { getStreetData } from '../streets/streetData.js';
 import { findNearest, snapToStreet, streetRouter } from '../streets/streetRouter.js';
@@ -13,6 +13,9 @@ const PASSENGER_NAMES = [
   'Paula Méndez',
 ];
 const MAX_ADDRESS_ATTEMPTS = 50_000;
+// Inside the arrival radius, so that a phone on a desk can run every stage.
+const OFFSET_PICKUP_DISTANCE_M = 100;
+const OFFSET_RIDE_DISTANCE_M = 800;
 
 export function pickRandom(items, random = Math.random) {
   return items[Math.floor(random() * items.length)];
@@ -34,13 +37,7 @@ function pickStop(origin, [minDistanceM, maxDistanceM], random) {
   throw new Error(`No reachable address ${minDistanceM} to ${maxDistanceM} m from the origin`);
 }
 
-/** Returns the body of `POST /dispatch/trips` for a ride near `origin`. */
-export function createBooking(
-  origin,
-  { paymentMethod, rideDistanceRangeM = [700, 1000], random = Math.random },
-) {
-  const pickup = pickStop(origin, [260, 380], random);
-  const dropOff = pickStop(pickup, rideDistanceRangeM, random);
+function toBooking(pickup, dropOff, { paymentMethod, random }) {
   return {
     reference: `dev-${randomUUID()}`,
     city: CITY_ID,
@@ -54,4 +51,26 @@ export function createBooking(
     dropLng: dropOff.lng,
     paymentMethod,
   };
+}
+
+/** Returns the body of `POST /dispatch/trips` for a ride near `origin`. */
+export function createBooking(
+  origin,
+  { paymentMethod, rideDistanceRangeM = [700, 1000], random = Math.random },
+) {
+  const pickup = pickStop(origin, [260, 380], random);
+  const dropOff = pickStop(pickup, rideDistanceRangeM, random);
+  return toBooking(pickup, dropOff, { paymentMethod, random });
+}
+
+/** Like `createBooking`, for an `origin` anywhere: the stops are offsets, not real addresses. */
+export function createOffsetBooking(origin, { paymentMethod }) {
+  const ruler = createRuler(origin.lat);
+  const pickup = ruler.offset(toCoordinate(origin), 0, OFFSET_PICKUP_DISTANCE_M);
+  const dropOff = ruler.offset(pickup, OFFSET_RIDE_DISTANCE_M, 0);
+  return toBooking(
+    { ...toPosition(pickup), address: `${OFFSET_PICKUP_DISTANCE_M} m north of you` },
+    { ...toPosition(dropOff), address: `${OFFSET_RIDE_DISTANCE_M} m east of the pickup` },
+    { paymentMethod },
+  );
 }

@@ -2,23 +2,41 @@ import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
 import { isAwaitingCash, isTripActive } from '@flagfall/rules/stages.js';
 import { SECOND_MS } from '@flagfall/rules/time.js';
 import { CITY_ID } from '../seed/network.js';
-import { createBooking } from './bookings.js';
+import { createBooking, createOffsetBooking } from './bookings.js';
 import { getPassengerReply } from './passenger.js';
 
 const FIRST_BOOKING_DELAY_MS = 3 * SECOND_MS;
 const NEXT_BOOKING_DELAY_MS = 20 * SECOND_MS;
 const DESTINATIONS = { assigned: getPickup, arrived: getPickup, in_progress: getDropOff };
 
-/** Stands in for the network through the dispatch API: books rides, plays passengers, steers the car. */
-export function createDispatcher({ dispatchApi, car }) {
+/**
+ * Stands in for the network through the dispatch API: books rides, plays passengers, steers the car.
+ * Given `findPhonePosition(driverId)`, it books near a real phone instead of near the car.
+ */
+export function createDispatcher({ dispatchApi, car, findPhonePosition }) {
   let steeredStage = null;
   let nextBookingMs = Infinity;
   let bookingCount = 0;
   const dispatcher = { isAutomatic: true, rivalTripId: null, bookRide, getLatestRide, runStep };
 
-  function bookRide(paymentMethod) {
-    const { lat, lng } = car.getFix();
-    return dispatchApi.post('/dispatch/trips', createBooking({ lat, lng }, { paymentMethod }));
+  async function findOnlineDriver() {
+    const params = { onlineState: 'online', city: CITY_ID, limit: 1 };
+    const { drivers } = await dispatchApi.get('/dispatch/drivers', { params });
+    return drivers[0] ?? null;
+  }
+
+  async function createPhoneBooking(options) {
+    const driver = await findOnlineDriver();
+    const position = driver && (await findPhonePosition(driver.id));
+    if (!position) throw new Error('Cannot book a ride: no online driver has sent a position.');
+    return createOffsetBooking(position, options);
+  }
+
+  async function bookRide(paymentMethod) {
+    const booking = findPhonePosition
+      ? await createPhoneBooking({ paymentMethod })
+      : createBooking(car.getFix(), { paymentMethod });
+    return dispatchApi.post('/dispatch/trips', booking);
   }
 
   async function getLatestRide() {
@@ -55,18 +73,20 @@ export function createDispatcher({ dispatchApi, car }) {
   }
 
   async function bookWhenIdle(trip) {
-    const params = { onlineState: 'online', city: CITY_ID, limit: 1 };
-    const { drivers } = await dispatchApi.get('/dispatch/drivers', { params });
+    const driver = await findOnlineDriver();
     const isBusy =
       trip &&
       (trip.status === 'requested' ||
         isTripActive(trip) ||
         (isAwaitingCash(trip) && !trip.isReportedUnpaid));
     if (isBusy) nextBookingMs = Date.now() + NEXT_BOOKING_DELAY_MS;
-    else if (drivers.length === 0 || nextBookingMs === Infinity)
+    else if (!driver || nextBookingMs === Infinity)
       nextBookingMs = Date.now() + FIRST_BOOKING_DELAY_MS;
-    else if (Date.now() >= nextBookingMs)
+    else if (Date.now() >= nextBookingMs) {
+      // Also spaces out the retries of a booking that fails.
+      nextBookingMs = Date.now() + NEXT_BOOKING_DELAY_MS;
       await bookRide(bookingCount++ % 2 === 0 ? 'cash' : 'online');
+    }
   }
 
   async function runStep() {
