@@ -11,6 +11,7 @@ import { listDocuments } from '@flagfall/server/documents/queries.js';
 import { registerDriver } from '@flagfall/server/drivers/registration.js';
 import { setDriverStatus } from '@flagfall/server/drivers/review.js';
 import { createLogger } from '@flagfall/server/logger.js';
+import { createPingBatcher } from '@flagfall/server/pings/pingBatcher.js';
 import { createDevSettings } from '../settings.js';
 import { createManualClock } from '../simulation/clock.js';
 import { streetRouter } from '../streets/streetRouter.js';
@@ -68,7 +69,25 @@ async function seedAccount(context, { login, review, hasHistory }) {
   if (hasHistory) await seedWorkHistory(context, session);
 }
 
-/** Adds the city and the test logins that are missing, by running the server's logic in the past. */
+/** Calls `work` with a context whose transactions are all part of one, which commits at the end. */
+function runAtomically(context, work) {
+  return context.db.runTransaction(async (db) => {
+    // Building the street graph can outlast the server's idle timeout on a slow machine.
+    await db.query('set local idle_in_transaction_session_timeout = 0');
+    const atomicContext = {
+      ...context,
+      db,
+      pingBatcher: createPingBatcher(db, context.clock),
+      runTransaction: (nestedWork) => nestedWork({ ...atomicContext, now: context.clock.now() }),
+    };
+    return work(atomicContext);
+  });
+}
+
+/**
+ * Adds the city and the test logins that are missing, by running the server's logic in the past.
+ * An account is stored whole or not at all, so the next run completes an interrupted one.
+ */
 export async function seedDatabase(databaseUrl) {
   const logger = createLogger({ level: 'warn' });
   await migrateDatabase(databaseUrl, logger);
@@ -81,7 +100,9 @@ export async function seedDatabase(databaseUrl) {
   });
   try {
     if (!(await findCity(context.db, CITY_ID))) await saveCity(context, CITY_ID, CITY);
-    for (const account of ACCOUNTS) await seedAccount(context, account);
+    for (const account of ACCOUNTS) {
+      await runAtomically(context, (atomicContext) => seedAccount(atomicContext, account));
+    }
   } finally {
     await context.close();
   }

@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import {
-  createRuler,
-  getDropOff,
-  getPathLengthM,
-  getPickup,
-  toPosition,
-} from '@flagfall/rules/geo.js';
-import { NO_SHOW_REASON, NO_SHOW_WAIT_MS } from '@flagfall/rules/stages.js';
+import { createRuler, getPathLengthM, getPickup, toPosition } from '@flagfall/rules/geo.js';
+import { buildRoute } from '@flagfall/rules/routes.js';
+import { NO_SHOW_REASON, NO_SHOW_WAIT_MS, OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 import { MINUTE_MS, SECOND_MS } from '@flagfall/rules/time.js';
 import { sendDriverMessage, sendPassengerMessage } from '@flagfall/server/chat/messages.js';
+import { expireOffers } from '@flagfall/server/offers/closing.js';
 import { getPendingOffer } from '@flagfall/server/offers/pendingOffers.js';
 import { acceptOffer, declineOffer } from '@flagfall/server/offers/responses.js';
 import { recordPings } from '@flagfall/server/pings/pings.js';
@@ -19,10 +15,18 @@ import {
   recordRating,
 } from '@flagfall/server/trips/dispatchActions.js';
 import { performTripAction } from '@flagfall/server/trips/driverActions.js';
-import { createBooking, pickRandom } from '../simulation/bookings.js';
+import { pickRandom } from '../simulation/bookings.js';
 
 const PING_INTERVAL_MS = 15 * SECOND_MS;
+const MAX_PICKUP_DURATION_MS = 9 * MINUTE_MS;
+const MAX_TRAFFIC_FACTOR = 1.4;
 const RATINGS = [5, 5, 5, 5, 5, 5, 5, 5, 5, 5, 5, 4, 4, 3];
+const PASSENGER_REPLIES = [
+  'Great. I’m by the main door.',
+  'Thanks, coming down now.',
+  'I have one suitcase.',
+  'I’m on the corner, in a red coat.',
+];
 
 function performAction({ context, driverId }, trip, type, fields) {
   const action = { type, actionId: randomUUID(), at: context.clock.now(), ...fields };
@@ -36,7 +40,7 @@ function createPing({ context }, position) {
 async function driveRoute(work, { coordinates, durationMin }) {
   const ruler = createRuler(coordinates[0][1]);
   const stepCount = Math.ceil(
-    (durationMin * MINUTE_MS * (0.9 + 0.4 * work.random())) / PING_INTERVAL_MS,
+    (durationMin * MINUTE_MS * (MAX_TRAFFIC_FACTOR - 0.4 * work.random())) / PING_INTERVAL_MS,
   );
   const stepLengthM = getPathLengthM(coordinates) / stepCount;
   const pings = [];
@@ -56,46 +60,55 @@ async function carryPassenger(work, trip) {
   if (random() < 0.75) await recordRating(context, trip.id, pickRandom(RATINGS, random));
 }
 
-/**
- * Plays one offer through the server's own logic, and returns where the driver ends up.
- * `work` is {context, driverId, token, random}, and the context's clock is manual.
- */
-export async function seedRide(work, position) {
-  const { context, driverId, token, random } = work;
-  await recordPings(context, token, [createPing(work, position)]);
-  const paymentMethod = random() < 0.35 ? 'cash' : 'online';
-  const trip = await bookTrip(
-    context,
-    createBooking(position, { paymentMethod, rideDistanceRangeM: [1800, 6000], random }),
-  );
-  const offer = await getPendingOffer(context, driverId);
-  if (random() < 0.1) {
+async function passUpOffer({ context, driverId, random }, offer) {
+  if (random() < 0.7) {
     await declineOffer(context, driverId, offer.id);
-    await cancelBooking(context, trip.id, { cancelledBy: 'dispatch' });
-    return position;
+  } else {
+    context.clock.advance(OFFER_DURATION_MS + SECOND_MS);
+    await expireOffers(context);
   }
+  await cancelBooking(context, offer.tripId, { cancelledBy: 'dispatch' });
+}
 
-  await acceptOffer(context, driverId, offer.id);
+async function driveToPickup(work, trip) {
+  const { context, driverId, random } = work;
+  const reply = pickRandom(PASSENGER_REPLIES, random);
   await sendDriverMessage(context, driverId, {
     id: randomUUID(),
     tripId: trip.id,
     body: 'On my way',
   });
-  context.clock.advance(2 * MINUTE_MS);
-  await sendPassengerMessage(context, trip.id, {
-    id: randomUUID(),
-    body: 'Great. I’m by the main door.',
-  });
+  context.clock.advance(MINUTE_MS);
+  await sendPassengerMessage(context, trip.id, { id: randomUUID(), body: reply });
+  context.clock.advance((1 + 3 * random()) * MINUTE_MS);
   await performAction(work, trip, 'arrive', getPickup(trip));
+}
+
+/**
+ * Plays `booking` through the server's own logic, from its offer to its end.
+ * `work` is {context, driverId, token, random}, and the context's clock is manual.
+ */
+export async function seedRide(work, booking) {
+  const { context, driverId, token, random } = work;
+  await recordPings(context, token, [createPing(work, getPickup(booking))]);
+  const trip = await bookTrip(context, booking);
+  const offer = await getPendingOffer(context, driverId);
+  if (random() < 0.12) return passUpOffer(work, offer);
+
+  await acceptOffer(context, driverId, offer.id);
+  await driveToPickup(work, trip);
   if (random() < 0.07) {
     context.clock.advance(NO_SHOW_WAIT_MS);
-    await performAction(work, trip, 'cancel', {
-      reason: pickRandom([NO_SHOW_REASON, 'over_capacity'], random),
-    });
-    return getPickup(trip);
+    const reason = pickRandom([NO_SHOW_REASON, 'over_capacity'], random);
+    return performAction(work, trip, 'cancel', { reason });
   }
 
   context.clock.advance(MINUTE_MS);
-  await carryPassenger(work, trip);
-  return getDropOff(trip);
+  return carryPassenger(work, trip);
+}
+
+/** Returns an upper bound of the time by which `seedRide` advances the clock. */
+export function getMaxRideDurationMs(booking) {
+  const { durationMin } = buildRoute({ coordinates: booking.route });
+  return MAX_PICKUP_DURATION_MS + durationMin * MAX_TRAFFIC_FACTOR * MINUTE_MS;
 }

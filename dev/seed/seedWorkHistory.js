@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS, MINUTE_MS } from '@flagfall/rules/time.js';
-import { getLocalDayStart, toLocalDate } from '@flagfall/server/cities/calendar.js';
+import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@flagfall/rules/time.js';
 import { updatePreferences } from '@flagfall/server/drivers/queries.js';
 import { postEntry } from '@flagfall/server/earnings/ledger.js';
 import { markNotificationsRead } from '@flagfall/server/notifications/queries.js';
@@ -8,23 +8,43 @@ import { savePayoutMethod } from '@flagfall/server/payouts/methods.js';
 import { advancePayout, requestPayout } from '@flagfall/server/payouts/payouts.js';
 import { goOffline, goOnline } from '@flagfall/server/shifts/shifts.js';
 import seedrandom from 'seedrandom';
-import { CITY, START_POSITION, TEST_PASSWORD } from './network.js';
-import { seedRide } from './seedRide.js';
+import { createBooking } from '../simulation/bookings.js';
+import { streetRouter } from '../streets/streetRouter.js';
+import { START_POSITION, TEST_PASSWORD } from './network.js';
+import { getMaxRideDurationMs, seedRide } from './seedRide.js';
 
 export const HISTORY_DAYS = 42;
-// No seeded ride takes longer, so none ends in the future.
-const MAX_RIDE_MS = HOUR_MS;
+// Routing is the slowest step, so the history repeats this many journeys.
+const JOURNEY_COUNT = 47;
 
-async function seedShift(work, startMs, lastBookingMs) {
-  const { context, driverId, random } = work;
-  if (startMs >= lastBookingMs) return;
-  context.clock.setTime(startMs);
+/** Yields bookings with their routes, each starting near the previous drop-off. */
+function* generateBookings(random) {
+  const journeys = [];
+  let position = START_POSITION;
+  while (journeys.length < JOURNEY_COUNT) {
+    const booking = createBooking(position, { rideDistanceRangeM: [1800, 6000], random });
+    position = getDropOff(booking);
+    const { coordinates } = streetRouter.findRoute(getPickup(booking), position);
+    journeys.push({ ...booking, route: coordinates });
+  }
+  for (let index = 0; ; index++) {
+    const paymentMethod = random() < 0.35 ? 'cash' : 'online';
+    yield { ...journeys[index % JOURNEY_COUNT], reference: `dev-${randomUUID()}`, paymentMethod };
+  }
+}
+
+async function seedShift(work, startMs, endMs) {
+  const { context, driverId, random, bookings } = work;
+  const { clock } = context;
+  clock.setTime(startMs);
   await markNotificationsRead(context.db, driverId);
   await goOnline(context, driverId);
-  let position = START_POSITION;
-  while (context.clock.now() < lastBookingMs) {
-    context.clock.advance((2 + 8 * random()) * MINUTE_MS);
-    position = await seedRide(work, position);
+  while (true) {
+    const booking = bookings.next().value;
+    const waitMs = (2 + 8 * random()) * MINUTE_MS;
+    if (clock.now().getTime() + waitMs + getMaxRideDurationMs(booking) > endMs) break;
+    clock.advance(waitMs);
+    await seedRide(work, booking);
   }
   await goOffline(context, driverId, {});
 }
@@ -43,19 +63,22 @@ async function seedWeeklyPayout({ context, driverId }) {
 
 /** Gives a driver HISTORY_DAYS of shifts, trips and payouts, up to the present. */
 export async function seedWorkHistory(context, { driver, token }) {
-  const work = { context, token, driverId: driver.id, random: seedrandom('flagfall') };
+  const random = seedrandom('flagfall');
+  const work = { context, token, driverId: driver.id, random, bookings: generateBookings(random) };
   const method = { holderName: driver.fullName, kind: 'bank', accountRef: '001234564821' };
   await savePayoutMethod(context, driver, { ...method, password: TEST_PASSWORD });
   await updatePreferences(context.db, driver.id, { dailyGoal: 120_000 });
 
+  // A driver left online by an earlier run must not be offered these rides.
+  await context.db.query('delete from driver_positions');
+
+  // The driver's usual hours end at the current time of day, so the last shift has just ended.
   const nowMs = Date.now();
-  const getDayStartMs = (daysAgo) =>
-    getLocalDayStart(toLocalDate(nowMs, CITY), CITY, -daysAgo).getTime();
   for (let daysAgo = HISTORY_DAYS; daysAgo > 0; daysAgo--) {
     const isRestDay = daysAgo % 7 === 5;
-    const startMs = getDayStartMs(daysAgo) + (7 + 3 * work.random()) * HOUR_MS;
-    if (!isRestDay) await seedShift(work, startMs, startMs + (1.5 + 3 * work.random()) * HOUR_MS);
+    const endMs = nowMs - daysAgo * DAY_MS + (2 * random() - 1) * HOUR_MS;
+    if (!isRestDay) await seedShift(work, endMs - (2.5 + 3 * random()) * HOUR_MS, endMs);
     if (daysAgo % 7 === 6) await seedWeeklyPayout(work);
   }
-  await seedShift(work, Math.max(getDayStartMs(0), nowMs - 4 * HOUR_MS), nowMs - MAX_RIDE_MS);
+  await seedShift(work, nowMs - 4 * HOUR_MS, nowMs);
 }
