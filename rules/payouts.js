@@ -7,6 +7,13 @@ export function getMinimumPayout(city) {
   return toMinorUnits(MINIMUM_PAYOUT_MAJOR_UNITS, city);
 }
 
+/** Keeps the provider of a name@provider ID, else the last four characters, and at most half. */
+export function maskAccountRef(accountRef) {
+  const visibleLength = Math.min(4, Math.floor(accountRef.length / 2));
+  const provider = /.(@.+)$/.exec(accountRef)?.[1];
+  return `•••• ${provider ?? accountRef.slice(-visibleLength)}`;
+}
+
 /** Returns the reason why a payout cannot be requested, or null if it can. */
 export function getPayoutRefusal({ balance, payoutMethod, pendingPayout }, city) {
   if (pendingPayout) return new Refusal('payout_pending');

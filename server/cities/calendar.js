@@ -1,15 +1,35 @@
-import { tz } from '@date-fns/tz';
-import { addDays, format, parseISO } from 'date-fns';
+import { tzOffset } from '@date-fns/tz';
+import { DAY_MS, MINUTE_MS, toEpochMs, toIsoString } from '@flagfall/rules/time.js';
 
-/** Returns the calendar date of `time` in the city, as YYYY-MM-DD. */
+// A local date is a calendar date in the city, as YYYY-MM-DD. Only UTC offsets are used here:
+// near a daylight-saving change, TZDate's results depend on the process's own time zone.
+
+function getOffsetMs(timeMs, city) {
+  return tzOffset(city.timeZone, new Date(timeMs)) * MINUTE_MS;
+}
+
+/** Returns the city's wall-clock time at `time`, as "YYYY-MM-DD HH:mm". */
+export function toLocalDateTime(time, city) {
+  const timeMs = toEpochMs(time);
+  const isoString = toIsoString(timeMs + getOffsetMs(timeMs, city));
+  return isoString.slice(0, 16).replace('T', ' ');
+}
+
 export function toLocalDate(time, city) {
-  return format(time, 'yyyy-MM-dd', { in: tz(city.timeZone) });
+  return toLocalDateTime(time, city).slice(0, 10);
+}
+
+export function addLocalDays(localDate, dayCount) {
+  return toIsoString(toEpochMs(localDate) + dayCount * DAY_MS).slice(0, 10);
 }
 
 /** Returns the instant at which the day `dayOffset` days after `localDate` starts in the city. */
 export function getLocalDayStart(localDate, city, dayOffset = 0) {
-  const date = toLocalDate(addDays(parseISO(localDate, { in: tz('UTC') }), dayOffset), {
-    timeZone: 'UTC',
-  });
-  return new Date(parseISO(date, { in: tz(city.timeZone) }).getTime());
+  const date = addLocalDays(localDate, dayOffset);
+  const utcMidnightMs = toEpochMs(date);
+  // The offset can change at midnight, which is then skipped or occurs twice.
+  const candidatesMs = [-DAY_MS, DAY_MS]
+    .map((deltaMs) => utcMidnightMs - getOffsetMs(utcMidnightMs + deltaMs, city))
+    .filter((timeMs) => toLocalDate(timeMs, city) >= date);
+  return new Date(Math.min(...candidatesMs));
 }

@@ -28,7 +28,7 @@ async function notifyOfEntry(tx, driver, { type, amount, note }) {
 
 /** Posts a bonus or an adjustment once per driver and `reference`. */
 export function postEntry(context, driverId, input) {
-  const { reference, type, amount, note } = input;
+  const { reference, type, amount } = input;
   return context.runTransaction(async (tx) => {
     const driver = requireFound(await lockDriver(tx.db, driverId));
     const existingEntry = await findEntryByReference(tx.db, driverId, reference);
@@ -36,6 +36,8 @@ export function postEntry(context, driverId, input) {
       if (existingEntry.type === type && existingEntry.amount === amount) return existingEntry;
       throw createFieldRefusal('reference_reused', 'reference');
     }
+    // A note may name the driver, and an anonymised account is not erased again.
+    const note = driver.anonymizedAt ? null : input.note;
     await insertEntries(tx.db, { driverId, reference, note, createdAt: tx.now }, [
       { type, amount },
     ]);

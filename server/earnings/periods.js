@@ -1,23 +1,28 @@
-import { tz } from '@date-fns/tz';
-import { add, eachDayOfInterval, startOfDay, startOfISOWeek, startOfMonth } from 'date-fns';
-import { toLocalDate } from '../cities/calendar.js';
+import { addLocalDays, getLocalDayStart, toLocalDate } from '../cities/calendar.js';
 
-const UNITS = {
-  day: { getStart: startOfDay, durationKey: 'days' },
-  week: { getStart: startOfISOWeek, durationKey: 'weeks' },
-  month: { getStart: startOfMonth, durationKey: 'months' },
-};
+function getWeekStart(date, weekCount) {
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
+  return addLocalDays(date, 7 * weekCount - daysSinceMonday);
+}
+
+function getMonthStart(date, monthCount) {
+  const day = new Date(date);
+  day.setUTCMonth(day.getUTCMonth() + monthCount, 1);
+  return day.toISOString().slice(0, 10);
+}
+
+// Each returns the first date of the period that is a number of units after the one with `date`.
+const START_FINDERS = { day: addLocalDays, week: getWeekStart, month: getMonthStart };
 
 /** Returns the city's day, Monday week or month `offset` units before `now`. `end` is exclusive. */
 export function getPeriod({ period: unit, offset }, now, city) {
-  const { getStart, durationKey } = UNITS[unit];
-  const inCity = { in: tz(city.timeZone) };
-  const getBoundary = (unitCount) =>
-    new Date(getStart(add(now, { [durationKey]: unitCount }, inCity), inCity).getTime());
+  const today = toLocalDate(now, city);
+  const startsOn = START_FINDERS[unit](today, -offset);
+  const nextStartsOn = START_FINDERS[unit](today, 1 - offset);
+  const dates = [];
+  for (let date = startsOn; date < nextStartsOn; date = addLocalDays(date, 1)) dates.push(date);
 
-  const start = getBoundary(-offset);
-  const end = getBoundary(1 - offset);
-  const days = eachDayOfInterval({ start, end: end.getTime() - 1 }, inCity);
-  const dates = days.map((day) => toLocalDate(day, city));
-  return { unit, offset, start, end, dates, startsOn: dates[0], endsOn: dates.at(-1) };
+  const start = getLocalDayStart(startsOn, city);
+  const end = getLocalDayStart(nextStartsOn, city);
+  return { unit, offset, start, end, dates, startsOn, endsOn: dates.at(-1) };
 }

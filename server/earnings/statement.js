@@ -1,8 +1,7 @@
-import { tz } from '@date-fns/tz';
 import { describeEntry } from '@flagfall/rules/entries.js';
 import { toMinorUnits } from '@flagfall/rules/money.js';
 import { stringify } from 'csv-stringify/sync';
-import { format } from 'date-fns';
+import { toLocalDateTime } from '../cities/calendar.js';
 import { findCity } from '../cities/queries.js';
 import { getPeriod } from './periods.js';
 import { getBalanceAt, listEntriesInRange } from './queries.js';
@@ -37,7 +36,7 @@ export async function getStatement({ db, clock }, driver, periodQuery) {
   const rows = [{ time: period.startsOn, description: 'Opening balance', balance }];
   for (const entry of await listEntriesInRange(db, driver.id, period)) {
     balance += entry.amount;
-    const time = format(entry.createdAt, 'yyyy-MM-dd HH:mm', { in: tz(city.timeZone) });
+    const time = toLocalDateTime(entry.createdAt, city);
     rows.push({ ...entry, time, description: describeEntry(entry), balance });
   }
   rows.push({ time: period.endsOn, description: 'Closing balance', balance });

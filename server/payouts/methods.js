@@ -1,3 +1,4 @@
+import { maskAccountRef } from '@flagfall/rules/payouts.js';
 import { requirePassword } from '../accounts/passwords.js';
 import { findPayoutMethod, upsertPayoutMethod } from './queries.js';
 
@@ -6,7 +7,7 @@ export async function savePayoutMethod(context, driver, { password, accountRef, 
   await upsertPayoutMethod(context.db, driver.id, {
     ...method,
     encryptedAccountRef: context.cipher.encryptText(accountRef),
-    maskedAccountRef: `•••• ${accountRef.slice(-4)}`,
+    maskedAccountRef: maskAccountRef(accountRef),
   });
   return findPayoutMethod(context.db, driver.id);
 }

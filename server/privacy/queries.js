@@ -36,6 +36,10 @@ export async function erasePersonalData(db, driverId, now) {
     ...TABLES_ERASED_BY_DRIVER.map(
       (table) => sql`delete from ${raw(table)} where driver_id = ${driverId}`,
     ),
+    // Other drivers who were offered these trips have the pickup addresses in their inboxes.
+    sql`delete from notifications using ride_offers as offer
+        where offer.trip_id in ${tripIds} and notifications.driver_id = offer.driver_id
+          and notifications.created_at = offer.sent_at and notifications.ref_id = offer.id`,
     sql`delete from messages where trip_id in ${tripIds}`,
     sql`delete from trip_actions where trip_id in ${tripIds}`,
     sql`update trip_flags set note = null, answer = null, answered_at = coalesce(answered_at, ${now})

@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY_MS, MINUTE_MS } from '@flagfall/rules/time.js';
+import { deleteExpiredData } from '@flagfall/server/privacy/retention.js';
+import sql from 'sql-template-tag';
+import { createOnlineDriver, sendPosition } from '../support/drivers.js';
+import { startSharedTestServer } from '../support/testServer.js';
+import { ORIGIN } from '../support/tracks.js';
+import { createCompletedRide } from '../support/trips.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const server = await startSharedTestServer();
+
+async function listPingTimes(driver) {
+  const rows = await server.db.queryRows(
+    sql`select recorded_at from location_pings where driver_id = ${driver.id}`,
+  );
+  return rows.map((row) => row.recordedAt);
+}
+
+test('only pings older than 30 days are dropped', async () => {
+  const driver = await createOnlineDriver(server);
+  server.clock.advance(MINUTE_MS);
+  const lastPingTime = server.clock.now().toISOString();
+  await sendPosition(server, driver, ORIGIN);
+
+  server.clock.advance(30 * DAY_MS);
+  await deleteExpiredData(server.context);
+
+  // The scheduler's own run may hold the rows' locks.
+  await waitUntil(async () => (await listPingTimes(driver)).length < 2);
+  assert.deepEqual(await listPingTimes(driver), [lastPingTime]);
+});
+
+test('a trip keeps its track after the scheduler has dropped its pings', async () => {
+  const { driver, trip } = await createCompletedRide(server);
+
+  server.clock.advance(31 * DAY_MS);
+  await waitUntil(async () => (await listPingTimes(driver)).length === 0);
+
+  assert.ok((await driver.api.get(`/trips/${trip.id}`)).trip.track.length >= 2);
+});
