@@ -40,5 +40,5 @@ export function priceTrip(trip, pings, endedAt) {
 
 /** Returns what the driver keeps per hour, counting the drive to the pickup as work. */
 export function estimateHourlyPay({ estFare, route }, pickupRoute) {
-  return (calculateNetFare(estFare) * 60) / (route.durationMin + pickupRoute.durationMin);
+  return divideHalfUp(calculateNetFare(estFare) * 60, route.durationMin + pickupRoute.durationMin);
 }

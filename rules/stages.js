@@ -98,6 +98,16 @@ export function isActionAllowed(trip, actionType) {
   return TRANSITIONS[actionType].isAllowed(trip);
 }
 
+/** Returns the code of the refusal that `action` gets on `trip`, PIN aside, or null. */
+export function findRefusalCode(trip, action) {
+  const { type, at, reason } = action;
+  if (!isActionAllowed(trip, type))
+    return trip.status === 'cancelled' ? 'trip_cancelled' : 'wrong_stage';
+  if (type === 'arrive' && !isAtPickup(trip, action)) return 'too_far_from_pickup';
+  if (reason === NO_SHOW_REASON && !canReportNoShow(trip, at)) return 'no_show_too_early';
+  return null;
+}
+
 /**
  * Returns `trip` after `action`. The server stores the result, and the app displays it while the
  * action is queued, so the fare shown offline is the fare that is booked.

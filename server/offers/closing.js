@@ -3,6 +3,10 @@ import { publishEvent } from '../realtime/events.js';
 import { runInBatches } from '../tasks/batches.js';
 import { listPendingTripOffers, lockOverdueOffers, updatePendingOffer } from './queries.js';
 
+export function isOfferOverdue(offer, now) {
+  return now >= new Date(offer.expiresAt);
+}
+
 /** Closes the driver's pending offer and returns it, or returns null if none passes `filters`. */
 export async function closeDriverOffer(tx, driverId, response, filters = {}) {
   await lockDriver(tx.db, driverId);
@@ -15,7 +19,8 @@ export async function closeDriverOffer(tx, driverId, response, filters = {}) {
 
 export async function withdrawTripOffers(tx, tripId) {
   for (const offer of await listPendingTripOffers(tx.db, tripId)) {
-    await closeDriverOffer(tx, offer.driverId, 'withdrawn', { offerId: offer.id });
+    const response = isOfferOverdue(offer, tx.now) ? 'expired' : 'withdrawn';
+    await closeDriverOffer(tx, offer.driverId, response, { offerId: offer.id });
   }
 }
 

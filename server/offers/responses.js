@@ -4,15 +4,14 @@ import { updateOnlineState } from '../drivers/queries.js';
 import { publishEvent } from '../realtime/events.js';
 import { lockTrip } from '../trips/queries.js';
 import { saveTransition } from '../trips/transitions.js';
-import { closeDriverOffer } from './closing.js';
+import { closeDriverOffer, isOfferOverdue } from './closing.js';
 import { matchTrip } from './matching.js';
 import { findOffer } from './queries.js';
 
 async function lockOfferedTrip(tx, driverId, offerId) {
   const offer = await findOffer(tx.db, driverId, offerId);
   if (!offer) throw new Refusal('ride_unavailable');
-  const isOverdue = tx.now >= new Date(offer.expiresAt);
-  return { trip: await lockTrip(tx.db, offer.tripId), isOverdue };
+  return { trip: await lockTrip(tx.db, offer.tripId), isOverdue: isOfferOverdue(offer, tx.now) };
 }
 
 export function acceptOffer(context, driverId, offerId) {

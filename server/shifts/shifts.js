@@ -59,8 +59,9 @@ export function setLastRide(context, driverId, { shiftId, isLastRide }) {
 }
 
 /** Makes the driver available after a trip, or ends the shift if the trip was the last ride. */
-export async function releaseDriver(tx, driverId, tripEndedAt) {
+export async function releaseDriver(tx, { driverId, status, cancelledBy, endedAt }) {
   await updateOnlineState(tx.db, driverId, 'online');
   const { isLastRide } = await findOpenShift(tx.db, driverId);
-  if (isLastRide) await closeShift(tx, driverId, { endedAt: tripEndedAt });
+  const keepsAcceptingPings = status === 'cancelled' && cancelledBy !== 'driver';
+  if (isLastRide) await closeShift(tx, driverId, { endedAt, keepsAcceptingPings });
 }

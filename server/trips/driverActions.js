@@ -1,16 +1,10 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
-import {
-  applyTripAction,
-  canReportNoShow,
-  clampToPreviousStage,
-  isActionAllowed,
-  isAtPickup,
-  NO_SHOW_REASON,
-} from '@flagfall/rules/stages.js';
+import { applyTripAction, clampToPreviousStage, findRefusalCode } from '@flagfall/rules/stages.js';
 import { addMs, SECOND_MS } from '@flagfall/rules/time.js';
 import { min } from 'date-fns';
 import { flagTrip } from '../flags/flags.js';
 import { requireOwnTrip, toDriverTrip } from './driverTrips.js';
+import { settleLateAction } from './lateActions.js';
 import { meterCompletedTrip, meterUnstartedTrip } from './metering.js';
 import { checkPin } from './pin.js';
 import { findLatestStartAction, findTripAction, insertTripAction, lockTrip } from './queries.js';
@@ -20,32 +14,16 @@ import { saveTransition } from './transitions.js';
 // PIN attempt, and is replayed for the same action id. A thrown refusal changes nothing.
 
 const MAX_CLOCK_SKEW_MS = 5 * SECOND_MS;
-const STAGE_ACTION_TYPES = ['arrive', 'start', 'complete', 'abandon'];
 const FLAG_REASONS = {
   abandon: 'pin_unavailable',
   'report-unpaid': 'unpaid',
   'report-problem': 'problem',
 };
 
-/** The driver worked on without signal after the trip was cancelled, so dispatch must review it. */
-async function recordLateStage(tx, trip, action) {
-  if (action.type === 'complete' || action.type === 'abandon') {
-    await saveTransition(tx, trip, await meterUnstartedTrip(tx.db, trip, action.at));
-  }
-  await flagTrip(tx, trip, 'late_stage');
-  const message = 'This trip was cancelled while you had no signal. Dispatch will review it.';
-  return { refusal: new Refusal('trip_cancelled', { message }) };
-}
-
 async function checkPreconditions(tx, trip, action) {
-  const { type, at, reason } = action;
-  if (!isActionAllowed(trip, type)) {
-    throw new Refusal(trip.status === 'cancelled' ? 'trip_cancelled' : 'wrong_stage');
-  }
-  if (type === 'arrive' && !isAtPickup(trip, action)) throw new Refusal('too_far_from_pickup');
-  if (reason === NO_SHOW_REASON && !canReportNoShow(trip, at))
-    throw new Refusal('no_show_too_early');
-  if (type === 'abandon' && !(await findLatestStartAction(tx.db, trip.id))) {
+  const refusalCode = findRefusalCode(trip, action);
+  if (refusalCode) throw new Refusal(refusalCode);
+  if (action.type === 'abandon' && !(await findLatestStartAction(tx.db, trip.id))) {
     throw new Refusal('wrong_stage');
   }
 }
@@ -59,10 +37,8 @@ function getChangedTrip(tx, trip, action) {
 }
 
 async function executeAction(tx, trip, action) {
-  const isCancelledByOthers = trip.status === 'cancelled' && trip.cancelledBy !== 'driver';
-  if (isCancelledByOthers && STAGE_ACTION_TYPES.includes(action.type)) {
-    return recordLateStage(tx, trip, action);
-  }
+  const lateOutcome = await settleLateAction(tx, trip, action);
+  if (lateOutcome) return lateOutcome;
   await checkPreconditions(tx, trip, action);
   const refusal = action.type === 'start' ? await checkPin(tx, trip, action.pin) : null;
   if (refusal) return { refusal };

@@ -11,7 +11,7 @@ import { updateTrip } from './queries.js';
 async function applyStatusEffects(tx, previousTrip, trip) {
   if (previousTrip.status === 'requested') await withdrawTripOffers(tx, trip.id);
   if (isTripActive(previousTrip) && !isTripActive(trip)) {
-    await releaseDriver(tx, trip.driverId, trip.endedAt);
+    await releaseDriver(tx, trip);
   }
   if (trip.status === 'completed') {
     await bookTripEarnings(tx, trip);
