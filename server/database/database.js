@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import pg from 'pg';
 import { rowTypes, toRowObjects } from './rows.js';
 
@@ -5,7 +6,11 @@ export const CONNECT_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 10_000;
 const POOL_SIZE = 10;
 // SQLSTATE classes: connection failure, rollback, insufficient resources, operator intervention.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+// 0A000 means that a migration has changed the columns of a statement prepared on this connection.
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|0A000)/;
+// JIT compilation takes longer than any of these queries. The default page cost, which models a
+// spinning disk, makes the planner sort a driver's whole history to return one page.
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
 
 export class DatabaseUnavailableError extends Error {
   constructor(cause) {
@@ -24,10 +29,18 @@ async function runQuery(client, config, values) {
   }
 }
 
-/** A statement is {text, values}, as the `sql` tag returns it. With a `name` it is prepared. */
+/**
+ * A statement is {text, values}, as the `sql` tag returns it. It is prepared once per connection,
+ * unless `isPrepared` is false because its best plan depends on its values.
+ */
+function toQueryConfig({ text, values, isPrepared = true }) {
+  const name = isPrepared ? hash('sha256', text, 'base64url') : undefined;
+  return { name, text, values, rowMode: 'array' };
+}
+
 function createQueryMethods(query) {
-  async function queryRows({ name, text, values }) {
-    return toRowObjects(await query({ name, text, values, rowMode: 'array' }));
+  async function queryRows(statement) {
+    return toRowObjects(await query(toQueryConfig(statement)));
   }
   return {
     /** pg's own interface, for libraries that bring their SQL. */
@@ -35,7 +48,7 @@ function createQueryMethods(query) {
     queryRows,
     queryRow: async (statement) => (await queryRows(statement))[0] ?? null,
     /** Returns the number of affected rows. */
-    execute: async ({ name, text, values }) => (await query({ name, text, values })).rowCount,
+    execute: async (statement) => (await query(toQueryConfig(statement))).rowCount,
   };
 }
 
@@ -43,6 +56,7 @@ export function openDatabase(databaseUrl, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types: rowTypes,
+    options: PLANNER_OPTIONS,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,

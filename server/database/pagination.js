@@ -34,12 +34,14 @@ export async function queryPage(db, statement, options) {
   const { listName, timeColumn, tieBreakerColumn = sql`id`, cursor, limit } = options;
   const [cursorTime, cursorTieBreaker] = cursor ?? [];
   const isBeforeCursor = sql`(${timeColumn}, ${tieBreakerColumn}) < (${cursorTime}, ${cursorTieBreaker})`;
-  const rows = await db.queryRows(sql`
+  const { text, values } = sql`
     select *, ${timeColumn} as cursor_time, ${tieBreakerColumn} as cursor_tie_breaker
     from (${statement}) as unpaged
     where true ${filterIfDefined(cursor, isBeforeCursor)}
     order by ${timeColumn} desc, ${tieBreakerColumn} desc
-    limit ${limit + 1}`);
+    limit ${limit + 1}`;
+  // A filter's value decides which partial index serves it.
+  const rows = await db.queryRows({ text, values, isPrepared: false });
   const lastRow = rows.length > limit ? rows[limit - 1] : null;
   return {
     [listName]: rows.slice(0, limit),

@@ -2,10 +2,9 @@ import sql from 'sql-template-tag';
 import { queryPage } from '../database/pagination.js';
 
 const SELECT_ENTRIES = sql`
-  select earning_entries.*,
-    (select pickup_address from trips where trips.id = trip_id),
-    (select drop_address from trips where trips.id = trip_id)
-  from earning_entries`;
+  select earning_entries.*, pickup_address, drop_address
+  from earning_entries
+  left join (select id as trip_id, pickup_address, drop_address from trips) as trip using (trip_id)`;
 
 /** Inserts {type, amount} `lines` that share the other columns. A trigger updates the balance. */
 export function insertEntries(

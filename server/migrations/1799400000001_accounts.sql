@@ -50,6 +50,7 @@ create table drivers (
     check (anonymized_at is not null or num_nulls(full_name, phone, password_hash) = 0)
 ) with (fillfactor = 80);
 create index drivers_by_creation on drivers (created_at, id);
+create index drivers_by_status on drivers (status, created_at, id) where status <> 'approved';
 
 create table vehicles (
   id uuid primary key default gen_random_uuid(),
@@ -81,6 +82,8 @@ create table documents (
 create unique index documents_one_approved_one_unapproved
   on documents (driver_id, type, (state = 'approved'));
 create index documents_by_expiry on documents (expires_on) where state = 'approved';
+create index documents_by_submission on documents (submitted_at, id);
+create index documents_by_state on documents (state, submitted_at, id) where state <> 'approved';
 
 create table document_files (
   document_id uuid primary key references documents on delete cascade,

@@ -23,16 +23,18 @@ create table location_pings (
 );
 create index location_pings_by_time on location_pings using brin (recorded_at);
 
--- Mercator has the same local scale in both axes, so the nearest point is the nearest driver.
-create function project_mercator(lat double precision, lng double precision) returns point
-  language sql immutable parallel safe
-  as 'select point(radians(lng), asinh(tan(radians(lat))))';
-
 -- The newest position of each online driver. Every ping rewrites a row, so it is vacuumed early.
 create table driver_positions (
   driver_id uuid primary key,
   lat double precision not null,
   lng double precision not null,
+  -- The grid cell of 0.005 degrees, about 500 m, that holds the position. With the index on the
+  -- cell, a ping that stays inside it is a heap-only update, which writes to no index.
+  cell box generated always as (
+    (box '(0, 0), (1, 1)' + point(floor(lng / 0.005), floor(lat / 0.005))) * point(0.005, 0)
+  ) stored,
+  -- Mirrors drivers.online_state, so that a search in a fully booked city reads few rows.
+  is_on_trip boolean not null default false,
   heading double precision,
   speed_kmh double precision,
   recorded_at timestamptz not null,
@@ -43,7 +45,19 @@ create table driver_positions (
   autovacuum_vacuum_threshold = 5000,
   autovacuum_vacuum_cost_delay = 0
 );
-create index driver_positions_nearest on driver_positions using gist (project_mercator(lat, lng));
+create index driver_positions_idle_by_cell on driver_positions using gist (cell)
+  where not is_on_trip;
+
+create function copy_trip_state_to_position() returns trigger language plpgsql as $$
+begin
+  update driver_positions set is_on_trip = (new.online_state = 'on_trip') where driver_id = new.id;
+  return null;
+end $$;
+-- Deferred, so that the position is the last row locked and cannot deadlock with a batch of pings.
+create constraint trigger drivers_update_position after update of online_state on drivers
+  deferrable initially deferred
+  for each row when ('on_trip' in (old.online_state, new.online_state))
+  execute function copy_trip_state_to_position();
 
 create table trips (
   id uuid primary key default gen_random_uuid(),
@@ -118,6 +132,9 @@ create index trips_awaiting_cash on trips (driver_id, ended_at)
   where status = 'completed' and payment_method = 'cash' and payment_state = 'pending'
     and not is_reported_unpaid;
 create index trips_by_request on trips (requested_at, id);
+create index trips_by_status on trips (status, requested_at, id) where status <> 'completed';
+-- Only dispatch's list states this predicate, so no plan uses this index in place of trips_history.
+create index trips_by_driver on trips (driver_id, requested_at, id) where accepted_at is not null;
 
 -- The outcome of each action that changed something, replayed when the phone repeats its id.
 create table trip_actions (
@@ -142,7 +159,8 @@ create table trip_flags (
 create unique index trip_flags_one_per_reason on trip_flags (trip_id, reason)
   where reason <> 'problem';
 create index trip_flags_by_trip on trip_flags (trip_id);
-create index trip_flags_by_state on trip_flags ((answered_at is null), created_at, id);
+create index trip_flags_open on trip_flags (created_at, id) where answered_at is null;
+create index trip_flags_answered on trip_flags (created_at, id) where answered_at is not null;
 
 create table ride_offers (
   id uuid primary key default gen_random_uuid(),

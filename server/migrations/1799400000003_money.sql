@@ -28,6 +28,7 @@ create unique index payouts_one_pending_per_driver on payouts (driver_id)
   where state in ('requested', 'processing');
 create index payouts_by_driver on payouts (driver_id, requested_at, id);
 create index payouts_by_request on payouts (requested_at, id);
+create index payouts_by_state on payouts (state, requested_at, id) where state <> 'paid';
 
 create table earning_entries (
   id uuid primary key default gen_random_uuid(),

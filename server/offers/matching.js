@@ -11,7 +11,8 @@ import { cancelTrip } from '../trips/transitions.js';
 import { queueWebhook } from '../webhooks/webhookQueue.js';
 import { insertOffer, listPendingTripOffers, lockNearestAvailableDriver } from './queries.js';
 
-const SEARCH_RADIUS_M = 7000;
+// The search widens in steps, so that a dense city center sorts only the closest drivers.
+const SEARCH_RADII_M = [250, 750, 2500, 7000];
 const MAX_PENDING_OFFERS = 3;
 const NEXT_DRIVER_DELAY_MS = 5 * SECOND_MS;
 const SEARCH_RETRY_DELAY_MS = SECOND_MS;
@@ -19,7 +20,7 @@ const MATCHING_TIMEOUT_MS = 3 * MINUTE_MS;
 
 async function offerToNearestDriver(tx, trip) {
   const { db, now } = tx;
-  const search = { radiusM: SEARCH_RADIUS_M, oldestFixTime: addMs(now, -MAX_FIX_AGE_MS), now };
+  const search = { radiiM: SEARCH_RADII_M, oldestFixTime: addMs(now, -MAX_FIX_AGE_MS), now };
   const driver = await lockNearestAvailableDriver(db, trip, search);
   if (!driver) return false;
 

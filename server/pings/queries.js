@@ -1,12 +1,15 @@
 import sql from 'sql-template-tag';
 
+// `limit 1` forces an index lookup per token: a join planned on small tables would scan them whole.
 // Positions are upserted in driver order, because unordered multi-row updates deadlock.
 const STORE_PING_REQUESTS = `
   with sender as (
-    select request.number::integer, drivers.id as driver_id, online_state, tracking_ended_at
-    from unnest($1::bytea[]) with ordinality as request (token_hash, number)
-    join sessions using (token_hash)
-    join drivers on drivers.id = sessions.driver_id
+    select request.number::integer, driver.*
+    from unnest($1::bytea[]) with ordinality as request (token_hash, number), lateral (
+      select driver_id, online_state, tracking_ended_at
+      from sessions join drivers on drivers.id = driver_id
+      where sessions.token_hash = request.token_hash limit 1
+    ) as driver
   ), ping as (
     select * from (
       select *, timestamptz 'epoch' + time_ms * interval '1 millisecond' as recorded_at
@@ -44,7 +47,6 @@ const PING_PROPERTIES = ['timeMs', 'lat', 'lng', 'heading', 'speedKmh', 'accurac
 export async function storePingRequests(db, requests, now) {
   const pings = requests.flatMap((request) => request.pings);
   const rows = await db.queryRows({
-    name: 'store_ping_requests',
     text: STORE_PING_REQUESTS,
     values: [
       requests.map((request) => request.tokenHash),

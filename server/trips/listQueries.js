@@ -8,10 +8,15 @@ const SUMMARY_COLUMNS = sql`
   cancel_reason, rating_by_passenger, requested_at, accepted_at, arrived_at, started_at,
   completed_at, cancelled_at, ended_at`;
 
+// Without statistics the planner takes `status = 'completed'` for rare, and sorts a whole history.
+function hasStatus(status) {
+  return status === 'completed' ? sql`completed_at is not null` : sql`status = ${status}`;
+}
+
 function buildHistoryCondition({ driverId, status, start, end }) {
   return sql`
     driver_id = ${driverId} and ended_at is not null
-    ${filterIfDefined(status, sql`status = ${status}`)}
+    ${filterIfDefined(status, hasStatus(status))}
     ${filterIfDefined(start, sql`ended_at >= ${start}`)}
     ${filterIfDefined(end, sql`ended_at < ${end}`)}`;
 }
@@ -33,8 +38,8 @@ export function countEndedTripsByDay(db, filters, timeZone) {
 export function listTripsForDispatch(db, { status, driverId, reference, ...page }) {
   const statement = sql`
     select ${SUMMARY_COLUMNS} from trips where true
-      ${filterIfDefined(status, sql`status = ${status}`)}
-      ${filterIfDefined(driverId, sql`driver_id = ${driverId}`)}
+      ${filterIfDefined(status, hasStatus(status))}
+      ${filterIfDefined(driverId, sql`driver_id = ${driverId} and accepted_at is not null`)}
       ${filterIfDefined(reference, sql`reference = ${reference}`)}`;
   return queryPage(db, statement, { ...page, listName: 'trips', timeColumn: sql`requested_at` });
 }
