@@ -1,0 +1,36 @@
+import { fileURLToPath } from 'node:url';
+
+// These packages ship ES modules, Flow or JSX, so Babel must transform them.
+const UNCOMPILED_PACKAGE_PREFIXES = [
+  '@expo',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  'react-error-boundary',
+  'react-native',
+  'standard-navigation',
+  'cheap-ruler',
+];
+
+function createProject(platform) {
+  const babelOptions = {
+    presets: ['babel-preset-expo'],
+    caller: { name: 'metro', bundler: 'jest', platform },
+  };
+  return {
+    preset: `jest-expo/${platform}`,
+    rootDir: fileURLToPath(new URL('../..', import.meta.url)),
+    roots: ['<rootDir>/test/native'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],
+    fakeTimers: { enableGlobally: true },
+  };
+}
+
+export default {
+  projects: ['android', 'ios'].map(createProject),
+  maxWorkers: 2,
+  testTimeout: 60_000,
+};
