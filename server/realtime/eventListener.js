@@ -9,6 +9,12 @@ const PROBE_INTERVAL_MS = 500;
 export async function startEventListener({ settings, logger }, { onEvent, onReconnect }) {
   const stopController = new AbortController();
   let client;
+  let isDisconnected = false;
+
+  function reportDisconnection(error) {
+    if (!isDisconnected) logger.warn({ error }, 'event listener disconnected');
+    isDisconnected = true;
+  }
 
   async function connect() {
     client = new pg.Client({
@@ -16,19 +22,22 @@ export async function startEventListener({ settings, logger }, { onEvent, onReco
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       query_timeout: CONNECT_TIMEOUT_MS,
     });
-    client.on('error', (error) => logger.warn({ error }, 'event listener disconnected'));
+    client.on('error', reportDisconnection);
     client.on('notification', ({ payload }) => onEvent(JSON.parse(payload)));
     await client.connect();
     await client.query(`listen ${EVENT_CHANNEL}`);
   }
 
-  async function reconnect() {
+  async function reconnect(probeError) {
+    reportDisconnection(probeError);
     try {
       client.end();
       await connect();
       await onReconnect();
+      isDisconnected = false;
+      logger.info('event listener reconnected');
     } catch (error) {
-      logger.warn({ error }, 'event listener failed to reconnect');
+      logger.debug({ error }, 'event listener failed to reconnect');
       // Makes the next probe fail, so that a failed replay is retried too.
       client.end();
     }

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, beforeEach, test } from 'node:test';
+import { after, afterEach, test } from 'node:test';
 import { SESSION_ENDED_CLOSE_CODE } from '@flagfall/rules/protocol.js';
 import { createOnlineDriver, registerDriver, sendPosition } from '../support/drivers.js';
 import { openTestSocket } from '../support/testSocket.js';
@@ -22,17 +22,10 @@ const [server, healthyServer] = await Promise.all([
   cluster.startServer(),
 ]);
 
-// A message that crosses processes shows that the previous test's LISTEN connection is restored.
-const probeRide = await createAssignedRide(healthyServer);
-beforeEach(async () => {
-  const socket = await waitUntil(() =>
-    openTestSocket(server.url, probeRide.driver.token).catch(() => null),
-  );
-  await waitUntil(async () => {
-    await sendPassengerMessage(healthyServer, probeRide, 'Probe');
-    return socket.frames.some(({ type }) => type === 'message.new');
-  });
-  socket.webSocket.close();
+// Every test cuts the connections, and the next one needs a process that has recovered.
+afterEach(async () => {
+  await waitUntil(() => server.findLog('event listener reconnected'));
+  server.clearLogs();
 });
 
 async function connectApp(context, driver) {

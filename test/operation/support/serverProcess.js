@@ -27,6 +27,7 @@ function spawnProcess(environment) {
   return {
     exit,
     findLog: (message) => logs.find(({ msg }) => msg === message),
+    clearLogs: () => logs.splice(0),
     isRunning: () => child.exitCode === null && child.signalCode === null,
 
     /** Resolves to {exitCode, stderr}. */
