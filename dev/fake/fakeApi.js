@@ -72,7 +72,7 @@ export async function startFakeApi({ clock, logger }) {
     clock,
     logger,
     settings: createDevSettings(),
-    attemptLimits: {},
+    attemptLimits: { consume: () => {} },
     faults: createFaults(Object.keys({ ...APP_HANDLERS, ...FRAME_HANDLERS })),
     drivers: createCannedDrivers(),
     bookedTrips: [],
