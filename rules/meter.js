@@ -1,17 +1,28 @@
-import { getDistanceM, getDropOff, toRoundedKm } from './geo.js';
+import { getDropOff, toRoundedKm } from './geo.js';
 import { parsePing } from './pings.js';
 import { MINUTE_MS, toEpochMs } from './time.js';
-import {
-  dropDuplicateFixes,
-  dropInaccurateFixes,
-  dropSpikes,
-  dropStationaryDrift,
-  dropUnreachableFixes,
-} from './trackFilters.js';
+import { collapseStationaryDrift } from './track/drift.js';
+import { dropDisplacedEndpoints, dropDisplacedRuns, dropSpikes } from './track/excursions.js';
+import { getHop, getTrackLengthM } from './track/hops.js';
+import { dropDuplicateFixes, dropFrozenFixes, dropInaccurateFixes } from './track/quality.js';
+import { dropUnreachableFixes } from './track/reachability.js';
+import { dropCloseFixes, dropOversampledFixes } from './track/spacing.js';
 
 const DROP_OFF_RADIUS_M = 500;
 const MIN_GAP_MS = MINUTE_MS;
 const MAX_ESTIMATED_DURATION_FACTOR = 2;
+
+// Each check takes time-ordered fixes and returns those that pass it.
+const FIX_CHECKS = [
+  dropDuplicateFixes,
+  dropInaccurateFixes,
+  dropFrozenFixes,
+  dropOversampledFixes,
+  dropSpikes,
+  dropUnreachableFixes,
+  dropDisplacedRuns,
+  dropDisplacedEndpoints,
+];
 
 function parseFixes(pings) {
   return pings
@@ -21,15 +32,10 @@ function parseFixes(pings) {
 }
 
 function measureFixes(fixes) {
-  const validFixes = dropSpikes(
-    dropUnreachableFixes(dropInaccurateFixes(dropDuplicateFixes(fixes))),
-  );
-  const path = dropStationaryDrift(validFixes);
-  let distanceM = 0;
-  for (let index = 1; index < path.length; index++) {
-    distanceM += getDistanceM(path[index - 1], path[index]);
-  }
-  return { distanceKm: toRoundedKm(distanceM), path, validFixes };
+  const validFixes = FIX_CHECKS.reduce((keptFixes, applyCheck) => applyCheck(keptFixes), fixes);
+  const pathFixes = dropCloseFixes(collapseStationaryDrift(validFixes));
+  const path = pathFixes.map(({ lat, lng }) => ({ lat, lng }));
+  return { distanceKm: toRoundedKm(getTrackLengthM(pathFixes)), path, validFixes };
 }
 
 function sumGapsMs(timesMs) {
@@ -42,7 +48,7 @@ function sumGapsMs(timesMs) {
 }
 
 export function isAtDropOff(trip, position) {
-  return getDistanceM(position, getDropOff(trip)) <= DROP_OFF_RADIUS_M;
+  return getHop(position, getDropOff(trip)).distanceM <= DROP_OFF_RADIUS_M;
 }
 
 /** Measures the distance driven. `pings` may be unordered, repeated or invalid. */

@@ -1,0 +1,70 @@
+import { createRuler } from '../geo.js';
+import { SECOND_MS } from '../time.js';
+
+// A fix is a parsed ping. A hop is the displacement from one fix to another, and its duration.
+
+/** The error that a good fix can have. */
+export const POSITION_TOLERANCE_M = 20;
+
+// A turn of more than about 105 degrees, so that a right-angle corner is not a reversal.
+const MAX_REVERSAL_COSINE = -0.25;
+const LATITUDE_BANDS_PER_DEGREE = 100;
+
+const scalesByBand = new Map();
+
+/**
+ * Returns the metres per degree at `lat`. Math.cos can differ in its last bit between Hermes and
+ * V8, so the scale is rounded. The checks use only + - * / and Math.sqrt, which IEEE 754 fixes.
+ */
+function getScale(lat) {
+  const band = Math.round(Math.abs(lat) * LATITUDE_BANDS_PER_DEGREE);
+  let scale = scalesByBand.get(band);
+  if (!scale) {
+    const ruler = createRuler(band / LATITUDE_BANDS_PER_DEGREE);
+    scale = {
+      eastM: Math.round(ruler.distance([0, 0], [1, 0])),
+      northM: Math.round(ruler.distance([0, 0], [0, 1])),
+    };
+    scalesByBand.set(band, scale);
+  }
+  return scale;
+}
+
+export function wrapLongitude(lng) {
+  return Math.abs(lng) > 180 ? lng - Math.sign(lng) * 360 : lng;
+}
+
+export function isSamePosition(first, second) {
+  return first.lat === second.lat && first.lng === second.lng;
+}
+
+export function createHop(eastM, northM, durationS) {
+  return { eastM, northM, distanceM: Math.sqrt(eastM * eastM + northM * northM), durationS };
+}
+
+export function getHop(from, to) {
+  const scale = getScale((from.lat + to.lat) / 2);
+  return createHop(
+    wrapLongitude(to.lng - from.lng) * scale.eastM,
+    (to.lat - from.lat) * scale.northM,
+    (to.timeMs - from.timeMs) / SECOND_MS,
+  );
+}
+
+/** Returns the hops between consecutive fixes. Hop `index` starts at fix `index`. */
+export function listHops(fixes) {
+  return fixes.slice(1).map((fix, index) => getHop(fixes[index], fix));
+}
+
+export function getTrackLengthM(fixes) {
+  return listHops(fixes).reduce((totalM, hop) => totalM + hop.distanceM, 0);
+}
+
+export function getSpeedMps(hop) {
+  return hop.distanceM / hop.durationS;
+}
+
+export function isReversal(firstHop, secondHop) {
+  const dotProduct = firstHop.eastM * secondHop.eastM + firstHop.northM * secondHop.northM;
+  return dotProduct < MAX_REVERSAL_COSINE * firstHop.distanceM * secondHop.distanceM;
+}

@@ -1,0 +1,61 @@
+import { createHop, getSpeedMps, listHops } from './hops.js';
+
+// A jump is a hop whose velocity disagrees with that of each adjacent hop. A hard corner can be
+// one too, so a jump counts against its fixes only by its excess length.
+
+// A sustained 0.25 g between two 5 s hops.
+const MAX_VELOCITY_CHANGE_MPS = 12;
+// Between two hops this long, a car can make a U-turn at city speed.
+const SPARSE_HOP_DURATION_S = 20;
+const MAX_SPARSE_VELOCITY_CHANGE_MPS = 25;
+const SPEED_TOLERANCE_MPS = 1;
+// Assumed where no speed is reported and every nearby hop is a jump.
+const UNKNOWN_SPEED_MPS = 25;
+const NEARBY_HOP_COUNT = 3;
+const KMH_PER_MPS = 3.6;
+
+/** Returns the hop from where the velocity of `referenceHop` leads to where `hop` ends. */
+export function getResidual(hop, referenceHop) {
+  const ratio = hop.durationS / referenceHop.durationS;
+  return createHop(
+    hop.eastM - referenceHop.eastM * ratio,
+    hop.northM - referenceHop.northM * ratio,
+    hop.durationS,
+  );
+}
+
+function hasSimilarVelocity(hop, otherHop) {
+  if (!otherHop) return false;
+  const isSparse = Math.min(hop.durationS, otherHop.durationS) >= SPARSE_HOP_DURATION_S;
+  const maxChangeMps = isSparse ? MAX_SPARSE_VELOCITY_CHANGE_MPS : MAX_VELOCITY_CHANGE_MPS;
+  return getSpeedMps(getResidual(hop, otherHop)) <= maxChangeMps;
+}
+
+function isJump(hops, index) {
+  return (
+    !hasSimilarVelocity(hops[index], hops[index + 1]) &&
+    !hasSimilarVelocity(hops[index], hops[index - 1])
+  );
+}
+
+/** Returns how much longer jump `index` is than any speed reported or driven near it explains. */
+function getExcessM(fixes, hops, index) {
+  const speedsMps = [fixes[index], fixes[index + 1]]
+    .filter((fix) => fix.speedKmh > 0)
+    .map((fix) => fix.speedKmh / KMH_PER_MPS);
+  for (let hopIndex = index - NEARBY_HOP_COUNT; hopIndex <= index + NEARBY_HOP_COUNT; hopIndex++) {
+    if (hops[hopIndex] && !isJump(hops, hopIndex)) speedsMps.push(getSpeedMps(hops[hopIndex]));
+  }
+  const speedMps = speedsMps.length > 0 ? Math.max(...speedsMps) : UNKNOWN_SPEED_MPS;
+  return hops[index].distanceM - (speedMps + SPEED_TOLERANCE_MPS) * hops[index].durationS;
+}
+
+/** Returns {index, excessM} for each jump, which leads from fix `index` to the next. */
+export function listJumps(fixes) {
+  const hops = listHops(fixes);
+  const jumps = [];
+  for (let index = 0; index < hops.length; index++) {
+    if (isJump(hops, index)) jumps.push({ index, excessM: getExcessM(fixes, hops, index) });
+  }
+  return jumps;
+}

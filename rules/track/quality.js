@@ -1,0 +1,22 @@
+import { isSamePosition } from './hops.js';
+
+const MAX_ACCURACY_M = 100;
+const MIN_MOVING_SPEED_KMH = 10;
+
+/** Keeps the first fix of each timestamp, as the server's storage does. */
+export function dropDuplicateFixes(fixes) {
+  return fixes.filter((fix, index) => index === 0 || fix.timeMs !== fixes[index - 1].timeMs);
+}
+
+export function dropInaccurateFixes(fixes) {
+  return fixes.filter((fix) => (fix.accuracyM ?? 0) <= MAX_ACCURACY_M);
+}
+
+function isFrozen(fix, previousFix) {
+  return isSamePosition(fix, previousFix) && (fix.speedKmh ?? 0) > MIN_MOVING_SPEED_KMH;
+}
+
+/** A receiver without satellites can repeat its last fix, with the speed that the car had then. */
+export function dropFrozenFixes(fixes) {
+  return fixes.filter((fix, index) => index === 0 || !isFrozen(fix, fixes[index - 1]));
+}
