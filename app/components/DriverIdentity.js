@@ -14,7 +14,7 @@ export function DriverIdentity({ avatarSize }) {
     <Row gap={14}>
       <DriverAvatar size={avatarSize} />
       <Column isFlexible gap={2}>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={3}>
           {fullName}
         </Text>
         <Text variant="caption" color="muted">{`${make} ${model} · ${plate}`}</Text>
@@ -33,5 +33,5 @@ export function DriverIdentity({ avatarSize }) {
 }
 
 const styles = StyleSheet.create({
-  badges: { marginTop: 3 },
+  badges: { flexWrap: 'wrap', marginTop: 3 },
 });

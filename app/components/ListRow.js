@@ -4,13 +4,14 @@ import { Column, Row } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** A row of a feed: an icon, two lines of text, and `children` at the end. */
+/** A row of a feed: an icon, a title with `titleAccessory`, a subtitle, and `children` at the end. */
 export function ListRow({
   icon,
   iconColor,
   iconBackground,
   title,
   titleVariant = 'strong',
+  titleAccessory,
   subtitle,
   onPress,
   children,
@@ -19,7 +20,10 @@ export function ListRow({
     <Row style={styles.row}>
       <IconCircle icon={icon} color={iconColor} background={iconBackground} />
       <Column isFlexible gap={2}>
-        <Text variant={titleVariant}>{title}</Text>
+        <Row isSpread gap={4} style={styles.titleLine}>
+          <Text variant={titleVariant}>{title}</Text>
+          {titleAccessory}
+        </Row>
         <Text variant="caption" color="muted">
           {subtitle}
         </Text>
@@ -32,4 +36,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 9 },
+  titleLine: { flexWrap: 'wrap' },
 });

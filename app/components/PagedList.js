@@ -1,17 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { sizes } from '../constants/theme.js';
 import { useCity } from '../context/SessionContext.js';
 import { formatDayHeading, toLocalDate } from '../format/dates.js';
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
 import { useToday } from '../hooks/useToday.js';
 import { Banner } from './Banner.js';
-import { Row } from './Layout.js';
+import { Column, Divider, Row } from './Layout.js';
 import { QueryPlaceholder, RefreshFailureBanner, Spinner } from './QueryState.js';
 import { Text } from './Text.js';
 
 function groupByDay(items, getTime, city) {
+  if (!getTime) return items.map((item) => ({ key: item.id, item }));
   const rows = [];
   let currentDate;
   for (const item of items) {
@@ -36,6 +37,17 @@ function DayHeading({ date, summary }) {
   );
 }
 
+function ItemDivider({ leadingItem, trailingItem }) {
+  return leadingItem.item && trailingItem.item ? <Divider /> : null;
+}
+
+async function loadNextPage(query, isRefetching) {
+  if (!query.hasNextPage) return;
+  // A query has one fetch at a time, so starting the next page now would abort the refresh.
+  if (isRefetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage({ cancelRefetch: false });
+}
+
 function NextPageState({ query }) {
   if (query.isFetchingNextPage) return <Spinner />;
   if (!query.isFetchNextPageError) return null;
@@ -44,11 +56,21 @@ function NextPageState({ query }) {
   );
 }
 
-/** Lists the `listName` items of a paged `query` under day headings. `getTime` must be stable. */
-export function PagedList({ query, listName, getTime, renderItem, getDaySummary, emptyState }) {
+/** Lists the `listName` items of a paged `query`. A stable `getTime` groups them by day. */
+export function PagedList({
+  query,
+  listName,
+  getTime,
+  renderItem,
+  getDaySummary,
+  header,
+  emptyState,
+  hasDividers = true,
+}) {
   const city = useCity();
   const refreshControl = useRefreshControl(query.refetch);
-  const pages = query.data?.pages;
+  const { data, isRefetching } = query;
+  const pages = data?.pages;
   const rows = useMemo(
     () =>
       pages &&
@@ -60,8 +82,24 @@ export function PagedList({ query, listName, getTime, renderItem, getDaySummary,
     [pages, listName, getTime, city],
   );
 
-  if (!rows) return <QueryPlaceholder query={query} />;
-  if (rows.length === 0) return emptyState;
+  const listHeader = (
+    <Column gap={10}>
+      {header}
+      <RefreshFailureBanner query={query} />
+    </Column>
+  );
+  if (!rows?.length) {
+    return (
+      <ScrollView
+        tabIndex={0}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.placeholder}
+      >
+        {listHeader}
+        {rows ? emptyState : <QueryPlaceholder query={query} />}
+      </ScrollView>
+    );
+  }
   return (
     <FlashList
       data={rows}
@@ -70,10 +108,11 @@ export function PagedList({ query, listName, getTime, renderItem, getDaySummary,
       renderItem={({ item: { item, date } }) =>
         item ? renderItem(item) : <DayHeading date={date} summary={getDaySummary?.(date)} />
       }
-      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      onEndReached={() => loadNextPage(query, isRefetching)}
+      ItemSeparatorComponent={hasDividers ? ItemDivider : undefined}
       // New items arrive at the top, and must scroll into view.
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<RefreshFailureBanner query={query} />}
+      ListHeaderComponent={listHeader}
       ListFooterComponent={<NextPageState query={query} />}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
@@ -83,5 +122,6 @@ export function PagedList({ query, listName, getTime, renderItem, getDaySummary,
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: sizes.pagePadding, paddingBottom: 20 },
+  placeholder: { flexGrow: 1, paddingHorizontal: sizes.pagePadding },
   dayHeading: { paddingVertical: 10 },
 });

@@ -2,22 +2,24 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors } from '../constants/theme.js';
 import { useIsDisconnected } from '../context/SessionContext.js';
 import { getErrorMessage } from '../format/errors.js';
+import { useFailedQueryRetry } from '../services/queryHooks.js';
 import { Banner } from './Banner.js';
 import { EmptyState } from './EmptyState.js';
 
-export function Spinner() {
+export function Spinner({ isCompact }) {
   return (
     <ActivityIndicator
       aria-label="Loading"
       size="large"
       color={colors.amber}
-      style={styles.spinner}
+      style={!isCompact && styles.spinner}
     />
   );
 }
 
 /** What to show in place of a query that has no data yet. */
 export function QueryPlaceholder({ query }) {
+  const retryFailedQueries = useFailedQueryRetry();
   if (!query.isError || query.isFetching) return <Spinner />;
   return (
     <EmptyState
@@ -25,16 +27,26 @@ export function QueryPlaceholder({ query }) {
       title="We couldn’t load this"
       message={getErrorMessage(query.error)}
       actionTitle="Retry"
-      onAction={query.refetch}
+      onAction={retryFailedQueries}
     />
   );
+}
+
+/** Stands in for a part of a screen whose query has failed without data. */
+export function LoadFailureBanner({ query, message }) {
+  const retryFailedQueries = useFailedQueryRetry();
+  if (!query.isLoadingError || query.isFetching) return null;
+  return <Banner message={message} actionTitle="Retry" onAction={retryFailedQueries} />;
 }
 
 /** Warns that the data shown is old, unless the connection banner already explains it. */
 export function RefreshFailureBanner({ query }) {
   const isDisconnected = useIsDisconnected();
+  const retryFailedQueries = useFailedQueryRetry();
   if (!query.isRefetchError || query.isFetching || isDisconnected) return null;
-  return <Banner message="This may be out of date." actionTitle="Retry" onAction={query.refetch} />;
+  return (
+    <Banner message="This may be out of date." actionTitle="Retry" onAction={retryFailedQueries} />
+  );
 }
 
 /** Renders `children(data)`, or the query's loading or error state. */

@@ -18,7 +18,13 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="label" align="center" color={isSelected ? 'onAmber' : 'text'}>
+            <Text
+              variant="label"
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              color={isSelected ? 'onAmber' : 'text'}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -31,12 +37,10 @@ export function SegmentedControl({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   control: { alignItems: 'stretch', borderRadius: radii.pill, backgroundColor: colors.card },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '28%',
+    flex: 1,
     minHeight: sizes.touchTarget + 2,
     justifyContent: 'center',
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     borderWidth: 4,
     borderColor: colors.card,
     borderRadius: radii.pill,

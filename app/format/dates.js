@@ -1,6 +1,9 @@
+import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 // Times are shown in the city's zone. A `date` is a calendar date there, as YYYY-MM-DD.
 
@@ -37,21 +40,47 @@ export function formatDate(date, pattern = 'd MMM yyyy') {
   return format(parseISO(date), pattern);
 }
 
+/** Returns "4 Jan", with the year unless it is that of `today`. */
+export function formatShortDate(date, today) {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
+}
+
 /** Returns "Today", "Yesterday" or a date such as "Mon 4 Jan". */
 export function formatDayHeading(date, today) {
   const daysAgo = differenceInCalendarDays(parseISO(today), parseISO(date));
   if (daysAgo === 0) return 'Today';
   if (daysAgo === 1) return 'Yesterday';
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  return `${formatDate(date, 'EEE')} ${formatShortDate(date, today)}`;
 }
 
-export function formatDateRange(from, to) {
-  if (from === to) return formatDate(from, 'd MMM');
+export function formatDateRange(from, to, today) {
+  if (from === to) return formatShortDate(to, today);
   const isSameMonth = from.slice(0, 7) === to.slice(0, 7);
-  return `${formatDate(from, isSameMonth ? 'd' : 'd MMM')} – ${formatDate(to, 'd MMM')}`;
+  return `${formatDate(from, isSameMonth ? 'd' : 'd MMM')} – ${formatShortDate(to, today)}`;
+}
+
+export function formatPeriod({ unit, startsOn, endsOn }, today) {
+  if (unit === 'day') return formatDayHeading(startsOn, today);
+  if (unit === 'week') return formatDateRange(startsOn, endsOn, today);
+  return formatDate(startsOn, 'MMMM yyyy');
 }
 
 /** The inverse of date-fns's `parseISO` for a calendar date. */
 export function toDateString(day) {
   return format(day, 'yyyy-MM-dd');
+}
+
+export const ALL_DATES = { label: 'All dates' };
+
+/** Returns the {label, from, to} ranges that a date filter offers. Both ends are inclusive. */
+export function listDatePresets(today) {
+  const day = parseISO(today);
+  const yesterday = toDateString(addDays(day, -1));
+  return [
+    ALL_DATES,
+    { label: 'Today', from: today, to: today },
+    { label: 'Yesterday', from: yesterday, to: yesterday },
+    { label: 'This week', from: toDateString(startOfISOWeek(day)) },
+    { label: 'This month', from: toDateString(startOfMonth(day)) },
+  ];
 }

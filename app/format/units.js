@@ -3,7 +3,8 @@ import { MINUTE_MS } from '@flagfall/rules/time.js';
 export const NO_DATA = '—';
 
 export function formatDistance(distanceKm) {
-  return distanceKm < 1 ? `${Math.round(distanceKm * 1000)} m` : `${distanceKm.toFixed(1)} km`;
+  const distanceM = Math.round(distanceKm * 1000);
+  return distanceM < 1000 ? `${distanceM} m` : `${distanceKm.toFixed(1)} km`;
 }
 
 export function formatMinutes(minutes) {
@@ -27,8 +28,11 @@ export function formatRoute({ distanceKm, durationMin, isApproximate }) {
   return isApproximate ? `about ${summary}` : summary;
 }
 
+/** Rounds to a whole percentage, but shows 0% and 100% only when they are exact. */
 export function formatPercent(ratio) {
-  return ratio === null ? NO_DATA : `${Math.round(ratio * 100)}%`;
+  if (ratio === null) return NO_DATA;
+  const percent = Math.round(ratio * 100);
+  return `${Number.isInteger(ratio) ? percent : Math.min(99, Math.max(1, percent))}%`;
 }
 
 export function formatFileSize(sizeBytes) {

@@ -1,14 +1,22 @@
-import { useMutation } from '@tanstack/react-query';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { usePlatform } from '../context/RuntimeContext.js';
 import { useSession } from '../context/SessionContext.js';
 import { useToday } from '../hooks/useToday.js';
 import { useApiQuery, usePagedApiQuery } from './queryHooks.js';
 
 /** `period` is 'day', 'week' or 'month', and `offset` counts periods back from the current one. */
-export function useEarnings(period, offset = 0) {
+export function useEarnings(period, offset = 0, options) {
   const params = { period, offset };
   // An offset names another period after midnight, so the date is part of the key.
-  return useApiQuery('/earnings', params, { queryKey: ['/earnings', params, useToday()] });
+  return useApiQuery('/earnings', params, {
+    queryKey: ['/earnings', params, useToday()],
+    ...options,
+  });
+}
+
+/** Keeps the previous period as placeholder data while another one loads. */
+export function useBrowsedEarnings(period, offset) {
+  return useEarnings(period, offset, { placeholderData: keepPreviousData });
 }
 
 export function useLedgerEntries() {

@@ -32,8 +32,11 @@ function createSessionStorage({ storage, signal }) {
   };
 }
 
-export function refetchServerData(client) {
-  return client.invalidateQueries({ predicate: (query) => !query.meta?.isStatic });
+export async function refetchServerData(client) {
+  const filters = { predicate: (query) => !query.meta?.isStatic };
+  // Invalidation alone would join a first fetch in flight, whose response predates the change.
+  await client.cancelQueries(filters);
+  await client.invalidateQueries(filters);
 }
 
 /** Creates the react-query client of `session`, persisted among its data. `session` may be null. */

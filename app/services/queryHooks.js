@@ -37,6 +37,25 @@ export function usePagedApiQuery(path, params) {
   return query;
 }
 
+/** Returns a function that fetches again everything that is on screen. */
+export function useServerDataRefetch() {
+  const queryClient = useQueryClient();
+  return () => refetchServerData(queryClient);
+}
+
+/** Returns a function that retries every failed query on screen, since they tend to fail together. */
+export function useFailedQueryRetry() {
+  const queryClient = useQueryClient();
+  const predicate = (query) => query.state.status === 'error';
+  return () => queryClient.refetchQueries({ type: 'active', predicate });
+}
+
+/** Calls `send(api, input)` for a change that no list shows, and settles once the driver's state has it. */
+export function useDriverMutation(send) {
+  const { api, refreshState } = useSession();
+  return useMutation({ mutationFn: (input) => send(api, input), onSuccess: () => refreshState() });
+}
+
 /** Calls `send(api, input)`, and settles once the driver's state and the lists show the change. */
 export function useApiMutation(send) {
   const { api, refreshState } = useSession();

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@flagfall/rules/time.js';
+import { DAY_MS, MINUTE_MS } from '@flagfall/rules/time.js';
 import { confirmContact } from '@flagfall/server/accounts/contactConfirmation.js';
 import { listDriversByContacts } from '@flagfall/server/accounts/queries.js';
 import { toLocalDate } from '@flagfall/server/cities/calendar.js';
@@ -26,6 +26,7 @@ async function approveDriver(context, driverId, documents) {
     const expiresOn =
       VALIDITY_DAYS[type] && toLocalDate(Date.now() + VALIDITY_DAYS[type] * DAY_MS, CITY);
     await reviewDocument(context, id, { state: 'approved', expiresOn });
+    context.clock.advance(MINUTE_MS);
   }
   await confirmContact(context, driverId, 'email');
   await confirmContact(context, driverId, 'phone');

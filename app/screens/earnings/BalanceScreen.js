@@ -32,15 +32,16 @@ function EntryRow({ entry }) {
       icon={ENTRY_ICONS[entry.type]}
       iconColor={isCredit ? 'amber' : 'muted'}
       title={describeEntry(entry)}
+      titleAccessory={
+        <Text variant="strong" color={isCredit ? 'good' : 'text'}>
+          {`${isCredit ? '+' : ''}${formatMoney(entry.amount, city, { fixedDecimals: true })}`}
+        </Text>
+      }
       subtitle={[formatClockTime(entry.createdAt, city), entry.note ?? entry.dropAddress]
         .filter(Boolean)
         .join(' · ')}
       onPress={entry.tripId && (() => navigation.navigate('TripDetail', { tripId: entry.tripId }))}
-    >
-      <Text variant="strong" color={isCredit ? 'good' : 'text'}>
-        {`${isCredit ? '+' : ''}${formatMoney(entry.amount, city, { fixedDecimals: true })}`}
-      </Text>
-    </ListRow>
+    />
   );
 }
 
@@ -54,7 +55,7 @@ function BalanceSummary({ balance }) {
       <Text variant="title">{amount}</Text>
       <Text variant="caption" color="muted">
         {balance < 0
-          ? 'Commission on cash trips. Your next online fares pay it off.'
+          ? 'Commission on cash trips comes off your balance. Online fares pay it back.'
           : 'You already hold your cash fares, so only their commission counts here.'}
       </Text>
     </Card>
@@ -63,17 +64,12 @@ function BalanceSummary({ balance }) {
 
 export function BalanceScreen() {
   const summary = useEarnings('day').data;
-  const header = (
-    <>
-      <ScreenHeader title="Balance" />
-      {summary && <BalanceSummary balance={summary.balance} />}
-    </>
-  );
   return (
-    <Screen isScrollable={false} header={header}>
+    <Screen isScrollable={false} header={<ScreenHeader title="Balance" />}>
       <PagedList
         query={useLedgerEntries()}
         listName="entries"
+        header={summary && <BalanceSummary balance={summary.balance} />}
         getTime={getEntryTime}
         renderItem={(entry) => <EntryRow entry={entry} />}
         emptyState={

@@ -1,74 +1,142 @@
 import { formatMoney } from '@flagfall/rules/money.js';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
-import { Rect } from 'react-native-svg';
-import { Column } from '../../components/Layout.js';
+import { G, Line, Rect } from 'react-native-svg';
+import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
 import { colors, fonts, sizes } from '../../constants/theme.js';
 import { useCity } from '../../context/SessionContext.js';
 import { formatDate } from '../../format/dates.js';
 import { formatCount } from '../../format/units.js';
 
-const CHART_HEIGHT = 140;
+const CHART_HEIGHT = 146;
+// BarChart's fixed padding, which negative margins cancel so that the plot spans the page.
+const CHART_PADDING = { top: 18, right: 14, bottom: 12, left: 10 };
+const LABEL_GAP = 4;
 const EMPTY_BAR_HEIGHT = 3;
 const CHART_THEME = {
-  background: colors.page,
-  plotBackground: colors.page,
-  axis: colors.page,
+  background: colors.transparent,
+  plotBackground: colors.transparent,
+  axis: colors.transparent,
   text: colors.muted,
   mutedText: colors.muted,
   typography: { fontFamily: fonts.medium, axisLabelSize: 13 },
 };
 
+/** A line joins the selected bar to its amount, which stays clear of taller neighbours. */
 function renderBar({ bar, selected }) {
   const height = Math.max(EMPTY_BAR_HEIGHT, bar.height);
+  const top = bar.baselineY - height;
+  const centerX = bar.x + bar.width / 2;
   const unselectedColor = bar.value > 0 ? colors.amberMuted : colors.divider;
   return (
-    <Rect
-      x={bar.x}
-      y={bar.baselineY - height}
-      width={bar.width}
-      height={height}
-      rx={Math.min(6, bar.width / 2, height / 2)}
-      fill={selected ? colors.amber : unselectedColor}
-    />
+    <G>
+      {selected && (
+        <Line
+          x1={centerX}
+          x2={centerX}
+          y1={CHART_PADDING.top}
+          y2={top}
+          stroke={colors.amber}
+          strokeDasharray="2 3"
+        />
+      )}
+      <Rect
+        x={bar.x}
+        y={top}
+        width={bar.width}
+        height={height}
+        rx={Math.min(6, bar.width / 2, height / 2)}
+        fill={selected ? colors.amber : unselectedColor}
+      />
+    </G>
   );
 }
 
-export function EarningsChart({ days }) {
-  const city = useCity();
-  const width = useWindowDimensions().width - 2 * sizes.pagePadding;
-  const [selectedIndex, setSelectedIndex] = useState(() =>
-    days.findLastIndex((day) => day.earnings > 0),
-  );
-  const describeDay = ({ date, earnings, tripCount }) =>
-    `${formatDate(date, 'EEE d MMM')} · ${formatMoney(earnings, city)} · ${formatCount(tripCount, 'trip')}`;
+/** Centres `children` on `centerX`, as far as `maxWidth` allows. */
+function BarLabel({ centerX, maxWidth, children }) {
+  const [width, setWidth] = useState(0);
+  const left = Math.max(0, Math.min(centerX - width / 2, maxWidth - width));
   return (
-    <Column isCentered>
-      <Text variant="label" color="amber">
-        {describeDay(days[selectedIndex])}
+    <View
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[styles.label, { left, opacity: width > 0 ? 1 : 0 }]}
+    >
+      <Text variant="badge" color="amber">
+        {children}
       </Text>
-      <BarChart
-        accessibilityLabel={`Daily earnings. ${days
-          .filter((day) => day.earnings > 0)
-          .map(describeDay)
-          .join('. ')}`}
-        data={days}
-        xKey="date"
-        yKey="earnings"
-        width={width}
-        height={CHART_HEIGHT}
-        theme={CHART_THEME}
-        barWidthRatio={0.7}
-        showYAxisLabels={false}
-        showHorizontalGridLines={false}
-        formatXLabel={(date) => formatDate(date, days.length > 7 ? 'd' : 'EEEEE')}
-        selectedBar={{ dataIndex: selectedIndex, seriesKey: 'earnings' }}
-        selectionAnimation={false}
-        interaction={{ mode: 'tap', onSelect: ({ dataIndex }) => setSelectedIndex(dataIndex) }}
-        renderBar={renderBar}
-      />
-    </Column>
+    </View>
   );
 }
+
+// BarChart's own hit test covers only the drawn bar, and offers nothing to a screen reader.
+function DayTargets({ days, selectedIndex, onSelect }) {
+  const city = useCity();
+  return (
+    <Row role="radiogroup" aria-label="Daily earnings" gap={0} style={StyleSheet.absoluteFill}>
+      {days.map(({ date, earnings, tripCount }, index) => (
+        <Touchable
+          key={date}
+          role="radio"
+          aria-checked={index === selectedIndex}
+          aria-label={`${formatDate(date, 'EEEE d MMMM')}: ${formatMoney(earnings, city)}, ${formatCount(tripCount, 'trip')}`}
+          onPress={() => onSelect(date)}
+          style={styles.target}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** At least one of `days` must have earnings. The last of those is selected until another is tapped. */
+export function EarningsChart({ days }) {
+  const city = useCity();
+  const plotWidth = useWindowDimensions().width - 2 * sizes.pagePadding;
+  const [tappedDate, setTappedDate] = useState(null);
+  const selectedDay =
+    days.find((day) => day.date === tappedDate) ?? days.findLast((day) => day.earnings > 0);
+  const selectedIndex = days.indexOf(selectedDay);
+  const isMonth = days.length > 7;
+  const amount = formatMoney(selectedDay.earnings, city);
+  return (
+    <View>
+      <BarLabel centerX={((selectedIndex + 0.5) * plotWidth) / days.length} maxWidth={plotWidth}>
+        {isMonth ? `${formatDate(selectedDay.date, 'EEE d')} · ${amount}` : amount}
+      </BarLabel>
+      <View aria-hidden style={styles.chart}>
+        <BarChart
+          data={days}
+          xKey="date"
+          yKey="earnings"
+          yDomain={[0, Math.max(...days.map((day) => day.earnings))]}
+          width={CHART_PADDING.left + plotWidth + CHART_PADDING.right}
+          height={CHART_HEIGHT}
+          theme={CHART_THEME}
+          barWidthRatio={0.7}
+          showYAxisLabels={false}
+          showHorizontalGridLines={false}
+          formatXLabel={(date) => formatDate(date, isMonth ? 'd' : 'EEEEE')}
+          // Hidden labels still take up their width, unless they are empty.
+          formatYLabel={() => ''}
+          selectedBar={{ dataIndex: selectedIndex, seriesKey: 'earnings' }}
+          selectionAnimation={false}
+          renderBar={renderBar}
+        />
+      </View>
+      <DayTargets days={days} selectedIndex={selectedIndex} onSelect={setTappedDate} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { alignSelf: 'flex-start' },
+  chart: {
+    marginTop: LABEL_GAP - CHART_PADDING.top,
+    marginRight: -CHART_PADDING.right,
+    marginBottom: -CHART_PADDING.bottom,
+    marginLeft: -CHART_PADDING.left,
+  },
+  target: { flex: 1, alignSelf: 'stretch' },
+});

@@ -5,10 +5,14 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { useRuntime } from '../../context/RuntimeContext.js';
 import { getErrorMessage } from '../../format/errors.js';
-import { useEarnings, useStatementSharing } from '../../services/earnings.service.js';
-import { EarningsChart } from './EarningsChart.js';
+import {
+  useBrowsedEarnings,
+  useEarnings,
+  useStatementSharing,
+} from '../../services/earnings.service.js';
+import { useServerDataRefetch } from '../../services/queryHooks.js';
 import { PayoutBalance } from './PayoutBalance.js';
-import { PeriodFigures, PeriodTotal } from './PeriodTotal.js';
+import { PeriodEarnings } from './PeriodEarnings.js';
 import { RecentPayouts } from './RecentPayouts.js';
 
 const PERIOD_OPTIONS = [
@@ -26,7 +30,7 @@ function StatementButton({ period }) {
     <IconButton
       icon="download-outline"
       label="Share the statement"
-      isDisabled={sharing.isPending}
+      isDisabled={!period || sharing.isPending}
       onPress={shareStatement}
     />
   );
@@ -34,11 +38,14 @@ function StatementButton({ period }) {
 
 export function EarningsScreen({ navigation, route }) {
   const { period = 'week', offset = 0 } = route.params ?? {};
-  const query = useEarnings(period, offset);
+  const periodQuery = useBrowsedEarnings(period, offset);
+  // The balance does not depend on the period, so it stays when a period fails to load.
+  const balanceQuery = useEarnings('day');
+  const refetchServerData = useServerDataRefetch();
   const header = (
     <>
       <ScreenHeader isRoot title="Earnings">
-        {query.data && <StatementButton period={query.data.period} />}
+        <StatementButton period={periodQuery.isPlaceholderData ? null : periodQuery.data?.period} />
       </ScreenHeader>
       <SegmentedControl
         label="Period"
@@ -49,18 +56,16 @@ export function EarningsScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen isInTabs header={header} onRefresh={query.refetch}>
-      <QueryState query={query}>
+    <Screen isInTabs header={header} onRefresh={refetchServerData}>
+      <QueryState query={balanceQuery}>
         {(summary) => (
           <>
-            <PeriodTotal
-              summary={summary}
+            <PeriodEarnings
+              query={periodQuery}
+              unit={period}
+              offset={offset}
               onOffsetChange={(value) => navigation.setParams({ offset: value })}
             />
-            {period !== 'day' && summary.totals.earnings > 0 && (
-              <EarningsChart key={`${period}${offset}`} days={summary.days} />
-            )}
-            <PeriodFigures totals={summary.totals} />
             <PayoutBalance summary={summary} />
             <RecentPayouts />
           </>

@@ -1,50 +1,14 @@
-import { formatMoney } from '@flagfall/rules/money.js';
-import { getPayoutRefusal } from '@flagfall/rules/payouts.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { Dialog } from '../../components/Dialog.js';
-import { MutationButton } from '../../components/forms/MutationButton.js';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useCity } from '../../context/SessionContext.js';
 import { describeBalance, formatAccount } from '../../format/payouts.js';
-import { useDisclosure } from '../../hooks/useDisclosure.js';
-import { usePayoutRequest } from '../../services/payouts.service.js';
-
-function PayoutRequest({ summary }) {
-  const city = useCity();
-  const request = usePayoutRequest();
-  const dialog = useDisclosure();
-  const refusal = getPayoutRefusal(summary, city);
-  return (
-    <>
-      <Button title="Request payout" isDisabled={Boolean(refusal)} onPress={dialog.open} />
-      {refusal ? (
-        <Text variant="caption" color="muted" align="center">
-          {refusal.message}
-        </Text>
-      ) : (
-        <Dialog
-          isOpen={dialog.isOpen}
-          onClose={dialog.close}
-          title={`Pay out ${formatMoney(summary.balance, city)}?`}
-          message={`Your whole balance goes to ${summary.payoutMethod.holderName}, ${formatAccount(summary.payoutMethod)}.`}
-          actions={
-            <MutationButton
-              mutation={request}
-              title="Confirm payout"
-              onPress={() => request.mutate(undefined, { onSuccess: dialog.close })}
-            />
-          }
-        />
-      )}
-    </>
-  );
-}
+import { PayoutRequest } from './PayoutRequest.js';
 
 export function PayoutBalance({ summary }) {
   const navigation = useNavigation();

@@ -16,12 +16,18 @@ const KIND_OPTIONS = Object.entries(PAYOUT_KIND_NAMES).map(([value, label]) => (
 const ACCOUNT_LABELS = { bank: 'Account number or IBAN', wallet: 'Wallet number or ID' };
 
 export function PayoutMethodScreen() {
+  const { fullName } = useDriver();
   const savedMethod = useEarnings('day').data?.payoutMethod;
   const update = usePayoutMethodUpdate();
   const finishEditing = useFinishEditing('Payout method saved.');
   const form = useSchemaForm({
     schema: payoutMethodInputSchema,
-    defaultValues: { kind: 'bank', holderName: useDriver().fullName, accountRef: '', password: '' },
+    defaultValues: {
+      kind: savedMethod?.kind ?? 'bank',
+      holderName: savedMethod?.holderName ?? fullName,
+      accountRef: '',
+      password: '',
+    },
     onSubmit: (method) => update.mutateAsync(method).then(finishEditing),
   });
   const { value: kind, onChange: setKind } = useController({

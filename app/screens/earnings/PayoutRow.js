@@ -2,8 +2,9 @@ import { formatMoney } from '@flagfall/rules/money.js';
 import { Badge } from '../../components/Badge.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useCity } from '../../context/SessionContext.js';
-import { formatDate, toLocalDate } from '../../format/dates.js';
+import { formatShortDate, toLocalDate } from '../../format/dates.js';
 import { formatAccount } from '../../format/payouts.js';
+import { useToday } from '../../hooks/useToday.js';
 
 const STATE_BADGES = {
   requested: { label: 'Requested', tone: 'warning' },
@@ -15,7 +16,7 @@ const STATE_BADGES = {
 export function PayoutRow({ payout }) {
   const city = useCity();
   const isFailed = payout.state === 'failed';
-  const date = formatDate(toLocalDate(payout.requestedAt, city), 'd MMM');
+  const date = formatShortDate(toLocalDate(payout.requestedAt, city), useToday());
   return (
     <ListRow
       icon={isFailed ? 'arrow-undo' : 'arrow-up'}

@@ -5,15 +5,12 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { usePayouts } from '../../services/payouts.service.js';
 import { PayoutRow } from './PayoutRow.js';
 
-const getRequestTime = (payout) => payout.requestedAt;
-
 export function PayoutsScreen() {
   return (
     <Screen isScrollable={false} header={<ScreenHeader title="Payouts" />}>
       <PagedList
         query={usePayouts()}
         listName="payouts"
-        getTime={getRequestTime}
         renderItem={(payout) => <PayoutRow payout={payout} />}
         emptyState={
           <EmptyState

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button.js';
 import { Column, Row } from '../../components/Layout.js';
+import { LoadFailureBanner, Spinner } from '../../components/QueryState.js';
 import { Text } from '../../components/Text.js';
 import { usePayouts } from '../../services/payouts.service.js';
 import { PayoutRow } from './PayoutRow.js';
@@ -9,7 +10,8 @@ const RECENT_PAYOUT_COUNT = 3;
 
 export function RecentPayouts() {
   const navigation = useNavigation();
-  const payouts = usePayouts().data?.pages[0].payouts.slice(0, RECENT_PAYOUT_COUNT);
+  const query = usePayouts();
+  const payouts = query.data?.pages[0].payouts.slice(0, RECENT_PAYOUT_COUNT);
   return (
     <Column>
       <Row isSpread>
@@ -18,6 +20,8 @@ export function RecentPayouts() {
         </Text>
         <Button variant="link" title="See all" onPress={() => navigation.navigate('Payouts')} />
       </Row>
+      {query.isLoading && <Spinner isCompact />}
+      <LoadFailureBanner query={query} message="We couldn’t load your payouts." />
       {payouts?.map((payout) => (
         <PayoutRow key={payout.id} payout={payout} />
       ))}

@@ -1,7 +1,3 @@
-import { addDays } from 'date-fns/addDays';
-import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -11,23 +7,9 @@ import { GroupRow, RadioRow, RowGroup } from '../../components/RowGroup.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { colors, radii, sizes } from '../../constants/theme.js';
-import { formatDateRange, toDateString } from '../../format/dates.js';
+import { formatDateRange, listDatePresets } from '../../format/dates.js';
 import { useToday } from '../../hooks/useToday.js';
 import { RangeCalendar } from './RangeCalendar.js';
-
-export const ALL_DATES = { label: 'All dates' };
-
-function listPresets(today) {
-  const day = parseISO(today);
-  const yesterday = toDateString(addDays(day, -1));
-  return [
-    ALL_DATES,
-    { label: 'Today', from: today, to: today },
-    { label: 'Yesterday', from: yesterday, to: yesterday },
-    { label: 'This week', from: toDateString(startOfISOWeek(day)) },
-    { label: 'This month', from: toDateString(startOfMonth(day)) },
-  ];
-}
 
 /** Chooses {label, from, to} from presets or a calendar. */
 export function DateFilter({ value, onChange }) {
@@ -40,7 +22,7 @@ export function DateFilter({ value, onChange }) {
     onChange(newValue);
   }
 
-  const rangeLabel = range && formatDateRange(range.from, range.to);
+  const rangeLabel = range && formatDateRange(range.from, range.to, today);
   const applyButton = (
     <Button
       title={range ? `Show ${rangeLabel}` : 'Tap the first and last day'}
@@ -56,7 +38,9 @@ export function DateFilter({ value, onChange }) {
         style={styles.chip}
       >
         <Icon name="calendar-outline" size={18} />
-        <Text numberOfLines={1}>{value.label}</Text>
+        <Text variant="label" numberOfLines={2}>
+          {value.label}
+        </Text>
         <Icon name="chevron-down" size={16} color="text" />
       </Touchable>
       <Dialog
@@ -69,7 +53,7 @@ export function DateFilter({ value, onChange }) {
           <RangeCalendar today={today} range={range} onChange={setRange} />
         ) : (
           <RowGroup>
-            {listPresets(today).map((preset) => (
+            {listDatePresets(today).map((preset) => (
               <RadioRow
                 key={preset.label}
                 title={preset.label}
@@ -95,8 +79,8 @@ const styles = StyleSheet.create({
     maxWidth: '62%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 7,
-    paddingHorizontal: 14,
+    gap: 6,
+    paddingHorizontal: 12,
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: radii.pill,

@@ -4,10 +4,12 @@ import { PagedList } from '../../components/PagedList.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { ALL_DATES, listDatePresets } from '../../format/dates.js';
 import { getTripEndTime } from '../../format/trips.js';
 import { formatCount } from '../../format/units.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useTripHistory } from '../../services/trips.service.js';
-import { ALL_DATES, DateFilter } from './DateFilter.js';
+import { DateFilter } from './DateFilter.js';
 import { HistoryItem } from './HistoryItem.js';
 
 const STATUS_OPTIONS = [
@@ -18,12 +20,15 @@ const STATUS_OPTIONS = [
 
 export function HistoryScreen({ navigation }) {
   const [status, setStatus] = useState();
-  const [dateRange, setDateRange] = useState(ALL_DATES);
+  const [chosenRange, setChosenRange] = useState(ALL_DATES);
+  // A preset such as Today means other dates after midnight.
+  const presets = listDatePresets(useToday());
+  const dateRange = presets.find(({ label }) => label === chosenRange.label) ?? chosenRange;
   const query = useTripHistory({ status, from: dateRange.from, to: dateRange.to });
 
   function clearFilters() {
     setStatus(undefined);
-    setDateRange(ALL_DATES);
+    setChosenRange(ALL_DATES);
   }
 
   function getDaySummary(date) {
@@ -34,7 +39,7 @@ export function HistoryScreen({ navigation }) {
   const header = (
     <>
       <ScreenHeader isRoot title="History">
-        <DateFilter value={dateRange} onChange={setDateRange} />
+        <DateFilter value={dateRange} onChange={setChosenRange} />
       </ScreenHeader>
       <SegmentedControl
         label="Status"
@@ -68,6 +73,7 @@ export function HistoryScreen({ navigation }) {
         key={`${status}${dateRange.label}`}
         query={query}
         listName="trips"
+        hasDividers={false}
         getTime={getTripEndTime}
         getDaySummary={getDaySummary}
         renderItem={(trip) => (

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Column, Divider, Row } from '../../components/Layout.js';
@@ -29,11 +30,11 @@ export function TripTimeline({ trip }) {
       </Row>
       <TripStops trip={trip} />
       <Divider />
-      <Row gap={4}>
+      <Row isSpread gap={8} style={styles.stages}>
         {stages.map(({ label, time }) => (
-          <Column key={label} accessible isFlexible>
+          <Column key={label} accessible>
             <Text variant="strong">{formatClockTime(time, city)}</Text>
-            <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="caption" color="muted">
               {label}
             </Text>
           </Column>
@@ -42,3 +43,7 @@ export function TripTimeline({ trip }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  stages: { flexWrap: 'wrap' },
+});

@@ -21,7 +21,7 @@ export function DailyGoal() {
   return (
     <>
       <Touchable onPress={dialog.open} style={styles.goal}>
-        <Row isSpread>
+        <Row isSpread gap={2} style={styles.labels}>
           <Text variant="caption" color="muted">
             {ratio >= 1 ? 'Daily goal reached' : 'Daily goal'}
           </Text>
@@ -38,4 +38,5 @@ export function DailyGoal() {
 
 const styles = StyleSheet.create({
   goal: { minHeight: sizes.touchTarget, justifyContent: 'center', gap: 8, marginTop: -6 },
+  labels: { flexWrap: 'wrap' },
 });

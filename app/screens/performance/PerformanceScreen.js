@@ -14,7 +14,7 @@ const PERIOD_OPTIONS = [7, 30].map((days) => ({ value: days, label: `Last ${days
 function describeOffers({ acceptedCount, declinedCount, expiredCount }) {
   const offerCount = acceptedCount + declinedCount + expiredCount;
   if (offerCount === 0) return 'No offers in this period';
-  return `Accepted ${acceptedCount} of ${formatCount(offerCount, 'offer')} · ${declinedCount} declined, ${expiredCount} missed`;
+  return `Accepted ${acceptedCount} of ${formatCount(offerCount, 'offer')}\n${declinedCount} declined, ${expiredCount} missed`;
 }
 
 function describeCancellations({ acceptedCount, cancelledCount }) {

@@ -1,3 +1,4 @@
+import { formatMoney } from '@flagfall/rules/money.js';
 import { getPayoutRefusal } from '@flagfall/rules/payouts.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -15,12 +16,16 @@ import { useAccountDeletion } from '../../services/auth.service.js';
 import { useEarnings } from '../../services/earnings.service.js';
 import { PayoutBalance } from '../earnings/PayoutBalance.js';
 
-function RemainingBalance({ balance }) {
-  const { label, amount } = describeBalance(balance, useCity());
+function RemainingBalance({ balance, pendingPayout }) {
+  const city = useCity();
+  const { label, amount } = describeBalance(balance, city);
   return (
     <Card gap={4}>
       <DetailLine isTotal label={label} value={amount} />
       {balance !== 0 && <Text color="muted">The network has 30 days to settle this with you.</Text>}
+      {pendingPayout && (
+        <Text color="muted">{`Your payout of ${formatMoney(pendingPayout.amount, city)} will still be sent.`}</Text>
+      )}
     </Card>
   );
 }
@@ -31,7 +36,12 @@ function BalanceWithPayout() {
   const summary = useEarnings('day').data;
   const refusal = summary && getPayoutRefusal(summary, city);
   if (!summary || (refusal && refusal.code !== 'payout_method_missing')) {
-    return <RemainingBalance balance={(summary ?? driver).balance} />;
+    return (
+      <RemainingBalance
+        balance={(summary ?? driver).balance}
+        pendingPayout={summary?.pendingPayout}
+      />
+    );
   }
   return (
     <>

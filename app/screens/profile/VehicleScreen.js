@@ -41,9 +41,7 @@ export function VehicleScreen() {
         message="A change goes back to review, and you can’t go online until it’s approved."
       />
       <VehicleFields form={form} />
-      {form.formState.isDirty && (
-        <DocumentPicker type="registration" file={registration} onChange={setRegistration} />
-      )}
+      <DocumentPicker type="registration" file={registration} onChange={setRegistration} />
       {change.isPending && <UploadProgress ratio={progress} />}
     </FormScreen>
   );

@@ -1,0 +1,80 @@
+import { formatMoney } from '@flagfall/rules/money.js';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/IconButton.js';
+import { Column, Row } from '../../components/Layout.js';
+import { LoadFailureBanner, Spinner } from '../../components/QueryState.js';
+import { Text } from '../../components/Text.js';
+import { useCity } from '../../context/SessionContext.js';
+import { formatPeriod } from '../../format/dates.js';
+import { NO_DATA } from '../../format/units.js';
+import { useToday } from '../../hooks/useToday.js';
+import { EarningsChart } from './EarningsChart.js';
+import { FittedAmount } from './FittedAmount.js';
+import { PeriodBreakdown, PeriodFigures } from './PeriodFigures.js';
+
+function PeriodTotal({ summary: { period, totals } }) {
+  const city = useCity();
+  const today = useToday();
+  const bonusNote =
+    totals.bonuses > 0 ? `,\nwith ${formatMoney(totals.bonuses, city)} in bonuses` : '';
+  return (
+    <Column accessible isCentered>
+      <Text variant="caption" color="muted">
+        {formatPeriod(period, today)}
+      </Text>
+      <FittedAmount variant="hero" text={formatMoney(totals.earnings, city)} />
+      <Text variant="caption" color="muted" align="center">
+        {`after ${formatMoney(totals.commission, city)} commission${bonusNote}`}
+      </Text>
+    </Column>
+  );
+}
+
+function PeriodDetails({ summary: { period, totals, days }, style }) {
+  const hasEarnings = totals.earnings > 0;
+  return (
+    <Column gap={12} style={style}>
+      {hasEarnings && period.unit === 'day' && <PeriodBreakdown totals={totals} />}
+      {hasEarnings && period.unit !== 'day' && <EarningsChart days={days} />}
+      <PeriodFigures totals={totals} />
+    </Column>
+  );
+}
+
+/** The earnings of one period, with arrows to its neighbours. The last one stays while another loads. */
+export function PeriodEarnings({ query, unit, offset, onOffsetChange }) {
+  const { data: summary, isPlaceholderData, isFetching } = query;
+  const isLoading = isPlaceholderData || (!summary && isFetching);
+  return (
+    <Column gap={8}>
+      <Row gap={0} style={styles.stepper}>
+        <IconButton
+          icon="chevron-back"
+          label={`Previous ${unit}`}
+          background="transparent"
+          isDisabled={!summary?.period.hasEarlier}
+          onPress={() => onOffsetChange(offset + 1)}
+        />
+        <Column isFlexible>
+          {isLoading && <Spinner isCompact />}
+          {!isLoading && summary && <PeriodTotal summary={summary} />}
+          {!isLoading && !summary && <FittedAmount variant="hero" text={NO_DATA} />}
+        </Column>
+        <IconButton
+          icon="chevron-forward"
+          label={`Next ${unit}`}
+          background="transparent"
+          isDisabled={offset === 0}
+          onPress={() => onOffsetChange(offset - 1)}
+        />
+      </Row>
+      <LoadFailureBanner query={query} message={`We couldn’t load this ${unit}.`} />
+      {summary && <PeriodDetails summary={summary} style={isLoading && styles.outdated} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { minHeight: 78, marginHorizontal: -12 },
+  outdated: { opacity: 0.4 },
+});

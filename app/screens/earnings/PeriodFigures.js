@@ -1,0 +1,51 @@
+import { formatMoney, roundToMajorUnit } from '@flagfall/rules/money.js';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { DetailLine } from '../../components/DetailLine.js';
+import { Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { useCity } from '../../context/SessionContext.js';
+import { formatShortDuration, NO_DATA } from '../../format/units.js';
+import { FittedAmount } from './FittedAmount.js';
+
+export function PeriodBreakdown({ totals: { fares, commission, bonuses } }) {
+  const city = useCity();
+  const formatLine = (amount) => formatMoney(amount, city, { fixedDecimals: true });
+  return (
+    <Card gap={8} style={styles.breakdown}>
+      <DetailLine label="Fares" value={formatLine(fares)} />
+      <DetailLine label="Commission" value={formatLine(-commission)} />
+      {bonuses > 0 && <DetailLine label="Bonuses" value={formatLine(bonuses)} />}
+    </Card>
+  );
+}
+
+function Figure({ value, label }) {
+  return (
+    <Card accessible background="navy" gap={0} isFlexible isCentered style={styles.figure}>
+      <FittedAmount variant="subheading" text={value} />
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+export function PeriodFigures({ totals: { tripCount, onlineMs, earningsPerHour } }) {
+  const city = useCity();
+  const hourlyPay =
+    earningsPerHour === null ? NO_DATA : formatMoney(roundToMajorUnit(earningsPerHour, city), city);
+  return (
+    <Row gap={8} style={styles.figures}>
+      <Figure value={String(tripCount)} label="Trips" />
+      <Figure value={formatShortDuration(onlineMs)} label="Online" />
+      <Figure value={hourlyPay} label="Per hour" />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  breakdown: { marginTop: 6 },
+  figures: { alignItems: 'stretch' },
+  figure: { justifyContent: 'center', paddingHorizontal: 4, paddingVertical: 10 },
+});
