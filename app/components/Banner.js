@@ -11,6 +11,7 @@ export function Banner({
   tone = 'warning',
   actionTitle,
   onAction,
+  children,
 }) {
   const { foreground, background } = tones[tone];
   return (
@@ -24,6 +25,7 @@ export function Banner({
       <Text variant="label" style={styles.message}>
         {message}
       </Text>
+      {children}
       {actionTitle && <Button variant="link" title={actionTitle} onPress={onAction} />}
     </Row>
   );

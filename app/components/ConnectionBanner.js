@@ -1,5 +1,6 @@
 import { useIsDisconnected, useSessionState } from '../context/SessionContext.js';
 import { useDelayedFlag } from '../hooks/useDelayedFlag.js';
+import { Badge } from './Badge.js';
 import { Banner } from './Banner.js';
 
 // On a good connection an action syncs within this time, and the layout stays still.
@@ -10,17 +11,15 @@ export function ConnectionBanner() {
   const isMeterRunning = useSessionState((state) => state.trip?.status === 'in_progress');
   const isSyncing = useSessionState((state) => state.queuedActionCount > 0 && !state.isPinRefused);
   const isSyncSlow = useDelayedFlag(isSyncing, SYNC_NOTICE_DELAY_MS);
+  if (!isDisconnected) {
+    return (
+      isSyncSlow && <Banner icon="sync" tone="neutral" message="Syncing. Saved on this phone." />
+    );
+  }
+  const advice = isMeterRunning ? 'The meter keeps running.' : 'Reconnecting…';
   return (
-    <>
-      {isDisconnected && (
-        <Banner
-          icon="cloud-offline"
-          message={`No connection. ${isMeterRunning ? 'The meter keeps running.' : 'Reconnecting…'}`}
-        />
-      )}
-      {(isSyncSlow || (isSyncing && isDisconnected)) && (
-        <Banner icon="sync" tone="neutral" message="Syncing. Saved on this phone." />
-      )}
-    </>
+    <Banner icon="cloud-offline" message={`No connection. ${advice}`}>
+      {isSyncing && <Badge label="Syncing" />}
+    </Banner>
   );
 }

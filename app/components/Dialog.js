@@ -55,6 +55,6 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, overflow: 'hidden', backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   backdrop: { flexGrow: 1, minHeight: 16 },
 });

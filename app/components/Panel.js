@@ -8,10 +8,7 @@ export const panelSurfaceStyle = {
   borderTopLeftRadius: radii.sheet,
   borderTopRightRadius: radii.sheet,
   borderColor: colors.amber,
-  borderWidth: 1,
-  borderBottomWidth: 0,
-  // Moves the side borders off screen, so that only the top edge and its corners show.
-  marginHorizontal: -1,
+  borderTopWidth: 1,
 };
 
 /** The amber-edged sheet at the foot of a screen. `children` scroll, and `footer` stays in view. */

@@ -30,6 +30,17 @@ test('acceptance 11: after completion the chat shows its history and no input', 
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
 
+test('an unread message shows on the map until the chat is opened', async ({ app, stack }) => {
+  const trip = await app.acceptRide();
+  await stack.dispatchApi.post(`/dispatch/trips/${trip.id}/messages`, { body: 'By the kiosk' });
+
+  await app.getButton('Martín: By the kiosk').click();
+  await app.getButton('Back').click();
+
+  await expect(app.getButton('Chat')).toBeVisible();
+  await expect(app.getText('By the kiosk')).toBeHidden();
+});
+
 test('a message over 500 characters is kept but cannot be sent', async ({ app }) => {
   await app.acceptRide();
   await app.getButton('Chat').click();

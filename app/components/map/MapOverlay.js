@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../../context/RuntimeContext.js';
 import { useSessionState } from '../../context/SessionContext.js';
 import { Banner } from '../Banner.js';
 import { ConnectionBanner } from '../ConnectionBanner.js';
 import { Fade } from '../Fade.js';
-import { Column } from '../Layout.js';
 
 function GpsBanner() {
   const { links } = usePlatform();
@@ -28,15 +27,23 @@ export function MapOverlay({ children, ...props }) {
   return (
     <>
       <Fade edge="top" height={insets.top + 110} />
-      <Column gap={10} style={[styles.overlay, { paddingTop: insets.top + 8 }]} {...props}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.overlay}
+        contentContainerStyle={[styles.content, { paddingTop: insets.top + 8 }]}
+        {...props}
+      >
         <ConnectionBanner />
         <GpsBanner />
         {children}
-      </Column>
+      </ScrollView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: 0, left: 16, right: 16, pointerEvents: 'box-none' },
+  // When space runs out it shrinks before the panel does, and scrolls.
+  overlay: { flexGrow: 0, flexShrink: 1000 },
+  content: { gap: 10, paddingHorizontal: 16, paddingBottom: 4 },
 });

@@ -39,5 +39,5 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  page: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
 });

@@ -5,7 +5,7 @@ import { describeDocumentProblem } from '../../format/documents.js';
 import { usePermission } from '../../hooks/usePermission.js';
 
 const LOCATION_WARNINGS = {
-  whileInUse: 'Offers stop when the app is closed. Allow location “Always” to keep them coming.',
+  whileInUse: 'Offers stop when the app is closed. Set location to “Always”.',
   denied: 'Location is off for Flagfall, so you won’t get offers.',
   undetermined: 'Flagfall needs your location to send you offers.',
 };

@@ -12,14 +12,16 @@ import { formatDuration, NO_DATA } from '../../format/units.js';
 import { useServerTimeValue } from '../../hooks/useServerTime.js';
 import { useEarnings } from '../../services/earnings.service.js';
 
-function Chip({ icon, value, caption }) {
+function Chip({ icon, value, caption, ...props }) {
   return (
-    <Row accessible gap={6} style={styles.chip}>
+    <Row accessible gap={6} style={styles.chip} {...props}>
       <Icon name={icon} size={18} />
       <Text variant="strong">{value}</Text>
-      <Text variant="caption" color="muted">
-        {caption}
-      </Text>
+      {caption && (
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -29,7 +31,7 @@ function ShiftDurationChip({ startedAt }) {
     (nowMs) => formatDuration(nowMs - toEpochMs(startedAt)),
     SECOND_MS,
   );
-  return <Chip icon="time" value={duration} caption="online" />;
+  return <Chip icon="time" value={duration} role="img" aria-label={`Online for ${duration}`} />;
 }
 
 export function ShiftChips() {

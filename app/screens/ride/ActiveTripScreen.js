@@ -1,9 +1,9 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapOverlay } from '../../components/map/MapOverlay.js';
 import { useSessionState } from '../../context/SessionContext.js';
 import { useMeasuredHeight } from '../../hooks/useMeasuredHeight.js';
 import { ApproachPanel } from './ApproachPanel.js';
+import { MessagePreview } from './MessagePreview.js';
 import { MeterPanel } from './MeterPanel.js';
 import { NextStopCard } from './NextStopCard.js';
 import { PinCorrection } from './PinCorrection.js';
@@ -14,7 +14,6 @@ const STAGE_PANELS = { assigned: ApproachPanel, arrived: PinPanel, in_progress: 
 
 export function ActiveTripScreen() {
   const trip = useSessionState((state) => state.trip);
-  const insets = useSafeAreaInsets();
   const [overlayHeight, onOverlayLayout] = useMeasuredHeight(100);
   const [panelHeight, onPanelLayout] = useMeasuredHeight(280);
   const StagePanel = STAGE_PANELS[trip?.status];
@@ -22,11 +21,12 @@ export function ActiveTripScreen() {
   if (!StagePanel) return null;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <TripMap trip={trip} insetTop={overlayHeight} insetBottom={panelHeight} />
       <MapOverlay onLayout={onOverlayLayout}>
         <PinCorrection />
         <NextStopCard trip={trip} />
+        <MessagePreview trip={trip} />
       </MapOverlay>
       <StagePanel trip={trip} onLayout={onPanelLayout} />
     </KeyboardAvoidingView>
@@ -34,5 +34,5 @@ export function ActiveTripScreen() {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  page: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
 });

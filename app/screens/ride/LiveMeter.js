@@ -32,11 +32,12 @@ export function LiveMeter({ trip }) {
     outbox.getTrack(trip.id),
     clock.now(),
   );
+  const meteredLabel = fare === trip.rates.minimum ? 'Minimum fare' : 'Fare so far';
   return (
     <Row isSpread gap={4} style={styles.meter}>
       <Column accessible>
         <Text variant="overline" color="muted">
-          {isEstimated ? 'Estimated fare' : 'Fare so far'}
+          {isEstimated ? 'Estimated fare' : meteredLabel}
         </Text>
         <Text variant="money" color="amber">
           {formatMoney(fare, city)}

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button.js';
+import { Column } from '../../components/Layout.js';
 import { panelSurfaceStyle } from '../../components/Panel.js';
 import { StageButton } from '../../components/StageButton.js';
 import { Text } from '../../components/Text.js';
@@ -13,6 +14,7 @@ import { OfferDetails } from './OfferDetails.js';
 
 /** The sheet's usual height above the safe area, for fitting the map around it. */
 export const OFFER_SHEET_HEIGHT = 388;
+const MIN_STACKED_BUTTONS_HEIGHT = 640;
 
 function SheetBackground({ style }) {
   return <View style={[style, panelSurfaceStyle]} />;
@@ -22,6 +24,7 @@ function OfferActions({ offerId }) {
   const { offers } = useSession();
   const isAccepting = useSessionState((state) => state.isAcceptingOffer);
   const isDisconnected = useIsDisconnected();
+  const isWindowShort = useWindowDimensions().height < MIN_STACKED_BUTTONS_HEIGHT;
   return (
     <>
       {isDisconnected && (
@@ -31,19 +34,23 @@ function OfferActions({ offerId }) {
             : 'You can accept once you’re connected again.'}
         </Text>
       )}
-      <StageButton
-        title="Accept"
-        isLoading={isAccepting}
-        isDisabled={isDisconnected}
-        onPress={() => offers.acceptOffer(offerId)}
-      />
-      <Button
-        variant="outline"
-        title="Decline"
-        isDisabled={isAccepting}
-        onPress={() => offers.declineOffer(offerId)}
-        style={styles.decline}
-      />
+      <View style={[styles.buttons, isWindowShort && styles.buttonRow]}>
+        <Column isFlexible={isWindowShort}>
+          <StageButton
+            title="Accept"
+            isLoading={isAccepting}
+            isDisabled={isDisconnected}
+            onPress={() => offers.acceptOffer(offerId)}
+          />
+        </Column>
+        <Button
+          variant="outline"
+          title="Decline"
+          isDisabled={isAccepting}
+          onPress={() => offers.declineOffer(offerId)}
+          style={styles.decline}
+        />
+      </View>
     </>
   );
 }
@@ -85,5 +92,7 @@ export function OfferSheet() {
 
 const styles = StyleSheet.create({
   content: { gap: 12, padding: sizes.pagePadding },
-  decline: { minHeight: 48 },
+  buttons: { gap: 12 },
+  buttonRow: { flexDirection: 'row-reverse' },
+  decline: { minHeight: 48, paddingHorizontal: 16 },
 });

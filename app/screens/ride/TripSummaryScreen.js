@@ -27,7 +27,7 @@ function SummaryActions({ trip }) {
       ) : (
         <StageButton title="Back to Home" isDisabled={isPinRefused} onPress={dismissTrip} />
       )}
-      <Row style={styles.links}>
+      <Row gap={0} style={styles.links}>
         {needsCash && <UnpaidReport />}
         <ProblemReport tripId={trip.id} />
       </Row>
@@ -54,8 +54,8 @@ export function TripSummaryScreen({ navigation }) {
         <Text role="heading" variant="title">
           {isCompleted ? 'Trip complete' : 'Trip cancelled'}
         </Text>
-        <Text color="muted" align="center">
-          {`${trip.pickupAddress} to ${trip.dropAddress} · ${formatClockTime(getTripEndTime(trip), city)}`}
+        <Text color="muted" align="center" numberOfLines={2}>
+          {`${formatClockTime(getTripEndTime(trip), city)} · ${isCompleted ? trip.dropAddress : trip.pickupAddress}`}
         </Text>
         <IconButton
           icon="chatbubble-ellipses-outline"
@@ -79,5 +79,5 @@ export function TripSummaryScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   chat: { position: 'absolute', top: 0, right: 0 },
-  links: { justifyContent: 'space-around' },
+  links: { flexWrap: 'wrap', justifyContent: 'space-around' },
 });

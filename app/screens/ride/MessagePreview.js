@@ -1,0 +1,29 @@
+import { getFirstName } from '@flagfall/rules/contacts.js';
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '../../components/Card.js';
+import { Icon } from '../../components/Icon.js';
+import { Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { useSessionState } from '../../context/SessionContext.js';
+
+function getLatestUnreadMessage({ messages, unreadMessageCount }) {
+  return unreadMessageCount > 0 ? messages.findLast(({ sender }) => sender === 'passenger') : null;
+}
+
+/** Lets the driver read the passenger's newest message without leaving the map. */
+export function MessagePreview({ trip }) {
+  const navigation = useNavigation();
+  const message = useSessionState(getLatestUnreadMessage);
+  if (!message) return null;
+  return (
+    <Touchable onPress={() => navigation.navigate('Chat', { tripId: trip.id })}>
+      <Card border="divider" isCompact>
+        <Row gap={10}>
+          <Icon name="chatbubble-ellipses" size={20} />
+          <Text numberOfLines={2}>{`${getFirstName(trip.passengerName)}: ${message.body}`}</Text>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
