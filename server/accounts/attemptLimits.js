@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { CODE_RESEND_INTERVAL_S } from '@flagfall/rules/schemas/accounts.js';
 import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
@@ -48,14 +49,18 @@ export function createAttemptLimits(db, cipher) {
     limiters[name] = new RateLimiterMemory(limit);
   }
 
-  // Keys are hashed so that the table holds no contact or IP address.
+  // A keyed hash keeps contacts and IP addresses out of the table. A key in memory only needs
+  // a bounded size, so it gets a cheaper hash.
+  const hashKey = (name, key) =>
+    name in SHARED_LIMITS ? cipher.hashText(key) : hash('sha256', key, 'base64');
+
   return {
     /** Counts one attempt, and throws `rate_limited` when the limit is exceeded. */
     async consume(name, key) {
-      await limiters[name].consume(cipher.hashText(key)).catch((rejection) => {
+      await limiters[name].consume(hashKey(name, key)).catch((rejection) => {
         throw rejection instanceof Error ? rejection : createLimitRefusal(rejection);
       });
     },
-    reset: (name, key) => limiters[name].delete(cipher.hashText(key)),
+    reset: (name, key) => limiters[name].delete(hashKey(name, key)),
   };
 }
