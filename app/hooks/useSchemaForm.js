@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../format/errors.js';
 
@@ -15,12 +16,23 @@ export function showFormError(form, error) {
 /** Returns react-hook-form's object with `submit`, which calls `onSubmit` with the parsed values. */
 export function useSchemaForm({ schema, defaultValues, onSubmit }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' });
-  const submit = form.handleSubmit(async (values) => {
+  const isSubmittingRef = useRef(false);
+
+  async function submitValues(values) {
     try {
       await onSubmit(values);
     } catch (error) {
       showFormError(form, error);
     }
-  });
+  }
+
+  async function submit() {
+    // The keyboard's return key stays active while the button shows its spinner.
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    await form.handleSubmit(submitValues)();
+    isSubmittingRef.current = false;
+  }
+
   return { ...form, submit };
 }

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useRuntime } from '../context/RuntimeContext.js';
+import { useCodeDelivery } from '../hooks/useCodeDelivery.js';
 import { sendUpload } from './upload.js';
 
 function useSignInMutation(requestSession) {
@@ -38,7 +39,7 @@ export function useRegistration() {
 
 export function useCodeRequest() {
   const { publicApi } = useRuntime();
-  return useMutation({ mutationFn: (identifier) => publicApi.post('/codes', { identifier }) });
+  return useCodeDelivery((identifier) => publicApi.post('/codes', { identifier }));
 }
 
 export function useSignOut() {

@@ -15,8 +15,9 @@ function hashCode({ cipher }, { driver, purpose, channel }, code) {
   return cipher.hashText([driver.id, purpose, driver[channel], code].join(':'));
 }
 
-function getRequestLimitKey(accountKey, { purpose, channel }) {
-  return [accountKey, purpose, channel].join(':');
+// The key covers the contact, so a corrected contact is sent its code at once.
+function getResendLimitKey(accountKey, { driver, purpose, channel }) {
+  return [accountKey, purpose, driver?.[channel]].join(':');
 }
 
 export function generateDigits(length) {
@@ -24,9 +25,17 @@ export function generateDigits(length) {
 }
 
 export async function checkCodeRequest({ attemptLimits, smsGateway }, accountKey, target) {
-  if (target.channel === 'phone' && !smsGateway) throw new Refusal('sms_unavailable');
-  await attemptLimits.consume('codeResend', getRequestLimitKey(accountKey, target));
-  await attemptLimits.consume('codeRequest', getRequestLimitKey(accountKey, target));
+  const { purpose, channel } = target;
+  if (channel === 'phone' && !smsGateway) throw new Refusal('sms_unavailable');
+  const resendLimitKey = getResendLimitKey(accountKey, target);
+  await attemptLimits.consume('codeResend', resendLimitKey);
+  try {
+    await attemptLimits.consume('codeRequest', [accountKey, purpose, channel].join(':'));
+  } catch (error) {
+    // The app takes a running resend interval to mean that a code has been sent.
+    await attemptLimits.reset('codeResend', resendLimitKey);
+    throw error;
+  }
 }
 
 export async function issueCode(context, target) {
@@ -50,5 +59,5 @@ export async function redeemCode(context, target, code) {
     (await claimCodeAttempt(db, attempt)) &&
     (await deleteMatchingCode(db, driverId, hashCode(context, target, code)));
   if (!isRedeemed) throw createFieldRefusal('wrong_code', 'code');
-  await attemptLimits.reset('codeResend', getRequestLimitKey(driverId, target));
+  await attemptLimits.reset('codeResend', getResendLimitKey(driverId, target));
 }

@@ -145,7 +145,10 @@ test('a contact is sent six codes an hour at most', async () => {
     await skipResendInterval();
   }
 
-  await assert.rejects(requestCode(profile.phone), { message: /Try again in \d+ min/ });
+  // A refused request starts no resend interval, so the next one is given the same wait.
+  const expected = { message: /Try again in \d+ min/ };
+  await assert.rejects(requestCode(profile.phone), expected);
+  await assert.rejects(requestCode(profile.phone), expected);
 });
 
 test('a code does not sign in to another account', async () => {
@@ -167,6 +170,16 @@ test('a code sent to the previous email does not confirm the new one', async () 
   await api.put('/me/details', { ...profile, email: `new.${profile.email}` });
 
   await assert.rejects(api.post('/me/contacts/email/confirmation', { code }), WRONG_CODE);
+});
+
+test('a corrected email is sent its code within the resend interval', async () => {
+  const { api, profile } = await createDriverWithConfirmationCode('email');
+  const email = `corrected.${profile.email}`;
+  await api.put('/me/details', { ...profile, email });
+
+  await api.post('/me/contacts/email/codes');
+
+  assert.match((await takeMessage(server, email)).text, /^\d{6} is your Flagfall code/);
 });
 
 test('a code replaces a forgotten password', async () => {

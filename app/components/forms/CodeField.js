@@ -1,42 +1,52 @@
 import { CODE_LENGTH, CODE_RESEND_INTERVAL_S } from '@flagfall/rules/schemas/accounts.js';
+import { SECOND_MS } from '@flagfall/rules/time.js';
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { formatTimer } from '../../format/units.js';
+import { Column } from '../Layout.js';
+import { Text } from '../Text.js';
 import { DigitBoxes } from './DigitBoxes.js';
 import { MutationButton } from './MutationButton.js';
+
+const LABEL = 'One-time code';
 
 export function CodeField({ form }) {
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
   return (
-    <DigitBoxes
-      label="One-time code"
-      length={CODE_LENGTH}
-      value={field.value}
-      onChange={field.onChange}
-      errorMessage={fieldState.error?.message}
-      autoComplete="one-time-code"
-      autoFocus
-    />
+    <Column gap={6}>
+      <Text variant="caption" color="muted">
+        {LABEL}
+      </Text>
+      <DigitBoxes
+        label={LABEL}
+        length={CODE_LENGTH}
+        value={field.value}
+        onChange={field.onChange}
+        errorMessage={fieldState.error?.message}
+        autoComplete="one-time-code"
+        autoFocus
+      />
+    </Column>
   );
 }
 
-/** Calls `mutation` with `recipient`, once the interval since the previous code has passed. */
-export function ResendCodeButton({ mutation, recipient }) {
-  const [sentAtMs, setSentAtMs] = useState(Date.now);
-  const [nowMs, setNowMs] = useState(sentAtMs);
+/** `delivery` is from useCodeDelivery. `initialResendAtMs` is for a code that another screen sent. */
+export function ResendCodeButton({ delivery, recipient, initialResendAtMs = 0 }) {
+  const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNowMs(Date.now()), 500);
     return () => clearInterval(timer);
   }, []);
 
-  const secondsLeft = Math.ceil(CODE_RESEND_INTERVAL_S - Math.max(0, nowMs - sentAtMs) / 1000);
+  const remainingMs = (delivery.data ?? initialResendAtMs) - nowMs;
+  const secondsLeft = Math.min(CODE_RESEND_INTERVAL_S, Math.ceil(remainingMs / SECOND_MS));
   return (
     <MutationButton
-      mutation={mutation}
+      mutation={delivery}
       variant="link"
       title={secondsLeft > 0 ? `Resend code in ${formatTimer(secondsLeft)}` : 'Resend code'}
       isDisabled={secondsLeft > 0}
-      onPress={() => mutation.mutate(recipient, { onSuccess: () => setSentAtMs(Date.now()) })}
+      onPress={() => delivery.mutate(recipient)}
     />
   );
 }

@@ -7,10 +7,10 @@ import { useCodeRequest, usePasswordReset, useSignIn } from '../../services/auth
 import { AuthShell } from './AuthShell.js';
 
 export function CodeSignInScreen({ route }) {
-  const { identifier, isPasswordReset } = route.params;
+  const { identifier, isPasswordReset, resendAtMs } = route.params;
   const signIn = useSignIn();
   const passwordReset = usePasswordReset();
-  const codeRequest = useCodeRequest();
+  const delivery = useCodeRequest();
   const form = useSchemaForm({
     schema: isPasswordReset ? passwordResetSchema : codeSignInSchema,
     defaultValues: { identifier, code: '', password: '' },
@@ -25,7 +25,7 @@ export function CodeSignInScreen({ route }) {
       <CodeField form={form} />
       {isPasswordReset && <PasswordField form={form} label="New password" isNew />}
       <SubmitButton form={form} title={isPasswordReset ? 'Save and sign in' : 'Sign in'} />
-      <ResendCodeButton mutation={codeRequest} recipient={identifier} />
+      <ResendCodeButton delivery={delivery} recipient={identifier} initialResendAtMs={resendAtMs} />
     </AuthShell>
   );
 }

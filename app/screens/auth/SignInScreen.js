@@ -41,7 +41,8 @@ export function SignInScreen({ navigation }) {
     if (!(await form.trigger('identifier', { shouldFocus: true }))) return;
     const identifier = form.getValues('identifier').trim();
     codeRequest.mutate(identifier, {
-      onSuccess: () => navigation.navigate('CodeSignIn', { identifier, isPasswordReset }),
+      onSuccess: (resendAtMs) =>
+        navigation.navigate('CodeSignIn', { identifier, isPasswordReset, resendAtMs }),
       onError: (error) => showFormError(form, error),
     });
   }
