@@ -1,4 +1,5 @@
 import { DOCUMENT_NAMES, DOCUMENT_TYPES, EXPIRY_WARNING_DAYS } from '@flagfall/rules/documents.js';
+import { formatClockTime, formatDate, toLocalDate } from './dates.js';
 import { formatCount } from './units.js';
 
 const FIRST_WARNING_DAYS = Math.max(...EXPIRY_WARNING_DAYS);
@@ -20,6 +21,17 @@ export function describeDocument({ type, state, daysUntilExpiry }) {
     return { label: 'Expired', tone: 'bad', message: `${name} has expired.` };
   const deadline = daysUntilExpiry === 0 ? 'today' : `in ${formatCount(daysUntilExpiry, 'day')}`;
   return { label: 'Expires soon', tone: 'warning', message: `${name} expires ${deadline}.` };
+}
+
+/** `today` is the city's date, as YYYY-MM-DD. */
+export function describeDocumentDates({ state, expiresOn, submittedAt, reviewedAt }, city, today) {
+  if (state === 'approved' && expiresOn) {
+    return `${expiresOn < today ? 'Ended' : 'Valid until'} ${formatDate(expiresOn)}`;
+  }
+  const time = reviewedAt ?? submittedAt;
+  const date = toLocalDate(time, city);
+  const timeText = date === today ? `at ${formatClockTime(time, city)}` : formatDate(date);
+  return `${reviewedAt ? 'Reviewed' : 'Sent'} ${timeText}`;
 }
 
 /** Describes the most urgent document that needs a new file, if any. */

@@ -39,6 +39,20 @@ function DocumentRow({ document, reason }) {
   `;
 }
 
+function ContactRow({ driver, channel, isConfirmed }) {
+  if (!driver[channel]) return null;
+  const confirm = () =>
+    sendRequest('POST', `/dispatch/drivers/${driver.id}/contacts/${channel}/confirmation`, {});
+  return html`
+    <div class="row" role="group" aria-label=${channel}>
+      <p class="grow">${driver[channel]}</p>
+      <${ActionButton} disabled=${isConfirmed} action=${confirm}>
+        ${isConfirmed ? 'Confirmed' : 'Confirm'}
+      <//>
+    </div>
+  `;
+}
+
 function DriverReview({ driverId, reason }) {
   const path = `/dispatch/drivers/${driverId}`;
   const profile = usePolled(path);
@@ -51,9 +65,9 @@ function DriverReview({ driverId, reason }) {
     });
   return html`
     <${Section} title=${driver.fullName}>
-      <p class="muted">
-        ${[driver.phone, driver.email, `${vehicle.make} ${vehicle.model}`, vehicle.plate].filter(Boolean).join(' · ')}
-      </p>
+      <p class="muted">${vehicle.make} ${vehicle.model} · ${vehicle.year} · ${vehicle.plate}</p>
+      <${ContactRow} driver=${driver} channel="phone" isConfirmed=${driver.isPhoneConfirmed} />
+      <${ContactRow} driver=${driver} channel="email" isConfirmed=${driver.isEmailConfirmed} />
       ${documents.map((document) => html`<${DocumentRow} key=${document.id} document=${document} reason=${reason} />`)}
       <${Choice}
         label="Status"
@@ -67,7 +81,7 @@ function DriverReview({ driverId, reason }) {
 
 export function ReviewTab() {
   const [reason, setReason] = useState('The photo is blurred. Take it again in good light.');
-  const drivers = usePolled('/dispatch/drivers?limit=12')?.drivers ?? [];
+  const drivers = usePolled('/dispatch/drivers?limit=30')?.drivers ?? [];
   const isApplicant = ({ status }) => status === 'pending_review';
   const queue = drivers
     .filter(({ status }) => status !== 'deletion_requested')

@@ -1,5 +1,5 @@
 import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii } from '../../constants/theme.js';
 import { Icon } from '../Icon.js';
 import { Column, Row } from '../Layout.js';
@@ -11,7 +11,12 @@ const ICONS = {
   photo: 'person-outline',
 };
 
-export function DocumentHeading({ type, thumbnailUri, caption, children }) {
+// Below this window width, at the normal text size, a badge leaves no room for the name beside it.
+const MIN_SINGLE_ROW_WIDTH = 375;
+
+export function DocumentHeading({ type, thumbnailUri, caption, badge, children }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isBadgeBelow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   return (
     <Row>
       <View aria-hidden style={styles.thumbnail}>
@@ -26,13 +31,16 @@ export function DocumentHeading({ type, thumbnailUri, caption, children }) {
         <Text variant="caption" color="muted">
           {caption}
         </Text>
+        {badge && isBadgeBelow && <Row style={styles.badgeRow}>{badge}</Row>}
       </Column>
+      {!isBadgeBelow && badge}
       {children}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  badgeRow: { marginTop: 6 },
   thumbnail: {
     width: 52,
     height: 52,

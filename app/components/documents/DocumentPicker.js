@@ -9,22 +9,22 @@ import { Touchable } from '../Touchable.js';
 import { DocumentHeading } from './DocumentHeading.js';
 import { DocumentSourceButtons } from './DocumentSourceButtons.js';
 
-function ChosenFile({ type, file, onPress }) {
+function ChosenFile({ type, file, isRefused, ...touchableProps }) {
   return (
-    <Touchable aria-label={`Replace ${DOCUMENT_NAMES[type].toLowerCase()}`} onPress={onPress}>
+    <Touchable aria-label={`Replace ${DOCUMENT_NAMES[type].toLowerCase()}`} {...touchableProps}>
       <DocumentHeading
         type={type}
         thumbnailUri={file.mimeType === 'image/jpeg' ? file.uri : null}
         caption={`${file.name} · ${formatFileSize(file.sizeBytes)}`}
       >
-        <Icon name="checkmark-circle" size={26} color="good" />
+        {!isRefused && <Icon name="checkmark-circle" size={26} color="good" />}
       </DocumentHeading>
     </Touchable>
   );
 }
 
 /** Chooses a local `file` that the parent uploads later. */
-export function DocumentPicker({ type, file, errorMessage, onChange }) {
+export function DocumentPicker({ type, file, errorMessage, isDisabled, onChange }) {
   const replacement = useDisclosure();
   const needsFile = !file || replacement.isOpen || Boolean(errorMessage);
   const neutralBorder = needsFile ? 'amberMuted' : 'card';
@@ -45,13 +45,15 @@ export function DocumentPicker({ type, file, errorMessage, onChange }) {
         <ChosenFile
           type={type}
           file={file}
+          isRefused={Boolean(errorMessage)}
+          disabled={isDisabled}
           onPress={replacement.isOpen ? replacement.close : replacement.open}
         />
       ) : (
         <DocumentHeading type={type} caption={CAPTURE_HINTS[type]} />
       )}
       <ErrorText message={errorMessage} />
-      {needsFile && <DocumentSourceButtons type={type} onFile={handleFile} />}
+      {needsFile && !isDisabled && <DocumentSourceButtons type={type} onFile={handleFile} />}
     </Card>
   );
 }

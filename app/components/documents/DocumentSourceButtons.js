@@ -27,7 +27,7 @@ export function DocumentSourceButtons({ type, onFile }) {
     mutationFn: () => files.pickFile(getAcceptedMimeTypes(type)),
     onSuccess: acceptSource,
   });
-  const error = picking.error ?? preparation.error;
+  const { error } = picking.submittedAt > preparation.submittedAt ? picking : preparation;
   const buttonProps = {
     variant: 'outline',
     textVariant: 'label',

@@ -1,10 +1,14 @@
 import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
 import { useState } from 'react';
 import { useCity, useSessionState } from '../../context/SessionContext.js';
-import { formatClockTime, formatDate, toLocalDate } from '../../format/dates.js';
-import { describeDocument, getLatestDocuments } from '../../format/documents.js';
+import {
+  describeDocument,
+  describeDocumentDates,
+  getLatestDocuments,
+} from '../../format/documents.js';
 import { getErrorMessage } from '../../format/errors.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { useToday } from '../../hooks/useToday.js';
 import { useDocumentThumbnail, useDocumentUpload } from '../../services/documents.service.js';
 import { Badge } from '../Badge.js';
 import { Banner } from '../Banner.js';
@@ -15,12 +19,6 @@ import { Touchable } from '../Touchable.js';
 import { DocumentHeading } from './DocumentHeading.js';
 import { DocumentSourceButtons } from './DocumentSourceButtons.js';
 import { UploadProgress } from './UploadProgress.js';
-
-function describeDates({ state, expiresOn, submittedAt, reviewedAt }, city) {
-  if (state === 'approved' && expiresOn) return `Valid until ${formatDate(expiresOn)}`;
-  const time = reviewedAt ?? submittedAt;
-  return `${reviewedAt ? 'Reviewed' : 'Sent'} ${formatDate(toLocalDate(time, city), 'd MMM')}, ${formatClockTime(time, city)}`;
-}
 
 function DocumentUploader({ type }) {
   const upload = useDocumentUpload(type);
@@ -46,6 +44,7 @@ function DocumentUploader({ type }) {
 
 function StoredDocument({ document, hasValidPredecessor }) {
   const city = useCity();
+  const today = useToday();
   const thumbnailUri = useDocumentThumbnail(document);
   const uploader = useDisclosure();
   const { type, rejectReason } = document;
@@ -64,10 +63,9 @@ function StoredDocument({ document, hasValidPredecessor }) {
         <DocumentHeading
           type={type}
           thumbnailUri={thumbnailUri}
-          caption={describeDates(document, city)}
-        >
-          <Badge label={label} tone={tone} />
-        </DocumentHeading>
+          caption={describeDocumentDates(document, city, today)}
+          badge={<Badge label={label} tone={tone} />}
+        />
       </Touchable>
       {rejectReason && <Text>{rejectReason}</Text>}
       {hasValidPredecessor && (

@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     aspectRatio: 1.5,
     borderWidth: 3,
     borderColor: colors.amber,
+    // The spread dims everything outside the frame.
+    boxShadow: `0 0 0 600px ${colors.shade}`,
     borderRadius: radii.card,
   },
   portraitFrame: { width: '72%', aspectRatio: 1, borderRadius: radii.pill },

@@ -16,8 +16,6 @@ export function CityField({ form, cities }) {
   function selectCity(cityId) {
     field.onChange(cityId);
     dialog.close();
-    // The city's country decides how a phone number is read.
-    if (form.getValues('phone')) form.trigger('phone');
   }
 
   return (

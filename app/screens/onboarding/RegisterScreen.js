@@ -1,13 +1,12 @@
-import { DOCUMENT_TYPES } from '@flagfall/rules/documents.js';
 import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { EmptyState } from '../../components/EmptyState.js';
 import { QueryPlaceholder } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
-import { getErrorMessage } from '../../format/errors.js';
 import { useCities, useRegistration } from '../../services/auth.service.js';
-import { StepBanner } from './StepBanner.js';
 import { DocumentsStep, PersonalStep, VehicleStep } from './steps.js';
+import { listRefusedFields } from './stepValidation.js';
 import { useRegistrationDraft } from './useRegistrationDraft.js';
 
 const STEPS = [
@@ -16,44 +15,27 @@ const STEPS = [
   { section: 'documents', Step: DocumentsStep },
 ];
 
-/** Groups a refusal's field errors by the section of the draft that they concern. */
-function groupErrorsBySection(error) {
-  const errors = {};
-  for (const [path, message] of Object.entries(error?.details?.fields ?? {})) {
-    const [field, parent] = path.split('.').reverse();
-    const section = DOCUMENT_TYPES.includes(field) ? 'documents' : (parent ?? 'personal');
-    errors[section] = { ...errors[section], [field]: message };
-  }
-  return errors;
-}
-
-export function RegisterScreen() {
-  const citiesQuery = useCities();
-  const registration = useRegistration();
-  const [draft, updateSection] = useRegistrationDraft();
+function RegistrationSteps({ network, draft, updateSection }) {
+  const { mutate: register, error, variables, isPending } = useRegistration();
   const [stepIndex, setStepIndex] = useState(0);
   const [progress, setProgress] = useState(0);
-  const { error, isPending } = registration;
-  const serverErrors = useMemo(() => groupErrorsBySection(error), [error]);
-  usePreventRemove(stepIndex > 0, () => setStepIndex(stepIndex - 1));
+  const refusedFields = useMemo(() => listRefusedFields(error, variables), [error, variables]);
+  usePreventRemove(stepIndex > 0, () => {
+    // An edit made during the upload would not be part of the account.
+    if (!isPending) setStepIndex(stepIndex - 1);
+  });
 
-  if (!citiesQuery.data || !draft) {
-    return (
-      <Screen header={<ScreenHeader title="Create account" />}>
-        <QueryPlaceholder query={citiesQuery} />
-      </Screen>
+  function returnToRefusedStep(refusal, submission) {
+    const fields = listRefusedFields(refusal, submission);
+    const refusedIndex = STEPS.findIndex(({ section }) =>
+      fields.some(({ name }) => name in draft[section]),
     );
-  }
-
-  function returnToRefusedStep(refusal) {
-    const errors = groupErrorsBySection(refusal);
-    const refusedIndex = STEPS.findIndex(({ section }) => errors[section]);
     if (refusedIndex >= 0) setStepIndex(refusedIndex);
   }
 
   function submitRegistration() {
     const profile = { ...draft.personal, vehicle: draft.vehicle };
-    registration.mutate(
+    register(
       { profile, documents: draft.documents, onProgress: setProgress },
       { onError: returnToRefusedStep },
     );
@@ -61,25 +43,41 @@ export function RegisterScreen() {
 
   const { section, Step } = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
-
-  function handleChange(values) {
-    if (error) registration.reset();
-    updateSection(section, values);
-  }
-
   return (
     <Step
-      banner={<StepBanner stepIndex={stepIndex} stepCount={STEPS.length} />}
-      network={citiesQuery.data}
+      position={{ stepIndex, stepCount: STEPS.length }}
+      network={network}
       values={draft[section]}
-      serverErrors={serverErrors[section]}
-      submission={{
-        isPending,
-        progress,
-        errorMessage: error && !error.details?.fields && getErrorMessage(error),
-      }}
-      onChange={handleChange}
+      refusedFields={refusedFields}
+      submission={{ error, isPending, progress }}
+      onChange={(values) => updateSection(section, values)}
       onNext={isLastStep ? submitRegistration : () => setStepIndex(stepIndex + 1)}
     />
+  );
+}
+
+export function RegisterScreen() {
+  const citiesQuery = useCities();
+  const [draft, updateSection] = useRegistrationDraft();
+  const cityCount = citiesQuery.data?.cities.length;
+  if (draft && cityCount > 0) {
+    return (
+      <RegistrationSteps network={citiesQuery.data} draft={draft} updateSection={updateSection} />
+    );
+  }
+  return (
+    <Screen header={<ScreenHeader title="Create account" />}>
+      {cityCount === 0 ? (
+        <EmptyState
+          icon="business-outline"
+          title="Sign-up isn’t open yet"
+          message="The network hasn’t opened a city. Try again later."
+          actionTitle="Retry"
+          onAction={citiesQuery.refetch}
+        />
+      ) : (
+        <QueryPlaceholder query={citiesQuery} />
+      )}
+    </Screen>
   );
 }

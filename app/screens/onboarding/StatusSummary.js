@@ -14,7 +14,7 @@ const STATUS_TEXTS = {
   },
   rejected: {
     title: 'We couldn’t approve you',
-    message: 'Upload a document again to be reviewed once more.',
+    message: 'Tap a document and upload it again to be reviewed once more.',
   },
   suspended: {
     title: 'Your account is suspended',

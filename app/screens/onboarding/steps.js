@@ -3,7 +3,9 @@ import {
   createPersonalDetailsSchema,
   createVehicleSchema,
 } from '@flagfall/rules/schemas/accounts.js';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import * as z from 'zod';
 import { Button } from '../../components/Button.js';
 import { DocumentPicker } from '../../components/documents/DocumentPicker.js';
 import { UploadProgress } from '../../components/documents/UploadProgress.js';
@@ -13,87 +15,96 @@ import { PasswordField } from '../../components/forms/TextField.js';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { AuthShell } from '../auth/AuthShell.js';
+import { getErrorMessage } from '../../format/errors.js';
 import { CityField } from './CityField.js';
+import { StepShell } from './StepShell.js';
+import { checkStep, excludeRefusedValues } from './stepValidation.js';
 import { useStepForm } from './useStepForm.js';
 
-function StepButton({ isValid, requirement = 'Fill in every field to continue.', ...props }) {
-  return (
-    <>
-      {!isValid && (
-        <Text variant="caption" color="muted" align="center">
-          {requirement}
-        </Text>
-      )}
-      <Button title="Next" isDisabled={!isValid} {...props} />
-    </>
-  );
-}
+const documentsSchema = z.object(
+  Object.fromEntries(DOCUMENT_TYPES.map((type) => [type, z.object({ uri: z.string() })])),
+);
 
-export function PersonalStep({ banner, network, ...step }) {
+export function PersonalStep({ position, network, submission, ...step }) {
+  const navigation = useNavigation();
   const { cities, isSmsEnabled } = network;
   const values = cities.length === 1 ? { ...step.values, city: cities[0].id } : step.values;
+  const [isRestored] = useState(Boolean(values.fullName) && !values.password);
   const country = cities.find(({ id }) => id === values.city)?.country;
-  const { form, isValid } = useStepForm(createPersonalDetailsSchema({ country, isSmsEnabled }), {
-    ...step,
-    values,
-  });
+  const schema = useMemo(
+    () => createPersonalDetailsSchema({ country, isSmsEnabled }),
+    [country, isSmsEnabled],
+  );
+  const { form, check } = useStepForm(schema, { ...step, values });
+
+  const footer = submission.error?.code === 'contact_taken' && (
+    <Button variant="link" title="Go to sign-in" onPress={() => navigation.replace('SignIn')} />
+  );
   return (
-    <AuthShell
-      banner={banner}
+    <StepShell
+      position={position}
+      check={check}
       title="About you"
-      subtitle="Use the name on your driving licence."
-      footer={<StepButton isValid={isValid} onPress={form.submit} />}
+      subtitle={
+        isRestored
+          ? 'We kept everything but your password.'
+          : 'Use the name on your driving licence.'
+      }
+      footer={footer}
+      buttonProps={{ onPress: form.submit }}
     >
       <CityField form={form} cities={cities} />
       <ContactFields form={form} isSmsEnabled={isSmsEnabled} nextName="password" />
       <PasswordField form={form} isNew />
-    </AuthShell>
+    </StepShell>
   );
 }
 
-export function VehicleStep({ banner, ...step }) {
+export function VehicleStep({ position, ...step }) {
   const [schema] = useState(() => createVehicleSchema(new Date().getFullYear()));
-  const { form, isValid } = useStepForm(schema, step);
+  const { form, check } = useStepForm(schema, step);
   return (
-    <AuthShell
-      banner={banner}
+    <StepShell
+      position={position}
+      check={check}
       title="Your vehicle"
       subtitle="As it appears on its registration."
-      footer={<StepButton isValid={isValid} onPress={form.submit} />}
+      buttonProps={{ onPress: form.submit }}
     >
       <VehicleFields form={form} />
-    </AuthShell>
+    </StepShell>
   );
 }
 
-export function DocumentsStep({ banner, values, serverErrors, submission, onChange, onNext }) {
+export function DocumentsStep({ position, values, refusedFields, submission, onChange, onNext }) {
+  const { error, isPending, progress } = submission;
+  const isRetry = Boolean(error) && refusedFields.length === 0;
   const footer = (
     <>
-      <ErrorText message={submission.errorMessage} />
-      {submission.isPending && <UploadProgress ratio={submission.progress} />}
-      <StepButton
-        title={submission.errorMessage ? 'Retry' : 'Submit for review'}
-        requirement="Add all three to continue."
-        isValid={DOCUMENT_TYPES.every((type) => values[type])}
-        isLoading={submission.isPending}
-        onPress={onNext}
-      />
+      {isRetry && <ErrorText message={getErrorMessage(error)} />}
+      {isPending && <UploadProgress ratio={progress} />}
     </>
   );
   return (
-    <AuthShell
-      banner={banner}
+    <StepShell
+      position={position}
+      check={checkStep(excludeRefusedValues(documentsSchema, refusedFields), values)}
       title="Your documents"
       subtitle="JPEG, PNG or PDF, up to 10 MB each."
       footer={footer}
+      buttonProps={{
+        title: isRetry ? 'Retry' : 'Submit for review',
+        isLoading: isPending,
+        onPress: onNext,
+      }}
     >
       {DOCUMENT_TYPES.map((type) => (
         <DocumentPicker
           key={type}
           type={type}
           file={values[type]}
-          errorMessage={serverErrors?.[type]}
+          errorMessage={refusedFields.find(({ value }) => value === values[type])?.message}
+          isDisabled={isPending}
           onChange={(file) => onChange({ [type]: file })}
         />
       ))}
@@ -103,6 +114,6 @@ export function DocumentsStep({ banner, values, serverErrors, submission, onChan
           Only the network’s review team sees these.
         </Text>
       </Row>
-    </AuthShell>
+    </StepShell>
   );
 }

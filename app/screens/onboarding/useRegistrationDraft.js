@@ -8,16 +8,24 @@ const EMPTY_DRAFT = {
   documents: {},
 };
 
+async function loadDraft(storage, files) {
+  const draft = (await storage.readValue(REGISTRATION_DRAFT_KEY)) ?? EMPTY_DRAFT;
+  // An iOS update moves the app's directory, which leaves the stored URIs without their files.
+  const documents = {};
+  for (const [type, file] of Object.entries(draft.documents)) {
+    if ((await files.getFileSize(file.uri).catch(() => 0)) > 0) documents[type] = file;
+  }
+  return { ...draft, documents };
+}
+
 /** Returns [draft, updateSection]. The draft is null while it loads, and is stored without the password. */
 export function useRegistrationDraft() {
-  const { storage } = useRuntime();
+  const { storage, platform } = useRuntime();
   const [draft, setDraft] = useState(null);
 
   useEffect(() => {
-    storage
-      .readValue(REGISTRATION_DRAFT_KEY)
-      .then((storedDraft) => setDraft(storedDraft ?? EMPTY_DRAFT));
-  }, [storage]);
+    loadDraft(storage, platform.files).then(setDraft, () => setDraft(EMPTY_DRAFT));
+  }, [platform, storage]);
 
   useEffect(() => {
     if (!draft) return;

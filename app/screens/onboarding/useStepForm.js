@@ -1,10 +1,15 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { checkStep, excludeRefusedValues } from './stepValidation.js';
 
-/** The form of one registration step: it reports each edit, and opens with the server's errors. */
-export function useStepForm(schema, { values, serverErrors, onChange, onNext }) {
+/** The form of one registration step, which reports each edit. `baseSchema` must be memoised. */
+export function useStepForm(baseSchema, { values, refusedFields, onChange, onNext }) {
+  const schema = useMemo(
+    () => excludeRefusedValues(baseSchema, refusedFields),
+    [baseSchema, refusedFields],
+  );
   const form = useSchemaForm({ schema, defaultValues: values, onSubmit: onNext });
-  const { setError, subscribe } = form;
+  const { getValues, subscribe, trigger } = form;
   const reportChange = useEffectEvent(onChange);
 
   useEffect(
@@ -16,10 +21,11 @@ export function useStepForm(schema, { values, serverErrors, onChange, onNext }) 
     [subscribe],
   );
 
+  // Shows the errors of a restored draft, of a refusal, and of a phone number in a new country.
   useEffect(() => {
-    for (const [name, message] of Object.entries(serverErrors ?? {}))
-      setError(name, { type: 'server', message });
-  }, [serverErrors, setError]);
+    const filledNames = Object.keys(schema.shape).filter((name) => getValues(name));
+    trigger(filledNames, { shouldFocus: true });
+  }, [getValues, schema, trigger]);
 
-  return { form, isValid: schema.safeParse(values).success };
+  return { form, check: checkStep(schema, values) };
 }
