@@ -10,6 +10,13 @@ function toRefusal({ response }) {
   return new Refusal(code, { ...details, status: response.status });
 }
 
+/** A proxy's own page or a truncated body must not pass for an acknowledgement. */
+function readBody({ data, status, headers }) {
+  const isJsonExpected = status !== 204 && !headers['content-disposition'];
+  if (isJsonExpected && typeof data === 'string') throw new Refusal('no_connection');
+  return data;
+}
+
 /**
  * Creates an axios client whose calls resolve to the response body and reject with a Refusal.
  * `getToken` and `onUnauthorized` are omitted for calls made before sign-in.
@@ -22,13 +29,10 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized }) {
     return config;
   });
 
-  client.interceptors.response.use(
-    (response) => response.data,
-    (error) => {
-      const refusal = toRefusal(error);
-      if (refusal.status === 401) onUnauthorized?.(refusal);
-      throw refusal;
-    },
-  );
+  client.interceptors.response.use(readBody, (error) => {
+    const refusal = toRefusal(error);
+    if (refusal.status === 401) onUnauthorized?.(refusal);
+    throw refusal;
+  });
   return client;
 }

@@ -1,15 +1,31 @@
-import { isTripActive } from '@flagfall/rules/stages.js';
+import { isBeforeStart, isTripActive } from '@flagfall/rules/stages.js';
+import { toIsoString } from '@flagfall/rules/time.js';
 import { createOutboxSender } from './outboxSender.js';
 
 const PIN_REFUSAL_CODES = ['wrong_pin', 'pin_locked'];
+const METER_STOPPING_TYPES = ['complete', 'abandon'];
 
 /** Queues actions, and applies the server's answers to the outbox and the driver's state. */
 export function createActionQueue(session) {
-  const { outbox, driverState, events, showNotice, refreshState } = session;
+  const { outbox, driverState, clock, events, platform, showNotice, refreshState } = session;
 
-  function removeSentPings() {
-    const { trip } = driverState.getSnapshot();
-    return outbox.removeSentPings({ exceptTripId: isTripActive(trip) ? trip.id : null });
+  function createTripAction(type, tripId, fields) {
+    const body = { actionId: platform.createId(), at: toIsoString(clock.now()), ...fields };
+    return { type, tripId, body };
+  }
+
+  async function removeSentPings() {
+    const { driver, trip } = driverState.getSnapshot();
+    // Until the first snapshot after a sign-in, any trip may turn out to be the current one.
+    if (driver) await outbox.removeSentPings({ exceptTripId: isTripActive(trip) ? trip.id : null });
+  }
+
+  /** The server stores the track of a cancelled trip only once it knows when the driving ended. */
+  async function stopMeterOfCancelledTrip(tripId) {
+    const isStopQueued = outbox
+      .listActionEntries()
+      .some(({ action }) => action.tripId === tripId && METER_STOPPING_TYPES.includes(action.type));
+    if (!isStopQueued) await outbox.addAction(createTripAction('abandon', tripId));
   }
 
   async function applyResponse(entry, { trip, shift }) {
@@ -17,18 +33,35 @@ export function createActionQueue(session) {
     await (trip
       ? driverState.receiveTrip(trip)
       : driverState.updateSnapshot({ shift: shift?.endedAt ? null : shift }));
-    await outbox.removeEntries((other) => other === entry);
+    await outbox.removeEntry(entry);
+    events.emit('actionSettled', { actionId: entry.action.body.actionId });
+  }
+
+  async function reportRefusal({ type, tripId }, refusal) {
+    showNotice(refusal.message);
+    if (type === 'start' && refusal.code === 'trip_cancelled')
+      await stopMeterOfCancelledTrip(tripId);
+    // The driver has dismissed an ending that did not happen, and must see the real one.
+    const isEnding = type === 'complete' || type === 'cancel';
+    if (isEnding && driverState.getSnapshot().dismissedTripId === tripId)
+      await driverState.updateSnapshot({ dismissedTripId: null });
   }
 
   async function applyRefusal(entry, refusal) {
-    const isAwaitedByDriver = entry.action.body.actionId === driverState.getUnverifiedActionId();
-    if (PIN_REFUSAL_CODES.includes(refusal.code) && !isAwaitedByDriver) {
-      // The meter is already running, so the start keeps its time and waits for the right PIN.
-      await outbox.updateEntry(entry, { isPinRefused: true });
-    } else {
-      if (!isAwaitedByDriver) showNotice(refusal.message);
-      await outbox.removeEntries((other) => other === entry);
-    }
+    const { tripId, body } = entry.action;
+    const { pinLockedUntil } = refusal.details;
+    const isAwaitedByDriver = body.actionId === driverState.getUnverifiedActionId();
+    // The meter is already running, so the start keeps its time and waits for the right PIN.
+    const isHeld = PIN_REFUSAL_CODES.includes(refusal.code) && !isAwaitedByDriver;
+    if (!isAwaitedByDriver && !isHeld) await reportRefusal(entry.action, refusal);
+
+    const writes = [
+      pinLockedUntil && driverState.setPinLock(tripId, pinLockedUntil),
+      isHeld ? outbox.updateEntry(entry, { isPinRefused: true }) : outbox.removeEntry(entry),
+    ];
+    // Emitted before anything is awaited, or the driver's wait could time out and miss the refusal.
+    events.emit('actionSettled', { actionId: body.actionId, refusal });
+    await Promise.all(writes);
     await refreshState();
   }
 
@@ -36,7 +69,6 @@ export function createActionQueue(session) {
     async onActionSettled(entry, { response, refusal }) {
       await (refusal ? applyRefusal(entry, refusal) : applyResponse(entry, response));
       driverState.publish();
-      events.emit('actionSettled', { actionId: entry.action.body.actionId, refusal });
       await removeSentPings();
     },
 
@@ -50,9 +82,13 @@ export function createActionQueue(session) {
   /** A refused start is obsolete once its trip has moved on without it. */
   async function releaseHeldActions() {
     const { trip } = driverState.getSnapshot();
-    const isAwaitingPin = (entry) => entry.action.tripId === trip?.id && trip.status === 'arrived';
-    await outbox.removeEntries((entry) => entry.isPinRefused && !isAwaitingPin(entry));
-    driverState.publish();
+    const entry = outbox.findRefusedStart();
+    const isCurrentTrip = entry && entry.action.tripId === trip?.id;
+    if (entry && !(isCurrentTrip && isBeforeStart(trip))) {
+      if (isCurrentTrip && trip.status === 'cancelled') await stopMeterOfCancelledTrip(trip.id);
+      await outbox.removeEntry(entry);
+      driverState.publish();
+    }
     flushOutbox();
   }
 
@@ -60,6 +96,7 @@ export function createActionQueue(session) {
   events.on('refreshed', releaseHeldActions);
 
   return {
+    createTripAction,
     flushOutbox,
 
     /** Saves {type, tripId, body}, shows its effect, and sends it in the background. */

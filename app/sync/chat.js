@@ -1,5 +1,5 @@
 import { isTripActive } from '@flagfall/rules/stages.js';
-import { toIsoString } from '@flagfall/rules/time.js';
+import { toEpochMs, toIsoString } from '@flagfall/rules/time.js';
 
 const STORAGE_KEY = 'cache/chat';
 const ACK_TIMEOUT_MS = 8000;
@@ -16,7 +16,10 @@ export async function loadChat({ storage, store, api, clock, socket, events, pla
 
   function setMessages(allMessages) {
     if (signal.aborted) return;
-    const messages = allMessages.filter(({ tripId }) => tripId === store.getState().trip?.id);
+    // A message that was missed without signal can arrive after later ones.
+    const messages = allMessages
+      .filter(({ tripId }) => tripId === store.getState().trip?.id)
+      .sort((first, second) => toEpochMs(first.sentAt) - toEpochMs(second.sentAt));
     store.setState({ messages, unreadMessageCount: messages.filter(isUnread).length });
     storage.cacheValue(STORAGE_KEY, messages);
   }

@@ -18,15 +18,16 @@ export async function loadDriverState({ storage, store, outbox, events, signal }
   let snapshot = (await storage.readValue(STORAGE_KEY)) ?? { trip: null, shift: null };
   let revision = 0;
   let unverifiedActionId = null;
+  let isCorrectingPin = false;
 
   function publish() {
-    const { dismissedTripId, meteredTripId, ...serverState } = snapshot;
+    const { dismissedTripId, ...serverState } = snapshot;
     const entries = outbox
       .listActionEntries()
       .filter(({ action }) => !unverifiedActionId || action.body.actionId !== unverifiedActionId);
     const actions = entries.map((entry) => entry.action);
     const { trip, shift } = projectQueuedActions(snapshot, actions, outbox.getTrack);
-    const isPinRefused = entries.some((entry) => entry.isPinRefused);
+    const isPinRefused = isCorrectingPin || entries.some((entry) => entry.isPinRefused);
     const isDismissed = trip?.id === dismissedTripId && !isTripActive(trip) && !isPinRefused;
     const changes = {
       ...serverState,
@@ -39,15 +40,19 @@ export async function loadDriverState({ storage, store, outbox, events, signal }
     store.setState((state) => replaceEqualDeep(state, { ...state, ...changes }));
   }
 
-  async function updateSnapshot(changes) {
+  async function replaceSnapshot(newSnapshot) {
     if (signal.aborted) return;
     const previousTrip = snapshot.trip;
-    snapshot = { ...snapshot, ...changes };
-    snapshot.trip = pickNewerTrip(previousTrip, snapshot.trip);
+    snapshot = newSnapshot;
     revision += 1;
     publish();
     if (snapshot.trip !== previousTrip && !isTripActive(snapshot.trip)) events.emit('dataChanged');
-    await storage.cacheValue(STORAGE_KEY, snapshot);
+    // A trip can be reopened without signal only from this value, so it outranks idle pings.
+    await storage.writeWithEviction(STORAGE_KEY, () => newSnapshot, outbox.takeEvictableKey);
+  }
+
+  function updateSnapshot({ trip = snapshot.trip, ...changes }) {
+    return replaceSnapshot({ ...snapshot, ...changes, trip: pickNewerTrip(snapshot.trip, trip) });
   }
 
   publish();
@@ -62,8 +67,22 @@ export async function loadDriverState({ storage, store, outbox, events, signal }
     async receiveTrip(trip) {
       const knownTrip = snapshot.trip;
       const isNewTrip = isTripActive(trip) && !(knownTrip?.acceptedAt > trip.acceptedAt);
-      if (trip.id === knownTrip?.id || isNewTrip) await updateSnapshot({ trip });
-      else events.emit('dataChanged');
+      if (trip.id === knownTrip?.id || isNewTrip) return updateSnapshot({ trip });
+      // A `GET /me` in flight may still hold this trip as active.
+      revision += 1;
+      events.emit('dataChanged');
+    },
+
+    /** Stores the lock that a refusal reports, since signal may be lost before the next refresh. */
+    async setPinLock(tripId, pinLockedUntil) {
+      if (snapshot.trip?.id !== tripId) return;
+      await replaceSnapshot({ ...snapshot, trip: { ...snapshot.trip, pinLockedUntil } });
+    },
+
+    /** Keeps `isPinRefused` set while the driver waits for the verdict on a retyped PIN. */
+    setCorrectingPin(newIsCorrectingPin) {
+      isCorrectingPin = newIsCorrectingPin;
+      publish();
     },
 
     /** Keeps one action out of the projection while the driver waits for the server's verdict. */

@@ -18,6 +18,17 @@ export function createJsonStorage(asyncStorage, prefix) {
     return queueWrite(() => asyncStorage.setItem(prefix + key, json));
   }
 
+  async function setItemWithEviction(key, json, takeEvictableKey) {
+    try {
+      await asyncStorage.setItem(prefix + key, json);
+    } catch (error) {
+      const evictableKey = takeEvictableKey();
+      if (!evictableKey) throw error;
+      await asyncStorage.removeItem(prefix + evictableKey);
+      await setItemWithEviction(key, json, takeEvictableKey);
+    }
+  }
+
   return {
     async readValue(key) {
       return JSON.parse(await asyncStorage.getItem(prefix + key));
@@ -30,6 +41,18 @@ export function createJsonStorage(asyncStorage, prefix) {
     },
 
     writeValue,
+
+    /**
+     * Writes what `getValue` returns at the write's turn, unless that is null. While the disk is
+     * full it removes the keys that `takeEvictableKey` returns, and resolves to false without one.
+     */
+    writeWithEviction(key, getValue, takeEvictableKey) {
+      return queueWrite(async () => {
+        const value = getValue();
+        if (value !== null) await setItemWithEviction(key, JSON.stringify(value), takeEvictableKey);
+        return true;
+      }).catch(() => false);
+    },
 
     /** Writes a value that can be fetched again, so a full disk is not an error. */
     cacheValue: (key, value) => writeValue(key, value).catch(() => {}),

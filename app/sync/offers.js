@@ -7,18 +7,15 @@ export function createOffers({ store, clock, events, socket, showNotice, signal 
   let expiryTimer;
   const closedOfferIds = new Set();
   const getOffer = () => store.getState().offer;
+  const getRemainingMs = (offer) => toEpochMs(offer.expiresAt) - clock.now();
   signal.addEventListener('abort', () => clearTimeout(expiryTimer));
-
-  function clearOffer() {
-    clearTimeout(expiryTimer);
-    store.setState({ offer: null, isAcceptingOffer: false });
-  }
 
   /** Closes an offer for good: the server may send it twice. */
   function closeOffer(offerId, { isUnavailable = false } = {}) {
     closedOfferIds.add(offerId);
     if (getOffer()?.id !== offerId) return;
-    clearOffer();
+    clearTimeout(expiryTimer);
+    store.setState({ offer: null, isAcceptingOffer: false });
     if (isUnavailable) showNotice(new Refusal('ride_unavailable').message);
   }
 
@@ -34,11 +31,10 @@ export function createOffers({ store, clock, events, socket, showNotice, signal 
   }
 
   function receiveOffer(offer) {
-    if (!offer) return clearOffer();
     // The offer is still pending, so the response was lost with its connection.
     if (response?.offerId === offer.id) sendResponse(response.type, offer.id);
 
-    const remainingMs = toEpochMs(offer.expiresAt) - clock.now();
+    const remainingMs = getRemainingMs(offer);
     if (signal.aborted || closedOfferIds.has(offer.id) || remainingMs <= 0) return;
     clearTimeout(expiryTimer);
     expiryTimer = setTimeout(() => expireOffer(offer.id), remainingMs);
@@ -62,7 +58,16 @@ export function createOffers({ store, clock, events, socket, showNotice, signal 
 
   return {
     getOffer,
-    receiveOffer,
+
+    /** Takes the pending offer and the current trip of a `GET /me`; either may be null. */
+    reconcileOffer(offer, trip) {
+      const shownOffer = getOffer();
+      if (shownOffer && shownOffer.id !== offer?.id) {
+        const isAwaited = store.getState().isAcceptingOffer || getRemainingMs(shownOffer) > 0;
+        closeOffer(shownOffer.id, { isUnavailable: isAwaited && trip?.id !== shownOffer.tripId });
+      }
+      if (offer) receiveOffer(offer);
+    },
 
     acceptOffer(offerId) {
       const { offer, connection, isAcceptingOffer } = store.getState();

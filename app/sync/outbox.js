@@ -1,3 +1,4 @@
+// Later releases must read this format; docs/trips.md describes it.
 // An entry is stored under `outbox/<sequence>`, as one of:
 //   {sequence, action: {type, tripId, body}, isPinRefused}
 //   {sequence, tripId, pings, sentCount}
@@ -5,6 +6,10 @@
 
 const KEY_PREFIX = 'outbox/';
 const MAX_PINGS_PER_ENTRY = 100;
+
+function getKey(entry) {
+  return KEY_PREFIX + entry.sequence;
+}
 
 function hasUnsentPings(entry) {
   return Boolean(entry.pings) && entry.sentCount < entry.pings.length;
@@ -14,7 +19,8 @@ function hasUnsentPings(entry) {
 export async function loadOutbox(storage) {
   let entries = (await storage.readValues(KEY_PREFIX)).sort((a, b) => a.sequence - b.sequence);
   let lastSequence = entries.at(-1)?.sequence ?? 0;
-  const unsavedActionEntries = new Set();
+  const pendingWrites = new Map();
+  const unsavedEntries = new WeakSet();
 
   function appendEntry(content) {
     const entry = { ...content, sequence: ++lastSequence };
@@ -22,41 +28,56 @@ export async function loadOutbox(storage) {
     return entry;
   }
 
+  function getTrack(tripId) {
+    return entries.flatMap((entry) => (entry.pings && entry.tripId === tripId ? entry.pings : []));
+  }
+
   async function removeEntries(shouldRemove) {
     const removedEntries = entries.filter(shouldRemove);
     entries = entries.filter((entry) => !removedEntries.includes(entry));
     // An entry that survives a failed removal is sent again, which the server ignores.
-    await Promise.allSettled(
-      removedEntries.map((entry) => storage.removeValue(KEY_PREFIX + entry.sequence)),
-    );
+    await Promise.allSettled(removedEntries.map((entry) => storage.removeValue(getKey(entry))));
   }
 
-  /** Evicts the oldest idle pings while the disk is full. Returns false if it stays full. */
+  const removeEntry = (entry) => removeEntries((other) => other === entry);
+
+  /** Drops the oldest entry of idle pings from memory, and returns its key. */
+  function takeEvictableKey(exceptEntry) {
+    const idleEntry = entries.find(
+      (entry) => entry !== exceptEntry && entry.pings && !entry.tripId,
+    );
+    entries = entries.filter((entry) => entry !== idleEntry);
+    return idleEntry && getKey(idleEntry);
+  }
+
   async function saveEntry(entry) {
-    while (entries.includes(entry)) {
-      try {
-        await storage.writeValue(KEY_PREFIX + entry.sequence, entry);
-        break;
-      } catch {
-        const idleEntry = entries.find((other) => other !== entry && other.pings && !other.tripId);
-        if (!idleEntry) return false;
-        await removeEntries((other) => other === idleEntry);
-      }
-    }
-    return true;
+    unsavedEntries.add(entry);
+    const pendingWrite = storage.writeWithEviction(
+      getKey(entry),
+      // The first queued write stores every change so far, so a batch of pings is written once.
+      () => (entries.includes(entry) && unsavedEntries.delete(entry) ? entry : null),
+      () => takeEvictableKey(entry),
+    );
+    pendingWrites.set(entry, pendingWrite);
+    const isSaved = await pendingWrite;
+    if (pendingWrites.get(entry) === pendingWrite) pendingWrites.delete(entry);
+    if (!isSaved) unsavedEntries.add(entry);
+  }
+
+  /** Also retries the entries that a full disk has left in memory only. */
+  async function saveNewContent(entry) {
+    const entriesToSave = entries.filter((other) => other === entry || unsavedEntries.has(other));
+    await Promise.all(entriesToSave.map(saveEntry));
+    return !unsavedEntries.has(entry);
   }
 
   return {
     removeEntries,
+    removeEntry,
+    takeEvictableKey,
 
     /** Resolves to false if the action is queued in memory only. */
-    async addAction(action) {
-      const entry = appendEntry({ action });
-      unsavedActionEntries.add(entry);
-      const isSaved = await saveEntry(entry);
-      unsavedActionEntries.delete(entry);
-      return isSaved;
-    },
+    addAction: (action) => saveNewContent(appendEntry({ action })),
 
     /** `tripId` is null for an idle ping. */
     addPing(ping, tripId) {
@@ -64,15 +85,26 @@ export async function loadOutbox(storage) {
       const hasRoom = lastEntry?.pings?.length < MAX_PINGS_PER_ENTRY && lastEntry.tripId === tripId;
       const entry = hasRoom ? lastEntry : appendEntry({ tripId, pings: [], sentCount: 0 });
       entry.pings.push(ping);
-      return saveEntry(entry);
+      return saveNewContent(entry);
     },
 
-    /** Adds to the track pings that the server already has. */
+    /** Adds to the track those of the server's `pings` that it lacks. */
     async addSentPings(pings, tripId) {
-      for (let index = 0; index < pings.length; index += MAX_PINGS_PER_ENTRY) {
-        const chunk = pings.slice(index, index + MAX_PINGS_PER_ENTRY);
-        await saveEntry(appendEntry({ tripId, pings: chunk, sentCount: chunk.length }));
+      const knownTimes = new Set(getTrack(tripId).map((ping) => ping.recordedAt));
+      const newPings = pings.filter((ping) => !knownTimes.has(ping.recordedAt));
+      const writes = [];
+      while (newPings.length > 0) {
+        const chunk = newPings.splice(0, MAX_PINGS_PER_ENTRY);
+        writes.push(saveEntry(appendEntry({ tripId, pings: chunk, sentCount: chunk.length })));
       }
+      await Promise.all(writes);
+    },
+
+    /** A count that is not saved only causes a repeat, so it evicts nothing. */
+    async setSentCount(entry, sentCount) {
+      entry.sentCount = sentCount;
+      const getValue = () => (entries.includes(entry) ? entry : null);
+      await storage.writeWithEviction(getKey(entry), getValue, () => null);
     },
 
     updateEntry(entry, changes) {
@@ -84,25 +116,25 @@ export async function loadOutbox(storage) {
       return removeEntries((entry) => entry.pings && !hasUnsentPings(entry) && !isTrack(entry));
     },
 
-    /** Returns the next entry to send. A refused PIN holds back the actions that depend on it. */
+    /**
+     * Returns the next entry to send, or null while it is being saved. A refused PIN holds back
+     * the actions that depend on it.
+     */
     getNextEntry() {
       let isHeld = false;
       for (const entry of entries) {
-        if (unsavedActionEntries.has(entry)) return null;
         isHeld ||= Boolean(entry.isPinRefused);
         const isSendableAction =
           entry.action && (!isHeld || entry.action.type === 'report-problem');
-        if (isSendableAction || hasUnsentPings(entry)) return entry;
+        if (isSendableAction || hasUnsentPings(entry))
+          return pendingWrites.has(entry) ? null : entry;
       }
       return null;
     },
 
     listActionEntries: () => entries.filter((entry) => entry.action),
-
-    getTrack(tripId) {
-      return entries.flatMap((entry) =>
-        entry.pings && entry.tripId === tripId ? entry.pings : [],
-      );
-    },
+    findRefusedStart: () => entries.find((entry) => entry.isPinRefused),
+    getLastPing: () => entries.findLast((entry) => entry.pings)?.pings.at(-1),
+    getTrack,
   };
 }

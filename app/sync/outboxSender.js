@@ -1,3 +1,5 @@
+import { createCoalescedRunner } from './coalescedRunner.js';
+
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -11,8 +13,6 @@ function getActionPath({ type, tripId }) {
  * hold its entry.
  */
 export function createOutboxSender({ outbox, api, signal }, { onActionSettled, onPingsSettled }) {
-  let activeRun = null;
-  let isRunRequested = false;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
@@ -37,7 +37,7 @@ export function createOutboxSender({ outbox, api, signal }, { onActionSettled, o
     const sentCount = entry.pings.length;
     const outcome = await postForOutcome('/pings', { pings: entry.pings.slice(entry.sentCount) });
     if (signal.aborted) return;
-    await outbox.updateEntry(entry, { sentCount });
+    await outbox.setSentCount(entry, sentCount);
     await onPingsSettled(outcome);
   }
 
@@ -54,20 +54,7 @@ export function createOutboxSender({ outbox, api, signal }, { onActionSettled, o
     }
   }
 
-  async function runWhileRequested() {
-    while (isRunRequested) {
-      isRunRequested = false;
-      await sendEntries();
-    }
-    activeRun = null;
-  }
-
   /** Resolves once everything sendable is sent, or a request has failed. Never rejects. */
-  function flushOutbox() {
-    isRunRequested = true;
-    activeRun ??= runWhileRequested();
-    return activeRun;
-  }
-
+  const flushOutbox = createCoalescedRunner(sendEntries);
   return { flushOutbox };
 }

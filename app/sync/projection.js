@@ -1,5 +1,10 @@
 import { applyTripAction, isActionAllowed, isTripActive } from '@flagfall/rules/stages.js';
 
+/** The server ends the shift with the last ride, but reports the trip's end before the shift's. */
+function applyLastRide({ trip, shift }) {
+  return { trip, shift: shift?.isLastRide && !isTripActive(trip) ? null : shift };
+}
+
 function applyShiftAction({ trip, shift }, { type, body }) {
   if (shift?.id !== body.shiftId) return { trip, shift };
   return { trip, shift: type === 'end' ? null : { ...shift, isLastRide: body.isLastRide } };
@@ -10,16 +15,13 @@ function applyQueuedAction(state, action, getTrack) {
   const { type, tripId, body } = action;
   // An action that the server has applied but not yet acknowledged is no longer allowed.
   if (state.trip?.id !== tripId || !isActionAllowed(state.trip, type)) return state;
-
-  const trip = applyTripAction(state.trip, { ...body, type }, getTrack(tripId));
-  const endsShift = state.shift?.isLastRide && !isTripActive(trip);
-  return { trip, shift: endsShift ? null : state.shift };
+  return { ...state, trip: applyTripAction(state.trip, { ...body, type }, getTrack(tripId)) };
 }
 
 /** Returns {trip, shift} as they will be once the server has received the queued `actions`. */
-export function projectQueuedActions({ trip, shift }, actions, getTrack) {
-  return actions.reduce((state, action) => applyQueuedAction(state, action, getTrack), {
-    trip,
-    shift,
-  });
+export function projectQueuedActions(snapshot, actions, getTrack) {
+  return actions.reduce(
+    (state, action) => applyLastRide(applyQueuedAction(state, action, getTrack)),
+    applyLastRide(snapshot),
+  );
 }

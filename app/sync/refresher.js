@@ -1,12 +1,15 @@
 import { isTripActive } from '@flagfall/rules/stages.js';
+import { createCoalescedRunner } from './coalescedRunner.js';
 
 const RETRY_DELAY_MS = 5000;
 
-/** Reconciles the local state with `GET /me`. */
+/**
+ * Returns `refreshState`, which reconciles the local state with `GET /me`. It resolves after one
+ * attempt, keeps retrying in the background, and never rejects.
+ */
 export function createRefresher(session) {
   const { api, clock, driverState, outbox, events, platform, signal } = session;
-  let activeRun = null;
-  let isRunRequested = false;
+  let mergedTrackTripId = null;
   let retryTimer;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
 
@@ -20,58 +23,52 @@ export function createRefresher(session) {
     return knownTrip.id === dismissedTripId ? (serverTrip ?? knownTrip) : knownTrip;
   }
 
-  /** Fetches the track so far of a trip that was started on another phone. */
-  async function takeOverTrack() {
-    const { trip, meteredTripId } = driverState.getSnapshot();
-    if (trip?.status !== 'in_progress' || trip.id === meteredTripId) return;
+  /** Adds the pings that only the server has: another phone's, or those a full disk lost. */
+  async function mergeServerTrack(trip) {
+    if (trip?.status !== 'in_progress' || trip.id === mergedTrackTripId) return;
     const { pings } = await api.get(`/trips/${trip.id}/pings`);
-    await outbox.addSentPings(pings, trip.id);
-    await driverState.updateSnapshot({ meteredTripId: trip.id });
+    if (!signal.aborted) await outbox.addSentPings(pings, trip.id);
+    mergedTrackTripId = trip.id;
   }
 
   async function fetchSnapshot() {
+    if (signal.aborted) return;
     const revision = driverState.getRevision();
     const offerBeforeRequest = session.offers.getOffer();
     const sentAtMs = platform.deviceClock.getMonotonicMs();
     const { serverTime, offer, ...snapshot } = await api.get('/me');
     clock.synchronize(serverTime, platform.deviceClock.getMonotonicMs() - sentAtMs);
     const trip = await resolveCurrentTrip(snapshot.trip, snapshot.driver);
+    // The track comes first, so that the trip cannot be completed on part of it.
+    await mergeServerTrack(trip);
 
     // An event that arrived during the request may be newer than the response.
     if (
       driverState.getRevision() !== revision ||
       session.offers.getOffer() !== offerBeforeRequest
     ) {
-      isRunRequested = true;
-      return;
+      return fetchSnapshot();
     }
-    session.offers.receiveOffer(offer);
+    session.offers.reconcileOffer(offer, trip);
     await driverState.updateSnapshot({ ...snapshot, trip });
-    await takeOverTrack();
     await session.chat.fetchMessages();
-    events.emit('refreshed');
+    if (!signal.aborted) events.emit('refreshed');
   }
 
-  async function runWhileRequested() {
-    while (isRunRequested && !signal.aborted) {
-      isRunRequested = false;
-      clearTimeout(retryTimer);
-      await fetchSnapshot().catch(() => {
-        if (!signal.aborted) retryTimer = setTimeout(refreshState, RETRY_DELAY_MS);
-      });
-    }
-    activeRun = null;
-  }
-
-  /** Resolves after one attempt, and keeps retrying in the background. Never rejects. */
-  function refreshState() {
-    isRunRequested = true;
-    activeRun ??= runWhileRequested();
-    return activeRun;
-  }
+  const refreshState = createCoalescedRunner(async () => {
+    clearTimeout(retryTimer);
+    await fetchSnapshot().catch(() => {
+      if (!signal.aborted) retryTimer = setTimeout(refreshState, RETRY_DELAY_MS);
+    });
+  });
 
   for (const type of ['connected', 'disconnected', 'state.changed', 'notification.new']) {
     events.on(type, refreshState);
   }
+  events.on('heartbeat', ({ serverTime }) => {
+    clock.synchronize(serverTime);
+    // Only a timed round trip can tell a late heartbeat from a clock that was set forward.
+    if (!clock.isVerified()) refreshState();
+  });
   return refreshState;
 }

@@ -16,6 +16,7 @@ export async function loadServerClock(storage, deviceClock) {
   let offsetMs = (await storage.readValue(STORAGE_KEY)) ?? 0;
   let lastClockGapMs = getClockGapMs();
   let isTracking = false;
+  let isVerified = false;
 
   function shiftOffset(deltaMs) {
     offsetMs += Math.round(deltaMs);
@@ -26,6 +27,7 @@ export async function loadServerClock(storage, deviceClock) {
     const clockGapMs = getClockGapMs();
     const jumpMs = clockGapMs - lastClockGapMs;
     lastClockGapMs = clockGapMs;
+    if (jumpMs > JUMP_TOLERANCE_MS) isVerified = false;
     if (jumpMs < -JUMP_TOLERANCE_MS || (isTracking && jumpMs > MAX_SLEEP_WHILE_TRACKING_MS)) {
       shiftOffset(-jumpMs);
     }
@@ -40,6 +42,17 @@ export async function loadServerClock(storage, deviceClock) {
       const ageMs = now() - toEpochMs(serverTime);
       if (ageMs < 0) shiftOffset(-ageMs);
       else if (ageMs > maxAgeMs) shiftOffset(maxAgeMs / 2 - ageMs);
+      isVerified ||= maxAgeMs < Infinity || ageMs <= JUMP_TOLERANCE_MS;
+    },
+
+    /** False while a forward jump could be either deep sleep or a change of the device's clock. */
+    isVerified: () => isVerified,
+
+    /** Returns the age of a timestamp that is on either the device's clock or satellite time. */
+    getAgeMs(timestampMs) {
+      const agesMs = [deviceClock.getWallMs() - timestampMs, now() - timestampMs];
+      const [ageMs] = agesMs.sort((first, second) => Math.abs(first) - Math.abs(second));
+      return Math.max(0, ageMs);
     },
 
     setTracking(newIsTracking) {

@@ -47,6 +47,9 @@ export async function startSession({
     api: createApiClient({ apiUrl: platform.apiUrl, getToken, onUnauthorized }),
   };
   session.outbox = await loadOutbox(session.storage);
+  // The device's clock may have been set back while the app was not running.
+  const lastPing = session.outbox.getLastPing();
+  if (lastPing && !clock.isVerified()) clock.synchronize(lastPing.recordedAt);
   session.driverState = await loadDriverState(session);
   session.socket = createSocket(session);
   session.chat = await loadChat(session);
@@ -63,6 +66,7 @@ export async function startSession({
   const unsubscribeFromAppState = platform.appState.subscribe((isActive) => {
     if (!isActive) return;
     session.socket.checkLiveness();
+    session.tracking.checkFixAge();
     session.refreshState();
   });
   session.signal.addEventListener('abort', unsubscribeFromAppState);

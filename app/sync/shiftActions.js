@@ -2,7 +2,7 @@ import { Refusal } from '@flagfall/rules/refusals.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { toIsoString } from '@flagfall/rules/time.js';
 
-export function createShiftActions({ api, store, clock, driverState, actionQueue }) {
+export function createShiftActions({ api, store, clock, driverState, actionQueue, refreshState }) {
   async function queueShiftAction(type, fields) {
     const { shift } = store.getState();
     if (shift) await actionQueue.queueAction({ type, body: { shiftId: shift.id, ...fields } });
@@ -14,8 +14,13 @@ export function createShiftActions({ api, store, clock, driverState, actionQueue
       // A queued end of the previous shift must reach the server first.
       await actionQueue.flushOutbox();
       if (store.getState().queuedActionCount > 0) throw new Refusal('no_connection');
-      const { shift } = await api.post('/shifts');
-      await driverState.updateSnapshot({ shift });
+      try {
+        const { shift } = await api.post('/shifts');
+        await driverState.updateSnapshot({ shift });
+      } finally {
+        // Verifies the clock, and finds a shift that started although its response was lost.
+        refreshState();
+      }
     },
 
     async goOffline() {

@@ -4,9 +4,10 @@ import ReconnectingWebSocket from 'partysocket/ws';
 const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + 1000;
 
 /** Keeps the WebSocket open, and emits each frame on `events` under its type. */
-export function createSocket({ platform, getToken, store, clock, events, signal }) {
+export function createSocket({ platform, getToken, store, events, signal }) {
   const { getMonotonicMs } = platform.deviceClock;
   let token;
+  let socket;
   let silenceTimer;
   let lastActivityMs = getMonotonicMs();
 
@@ -20,26 +21,10 @@ export function createSocket({ platform, getToken, store, clock, events, signal 
     return platform.createWebSocket(url, token);
   }
 
-  const socket = new ReconnectingWebSocket(prepareUrl, null, {
-    WebSocket: AuthenticatedWebSocket,
-    // The random part spreads the reconnections after a server restart.
-    minReconnectionDelay: 500 + Math.random() * 1000,
-    maxReconnectionDelay: 5000,
-    connectionTimeout: 8000,
-    maxEnqueuedMessages: 0,
-    startClosed: true,
-  });
-
   function setConnection(connection) {
     if (signal.aborted || store.getState().connection === connection) return;
     store.setState({ connection });
     events.emit(connection);
-  }
-
-  function reconnect() {
-    lastActivityMs = getMonotonicMs();
-    setConnection('disconnected');
-    socket.reconnect();
   }
 
   function restartSilenceTimer() {
@@ -48,22 +33,46 @@ export function createSocket({ platform, getToken, store, clock, events, signal 
     silenceTimer = setTimeout(reconnect, SILENCE_TIMEOUT_MS);
   }
 
-  socket.onopen = () => {
+  function handleOpen() {
     restartSilenceTimer();
     setConnection('connected');
-  };
-  socket.onclose = () => {
+  }
+
+  function handleClose() {
     clearTimeout(silenceTimer);
     setConnection('disconnected');
-  };
-  socket.onerror = socket.onclose;
-  socket.onmessage = (message) => {
+  }
+
+  function handleMessage(message) {
     restartSilenceTimer();
     const { type, data } = JSON.parse(message.data);
     events.emit(type, data);
-  };
+  }
 
-  events.on('heartbeat', ({ serverTime }) => clock.synchronize(serverTime));
+  function connect() {
+    lastActivityMs = getMonotonicMs();
+    socket = new ReconnectingWebSocket(prepareUrl, null, {
+      WebSocket: AuthenticatedWebSocket,
+      // The random part spreads the reconnections after a server restart.
+      minReconnectionDelay: 500 + Math.random() * 1000,
+      maxReconnectionDelay: 5000,
+      connectionTimeout: 8000,
+      maxEnqueuedMessages: 0,
+    });
+    socket.onopen = handleOpen;
+    socket.onclose = handleClose;
+    socket.onerror = handleClose;
+    socket.onmessage = handleMessage;
+  }
+
+  /** The library's own `reconnect` waits for a pending backoff timer, which Android may pause. */
+  function reconnect() {
+    if (signal.aborted) return;
+    socket.close();
+    handleClose();
+    connect();
+  }
+
   const unsubscribeFromNetwork = platform.network.subscribe((isConnected) => {
     const staleConnection = isConnected ? 'disconnected' : 'connected';
     if (store.getState().connection === staleConnection) reconnect();
@@ -75,7 +84,7 @@ export function createSocket({ platform, getToken, store, clock, events, signal 
   });
 
   return {
-    connect: () => socket.reconnect(),
+    connect,
 
     /** Returns false if the socket is not open. */
     sendFrame: (type, data) => !signal.aborted && socket.send(JSON.stringify({ type, data })),

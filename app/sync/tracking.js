@@ -9,12 +9,14 @@ import { toEpochMs, toIsoString } from '@flagfall/rules/time.js';
 
 // Fixes requested every 5 s can arrive slightly early.
 const PACING_TOLERANCE_MS = 500;
+// The first fix of a shift can be a little older than the shift.
+const SHIFT_START_TOLERANCE_MS = 5000;
 const WATCHDOG_INTERVAL_MS = 5000;
 const MAX_STAGE_FIX_AGE_MS = 15_000;
 
 /**
  * Runs location updates during a shift, and turns fixes into the position and paced pings.
- * A fix is {lat, lng, heading, speedKmh, accuracyM, timestamp}, on the device's clock.
+ * A fix is {lat, lng, heading, speedKmh, accuracyM, timestamp}.
  */
 export function createTracking({ store, clock, outbox, actionQueue, socket, platform, signal }) {
   const { location, appState } = platform;
@@ -30,18 +32,21 @@ export function createTracking({ store, clock, outbox, actionQueue, socket, plat
     return outbox.addPing(ping, isTripActive(trip) ? trip.id : null);
   }
 
+  /** A fix that is delivered after a stage but predates it is not due: the server would lack it. */
   function isPingDue(timeMs) {
-    const intervalMs = isTripActive(store.getState().trip)
-      ? TRIP_PING_INTERVAL_MS
-      : IDLE_PING_INTERVAL_MS;
-    return Math.abs(timeMs - lastPingMs) >= intervalMs - PACING_TOLERANCE_MS;
+    const { trip, shift } = store.getState();
+    if (timeMs < toEpochMs(shift.startedAt) - SHIFT_START_TOLERANCE_MS) return false;
+    const intervalMs = isTripActive(trip) ? TRIP_PING_INTERVAL_MS : IDLE_PING_INTERVAL_MS;
+    const isClockSetBack = lastPingMs > clock.now() + intervalMs;
+    return isClockSetBack || timeMs - lastPingMs >= intervalMs - PACING_TOLERANCE_MS;
   }
 
-  /** Stamps a batch on the server's clock, taking its newest fix as current. */
+  /** Stamps fixes on the server's clock. The system may deliver them late, or from its cache. */
   function toPositions(fixes) {
-    const offsetMs = clock.now() - Math.max(...fixes.map((fix) => fix.timestamp));
+    const nowMs = clock.now();
+    const getRecordedAt = (fix) => toIsoString(nowMs - clock.getAgeMs(fix.timestamp));
     return fixes
-      .map((fix) => parsePing({ ...fix, recordedAt: toIsoString(fix.timestamp + offsetMs) }))
+      .map((fix) => parsePing({ ...fix, recordedAt: getRecordedAt(fix) }))
       .filter(Boolean)
       .sort((first, second) => first.timeMs - second.timeMs);
   }
@@ -67,6 +72,7 @@ export function createTracking({ store, clock, outbox, actionQueue, socket, plat
       startUpdates();
       watchdogTimer = setInterval(checkFixAge, WATCHDOG_INTERVAL_MS);
     } else {
+      fixDeadlineMs = Infinity;
       location.stopUpdates();
     }
   }
@@ -80,6 +86,9 @@ export function createTracking({ store, clock, outbox, actionQueue, socket, plat
   });
 
   return {
+    checkFixAge,
+
+    /** Resolves once a send has been tried, because Android runs timers only during the task. */
     async receiveFixes(fixes) {
       if (signal.aborted || !store.getState().shift) return location.stopUpdates();
       const positions = toPositions(fixes);
@@ -91,15 +100,17 @@ export function createTracking({ store, clock, outbox, actionQueue, socket, plat
       store.setState({ position: positions.at(-1), isGpsStale: false });
       socket.checkLiveness();
       await Promise.all(writes);
-      if (writes.some(Boolean)) actionQueue.flushOutbox();
+      if (writes.some(Boolean)) await actionQueue.flushOutbox();
     },
 
     /** Records the current position at the time of a Start or a Complete. */
     async recordStagePing(time) {
       const { position } = store.getState();
       const timeMs = toEpochMs(time);
-      if (position && timeMs - position.timeMs <= MAX_STAGE_FIX_AGE_MS)
-        await recordPing(position, timeMs);
+      lastPingMs = timeMs;
+      if (!position || timeMs - position.timeMs > MAX_STAGE_FIX_AGE_MS) return;
+      await recordPing(position, timeMs);
+      actionQueue.flushOutbox();
     },
 
     /** Shows where an offline driver is. The fix never leaves the phone. */

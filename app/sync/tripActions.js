@@ -1,23 +1,25 @@
-import { isActionAllowed } from '@flagfall/rules/stages.js';
-import { toIsoString } from '@flagfall/rules/time.js';
+import { Refusal } from '@flagfall/rules/refusals.js';
+import { findRefusalCode, isActionAllowed } from '@flagfall/rules/stages.js';
 
 const PIN_VERDICT_TIMEOUT_MS = 4000;
 
 export function createTripActions(session) {
-  const { store, clock, outbox, driverState, actionQueue, tracking, events, platform } = session;
+  const { store, outbox, driverState, actionQueue, tracking, events, platform, showNotice } =
+    session;
   let isQueueing = false;
-
-  function createAction(type, tripId, fields) {
-    const body = { actionId: platform.createId(), at: toIsoString(clock.now()), ...fields };
-    return { type, tripId, body };
-  }
 
   /** Queues an action on the current trip. A repeated tap is ignored, and returns false. */
   async function queueTripAction(type, fields) {
     const { trip } = store.getState();
     if (isQueueing || !trip || !isActionAllowed(trip, type)) return false;
+    const action = actionQueue.createTripAction(type, trip.id, fields);
+    // Without signal, an action that the server refuses later would take every later stage with it.
+    const refusalCode = findRefusalCode(trip, { ...action.body, type });
+    if (refusalCode) {
+      showNotice(new Refusal(refusalCode).message);
+      return false;
+    }
     isQueueing = true;
-    const action = createAction(type, trip.id, fields);
     const bindsMeter = type === 'start' || type === 'complete';
     // Both are appended in the same tick, so that no later ping can come between them.
     await Promise.all([
@@ -43,10 +45,6 @@ export function createTripActions(session) {
     });
   }
 
-  function findRefusedStart() {
-    return outbox.listActionEntries().find((entry) => entry.isPinRefused);
-  }
-
   async function dismissTrip() {
     const { trip } = store.getState();
     if (!trip) return;
@@ -68,10 +66,6 @@ export function createTripActions(session) {
       if (driverState.getUnverifiedActionId()) return;
       const actionId = platform.createId();
       driverState.setUnverifiedActionId(actionId);
-      await driverState.updateSnapshot({
-        meteredTripId: store.getState().trip?.id,
-        dismissedTripId: null,
-      });
       const isQueued = await queueTripAction('start', { actionId, pin });
       const refusal = isQueued && (await waitForVerdict(actionId));
       driverState.setUnverifiedActionId(null);
@@ -80,19 +74,20 @@ export function createTripActions(session) {
 
     /** Resends a refused start with a new PIN and its original time. */
     async correctPin(pin) {
-      const entry = findRefusedStart();
+      const entry = outbox.findRefusedStart();
       if (!entry) return;
       const body = { ...entry.action.body, actionId: platform.createId(), pin };
+      driverState.setCorrectingPin(true);
       await outbox.updateEntry(entry, { action: { ...entry.action, body }, isPinRefused: false });
       actionQueue.flushOutbox();
       const refusal = await waitForVerdict(body.actionId);
-      driverState.publish();
+      driverState.setCorrectingPin(false);
       if (refusal) throw refusal;
     },
 
     /** Replaces a refused start and the trip's held actions with an `abandon`. */
     async abandonTrip() {
-      const startEntry = findRefusedStart();
+      const startEntry = outbox.findRefusedStart();
       if (!startEntry) return;
       const { tripId } = startEntry.action;
       const isHeld = (entry) =>
@@ -102,7 +97,7 @@ export function createTripActions(session) {
       const completion = outbox
         .listActionEntries()
         .find((entry) => isHeld(entry) && entry.action.type === 'complete');
-      const action = createAction(
+      const action = actionQueue.createTripAction(
         'abandon',
         tripId,
         completion && { at: completion.action.body.at },
@@ -128,7 +123,9 @@ export function createTripActions(session) {
     },
 
     reportProblem(tripId, note) {
-      return actionQueue.queueAction(createAction('report-problem', tripId, { note }));
+      return actionQueue.queueAction(
+        actionQueue.createTripAction('report-problem', tripId, { note }),
+      );
     },
   };
 }

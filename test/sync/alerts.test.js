@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { createLocalPushChannel } from '@flagfall/dev/localPushChannel.js';
+import { assertProperties } from '../support/assertProperties.js';
+import { createApprovedDriver } from '../support/drivers.js';
+import { startSharedTestServer } from '../support/testServer.js';
+import { bookTrip } from '../support/trips.js';
+import { waitUntil } from '../support/waitUntil.js';
+import {
+  createAssignedPhone,
+  createOnlinePhone,
+  createPhone,
+  offerTrip,
+} from './support/phones.js';
+
+const server = await startSharedTestServer();
+
+function listCalls(phone, methodName) {
+  const calls = phone.device.alertCalls.filter(({ name }) => name === methodName);
+  return calls.map((call) => call.argument);
+}
+
+async function postBonus(phone) {
+  const { unreadNotificationCount } = phone.state;
+  const entry = { reference: randomUUID(), type: 'bonus', amount: 5000 };
+  await server.dispatchApi.post(`/dispatch/drivers/${phone.state.driver.id}/entries`, entry);
+  await phone.waitForState((state) => state.unreadNotificationCount > unreadNotificationCount);
+}
+
+/** Returns an online phone in the background, and `sendPush`, which delivers a push message. */
+async function createPushPhone(t) {
+  const pushChannel = {
+    register: async () => 'test-push-token',
+    onMessage: t.mock.fn(),
+    unregister: t.mock.fn(),
+  };
+  const ride = await createOnlinePhone(t, server, { pushChannel, isForeground: false });
+  return { ...ride, pushChannel, sendPush: pushChannel.onMessage.mock.calls[0].arguments[0] };
+}
+
+test('an offer rings once, however often it is delivered, until it closes', async (t) => {
+  const { phone } = await createOnlinePhone(t, server);
+  await offerTrip(phone);
+  phone.network.setSignal(false);
+  await phone.synchronize();
+
+  phone.session.offers.declineOffer(phone.state.offer.id);
+
+  assert.deepEqual(
+    phone.device.alertCalls.map((call) => call.name),
+    ['startRinging', 'stopRinging', 'cancelNotification'],
+  );
+});
+
+test('an offer in the background raises a notification that lasts as long as it', async (t) => {
+  const { phone } = await createOnlinePhone(t, server, { isForeground: false });
+
+  await offerTrip(phone);
+
+  assertProperties(listCalls(phone, 'showNotification')[0], {
+    kind: 'offer',
+    refId: phone.state.offer.id,
+    timeoutMs: 20_000,
+  });
+});
+
+test('a passenger’s message alerts once, although a refresh delivers it again', async (t) => {
+  const { phone, trip } = await createAssignedPhone(t, server);
+  phone.setForeground(false);
+
+  await server.dispatchApi.post(`/dispatch/trips/${trip.id}/messages`, { body: 'Blue door' });
+  await phone.waitForState((state) => state.unreadMessageCount === 1);
+  await phone.synchronize();
+
+  assert.deepEqual(
+    listCalls(phone, 'showNotification').map(({ title, body }) => [title, body]),
+    [['Martín', 'Blue door']],
+  );
+});
+
+test('the kinds of alert that are turned off stay silent', async (t) => {
+  const { phone, driver } = await createOnlinePhone(t, server);
+  const alertSettings = { ...phone.state.driver.alertSettings, offer: false, payout: false };
+  await driver.api.patch('/me', { alertSettings });
+  await phone.synchronize();
+
+  await offerTrip(phone);
+  await postBonus(phone);
+
+  assert.deepEqual([phone.device.alertCalls, phone.notices], [[], []]);
+});
+
+test('a notification that comes by the socket and by the PushChannel alerts once', async (t) => {
+  const pushChannel = createLocalPushChannel();
+  const phone = await createPhone(t, server, { pushChannel, isForeground: false });
+  pushChannel.followRuntime(phone.runtime);
+  await phone.signIn(await createApprovedDriver(server));
+  await phone.synchronize();
+  const onNotification = t.mock.fn();
+  phone.session.events.on('notification.new', onNotification);
+
+  await postBonus(phone);
+
+  await waitUntil(() => onNotification.mock.callCount() === 2);
+  assert.equal(listCalls(phone, 'showNotification').length, 1);
+});
+
+test('the PushChannel is registered with the server for the length of the session', async (t) => {
+  const { phone, driver, pushChannel } = await createPushPhone(t);
+  const pushToken = await waitUntil(async () => (await driver.api.get('/me')).driver.pushToken);
+
+  await phone.runtime.signOut();
+
+  assert.deepEqual([pushToken, pushChannel.unregister.mock.callCount()], ['test-push-token', 1]);
+});
+
+test('a push message brings in an offer that the socket has missed', async (t) => {
+  const { phone, driver, sendPush } = await createPushPhone(t);
+  phone.network.isFrameLost = (type) => type !== 'heartbeat';
+  await bookTrip(server, { city: phone.state.city.id });
+
+  sendPush({ id: randomUUID(), driverId: driver.id, kind: 'offer' });
+
+  await phone.waitForState((state) => state.offer);
+  assert.deepEqual(
+    listCalls(phone, 'showNotification').map((alert) => alert.id),
+    [phone.state.offer.id],
+  );
+});
+
+test('a push message for another driver is ignored', async (t) => {
+  const { phone, sendPush } = await createPushPhone(t);
+
+  sendPush({ id: randomUUID(), driverId: randomUUID(), kind: 'payout', title: 'Paid', body: '$5' });
+
+  assert.deepEqual(phone.device.alertCalls, []);
+});

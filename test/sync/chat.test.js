@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { SECOND_MS } from '@flagfall/rules/time.js';
+import { assertProperties } from '../support/assertProperties.js';
+import { startSharedTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { createAssignedPhone } from './support/phones.js';
+
+const server = await startSharedTestServer();
+
+function sendPassengerMessage(trip, body) {
+  return server.dispatchApi.post(`/dispatch/trips/${trip.id}/messages`, { body });
+}
+
+async function countServerMessages(trip) {
+  return (await server.dispatchApi.get(`/dispatch/trips/${trip.id}/messages`)).messages.length;
+}
+
+test('a retry after a lost acknowledgement leaves one message', async (t) => {
+  const { phone, trip } = await createAssignedPhone(t, server);
+  const lostTypes = new Set(['message.ack']);
+  phone.network.isFrameLost = (type) => lostTypes.delete(type);
+  phone.session.chat.sendMessage('On my way');
+  await waitUntil(() => lostTypes.size === 0);
+
+  phone.session.chat.retryMessage(phone.state.messages[0]);
+
+  await phone.waitForState((state) => state.messages[0].delivery === 'sent');
+  assert.deepEqual([phone.state.messages.length, await countServerMessages(trip)], [1, 1]);
+});
+
+test('a message that is unacknowledged when the connection drops fails', async (t) => {
+  const { phone } = await createAssignedPhone(t, server);
+  phone.session.chat.sendMessage('On my way');
+  assert.equal(phone.state.messages[0].delivery, 'sending');
+
+  phone.network.setSignal(false);
+
+  assert.equal(phone.state.messages[0].delivery, 'failed');
+});
+
+test('a message typed without signal survives a restart as failed', async (t) => {
+  const { phone } = await createAssignedPhone(t, server);
+  phone.network.setSignal(false);
+  phone.session.chat.sendMessage('Arrived');
+  await waitUntil(() => [...phone.device.storage.values].join().includes('"failed"'));
+
+  await phone.restartApp();
+
+  assertProperties(phone.state.messages[0], { body: 'Arrived', delivery: 'failed' });
+});
+
+test('a message missed without signal appears in the order in which it was sent', async (t) => {
+  const { phone, trip } = await createAssignedPhone(t, server);
+  phone.network.setSignal(false);
+  await sendPassengerMessage(trip, 'Where are you?');
+  server.clock.advance(SECOND_MS);
+  phone.session.chat.sendMessage('Arrived');
+
+  await phone.synchronize();
+
+  assert.deepEqual(
+    phone.state.messages.map((message) => message.body),
+    ['Where are you?', 'Arrived'],
+  );
+});
+
+test('a read message stays read after a refresh', async (t) => {
+  const { phone, trip } = await createAssignedPhone(t, server);
+  await sendPassengerMessage(trip, 'Blue door');
+  await phone.waitForState((state) => state.unreadMessageCount === 1);
+
+  phone.session.chat.markMessagesRead();
+  await phone.synchronize();
+
+  assert.equal(phone.state.unreadMessageCount, 0);
+});

@@ -1,0 +1,111 @@
+import { once } from 'node:events';
+import { createServer, request as sendRequest } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
+import { LOOPBACK_HOST } from '@flagfall/dev/settings.js';
+import { SOCKET_PATH } from '@flagfall/rules/protocol.js';
+import { Refusal } from '@flagfall/rules/refusals.js';
+import { WebSocket } from 'ws';
+
+function createRefusalReply(code) {
+  const error = new Refusal(code);
+  return { status: error.status, body: JSON.stringify({ error }) };
+}
+
+/** A fault takes `forward`, which calls the server, and returns {status, body}, or null to drop. */
+export const FAULTS = {
+  droppedRequest: () => null,
+  lostResponse: (forward) => forward().then(() => null),
+  truncatedResponse: (forward) => forward().then((reply) => ({ ...reply, body: '{"tr' })),
+  rateLimit: () => createRefusalReply('rate_limited'),
+  serverError: () => createRefusalReply('unavailable'),
+  proxyErrorPage: () => ({ status: 403, body: '<h1>Forbidden</h1>' }),
+  captivePortal: () => ({ status: 200, body: '<h1>Sign in to Wi-Fi</h1>' }),
+};
+
+/** Starts a loopback proxy between one phone and the test `server`. */
+export async function startFaultyNetwork(server) {
+  const sockets = new Set();
+  const listeners = new Set();
+
+  async function forwardRequest({ method, url, headers }, body) {
+    const request = sendRequest(server.url + url, { method, headers }).end(body);
+    const [response] = await once(request, 'response');
+    return { status: response.statusCode, body: await readText(response) };
+  }
+
+  async function getReply(request) {
+    const body = await readText(request);
+    if (!network.hasSignal) return null;
+    network.requests.push({ path: request.url, body: body && JSON.parse(body) });
+    const forward = () => forwardRequest(request, body);
+    const fault = network.pickFault(request.url);
+    return fault ? fault(forward) : forward();
+  }
+
+  const proxy = createServer({ keepAliveTimeout: 0 }, async (request, response) => {
+    const reply = await getReply(request).catch(() => null);
+    if (reply && network.hasSignal) response.writeHead(reply.status).end(reply.body);
+    else response.destroy();
+  });
+  await once(proxy.listen(0, LOOPBACK_HOST), 'listening');
+
+  class FaultyWebSocket extends WebSocket {
+    send(frame) {
+      if (!network.isFrameLost(JSON.parse(frame).type)) super.send(frame);
+    }
+
+    emit(eventName, ...args) {
+      const isLost = eventName === 'message' && network.isFrameLost(JSON.parse(args[0]).type);
+      return !isLost && super.emit(eventName, ...args);
+    }
+  }
+
+  const network = {
+    url: `http://${LOOPBACK_HOST}:${proxy.address().port}`,
+    hasSignal: true,
+    requests: [],
+    /** Takes a request's path, and may return a fault. */
+    pickFault: () => null,
+    /** Takes the type of a frame in either direction. */
+    isFrameLost: () => false,
+
+    /** Applies `fault` to the next request whose path ends with `pathSuffix`. */
+    failNextRequest(pathSuffix, fault) {
+      const faults = [fault];
+      network.pickFault = (path) => path.endsWith(pathSuffix) && faults.pop();
+    },
+
+    createWebSocket(url, token) {
+      if (!network.hasSignal) throw new Error('Network is unreachable');
+      const headers = { Authorization: `Bearer ${token}` };
+      const socket = new FaultyWebSocket(server.url + SOCKET_PATH, { headers });
+      sockets.add(socket);
+      return socket.on('error', () => {}).on('close', () => sockets.delete(socket));
+    },
+
+    /** The server's heartbeats follow real time, so a test that moves the clock supplies one. */
+    deliverHeartbeat() {
+      const frame = JSON.stringify({ type: 'heartbeat', data: { serverTime: server.clock.now() } });
+      for (const socket of sockets) {
+        if (socket.readyState === WebSocket.OPEN) socket.emit('message', Buffer.from(frame), false);
+      }
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    setSignal(hasSignal) {
+      network.hasSignal = hasSignal;
+      if (!hasSignal) sockets.forEach((socket) => socket.terminate());
+      listeners.forEach((listener) => listener(hasSignal));
+    },
+
+    stop() {
+      proxy.close();
+      proxy.closeAllConnections();
+    },
+  };
+  return network;
+}

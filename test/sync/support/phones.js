@@ -1,0 +1,62 @@
+import { SECOND_MS } from '@flagfall/rules/time.js';
+import { createApprovedDriver } from '../../support/drivers.js';
+import { bookTrip, getDispatchView } from '../../support/trips.js';
+import { startFaultyNetwork } from './faultyNetwork.js';
+import { TestPhone } from './TestPhone.js';
+
+// Each `create` function takes the test's context `t`, and stops the phone when the test ends.
+
+/** `deviceState` overrides properties of the phone's `device`. */
+export async function createPhone(t, server, deviceState) {
+  const phone = new TestPhone(server, await startFaultyNetwork(server));
+  Object.assign(phone.device, deviceState);
+  await phone.launchApp();
+  t.after(() => {
+    phone.killApp();
+    phone.network.stop();
+  });
+  return phone;
+}
+
+/** Returns {phone, driver} for a new, approved driver who is online at ORIGIN. */
+export async function createOnlinePhone(t, server, deviceState) {
+  const driver = await createApprovedDriver(server);
+  const phone = await createPhone(t, server, deviceState);
+  await phone.runtime.signIn({ token: driver.token, driver });
+  await phone.actions.goOnline();
+  await phone.deliverCurrentFix();
+  await phone.synchronize();
+  return { phone, driver };
+}
+
+/** Books a trip, waits for its offer, and returns dispatch's view of it, which has the PIN. */
+export async function offerTrip(phone, booking) {
+  const trip = await bookTrip(phone.server, { city: phone.state.city.id, ...booking });
+  await phone.waitForState((state) => state.offer?.tripId === trip.id);
+  return trip;
+}
+
+// The functions below return {phone, driver, trip, getServerView}.
+
+export async function createAssignedPhone(t, server, deviceState) {
+  const { phone, driver } = await createOnlinePhone(t, server, deviceState);
+  const trip = await offerTrip(phone);
+  phone.session.offers.acceptOffer(phone.state.offer.id);
+  await phone.waitForState((state) => state.trip);
+  server.clock.advance(SECOND_MS);
+  return { phone, driver, trip, getServerView: () => getDispatchView(server, trip) };
+}
+
+export async function createArrivedPhone(t, server, deviceState) {
+  const ride = await createAssignedPhone(t, server, deviceState);
+  await ride.phone.actions.arriveAtPickup();
+  await ride.phone.synchronize();
+  return ride;
+}
+
+export async function createStartedPhone(t, server, deviceState) {
+  const ride = await createArrivedPhone(t, server, deviceState);
+  await ride.phone.actions.startTrip(ride.trip.pin);
+  await ride.phone.synchronize();
+  return ride;
+}
