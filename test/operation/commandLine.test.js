@@ -6,6 +6,7 @@ import { test } from 'node:test';
 import { CITY } from '@flagfall/dev/seed/network.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { createApprovedDriver, createCity, registerDriver } from '../support/drivers.js';
+import { BANK_ACCOUNT, createPayableDriver, postEntry, requestPayout } from '../support/money.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import {
   bookTrip,
@@ -15,7 +16,6 @@ import {
   performAction,
 } from '../support/trips.js';
 import { runDispatch } from './support/commandLine.js';
-import { ACCOUNT_REF, postBonus, requestPayout } from './support/money.js';
 
 const server = await startSharedTestServer();
 
@@ -150,7 +150,7 @@ test('`entries post` takes a negative amount in major units', async () => {
 test('a list follows its pages up to --limit, and reports that more rows exist', async () => {
   const driver = await createApprovedDriver(server);
   await Promise.all(
-    Array.from({ length: 103 }, (_, index) => postBonus(server, driver, index + 1)),
+    Array.from({ length: 103 }, (_, index) => postEntry(server, driver, { amount: index + 1 })),
   );
 
   const { stdout, stderr } = await runDispatch(server, `entries list ${driver.id} --limit 102`);
@@ -160,16 +160,19 @@ test('a list follows its pages up to --limit, and reports that more rows exist',
 });
 
 test('`payouts list` prints the amount and the complete account', async () => {
-  const { id } = await requestPayout(server, await createApprovedDriver(server), 60050);
+  const { id } = await requestPayout(await createPayableDriver(server, 60050));
 
   const output = await runCommand('payouts list');
 
-  assert.match(output, new RegExp(`^${id} .+ 600\\.50 UYU +Ana Torres +bank +${ACCOUNT_REF}`, 'm'));
+  assert.match(
+    output,
+    new RegExp(`^${id} .+ 600\\.50 UYU +Ana Torres +bank +${BANK_ACCOUNT.accountRef}`, 'm'),
+  );
 });
 
 test('`payouts set` settles a payout', async () => {
-  const driver = await createApprovedDriver(server);
-  const { id } = await requestPayout(server, driver, 60000);
+  const driver = await createPayableDriver(server);
+  const { id } = await requestPayout(driver);
 
   await runCommand(`payouts set ${id} paid --provider-ref TX-77`);
 

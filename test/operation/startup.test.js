@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { createApprovedDriver } from '../support/drivers.js';
-import { savePayoutMethod } from './support/money.js';
+import { savePayoutMethod } from '../support/money.js';
 import { createCluster } from './support/serverProcess.js';
 import { startTcpProxy } from './support/tcpProxy.js';
 

@@ -11,6 +11,7 @@ import {
   createUploadForm,
   registerDriver,
 } from '../support/drivers.js';
+import { createPayableDriver, postEntry, requestPayout } from '../support/money.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import {
   bookTrip,
@@ -20,7 +21,6 @@ import {
 } from '../support/trips.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { startWebhookReceiver } from './support/httpServers.js';
-import { postBonus, requestPayout } from './support/money.js';
 
 const receiver = await startWebhookReceiver();
 const server = await startSharedTestServer({
@@ -60,19 +60,19 @@ const CAUSES = {
     return { tripId: ride.trip.id, reason: 'unpaid' };
   },
   async 'payout.requested'() {
-    const payout = await requestPayout(server, await createApprovedDriver(server), 60000);
+    const payout = await requestPayout(await createPayableDriver(server, 60000));
     return { payoutId: payout.id, amount: 60000 };
   },
   async 'driver.deletion_requested'() {
     const driver = await createApprovedDriver(server);
-    await postBonus(server, driver, 1500);
+    await postEntry(server, driver, { amount: 1500 });
     await driver.api.delete('/me');
     return { driverId: driver.id, balance: 1500 };
   },
   async 'notification.created'() {
     const driver = await createApprovedDriver(server);
     await driver.api.patch('/me', { pushToken: 'device-token' });
-    await postBonus(server, driver, 1500);
+    await postEntry(server, driver, { amount: 1500 });
     return { driverId: driver.id, pushToken: 'device-token' };
   },
 };

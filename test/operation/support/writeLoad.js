@@ -1,9 +1,9 @@
 import { HOUR_MS, toIsoString } from '@flagfall/rules/time.js';
 import pg from 'pg';
+import { postEntry } from '../../support/money.js';
 import { ORIGIN } from '../../support/tracks.js';
 import { bookTrip } from '../../support/trips.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { postBonus } from './money.js';
 
 const WRITERS_PER_KIND = 3;
 const WRITE_COUNT_BEFORE_FAULT = 60;
@@ -29,7 +29,7 @@ export async function writeThroughFault(server, driver, causeFault) {
   }
 
   async function writeBonus() {
-    return (await postBonus(server, driver, 100)).id;
+    return (await postEntry(server, driver, { amount: 100 })).id;
   }
 
   async function repeatWrite(write) {
