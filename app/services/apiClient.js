@@ -2,6 +2,7 @@ import { Refusal } from '@flagfall/rules/refusals.js';
 import axios from 'axios';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+const STATUSES_WITH_BODY = [200, 201];
 
 function toRefusal({ response }) {
   const { code, ...details } = response?.data?.error ?? {};
@@ -12,7 +13,7 @@ function toRefusal({ response }) {
 
 /** A proxy's own page or a truncated body must not pass for an acknowledgement. */
 function readBody({ data, status, headers }) {
-  const isJsonExpected = status !== 204 && !headers['content-disposition'];
+  const isJsonExpected = STATUSES_WITH_BODY.includes(status) && !headers['content-disposition'];
   if (isJsonExpected && typeof data === 'string') throw new Refusal('no_connection');
   return data;
 }
