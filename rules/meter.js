@@ -2,7 +2,8 @@ import { getDropOff, toRoundedKm } from './geo.js';
 import { parsePing } from './pings.js';
 import { MINUTE_MS, toEpochMs } from './time.js';
 import { collapseStationaryDrift } from './track/drift.js';
-import { dropDisplacedEndpoints, dropDisplacedRuns, dropSpikes } from './track/excursions.js';
+import { dropDisplacedEndpoints, replaceDroppedEndpoints } from './track/endpoints.js';
+import { dropDisplacedRuns, dropSpikes } from './track/excursions.js';
 import { getHop, getTrackLengthM } from './track/hops.js';
 import { dropDuplicateFixes, dropFrozenFixes, dropInaccurateFixes } from './track/quality.js';
 import { dropUnreachableFixes } from './track/reachability.js';
@@ -13,16 +14,13 @@ const MIN_GAP_MS = MINUTE_MS;
 const MAX_ESTIMATED_DURATION_FACTOR = 2;
 
 // Each check takes time-ordered fixes and returns those that pass it.
-const FIX_CHECKS = [
+const QUALITY_CHECKS = [
   dropDuplicateFixes,
   dropInaccurateFixes,
   dropFrozenFixes,
   dropOversampledFixes,
-  dropSpikes,
-  dropUnreachableFixes,
-  dropDisplacedRuns,
-  dropDisplacedEndpoints,
 ];
+const MOTION_CHECKS = [dropSpikes, dropUnreachableFixes, dropDisplacedRuns, dropDisplacedEndpoints];
 
 function parseFixes(pings) {
   return pings
@@ -31,9 +29,17 @@ function parseFixes(pings) {
     .sort((first, second) => first.timeMs - second.timeMs);
 }
 
+function applyChecks(checks, fixes) {
+  return checks.reduce((keptFixes, applyCheck) => applyCheck(keptFixes), fixes);
+}
+
 function measureFixes(fixes) {
-  const validFixes = FIX_CHECKS.reduce((keptFixes, applyCheck) => applyCheck(keptFixes), fixes);
-  const pathFixes = dropCloseFixes(collapseStationaryDrift(validFixes));
+  const usableFixes = applyChecks(QUALITY_CHECKS, fixes);
+  const validFixes = applyChecks(MOTION_CHECKS, usableFixes);
+  const movingFixes = collapseStationaryDrift(validFixes);
+  const pathFixes = dropCloseFixes(
+    replaceDroppedEndpoints(movingFixes, { usableFixes, validFixes }),
+  );
   const path = pathFixes.map(({ lat, lng }) => ({ lat, lng }));
   return { distanceKm: toRoundedKm(getTrackLengthM(pathFixes)), path, validFixes };
 }

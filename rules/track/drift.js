@@ -1,15 +1,16 @@
 import {
   getHop,
   getTrackLengthM,
+  interpolateFix,
   isReversal,
   isSamePosition,
   listHops,
-  wrapLongitude,
 } from './hops.js';
 
 // The position of a standing car keeps reversing direction, and that of a moving car does not,
 // however slow it is. Drift is found that way because the reported speed can be missing or stuck.
 
+const MAX_WALK_RADIUS_M = 60;
 const MAX_DRIFT_RADIUS_M = 80;
 // Noise stays within about this multiple of its typical size.
 const NOISE_BOUND_FACTOR = 3;
@@ -31,12 +32,14 @@ function listReversals(fixes) {
   return reversals;
 }
 
-function addToCentroid(centroid, fix, fixCount) {
-  return {
-    ...centroid,
-    lat: centroid.lat + (fix.lat - centroid.lat) / fixCount,
-    lng: wrapLongitude(centroid.lng + wrapLongitude(fix.lng - centroid.lng) / fixCount),
-  };
+function getNoiseRadiusM(typicalSizeM) {
+  return Math.min(NOISE_BOUND_FACTOR * typicalSizeM, MAX_DRIFT_RADIUS_M);
+}
+
+/** Drift is independent jitter, or a random walk, which spreads with the root of its step count. */
+function getDriftRadiusM(stepM, fixCount) {
+  const walkRadiusM = Math.min(getNoiseRadiusM(stepM * Math.sqrt(fixCount)), MAX_WALK_RADIUS_M);
+  return Math.max(getNoiseRadiusM(stepM), walkRadiusM);
 }
 
 /** Returns `cluster` grown up to `reversal`, or null if a fix on the way is too far for drift. */
@@ -47,17 +50,11 @@ function extendCluster(fixes, cluster, reversal) {
   let { centroid } = cluster;
   for (let index = cluster.endIndex; index <= reversal.index; index++) {
     const fixCount = index - startIndex + 1;
-    // A random walk spreads with the square root of its step count.
-    const spreadM = (totalStepM / reversalCount) * Math.sqrt(fixCount);
-    if (!isWithinSpread(centroid, fixes[index], spreadM)) return null;
-    centroid = addToCentroid(centroid, fixes[index], fixCount);
+    const radiusM = getDriftRadiusM(totalStepM / reversalCount, fixCount);
+    if (getHop(centroid, fixes[index]).distanceM > radiusM) return null;
+    centroid = interpolateFix(centroid, fixes[index], 1 / fixCount);
   }
   return { startIndex, endIndex: reversal.index + 1, centroid, reversalCount, totalStepM };
-}
-
-function isWithinSpread(centroid, fix, spreadM) {
-  const radiusM = Math.min(NOISE_BOUND_FACTOR * spreadM, MAX_DRIFT_RADIUS_M);
-  return getHop(centroid, fix).distanceM <= radiusM;
 }
 
 /** Groups nearby reversals. A cluster covers the fixes from `startIndex` to before `endIndex`. */
@@ -94,19 +91,20 @@ function getMeanDistanceM(centroid, fixes) {
 /** Replaces each cluster of drift, and the adjacent fixes within its spread, with its centroid. */
 export function collapseStationaryDrift(allFixes) {
   const fixes = dropRepeatedPositions(allFixes);
-  const segments = [];
+  const pathFixes = [];
   let nextIndex = 0;
   for (const cluster of listClusters(fixes)) {
     let { startIndex, endIndex } = cluster;
     const clusterFixes = fixes.slice(startIndex, endIndex);
     if (endIndex <= nextIndex || !isDrift(clusterFixes)) continue;
 
-    const spreadM = getMeanDistanceM(cluster.centroid, clusterFixes);
-    const isNearby = (fix) => isWithinSpread(cluster.centroid, fix, spreadM);
+    const radiusM = getNoiseRadiusM(getMeanDistanceM(cluster.centroid, clusterFixes));
+    const isNearby = (fix) => getHop(cluster.centroid, fix).distanceM <= radiusM;
     while (startIndex > nextIndex && isNearby(fixes[startIndex - 1])) startIndex--;
     while (endIndex < fixes.length && isNearby(fixes[endIndex])) endIndex++;
-    segments.push(fixes.slice(nextIndex, startIndex), [cluster.centroid]);
+    for (let index = nextIndex; index < startIndex; index++) pathFixes.push(fixes[index]);
+    pathFixes.push(cluster.centroid);
     nextIndex = endIndex;
   }
-  return [...segments, fixes.slice(nextIndex)].flat();
+  return pathFixes.concat(fixes.slice(nextIndex));
 }

@@ -6,14 +6,11 @@ import { getResidual, listJumps } from './jumps.js';
 
 // Dropping a longer run would lose more real distance than its jumps add.
 const MAX_RUN_DURATION_MS = 60 * SECOND_MS;
-const MAX_ENDPOINT_RUN_DURATION_MS = 12 * SECOND_MS;
+// A hop between two scattered fixes can look normal by chance, so a group may skip one hop.
+const MAX_JUMP_SPACING = 2;
 // These two bound the work for each jump.
 const MAX_RUN_LENGTH = 60;
 const MAX_PENDING_JUMP_COUNT = 3;
-
-function getDurationMs(fixes) {
-  return fixes.at(-1).timeMs - fixes[0].timeMs;
-}
 
 /** Returns the fixes from the start of the first jump to the end of the last. */
 function listSpannedFixes(fixes, jumps) {
@@ -25,7 +22,7 @@ function isExcursion(fixes, jumps) {
   const excessM = jumps.reduce((totalM, jump) => totalM + jump.excessM, 0);
   if (jumps.length < 2 || excessM <= POSITION_TOLERANCE_M) return false;
   const spannedFixes = listSpannedFixes(fixes, jumps);
-  if (getDurationMs(spannedFixes.slice(1, -1)) > MAX_RUN_DURATION_MS) return false;
+  if (spannedFixes.at(-2).timeMs - spannedFixes[1].timeMs > MAX_RUN_DURATION_MS) return false;
   const progressM = getHop(spannedFixes[0], spannedFixes.at(-1)).distanceM;
   return getTrackLengthM(spannedFixes) - progressM > excessM / 2;
 }
@@ -36,10 +33,11 @@ function dropExcursions(fixes, jumpGroups) {
   return fixes.filter((_, index) => !isDropped[index]);
 }
 
-function groupAdjacentJumps(jumps) {
+function groupNearbyJumps(jumps) {
   const jumpGroups = [];
   for (const jump of jumps) {
-    if (jumpGroups.at(-1)?.at(-1).index === jump.index - 1) jumpGroups.at(-1).push(jump);
+    const group = jumpGroups.at(-1);
+    if (group && jump.index - group.at(-1).index <= MAX_JUMP_SPACING) group.push(jump);
     else jumpGroups.push([jump]);
   }
   return jumpGroups;
@@ -47,7 +45,7 @@ function groupAdjacentJumps(jumps) {
 
 /** Drops a fix, or several scattered fixes in a row, with a jump on both sides. */
 export function dropSpikes(fixes) {
-  const jumpGroups = groupAdjacentJumps(listJumps(fixes));
+  const jumpGroups = groupNearbyJumps(listJumps(fixes));
   const spikes = jumpGroups.filter((jumps) => isExcursion(fixes, jumps));
   return dropExcursions(fixes, spikes);
 }
@@ -68,26 +66,4 @@ export function dropDisplacedRuns(fixes) {
     pendingJumps = entry ? [] : [jump, ...pendingJumps].slice(0, MAX_PENDING_JUMP_COUNT);
   }
   return dropExcursions(fixes, jumpPairs);
-}
-
-function isDisplacedEndpoint(runFixes, jump, innerJump) {
-  // A run that is followed by more jumps is a fast start on winding streets.
-  const isIsolated = !innerJump || Math.abs(innerJump.index - jump.index) > 1;
-  return (
-    jump.excessM > POSITION_TOLERANCE_M &&
-    (runFixes.length === 1 ||
-      (isIsolated && getDurationMs(runFixes) <= MAX_ENDPOINT_RUN_DURATION_MS))
-  );
-}
-
-/** Drops the few fixes before the first jump or after the last one, which have no jump back. */
-export function dropDisplacedEndpoints(fixes) {
-  const jumps = listJumps(fixes);
-  if (jumps.length === 0 || fixes.length < 3) return fixes;
-  const head = fixes.slice(0, jumps[0].index + 1);
-  const tail = fixes.slice(jumps.at(-1).index + 1);
-  return fixes.slice(
-    isDisplacedEndpoint(head, jumps[0], jumps[1]) ? head.length : 0,
-    isDisplacedEndpoint(tail, jumps.at(-1), jumps.at(-2)) ? -tail.length : fixes.length,
-  );
 }

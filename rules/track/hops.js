@@ -1,10 +1,13 @@
 import { createRuler } from '../geo.js';
+import { TRIP_PING_INTERVAL_MS } from '../pings.js';
 import { SECOND_MS } from '../time.js';
 
 // A fix is a parsed ping. A hop is the displacement from one fix to another, and its duration.
 
 /** The error that a good fix can have. */
 export const POSITION_TOLERANCE_M = 20;
+/** The ping at Start has the time of the tap, and the position of the last fix before it. */
+export const MAX_START_FIX_AGE_S = TRIP_PING_INTERVAL_MS / SECOND_MS;
 
 // A turn of more than about 105 degrees, so that a right-angle corner is not a reversal.
 const MAX_REVERSAL_COSINE = -0.25;
@@ -30,12 +33,21 @@ function getScale(lat) {
   return scale;
 }
 
-export function wrapLongitude(lng) {
+function wrapLongitude(lng) {
   return Math.abs(lng) > 180 ? lng - Math.sign(lng) * 360 : lng;
 }
 
 export function isSamePosition(first, second) {
   return first.lat === second.lat && first.lng === second.lng;
+}
+
+/** Returns the position and time at `ratio` along the line from `from` (0) through `to` (1). */
+export function interpolateFix(from, to, ratio) {
+  return {
+    lat: from.lat + (to.lat - from.lat) * ratio,
+    lng: wrapLongitude(from.lng + wrapLongitude(to.lng - from.lng) * ratio),
+    timeMs: from.timeMs + (to.timeMs - from.timeMs) * ratio,
+  };
 }
 
 export function createHop(eastM, northM, durationS) {
