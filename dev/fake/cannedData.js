@@ -9,9 +9,9 @@ import { getPassengerReply } from '../simulation/passenger.js';
 import { addEntry, addNotification, addPayout, createDriver } from './drivers.js';
 import { addMessage, addTripEntries, createTrip, quoteBooking } from './trips.js';
 
-// More than one page of history.
-const PAST_TRIP_COUNT = 40;
+const HISTORY_MS = 42 * DAY_MS;
 const PAST_TRIP_INTERVAL_MS = 7 * HOUR_MS;
+const TRIPS_PER_PAYOUT = 24;
 
 const random = seedrandom('flagfall');
 const QUOTES = ['online', 'cash', 'online', 'online', 'cash'].map((paymentMethod) =>
@@ -31,7 +31,12 @@ function addPastTrip(driver, index) {
   const bookedMs = Date.now() - HOUR_MS - index * PAST_TRIP_INTERVAL_MS;
   const getTime = (elapsedMin) => toIsoString(bookedMs + elapsedMin * MINUTE_MS);
   const trip = createTrip(QUOTES[index % QUOTES.length], getTime(0));
-  Object.assign(trip, { driverId: driver.id, acceptedAt: getTime(0), arrivedAt: getTime(4) });
+  Object.assign(trip, {
+    driverId: driver.id,
+    passengerPhone: null,
+    acceptedAt: getTime(0),
+    arrivedAt: getTime(4),
+  });
   driver.trips.unshift(trip);
   addMessage(trip, { sender: 'driver', body: 'On my way', sentAt: getTime(1) });
   addMessage(trip, {
@@ -73,9 +78,9 @@ function addWorkHistory(driver) {
       accountRef: '•••• 4821',
     },
   });
-  for (let index = PAST_TRIP_COUNT - 1; index >= 0; index--) {
+  for (let index = HISTORY_MS / PAST_TRIP_INTERVAL_MS - 1; index >= 0; index--) {
     addPastTrip(driver, index);
-    if (index === PAST_TRIP_COUNT / 2) {
+    if (index > 0 && index % TRIPS_PER_PAYOUT === 0) {
       addPayout(driver, { id: randomUUID(), requestedAt: driver.trips[0].completedAt }).state =
         'paid';
     }
@@ -106,7 +111,7 @@ function approveDriver(driver) {
 
 /** Returns a driver for each of the test logins. */
 export function createCannedDrivers() {
-  const createdAt = toIsoString(Date.now() - 14 * DAY_MS);
+  const createdAt = toIsoString(Date.now() - HISTORY_MS - DAY_MS);
   const drivers = Object.fromEntries(
     Object.entries(LOGINS).map(([name, login]) => [
       name,

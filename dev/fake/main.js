@@ -1,13 +1,11 @@
 import 'dotenv/config';
 import { startBrowserBundler } from '../bundler.js';
+import { runDevCommand } from '../devCommand.js';
 import { requireFreePort } from '../ports.js';
 import { LOGINS } from '../seed/network.js';
 import { startFakeStack } from './fakeStack.js';
 
-// The bundler stops on this process's 'exit' event, which an unhandled signal skips.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));
-
-try {
+await runDevCommand(async () => {
   const gatewayPort = await requireFreePort('DEV_PORT', 3000);
   console.log('Building the app. The first run takes about a minute.');
   const bundler = await startBrowserBundler();
@@ -23,7 +21,4 @@ Flagfall is running on the in-memory API fake. Press Ctrl-C to stop it and disca
 
   Sign in as ${email} with the password ${password}. The panel lists the other logins.
 `);
-} catch (error) {
-  console.error(error.message);
-  process.exit(1);
-}
+});

@@ -68,6 +68,7 @@ export function addMessage(trip, { id = randomUUID(), ...fields }) {
 export function updateTrip({ socket, drivers }, trip, changes) {
   const wasActive = isTripActive(trip);
   Object.assign(trip, changes, { version: trip.version + 1 });
+  if (!isTripActive(trip)) trip.passengerPhone = null;
   socket.sendFrame(trip.driverId, 'trip.updated', trip);
   if (wasActive && !isTripActive(trip)) {
     const driver = requireRecord(drivers, trip.driverId);

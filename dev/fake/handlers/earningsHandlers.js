@@ -1,5 +1,5 @@
 import { toMinorUnits } from '@flagfall/rules/money.js';
-import { getPayoutRefusal } from '@flagfall/rules/payouts.js';
+import { getPayoutRefusal, maskAccountRef } from '@flagfall/rules/payouts.js';
 import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from '@flagfall/rules/time.js';
 import { toLocalDate } from '@flagfall/server/cities/calendar.js';
 import { getPeriod } from '@flagfall/server/earnings/periods.js';
@@ -33,8 +33,10 @@ function getPayoutState(driver) {
 function getEarnings(context, { driver, query, now }) {
   const period = getPeriod(query, new Date(now), FAKE_CITY);
   const entries = driver.entries
-    .map((entry) => ({ ...entry, date: toLocalDate(entry.createdAt, FAKE_CITY) }))
-    .filter(({ date }) => period.dates.includes(date));
+    .filter(
+      ({ createdAt }) => new Date(createdAt) >= period.start && new Date(createdAt) < period.end,
+    )
+    .map((entry) => ({ ...entry, date: toLocalDate(entry.createdAt, FAKE_CITY) }));
   const totals = sumEntries(entries);
   const onlineMs = totals.tripCount * ONLINE_MS_PER_TRIP;
   const earningsPerHour = onlineMs ? Math.round((totals.earnings * HOUR_MS) / onlineMs) : null;
@@ -71,7 +73,7 @@ export const EARNINGS_HANDLERS = {
     driver.payoutMethod = {
       ...method,
       driverId: driver.id,
-      accountRef: `•••• ${accountRef.slice(-4)}`,
+      accountRef: maskAccountRef(accountRef),
     };
     return { payoutMethod: driver.payoutMethod };
   },

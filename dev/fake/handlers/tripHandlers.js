@@ -4,7 +4,7 @@ import { Refusal } from '@flagfall/rules/refusals.js';
 import { TRIP_ACTION_SCHEMAS } from '@flagfall/rules/schemas/trips.js';
 import {
   applyTripAction,
-  isActionAllowed,
+  findRefusalCode,
   MAX_PIN_ATTEMPTS,
   PIN_LOCK_MS,
 } from '@flagfall/rules/stages.js';
@@ -31,15 +31,16 @@ function requirePin(context, trip, pin, now) {
 function performAction(context, { driver, params, body, now }, type) {
   const trip = requireRecord(driver.trips, params.id);
   if (trip.actionIds.has(body.actionId)) return { trip };
-  if (!isActionAllowed(trip, type))
-    throw new Refusal(trip.status === 'cancelled' ? 'trip_cancelled' : 'wrong_stage');
+  const action = { ...body, type };
+  const refusalCode = findRefusalCode(trip, action);
+  if (refusalCode) throw new Refusal(refusalCode);
   if (type === 'start') requirePin(context, trip, body.pin, now);
   if (type === 'report-problem') {
     const flag = { id: randomUUID(), tripId: trip.id, reason: 'problem', note: body.note };
     trip.flags.push({ ...flag, createdAt: now, answer: null, answeredAt: null });
   }
   trip.actionIds.add(body.actionId);
-  const { path, ...changes } = applyTripAction(trip, { ...body, type }, driver.pings);
+  const { path, ...changes } = applyTripAction(trip, action, driver.pings);
   if (path) changes.track = path.map(toCoordinate);
   return { trip: updateTrip(context, trip, changes) };
 }
