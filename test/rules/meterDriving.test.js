@@ -5,7 +5,11 @@ import { MINUTE_MS } from '@flagfall/rules/time.js';
 import seedrandom from 'seedrandom';
 import { generateDrive } from '../../bench/meter/drives.js';
 import { FAULTS, removeMeasurements } from '../../bench/meter/faults.js';
-import { createGaussianJitter, NOISE_MODELS } from '../../bench/meter/noise.js';
+import {
+  createGaussianJitter,
+  createUniformJitter,
+  NOISE_MODELS,
+} from '../../bench/meter/noise.js';
 import {
   addNoise,
   assertDistance,
@@ -127,6 +131,11 @@ for (const [modelName, createNoise] of Object.entries(NOISE_MODELS)) {
 test('jitter on pings every second adds under 1.5%', () => {
   const pings = createCorneringTrack({ corners: [[4000, 0]], speedKmh: 30, intervalS: 1 });
   assertDistance(addNoise(pings, createGaussianJitter(seedrandom(1), 2)), 4, 0.06);
+});
+
+test('a crawl with jitter on pings every second is not taken for drift', () => {
+  const pings = createCorneringTrack({ corners: [[1000, 0]], speedKmh: 5, intervalS: 1 });
+  assertDistance(addNoise(pings, createUniformJitter(seedrandom(1), 3)), 1, 0.02);
 });
 
 test('a Start ping that repeats a fix up to 5 s old is kept at highway speed', () => {
