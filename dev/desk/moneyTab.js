@@ -51,15 +51,19 @@ function renderRating({ id, passengerName, finalFare, ratingByPassenger }) {
 
 function renderBalance({ id, fullName, balance }) {
   const bonus = { type: 'bonus', amount: BONUS_AMOUNT, note: 'Thank you for driving' };
-  const postBonus = () =>
+  const repayment = { type: 'adjustment', amount: -balance, note: 'Commission repaid' };
+  const postEntry = (entry) =>
     sendRequest('POST', `/dispatch/drivers/${id}/entries`, {
-      ...bonus,
+      ...entry,
       reference: crypto.randomUUID(),
     });
   return html`
     <div class="row" key=${id}>
       <span class="grow">${fullName} · ${formatAmount(balance)}</span>
-      <${ActionButton} action=${postBonus}>Add a ${formatAmount(BONUS_AMOUNT)} bonus<//>
+      ${balance < 0 && html`<${ActionButton} action=${() => postEntry(repayment)}>Record repayment<//>`}
+      <${ActionButton} action=${() => postEntry(bonus)}
+        >Add a ${formatAmount(BONUS_AMOUNT)} bonus<//
+      >
     </div>
   `;
 }

@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { formatDate, formatDayHeading } from '@flagfall/app/format/dates.js';
 import { CITY, LOGINS } from '@flagfall/dev/seed/network.js';
 import { addLocalDays, toLocalDate } from '@flagfall/server/cities/calendar.js';
-import { postEntry } from '../support/money.js';
+import { requestPayout } from '@flagfall/server/payouts/payouts.js';
+import { postEntry, setPayoutState } from '../support/money.js';
 import { expect, test } from './support/fixtures.js';
 import { chooseOption, findSeededDriver } from './support/profileActions.js';
 
@@ -67,9 +69,12 @@ test('a trip’s detail shows a reported problem, and then its answer', async ({
 });
 
 test('each alert in the inbox opens what it is about', async ({ app, page, stack }) => {
+  const { trips } = await stack.dispatchApi.get('/dispatch/trips?status=completed');
   const headingsByAlert = [
     [/\$7 bonus/, 'Balance'],
+    [/Payout sent/, 'Payouts'],
     [/rated your trip/, 'Trip'],
+    [new RegExp(`Ride offer.*${trips[0].pickupAddress}`), 'Trip'],
     [/Driving licence needs another try/, 'Documents'],
   ];
   const driver = await findSeededDriver(stack, LOGINS.experienced);
@@ -77,6 +82,8 @@ test('each alert in the inbox opens what it is about', async ({ app, page, stack
   const licence = documents.find(({ type }) => type === 'licence');
   await app.getButton(/^Notifications/).click();
   await postEntry(stack, driver, { amount: 700 });
+  const payout = await requestPayout(stack.server.context, driver.id, randomUUID());
+  await setPayoutState(stack, payout, 'paid');
   await stack.dispatchApi.patch(`/dispatch/documents/${licence.id}`, {
     state: 'rejected',
     rejectReason: 'Blurred.',
