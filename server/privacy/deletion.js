@@ -20,7 +20,9 @@ export function requestDeletion(context, driverId) {
 export function anonymizeDeletedDrivers(context) {
   const lockBatch = (tx) => lockDriversToAnonymize(tx.db, addMs(tx.now, -BALANCE_GRACE_PERIOD_MS));
   return runInBatches(context, lockBatch, async (tx, driver) => {
+    await deletePersonalWebhooks(tx.db, driver.id);
     await erasePersonalData(tx.db, driver.id, tx.now);
+    // pg-boss requeues a failed job as a new row, which a concurrent delete does not see.
     await deletePersonalWebhooks(tx.db, driver.id);
   });
 }

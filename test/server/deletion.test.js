@@ -31,11 +31,9 @@ import {
 } from '../support/trips.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-// Webhook jobs are stored only when a receiver is configured.
-const webhookReceiver = createServer((request, response) => response.end()).listen(
-  0,
-  LOOPBACK_HOST,
-);
+// A failing receiver keeps the webhook jobs in the database.
+const webhookReceiver = createServer((request, response) => response.writeHead(503).end());
+webhookReceiver.listen(0, LOOPBACK_HOST);
 await once(webhookReceiver, 'listening');
 const server = await startSharedTestServer({
   settings: {
