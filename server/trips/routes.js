@@ -26,7 +26,8 @@ const actionRoutes = Object.entries(TRIP_ACTION_SCHEMAS).map(([type, bodySchema]
   method: 'post',
   path: `/trips/:id/${type}`,
   summary: ACTION_SUMMARIES[type],
-  access: 'driver',
+  // A suspended driver has no active trip, but may hold queued actions that dispatch must review.
+  access: 'account',
   params: idParamsSchema,
   body: bodySchema,
   response: z.object({ trip: tripSchema }),

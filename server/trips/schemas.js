@@ -59,7 +59,12 @@ export const tripSchema = tripSummarySchema.extend({
   track: coordinatesSchema.nullable(),
   rates: ratesSchema,
   currencyDecimals: z.int(),
-  meteredFare: z.int().nullable().describe('The unbooked fare of a trip driven but cancelled'),
+  meteredFare: z
+    .int()
+    .nullable()
+    .describe(
+      'The unbooked fare of a trip driven on after it was cancelled, or completed by dispatch',
+    ),
   isEstimated: z.boolean(),
   isReportedUnpaid: z.boolean(),
   wrongPinCount: z.int(),

@@ -94,6 +94,17 @@ test('suspension completes a trip in progress at the fare so far', async () => {
   assert.equal((await getDispatchView(server, ride.trip)).trip.finalFare, 21_000);
 });
 
+test('a Complete that a suspended driver had queued flags the trip', async () => {
+  const ride = await createStartedRide(server);
+  await driveStandardTrack(server, ride);
+  await suspendDriver(ride);
+  server.clock.advance(5 * MINUTE_MS);
+
+  await assert.rejects(performAction(server, ride, 'complete'), { message: /will review/ });
+
+  assert.deepEqual(await listOpenFlagReasons(ride), ['late_stage']);
+});
+
 test('suspension cancels a trip that has not started, and ends the shift', async () => {
   const ride = await createArrivedRide(server);
 
