@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/theme.js';
 import { useSessionState } from '../context/SessionContext.js';
+import { useIsFirstOpenDialog } from '../hooks/useIsFirstOpenDialog.js';
 import { Button } from './Button.js';
 import { Column } from './Layout.js';
 import { Panel } from './Panel.js';
@@ -22,6 +23,7 @@ export function Dialog({
   const isMotionReduced = useReducedMotion();
   // A modal would cover the offer sheet.
   const hasOffer = useSessionState((state) => Boolean(state.offer));
+  const isFirstOpen = useIsFirstOpenDialog(isOpen);
   const footer = (
     <>
       {actions}
@@ -34,7 +36,7 @@ export function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      visible={isOpen && !hasOffer}
+      visible={isFirstOpen && !hasOffer}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >

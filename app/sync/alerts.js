@@ -9,6 +9,7 @@ import { toEpochMs } from '@flagfall/rules/time.js';
 export function startAlerts({ store, clock, events, platform, showNotice, signal }) {
   const { alerts, appState } = platform;
   const alertedIds = new Set();
+  let ringingOffer = null;
 
   function claimAlert({ id, kind }) {
     const isFirst = !alertedIds.has(id);
@@ -23,21 +24,32 @@ export function startAlerts({ store, clock, events, platform, showNotice, signal
     if (alert.kind !== 'message') showNotice(`${alert.title}. ${alert.body}`, 'neutral');
   }
 
-  function ringForOffer(offer) {
-    const alert = { id: offer.id, kind: 'offer', refId: offer.id };
-    if (!claimAlert(alert)) return;
-    if (appState.isActive()) return alerts.startRinging();
+  function showOfferNotification(offer) {
     alerts.showNotification({
-      ...alert,
+      id: offer.id,
+      kind: 'offer',
+      refId: offer.id,
       title: `New ride · ${formatMoney(offer.estFare, store.getState().city)}`,
       body: offer.pickupAddress,
       timeoutMs: toEpochMs(offer.expiresAt) - clock.now(),
     });
   }
 
+  function ringForOffer(offer) {
+    if (!claimAlert({ id: offer.id, kind: 'offer' })) return;
+    if (!appState.isActive()) return showOfferNotification(offer);
+    ringingOffer = offer;
+    alerts.startRinging();
+  }
+
+  function stopRinging() {
+    ringingOffer = null;
+    alerts.stopRinging();
+  }
+
   function handleOfferChange(offer, previousOffer) {
     if (previousOffer) {
-      alerts.stopRinging();
+      stopRinging();
       alerts.cancelNotification(previousOffer.id);
     }
     if (offer) ringForOffer(offer);
@@ -60,8 +72,15 @@ export function startAlerts({ store, clock, events, platform, showNotice, signal
       body,
     });
   });
+  // The app's own sound is paused in the background, so a notification takes over.
+  const unsubscribeFromAppState = appState.subscribe((isActive) => {
+    if (isActive || !ringingOffer) return;
+    showOfferNotification(ringingOffer);
+    stopRinging();
+  });
   signal.addEventListener('abort', () => {
-    alerts.stopRinging();
+    unsubscribeFromAppState();
+    stopRinging();
     alerts.cancelAllNotifications();
   });
 }

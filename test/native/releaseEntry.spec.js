@@ -12,6 +12,7 @@ import {
   launchHeadless,
   renderRootComponent,
   runLocationTask,
+  setAppState,
   storeSession,
 } from './support/releaseEntry.js';
 import { createAssignedTrip, createOffer, createSnapshot, START } from './support/snapshots.js';
@@ -60,6 +61,14 @@ describe('a launch in the foreground', () => {
     await launchApp();
     await receiveOffer();
     expect(createAudioPlayer.mock.results[0].value.play).toHaveBeenCalled();
+  });
+
+  test('turns a ringing offer into a notification when the app goes to the background', async () => {
+    await storeSession(createSnapshot());
+    await launchHeadless();
+    await receiveOffer();
+    await setAppState('background');
+    expect(displayNotification).toHaveBeenCalledWith(expect.objectContaining({ id: 'offer-1' }));
   });
 });
 

@@ -6,7 +6,7 @@ import { usePermission } from '../../hooks/usePermission.js';
 
 const LOCATION_WARNINGS = {
   whileInUse: 'Offers stop when the app is closed. Set location to “Always”.',
-  denied: 'Location is off for Flagfall, so you won’t get offers.',
+  denied: 'Precise location is off for Flagfall, so you won’t get offers.',
   undetermined: 'Flagfall needs your location to send you offers.',
 };
 

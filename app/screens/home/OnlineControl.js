@@ -78,7 +78,7 @@ export function OnlineControl() {
         <Banner
           tone="bad"
           icon="location"
-          message="You can’t go online without location. Allow it in Settings."
+          message="You can’t go online without location. Allow precise location in Settings."
           actionTitle="Settings"
           onAction={links.openSettings}
         />

@@ -2,7 +2,7 @@ import { afterEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render } from '@testing-library/react-native';
 import { defineTask } from 'expo-task-manager';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, AppState } from 'react-native';
 import '../../../app/index.js';
 import { serveResponses } from './nativeNetwork.js';
 
@@ -66,4 +66,10 @@ export async function runLocationTask({ lat, lng }) {
   const coords = { latitude: lat, longitude: lng, heading: 90, speed: 10, accuracy: 5 };
   const data = { locations: [{ coords, timestamp: Date.now() }] };
   await act(() => Promise.all([executeTask({ data }), jest.advanceTimersByTimeAsync(100)]));
+}
+
+export async function setAppState(state) {
+  AppState.currentState = state;
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  await advanceTime();
 }
