@@ -4,7 +4,7 @@ import { IconCircle } from './IconCircle.js';
 import { Column, Row } from './Layout.js';
 import { Text } from './Text.js';
 
-function Stop({ icon, label, detail, address, hasConnector }) {
+function Stop({ icon, label, detail, address, hasConnector, isExpanded }) {
   return (
     <Row style={styles.stop}>
       <Column isCentered gap={2}>
@@ -15,7 +15,7 @@ function Stop({ icon, label, detail, address, hasConnector }) {
         <Text variant="overline" color="muted">
           {detail ? `${label} · ${detail}` : label}
         </Text>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={isExpanded ? undefined : 2}>
           {address}
         </Text>
       </Column>
@@ -23,7 +23,7 @@ function Stop({ icon, label, detail, address, hasConnector }) {
   );
 }
 
-export function TripStops({ trip, pickupDetail, dropDetail }) {
+export function TripStops({ trip, pickupDetail, dropDetail, isExpanded }) {
   return (
     <View>
       <Stop
@@ -31,9 +31,16 @@ export function TripStops({ trip, pickupDetail, dropDetail }) {
         label="Pickup"
         detail={pickupDetail}
         address={trip.pickupAddress}
+        isExpanded={isExpanded}
         hasConnector
       />
-      <Stop icon="location" label="Drop-off" detail={dropDetail} address={trip.dropAddress} />
+      <Stop
+        icon="location"
+        label="Drop-off"
+        detail={dropDetail}
+        address={trip.dropAddress}
+        isExpanded={isExpanded}
+      />
     </View>
   );
 }

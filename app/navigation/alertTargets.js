@@ -4,10 +4,10 @@ const HOME_ROUTE = ['Main', { screen: 'Tabs', params: { screen: 'Home' } }, { po
 
 async function findOfferRoute({ api, store, showNotice }, offerId) {
   if (store.getState().offer?.id === offerId) return HOME_ROUTE;
-  const { offer } = await api.get(`/offers/${offerId}`).catch(() => ({}));
+  const { offer, error } = await api.get(`/offers/${offerId}`).catch((error) => ({ error }));
   if (offer?.response === 'pending') return HOME_ROUTE;
   if (offer?.response === 'accepted') return ['TripDetail', { tripId: offer.tripId }];
-  showNotice(new Refusal('ride_unavailable').message);
+  showNotice((error?.isTransient ? error : new Refusal('ride_unavailable')).message);
   return null;
 }
 

@@ -40,7 +40,7 @@ export function createRuntime(platform) {
         files.deleteKeptFiles(),
       ]);
     }
-    store.setState({ session: null, signOutReason });
+    store.setState({ session: null, signOutReason, notice: null });
     cleanup = Promise.allSettled([
       cleanup,
       session.storage.removeValues(keepsOutbox ? 'cache/' : ''),

@@ -22,7 +22,7 @@ export function FormScreen({ form, title, submitTitle = 'Save', children }) {
   return (
     <Screen
       header={<ScreenHeader title={title} />}
-      footer={isDirty && <SubmitButton form={form} title={submitTitle} />}
+      footer={<SubmitButton form={form} title={submitTitle} />}
     >
       {children}
       <Dialog

@@ -28,7 +28,7 @@ export function TripTimeline({ trip }) {
         </Text>
         {badge && <Badge {...badge} />}
       </Row>
-      <TripStops trip={trip} />
+      <TripStops trip={trip} isExpanded />
       <Divider />
       <Row isSpread gap={8} style={styles.stages}>
         {stages.map(({ label, time }) => (
