@@ -1,23 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
 import { EmptyState } from '../components/EmptyState.js';
 import { Spinner } from '../components/QueryState.js';
 import { Screen } from '../components/Screen.js';
-import { useSession } from '../context/SessionContext.js';
-import { useDelayedFlag } from '../hooks/useDelayedFlag.js';
-import { REQUEST_TIMEOUT_MS } from '../services/apiClient.js';
+import { useSession, useSessionState } from '../context/SessionContext.js';
+import { getErrorMessage } from '../format/errors.js';
 
 /** Shown while a signed-in phone has no copy of the driver's state yet. */
 export function LoadingScreen() {
-  const { refreshState } = useSession();
-  const isOverdue = useDelayedFlag(true, REQUEST_TIMEOUT_MS);
+  const retry = useMutation({ mutationFn: useSession().refreshState });
+  const refreshError = useSessionState((state) => state.refreshError);
   return (
     <Screen>
-      {isOverdue ? (
+      {refreshError && !retry.isPending ? (
         <EmptyState
           icon="cloud-offline-outline"
           title="We couldn’t load your account"
-          message="Check your signal. We’ll keep trying."
+          message={getErrorMessage(refreshError)}
           actionTitle="Retry"
-          onAction={refreshState}
+          onAction={retry.mutate}
         />
       ) : (
         <Spinner />

@@ -4,8 +4,18 @@ import axios from 'axios';
 export const REQUEST_TIMEOUT_MS = 15_000;
 const STATUSES_WITH_BODY = [200, 201];
 
+/** A refused download's JSON body arrives as bytes, like the file that was requested. */
+function readErrorBody(response) {
+  if (response?.config.responseType !== 'arraybuffer') return response?.data;
+  try {
+    return JSON.parse(new TextDecoder().decode(response.data));
+  } catch {
+    return null;
+  }
+}
+
 function toRefusal({ response }) {
-  const { code, ...details } = response?.data?.error ?? {};
+  const { code, ...details } = readErrorBody(response)?.error ?? {};
   // A response without our error body comes from a proxy or a captive portal, so it is retryable.
   if (!code || !details.message) return new Refusal('no_connection');
   return new Refusal(code, { ...details, status: response.status });

@@ -8,7 +8,7 @@ const RETRY_DELAY_MS = 5000;
  * attempt, keeps retrying in the background, and never rejects.
  */
 export function createRefresher(session) {
-  const { api, clock, driverState, outbox, events, platform, signal } = session;
+  const { api, clock, driverState, outbox, events, platform, signal, store } = session;
   let mergedTrackTripId = null;
   let retryTimer;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
@@ -57,9 +57,13 @@ export function createRefresher(session) {
 
   const refreshState = createCoalescedRunner(async () => {
     clearTimeout(retryTimer);
-    await fetchSnapshot().catch(() => {
+    try {
+      await fetchSnapshot();
+      store.setState({ refreshError: null });
+    } catch (refreshError) {
+      store.setState({ refreshError });
       if (!signal.aborted) retryTimer = setTimeout(refreshState, RETRY_DELAY_MS);
-    });
+    }
   });
 
   for (const type of ['connected', 'disconnected', 'state.changed', 'notification.new']) {

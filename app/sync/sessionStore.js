@@ -9,6 +9,7 @@ const INITIAL_STATE = {
   city: null,
   isSmsEnabled: false,
   unreadNotificationCount: 0,
+  refreshError: null,
 
   // The server's trip and shift, with the queued actions applied.
   trip: null,

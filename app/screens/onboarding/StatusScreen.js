@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { StoredDocuments } from '../../components/documents/StoredDocuments.js';
 import { Row } from '../../components/Layout.js';
@@ -7,7 +8,7 @@ import { Logo } from '../../components/Logo.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
 import { UnconfirmedContacts } from '../../components/UnconfirmedContacts.js';
-import { useCity, useDriver, useSession } from '../../context/SessionContext.js';
+import { useCity, useDriver, useSession, useSessionState } from '../../context/SessionContext.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { SignOutDialog } from '../profile/SignOutDialog.js';
@@ -18,6 +19,9 @@ export function StatusScreen({ navigation }) {
   const { supportPhone } = useCity();
   const links = useLinks();
   const isInReview = useDriver().status === 'pending_review';
+  const isOutOfDate = useSessionState(
+    (state) => Boolean(state.refreshError) && state.connection !== 'disconnected',
+  );
   const signOutDialog = useDisclosure();
   useFocusEffect(
     useCallback(() => {
@@ -40,6 +44,9 @@ export function StatusScreen({ navigation }) {
   );
   return (
     <Screen header={header} footer={footer} onRefresh={refreshState}>
+      {isOutOfDate && (
+        <Banner message="This may be out of date." actionTitle="Retry" onAction={refreshState} />
+      )}
       <StatusSummary />
       <StoredDocuments />
       {isInReview ? (
