@@ -1,3 +1,5 @@
+import { watchSessions } from './sessionWatcher.js';
+
 /** A PushChannel with no push service behind it: it delivers the socket's own notifications. */
 export function createLocalPushChannel() {
   let messageHandler = null;
@@ -7,9 +9,8 @@ export function createLocalPushChannel() {
     unregister: async () => (messageHandler = null),
 
     followRuntime(runtime) {
-      runtime.store.subscribe(({ session }, previousState) => {
-        if (session === previousState.session) return;
-        session?.events.on('notification.new', (notification) => {
+      watchSessions(runtime, (session) => {
+        session.events.on('notification.new', (notification) => {
           // The app re-emits each push message under the same event type.
           if (!notification.isPushed) messageHandler?.({ ...notification, isPushed: true });
         });

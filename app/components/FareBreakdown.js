@@ -55,6 +55,12 @@ export function FareBreakdown({ trip }) {
           GPS was missing for most of this trip, so the fare is estimated. Dispatch will check it.
         </Text>
       )}
+      {trip.meteredFare !== null && (
+        <Text variant="caption" color="muted">
+          Dispatch ended this trip before you did. Your meter read{' '}
+          {formatMoney(trip.meteredFare, city)}, and dispatch will review the difference.
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,6 +1,8 @@
 import '@expo/metro-runtime';
 import { startApp } from '@flagfall/app/startApp.js';
+import { watchSessions } from '../sessionWatcher.js';
 import { browserPlatform } from './browserPlatform.js';
+import { followUnsyncedStarts } from './standIns/car.js';
 import { emulatePhoneFrame } from './standIns/phoneFrame.js';
 
 const MIN_DESK_WIDTH = 900;
@@ -9,5 +11,7 @@ if (window.top === window && window.innerWidth >= MIN_DESK_WIDTH) {
   window.location.replace('/desk/');
 } else {
   emulatePhoneFrame();
-  browserPlatform.pushChannel.followRuntime(startApp(browserPlatform));
+  const runtime = startApp(browserPlatform);
+  browserPlatform.pushChannel.followRuntime(runtime);
+  watchSessions(runtime, followUnsyncedStarts);
 }

@@ -66,6 +66,10 @@ export async function startGateway({
     updateDevice(request.body);
     response.json(device);
   });
+  app.put('/dev/car/destination', (request, response) => {
+    car.driveTo(request.body);
+    response.json({});
+  });
   app.use('/dev', controlRouter);
   app.use(appHandler);
 

@@ -10,7 +10,16 @@ export async function readDevice() {
   return lastKnownState;
 }
 
-export function updateDevice(changes) {
+function sendJson(method, path, body) {
   const headers = { 'Content-Type': 'application/json' };
-  return fetch('/dev/device', { method: 'PATCH', headers, body: JSON.stringify(changes) });
+  return fetch(path, { method, headers, body: JSON.stringify(body) });
+}
+
+export function updateDevice(changes) {
+  return sendJson('PATCH', '/dev/device', changes);
+}
+
+export function driveCarTo(destination) {
+  // The car stays parked if the browser itself is offline.
+  return sendJson('PUT', '/dev/car/destination', destination).catch(() => {});
 }

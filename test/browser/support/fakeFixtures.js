@@ -19,6 +19,7 @@ export const test = realServerTest.extend({
   async stack({}, use) {
     const stack = await startFakeStack({ appHandler: express.static(BUILD_DIRECTORY) });
     stack.gateway.updateDevice({ locationPermission: 'always' });
+    stack.car.setPace('paused');
     await use(stack);
     await stack.stop();
   },

@@ -18,6 +18,7 @@ export const test = baseTest.extend({
       appHandler: express.static(BUILD_DIRECTORY),
     });
     stack.gateway.updateDevice({ locationPermission: 'always' });
+    stack.car.setPace('paused');
     await use(stack);
     await stack.stop();
     await database.drop();
