@@ -135,6 +135,23 @@ test('a forgotten password is reset with the code that was just sent by SMS', as
   expect((await signInOnAnotherPhone(stack, { email, password })).driver.phone).toBe(phone);
 });
 
+test('the return key pressed twice signs in once', async ({ app, page }) => {
+  const heldRoutes = [];
+  await page.route('**/api/sessions', (route) => heldRoutes.push(route));
+  await app.open();
+  await app.getButton('Sign in').click();
+  await app.getField('Phone or email').fill(LOGINS.pending.email);
+  await app.getField('Password').fill(LOGINS.pending.password);
+
+  await app.getField('Password').press('Enter');
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await app.getField('Password').press('Enter');
+  await heldRoutes[0].continue();
+
+  await expect(app.getText('In review')).toBeVisible();
+  expect(heldRoutes).toHaveLength(1);
+});
+
 test('a 401 signs the driver out and says why', async ({ app, page, stack }) => {
   await app.signIn(LOGINS.newcomer);
 
