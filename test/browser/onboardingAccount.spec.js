@@ -4,8 +4,8 @@ import { takeCode } from '../support/accounts.js';
 import { createPdf } from '../support/documentFiles.js';
 import { expect, test } from './support/fixtures.js';
 import {
+  addFile,
   APPLICANT,
-  chooseFile,
   getDispatchProfile,
   getDocumentCard,
   openDocumentsStep,
@@ -16,36 +16,38 @@ function signInOnAnotherPhone(stack, { email, password }) {
   return createTokenClient(stack.apiUrl).post('/sessions', { identifier: email, password });
 }
 
-/** Opens the desk's review queue, and returns a function that presses a button of the applicant. */
-async function openReviewDesk(context, stack) {
-  const deskPage = await context.newPage();
+/** Presses a button of the applicant's review. The desk polls, so only a new tab is sure to be current. */
+async function pressOnDesk({ page, stack }, rowName, name) {
+  const deskPage = await page.context().newPage();
   await deskPage.goto(`${stack.gateway.url}/desk/`);
   await deskPage.getByRole('button', { name: 'Review', exact: true }).click();
   const applicant = deskPage.getByRole('region', { name: APPLICANT.fullName });
-  return (rowName, name) =>
-    applicant.getByRole('group', { name: rowName }).getByRole('button', { name }).click();
+  const [response] = await Promise.all([
+    deskPage.waitForResponse((other) => other.request().method() === 'PATCH'),
+    applicant.getByRole('group', { name: rowName }).getByRole('button', { name }).click(),
+  ]);
+  expect(response.status()).toBe(200);
+  await deskPage.close();
 }
 
 test('a stranger registers, passes review, signs in by code and goes online', async ({
   app,
-  context,
   page,
   stack,
 }) => {
-  const pressOnDesk = await openReviewDesk(context, stack);
   const enterMailedCode = async () =>
     app.getField('One-time code').fill(await takeCode(stack, APPLICANT.email));
 
   await test.step('register with the camera and a file', async () => {
     await openDocumentsStep(app);
     await takePhoto(app, 'licence');
-    await chooseFile(app, 'registration', createPdf(), 'application/pdf');
+    await addFile(app, 'registration', createPdf(), 'application/pdf');
     await takePhoto(app, 'photo');
     await app.getButton('Submit for review').click();
   });
 
   await test.step('upload a rejected document again', async () => {
-    await pressOnDesk('licence', 'Reject');
+    await pressOnDesk(app, 'licence', 'Reject');
     await expect(getDocumentCard(app, 'licence')).toContainText('The photo is blurred.');
     await app.getButton('Upload again').click();
     await takePhoto(app, 'licence');
@@ -61,9 +63,10 @@ test('a stranger registers, passes review, signs in by code and goes online', as
   });
 
   await test.step('reach Home on approval', async () => {
-    for (const type of ['licence', 'registration', 'photo']) await pressOnDesk(type, 'Approve');
+    for (const type of ['licence', 'registration', 'photo'])
+      await pressOnDesk(app, type, 'Approve');
     await expect(app.getText('3 of 3 approved')).toBeVisible();
-    await pressOnDesk('Status', 'Approved');
+    await pressOnDesk(app, 'Status', 'Approved');
     await expect(app.onlineSwitch).toBeEnabled();
   });
 

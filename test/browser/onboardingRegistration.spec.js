@@ -4,6 +4,7 @@ import { DOCUMENT_TYPES, MAX_DOCUMENT_BYTES } from '@flagfall/rules/documents.js
 import { createImage, createPdf, truncateFile } from '../support/documentFiles.js';
 import { expect, test } from './support/fixtures.js';
 import {
+  addFile,
   chooseFile,
   chooseSampleDocuments,
   completeStep,
@@ -100,10 +101,11 @@ test('a refusal returns to its field, and stays until the value changes', async 
   await app.getButton('Submit for review').click();
 
   await expect(app.getField('Phone')).toBeFocused();
-  await app.getField('Full name').fill('Ana Sosa');
   await expect(page.getByRole('alert')).toContainText('This phone number already has an account');
   await expect(app.getButton('Next')).toBeDisabled();
-  await completeStep(app, { Phone: PERSONAL_FIELDS.Phone });
+  await app.getField('Phone').fill(PERSONAL_FIELDS.Phone);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await app.getButton('Next').click();
   await expectFieldValues(app, VEHICLE_FIELDS);
 });
 
@@ -136,9 +138,9 @@ test('an unusable file is refused on its row, with the cause', async ({ app }) =
   }
 
   // Only the server can tell that a PDF is truncated.
-  await chooseFile(app, 'licence', truncateFile(createPdf()), 'application/pdf');
-  await chooseFile(app, 'registration', SAMPLE_DOCUMENTS.registration);
-  await chooseFile(app, 'photo', SAMPLE_DOCUMENTS.photo);
+  await addFile(app, 'licence', truncateFile(createPdf()), 'application/pdf');
+  await addFile(app, 'registration', SAMPLE_DOCUMENTS.registration);
+  await addFile(app, 'photo', SAMPLE_DOCUMENTS.photo);
   await app.getButton('Submit for review').click();
   await expect(alert).toContainText('cut off');
 });

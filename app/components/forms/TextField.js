@@ -7,7 +7,7 @@ import { TextInput } from './TextInput.js';
 
 /**
  * The input for the field `name` of `form`. The return key focuses `nextName`, or else submits.
- * A value of `completeLength` characters is validated without waiting for the field to blur.
+ * It validates on blur, and on each edit once it shows an error or has `completeLength` characters.
  */
 export function TextField({
   form,
@@ -26,7 +26,7 @@ export function TextField({
 
   function handleChange(text) {
     onChange(text);
-    if (text.length >= completeLength) form.trigger(name);
+    if (fieldState.invalid || text.length >= completeLength) form.trigger(name);
   }
 
   function handleBlur() {
