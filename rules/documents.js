@@ -6,3 +6,13 @@ export const DOCUMENT_NAMES = {
 };
 export const MAX_DOCUMENT_BYTES = 10 * 1024 * 1024;
 export const EXPIRY_WARNING_DAYS = [30, 7, 1];
+
+// A JPEG is scaled down as it is decoded, but a PNG may need all of its pixels in memory.
+// The limits admit a 108-megapixel photo and an A4 scan at 600 dpi.
+export const MAX_MEGAPIXELS = { 'image/jpeg': 110, 'image/png': 40 };
+export const DAMAGED_FILE_MESSAGE =
+  'That file is damaged or cut off. Choose it again, or take a photo.';
+
+export function describePixelLimit(maxMegapixels) {
+  return `That image has too many pixels. The limit is ${maxMegapixels} megapixels.`;
+}

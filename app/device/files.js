@@ -14,6 +14,7 @@ export function getPrivateDirectory() {
 export const files = {
   pickFile,
   getFileSize: async (uri) => new File(uri).size,
+  readBytes: (uri) => new File(uri).bytes(),
 
   /** Also deletes the temporary original, which would stay in the cache after sign-out. */
   shrinkImage: (uri) => shrinkImage(uri).finally(() => new File(uri).delete()),

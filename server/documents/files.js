@@ -1,15 +1,16 @@
-import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
+import {
+  DAMAGED_FILE_MESSAGE,
+  describePixelLimit,
+  DOCUMENT_NAMES,
+  MAX_MEGAPIXELS,
+} from '@flagfall/rules/documents.js';
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 
-// A JPEG is scaled down as it is decoded, but a PNG may need all of its pixels in memory.
-// The limits admit a 108-megapixel photo and an A4 scan at 600 dpi.
-const MAX_MEGAPIXELS = { 'image/jpeg': 110, 'image/png': 40 };
 const MAX_STORED_SIZE_PX = 3000;
 const THUMBNAIL_SIZE_PX = 240;
 const PDF_TRAILER_SEARCH_BYTES = 2048;
-const DAMAGED_FILE_MESSAGE = 'That file is damaged or cut off. Choose it again, or take a photo.';
 
 function createFileRefusal(type, message) {
   return createFieldRefusal('invalid_file', type, message);
@@ -30,8 +31,10 @@ async function normalizeImage(type, buffer, maxMegapixels) {
     return { content, thumbnail };
   } catch (error) {
     const isOverPixelLimit = error.message.includes('pixel limit');
-    const tooLargeMessage = `That image has too many pixels. The limit is ${maxMegapixels} megapixels.`;
-    throw createFileRefusal(type, isOverPixelLimit ? tooLargeMessage : DAMAGED_FILE_MESSAGE);
+    throw createFileRefusal(
+      type,
+      isOverPixelLimit ? describePixelLimit(maxMegapixels) : DAMAGED_FILE_MESSAGE,
+    );
   }
 }
 

@@ -1,7 +1,12 @@
 import { CITY, LOGINS } from '@flagfall/dev/seed/network.js';
 import { SAMPLE_DOCUMENTS } from '@flagfall/dev/seed/sampleDocuments.js';
 import { DOCUMENT_TYPES, MAX_DOCUMENT_BYTES } from '@flagfall/rules/documents.js';
-import { createImage, createPdf, truncateFile } from '../support/documentFiles.js';
+import {
+  createImage,
+  createJpegWithClaimedSize,
+  createPdf,
+  truncateFile,
+} from '../support/documentFiles.js';
 import { expect, test } from './support/fixtures.js';
 import {
   addFile,
@@ -128,6 +133,8 @@ test('an unusable file is refused on its row, with the cause', async ({ app }) =
   const unusableFiles = [
     [Buffer.alloc(0), 'image/jpeg', 'is empty'],
     [Buffer.from('plain text'), 'image/jpeg', 'JPEG, PNG or PDF'],
+    [truncateFile(SAMPLE_DOCUMENTS.licence), 'image/jpeg', 'cut off'],
+    [await createJpegWithClaimedSize(60_000), 'image/jpeg', 'too many pixels'],
     [createPdf(MAX_DOCUMENT_BYTES + 1), 'application/pdf', 'over 10 MB'],
   ];
   await openDocumentsStep(app);

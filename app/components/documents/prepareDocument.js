@@ -1,5 +1,11 @@
-import { MAX_DOCUMENT_BYTES } from '@flagfall/rules/documents.js';
+import {
+  DAMAGED_FILE_MESSAGE,
+  describePixelLimit,
+  MAX_DOCUMENT_BYTES,
+  MAX_MEGAPIXELS,
+} from '@flagfall/rules/documents.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
+import { inspectImage } from './imageStructure.js';
 
 const PDF_MIME_TYPE = 'application/pdf';
 
@@ -7,7 +13,18 @@ export function getAcceptedMimeTypes(type) {
   return type === 'photo' ? ['image/*'] : ['image/*', PDF_MIME_TYPE];
 }
 
+/** A decoder fills in the rest of a truncated image, so the server would see an intact one. */
+function requireDecodableImage({ mimeType, pixelCount, isComplete }) {
+  if (!isComplete) throw new Refusal('invalid_file', { message: DAMAGED_FILE_MESSAGE });
+  const maxMegapixels = MAX_MEGAPIXELS[mimeType];
+  if (pixelCount > maxMegapixels * 1e6) {
+    throw new Refusal('invalid_file', { message: describePixelLimit(maxMegapixels) });
+  }
+}
+
 async function convertToJpeg(files, type, uri) {
+  const structure = inspectImage(await files.readBytes(uri));
+  if (structure) requireDecodableImage(structure);
   try {
     return await files.shrinkImage(uri);
   } catch {

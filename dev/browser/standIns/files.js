@@ -10,6 +10,7 @@ export const files = {
   pickFile,
   shrinkImage,
   getFileSize: async (uri) => (await readBlob(uri)).size,
+  readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
   toUploadPart: async ({ uri, name, mimeType }) =>
     new File([await readBlob(uri)], name, { type: mimeType }),
 
