@@ -1,5 +1,5 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { areDocumentsValid } from '../documents/validity.js';
 import { lockDriver, updateOnlineState } from '../drivers/queries.js';
 import { closeDriverOffer } from '../offers/closing.js';

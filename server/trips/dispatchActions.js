@@ -1,7 +1,7 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
 import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { addToRatingTotals } from '../drivers/queries.js';
 import { listTripFlags } from '../flags/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';

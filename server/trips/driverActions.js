@@ -1,7 +1,7 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { applyTripAction, clampToPreviousStage, findRefusalCode } from '@flagfall/rules/stages.js';
 import { addMs, SECOND_MS } from '@flagfall/rules/time.js';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { flagTrip } from '../flags/flags.js';
 import { requireOwnTrip, toDriverTrip } from './driverTrips.js';
 import { settleLateAction } from './lateActions.js';

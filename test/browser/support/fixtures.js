@@ -28,6 +28,8 @@ export const test = baseTest.extend({
   async app({ stack, page }, use) {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    // Playwright intercepts file choosers only some time after a listener is added, so one stays on.
+    page.on('filechooser', () => {});
     await use(new DriverApp(page, stack));
     expect(pageErrors).toEqual([]);
   },

@@ -8,7 +8,7 @@ export default async function setUpBrowserTests() {
   process.env.FLAGFALL_TEMPLATE_DATABASE = template.name;
   try {
     await Promise.all([
-      runExpo('dev/browser', ['export', '--platform', 'web']),
+      runExpo('dev/browser', ['export', '--platform', 'web', '--no-minify']),
       seedDatabase(template.url),
     ]);
   } catch (error) {
