@@ -10,8 +10,14 @@ rowTypes.setTypeParser(builtins.NUMERIC, Number);
 rowTypes.setTypeParser(builtins.DATE, String);
 rowTypes.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
+const keysByColumnName = new Map();
+
 function toCamelCase(columnName) {
-  return columnName.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
+  if (!keysByColumnName.has(columnName)) {
+    const key = columnName.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
+    keysByColumnName.set(columnName, key);
+  }
+  return keysByColumnName.get(columnName);
 }
 
 /** Converts a pg result in array row mode to objects with camelCase keys. */

@@ -6,7 +6,7 @@ import { createMultipartParser } from './multipart.js';
 const parseJson = express.json({ limit: '256kb' });
 
 function parseRequest(route, request) {
-  const input = { ...request.caller, files: request.files };
+  const input = { files: request.files, ...request.caller };
   for (const part of ['params', 'query', 'body']) {
     if (route[part]) input[part] = parseInput(route[part], request[part] ?? {});
   }
