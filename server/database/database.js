@@ -86,10 +86,16 @@ export function openDatabase(databaseUrl, logger) {
 
   function runTransaction(work) {
     return withClient(async (query) => {
+      // NOTIFY takes effect on commit anyway, so sending both together saves a round trip.
+      const notifyCommands = [];
+      function notifyOnCommit(channel, payload) {
+        notifyCommands.push(`notify ${pg.escapeIdentifier(channel)}, ${pg.escapeLiteral(payload)}`);
+      }
+
       await query('begin');
       try {
-        const result = await work(createQueryMethods(query));
-        await query('commit');
+        const result = await work({ ...createQueryMethods(query), notifyOnCommit });
+        await query([...notifyCommands, 'commit'].join('; '));
         return result;
       } catch (error) {
         // A broken client is destroyed on release, which also rolls back.

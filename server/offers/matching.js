@@ -14,7 +14,7 @@ import { insertOffer, listPendingTripOffers, lockNearestAvailableDriver } from '
 // The search widens in steps, so that a dense city center sorts only the closest drivers.
 const SEARCH_RADII_M = [250, 750, 2500, 7000];
 const MAX_PENDING_OFFERS = 3;
-const NEXT_DRIVER_DELAY_MS = 5 * SECOND_MS;
+export const NEXT_DRIVER_DELAY_MS = 5 * SECOND_MS;
 const SEARCH_RETRY_DELAY_MS = SECOND_MS;
 const MATCHING_TIMEOUT_MS = 3 * MINUTE_MS;
 
@@ -47,8 +47,10 @@ export async function matchTrip(tx, trip) {
   const pendingOffers = await listPendingTripOffers(tx.db, trip.id);
   const isOffered =
     pendingOffers.length < MAX_PENDING_OFFERS && (await offerToNearestDriver(tx, trip));
-  const delayMs = isOffered ? NEXT_DRIVER_DELAY_MS : SEARCH_RETRY_DELAY_MS;
-  await updateNextMatchTime(tx.db, trip.id, addMs(tx.now, delayMs));
+  const nextMatchAt = addMs(tx.now, isOffered ? NEXT_DRIVER_DELAY_MS : SEARCH_RETRY_DELAY_MS);
+  if (nextMatchAt.toISOString() !== trip.nextMatchAt) {
+    await updateNextMatchTime(tx.db, trip.id, nextMatchAt);
+  }
 }
 
 export function matchDueTrips(context) {

@@ -1,5 +1,3 @@
-import sql from 'sql-template-tag';
-
 export const EVENT_CHANNEL = 'driver_events';
 
 /**
@@ -7,6 +5,5 @@ export const EVENT_CHANNEL = 'driver_events';
  * because NOTIFY is limited to 8,000 bytes; eventFrames.js loads the rest.
  */
 export async function publishEvent(tx, driverId, type, id = null) {
-  const payload = JSON.stringify({ driverId, type, id });
-  await tx.db.execute(sql`select pg_notify(${EVENT_CHANNEL}, ${payload})`);
+  tx.db.notifyOnCommit(EVENT_CHANNEL, JSON.stringify({ driverId, type, id }));
 }

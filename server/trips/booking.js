@@ -17,10 +17,11 @@ import {
   positionSchema,
 } from '@flagfall/rules/schemas/fields.js';
 import { PIN_LENGTH } from '@flagfall/rules/stages.js';
+import { addMs } from '@flagfall/rules/time.js';
 import * as z from 'zod';
 import { generateDigits } from '../accounts/codes.js';
 import { requireCity } from '../cities/cities.js';
-import { matchTrip } from '../offers/matching.js';
+import { matchTrip, NEXT_DRIVER_DELAY_MS } from '../offers/matching.js';
 import { findTripByReference, insertTrip } from './queries.js';
 import { getRoute } from './routing.js';
 import { paymentMethodSchema } from './schemas.js';
@@ -99,6 +100,8 @@ export async function bookTrip(context, booking) {
       estFare: calculateFare({ ...route, rates, currencyDecimals }).total,
       pin: generateDigits(PIN_LENGTH),
       requestedAt: tx.now,
+      // The first offer usually succeeds, and matchTrip then has no need to rewrite the row.
+      nextMatchAt: addMs(tx.now, NEXT_DRIVER_DELAY_MS),
     });
     if (!trip) return findTripByReference(tx.db, booking.reference);
     await matchTrip(tx, trip);

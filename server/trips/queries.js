@@ -48,7 +48,7 @@ export function insertTrip(db, trip) {
             ${trip.pickupAddress}, ${trip.pickupLat}, ${trip.pickupLng}, ${trip.dropAddress},
             ${trip.dropLat}, ${trip.dropLng}, ${trip.route}, ${trip.pin}, ${trip.rates},
             ${trip.currencyDecimals}, ${trip.estFare}, ${trip.paymentMethod}, ${trip.requestedAt},
-            ${trip.requestedAt})
+            ${trip.nextMatchAt})
     on conflict (reference) do nothing returning *`);
 }
 
