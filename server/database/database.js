@@ -8,9 +8,9 @@ const POOL_SIZE = 10;
 // SQLSTATE classes: connection failure, rollback, insufficient resources, operator intervention.
 // 0A000 means that a migration has changed the columns of a statement prepared on this connection.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|0A000)/;
-// JIT compilation takes longer than any of these queries. The default page cost, which models a
-// spinning disk, makes the planner sort a driver's whole history to return one page.
-const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
+// JIT compilation and parallel workers take longer to start than these queries take to run. The
+// default page cost models a spinning disk, and favours sorting a whole history over an index scan.
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0 -c random_page_cost=1.1';
 
 export class DatabaseUnavailableError extends Error {
   constructor(cause) {

@@ -1,10 +1,10 @@
 import sql from 'sql-template-tag';
 import { queryPage } from '../database/pagination.js';
 
-const SELECT_ENTRIES = sql`
-  select earning_entries.*, pickup_address, drop_address
-  from earning_entries
+const ENTRIES_WITH_ADDRESSES = sql`
+  earning_entries
   left join (select id as trip_id, pickup_address, drop_address from trips) as trip using (trip_id)`;
+const SELECT_ENTRIES = sql`select * from ${ENTRIES_WITH_ADDRESSES}`;
 
 /** Inserts {type, amount} `lines` that share the other columns. A trigger updates the balance. */
 export function insertEntries(
@@ -35,7 +35,8 @@ export function listEntries(db, driverId, page) {
 
 export function listEntriesInRange(db, driverId, { start, end }) {
   return db.queryRows(sql`
-    ${SELECT_ENTRIES}
+    select created_at, type, amount, note, pickup_address, drop_address
+    from ${ENTRIES_WITH_ADDRESSES}
     where driver_id = ${driverId} and created_at >= ${start} and created_at < ${end}
     order by created_at, sequence`);
 }
