@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createContext } from './context.js';
 import { migrateDatabase } from './database/migrate.js';
 import { verifyDataKey } from './dataKey.js';
 import { createHttpApp } from './http/createHttpApp.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { startSocketServer } from './realtime/socketServer.js';
 import { routes } from './routes.js';
 import { periodicTasks } from './tasks/periodicTasks.js';
@@ -45,7 +45,7 @@ export async function startServer(dependencies) {
   const context = await createContext(dependencies);
   await verifyDataKey(context);
 
-  const httpServer = createServer(HTTP_TIMEOUTS_MS, createHttpApp(context, routes));
+  const httpServer = createHttpServer(createHttpApp(context, routes), HTTP_TIMEOUTS_MS);
   const socketServer = await startSocketServer(context, httpServer);
   await startListening(httpServer, settings);
   const scheduler = startScheduler(context, periodicTasks);

@@ -6,8 +6,13 @@ import { findCity } from '../cities/queries.js';
 import { getPeriod } from './periods.js';
 import { getBalanceAt, listEntriesInRange } from './queries.js';
 
+function toAmountCell(amount, city) {
+  const value = (amount / toMinorUnits(1, city)).toFixed(city.currencyDecimals);
+  // A minus sign must not be escaped as a formula. Options on a cell are slow, so others have none.
+  return amount < 0 ? { value, escape_formulas: false } : value;
+}
+
 function toCsv(rows, city) {
-  const formatAmount = (amount) => (amount / toMinorUnits(1, city)).toFixed(city.currencyDecimals);
   return stringify(rows, {
     // Excel needs the BOM to read UTF-8.
     bom: true,
@@ -22,22 +27,27 @@ function toCsv(rows, city) {
       amount: `Amount (${city.currency})`,
       balance: `Balance (${city.currency})`,
     },
-    // Text must not run as a formula, but a negative amount must stay a number.
     escape_formulas: true,
-    cast: { number: (amount) => ({ value: formatAmount(amount), escape_formulas: false }) },
+    cast: { number: (amount) => toAmountCell(amount, city) },
   });
 }
 
 export async function getStatement({ db, clock }, driver, periodQuery) {
   const city = await findCity(db, driver.city);
   const period = getPeriod(periodQuery, clock.now(), city);
-  let balance = await getBalanceAt(db, driver.id, period.start);
+  const [openingBalance, entries] = await Promise.all([
+    getBalanceAt(db, driver.id, period.start),
+    listEntriesInRange(db, driver.id, period),
+  ]);
 
+  let balance = openingBalance;
   const rows = [{ time: period.startsOn, description: 'Opening balance', balance }];
-  for (const entry of await listEntriesInRange(db, driver.id, period)) {
-    balance += entry.amount;
+  for (const entry of entries) {
+    const { pickupAddress, dropAddress, note, amount } = entry;
+    balance += amount;
     const time = toLocalDateTime(entry.createdAt, city);
-    rows.push({ ...entry, time, description: describeEntry(entry), balance });
+    const description = describeEntry(entry);
+    rows.push({ time, description, pickupAddress, dropAddress, note, amount, balance });
   }
   rows.push({ time: period.endsOn, description: 'Closing balance', balance });
 

@@ -21,7 +21,6 @@ create table location_pings (
   accuracy_m double precision,
   primary key (driver_id, recorded_at)
 );
-create index location_pings_by_time on location_pings using brin (recorded_at);
 
 -- The newest position of each online driver. Every ping rewrites a row, so it is vacuumed early.
 create table driver_positions (

@@ -61,6 +61,12 @@ export async function erasePersonalData(db, driverId, now) {
   for (const statement of statements) await db.execute(statement);
 }
 
+export function listDriversWithPingsBefore(db, cutoff) {
+  return db.queryRows(sql`
+    select id from drivers
+    where (select min(recorded_at) from location_pings where driver_id = drivers.id) < ${cutoff}`);
+}
+
 /** Deletes the rows of `table` that match `condition`, in batches that stay under the timeout. */
 export async function deleteInBatches(db, table, condition) {
   let deletedCount;

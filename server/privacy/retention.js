@@ -1,13 +1,17 @@
 import { addMs, DAY_MS } from '@flagfall/rules/time.js';
 import sql from 'sql-template-tag';
-import { deleteInBatches } from './queries.js';
+import { deleteInBatches, listDriversWithPingsBefore } from './queries.js';
 
 const PING_RETENTION_MS = 30 * DAY_MS;
 
 export async function deleteExpiredData({ db, clock }) {
   const now = clock.now();
   const pingCutoff = addMs(now, -PING_RETENTION_MS);
-  await deleteInBatches(db, sql`location_pings`, sql`recorded_at < ${pingCutoff}`);
+  // One driver at a time uses the primary key. A scan of all pings would exceed the timeout.
+  for (const { id } of await listDriversWithPingsBefore(db, pingCutoff)) {
+    const isExpired = sql`driver_id = ${id} and recorded_at < ${pingCutoff}`;
+    await deleteInBatches(db, sql`location_pings`, isExpired);
+  }
   await deleteInBatches(db, sql`driver_positions`, sql`recorded_at < ${pingCutoff}`);
   await deleteInBatches(db, sql`one_time_codes`, sql`expires_at < ${now}`);
   // rate-limiter-flexible writes `expire` from the system clock.
