@@ -1,7 +1,7 @@
 // Amounts are integers in minor units. `city` supplies currencyDecimals and currencySymbol.
 
 const MINUS_SIGN = '\u2212';
-const NO_BREAK_SPACE = '\u00a0';
+export const NO_BREAK_SPACE = '\u00a0';
 
 export function toMinorUnits(majorUnits, { currencyDecimals }) {
   return Math.round(majorUnits * 10 ** currencyDecimals);

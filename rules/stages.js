@@ -35,13 +35,13 @@ export function getNoShowTime(trip) {
   return addMs(trip.arrivedAt, NO_SHOW_WAIT_MS);
 }
 
-export function canReportNoShow(trip, time) {
+function canReportNoShow(trip, time) {
   return trip.status === 'arrived' && toEpochMs(time) >= getNoShowTime(trip).getTime();
 }
 
 /** Returns `time` as an ISO string, moved forward to the previous stage's time if it is earlier. */
 export function clampToPreviousStage(trip, time) {
-  const previousTime = trip.completedAt ?? trip.startedAt ?? trip.arrivedAt ?? trip.acceptedAt;
+  const previousTime = trip.startedAt ?? trip.arrivedAt ?? trip.acceptedAt;
   return toIsoString(Math.max(toEpochMs(time), toEpochMs(previousTime)));
 }
 
@@ -101,8 +101,9 @@ export function isActionAllowed(trip, actionType) {
 /** Returns the code of the refusal that `action` gets on `trip`, PIN aside, or null. */
 export function findRefusalCode(trip, action) {
   const { type, at, reason } = action;
-  if (!isActionAllowed(trip, type))
+  if (!isActionAllowed(trip, type)) {
     return trip.status === 'cancelled' ? 'trip_cancelled' : 'wrong_stage';
+  }
   if (type === 'arrive' && !isAtPickup(trip, action)) return 'too_far_from_pickup';
   if (reason === NO_SHOW_REASON && !canReportNoShow(trip, at)) return 'no_show_too_early';
   return null;

@@ -14,7 +14,7 @@ export const MAX_MESSAGE_LENGTH = 500;
 export const problemReportSchema = z.object({
   note: createTextSchema(1000, 'Tell us what happened.'),
 });
-export const cancellationSchema = z.object({ reason: createLineSchema(200, 'Choose a reason.') });
+const cancellationSchema = z.object({ reason: createLineSchema(200, 'Choose a reason.') });
 
 const actionSchema = z.object({ actionId: idSchema, at: timestampSchema });
 

@@ -53,8 +53,9 @@ function getExcessM(fixes, hops, index) {
     .filter((fix) => fix.speedKmh > 0)
     .map((fix) => fix.speedKmh / KMH_PER_MPS);
   for (let hopIndex = index - NEARBY_HOP_COUNT; hopIndex <= index + NEARBY_HOP_COUNT; hopIndex++) {
-    if (hops[hopIndex] && !isJump(fixes, hops, hopIndex))
+    if (hops[hopIndex] && !isJump(fixes, hops, hopIndex)) {
       speedsMps.push(getSpeedMps(hops[hopIndex]));
+    }
   }
   const speedMps = speedsMps.length > 0 ? Math.max(...speedsMps) : UNKNOWN_SPEED_MPS;
   return hops[index].distanceM - (speedMps + SPEED_TOLERANCE_MPS) * hops[index].durationS;

@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { lockDriver } from '../drivers/queries.js';
+import { declineOfferOnLeaving } from '../offers/closing.js';
 import { publishEvent } from '../realtime/events.js';
 import { closeShift } from '../shifts/shifts.js';
 import { deleteSession, findDriverByTokenHash, insertSession } from './queries.js';
@@ -32,6 +33,7 @@ export async function openSession(tx, driverId) {
 
 export function signOut(context, driverId) {
   return context.runTransaction(async (tx) => {
+    await declineOfferOnLeaving(tx, driverId);
     await closeShift(tx, driverId);
     await endSession(tx, driverId);
   });

@@ -24,7 +24,7 @@ async function requireApprovedDocuments(tx, driverId) {
 async function stopDriverWork(tx, driverId) {
   const trip = await lockActiveTrip(tx.db, driverId);
   if (trip) await endTripForRestrictedDriver(tx, trip);
-  await closeShift(tx, driverId);
+  await closeShift(tx, driverId, { keepsAcceptingPings: Boolean(trip) });
 }
 
 export function setDriverStatus(context, driverId, { status, reason }) {
@@ -35,7 +35,7 @@ export function setDriverStatus(context, driverId, { status, reason }) {
     if (driver.status === 'deletion_requested') throw new Refusal('account_deleted');
 
     if (status === 'approved') await requireApprovedDocuments(tx, driverId);
-    else await stopDriverWork(tx, driverId);
+    else if (driver.onlineState !== 'offline') await stopDriverWork(tx, driverId);
 
     if (status !== driver.status) {
       const { title, body } = STATUS_NOTIFICATIONS[status];

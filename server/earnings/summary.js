@@ -5,6 +5,7 @@ import { sumOnlineMs } from '../shifts/queries.js';
 import { getPeriod } from './periods.js';
 import { sumEntriesByDay } from './queries.js';
 
+const MIN_ONLINE_MS_FOR_RATE = 15 * MINUTE_MS;
 const EMPTY_DAY = { tripCount: 0, fares: 0, commission: 0, bonuses: 0, earnings: 0 };
 
 function calculateTotals(days, onlineMs) {
@@ -13,7 +14,7 @@ function calculateTotals(days, onlineMs) {
     for (const key of Object.keys(totals)) totals[key] += day[key];
   }
   const earningsPerHour =
-    onlineMs < MINUTE_MS ? null : Math.round((totals.earnings * HOUR_MS) / onlineMs);
+    onlineMs < MIN_ONLINE_MS_FOR_RATE ? null : Math.round((totals.earnings * HOUR_MS) / onlineMs);
   return { ...totals, onlineMs, earningsPerHour };
 }
 

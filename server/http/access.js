@@ -1,8 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
+import { isDriverRestricted } from '@flagfall/rules/drivers.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { authenticateToken, hashToken } from '../accounts/sessions.js';
-
-const UNRESTRICTED_STATUSES = ['pending_review', 'approved'];
 
 export function getBearerToken(request) {
   const token = /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -37,7 +36,7 @@ export const ACCESS_CHECKS = {
 
   async driver(context, request) {
     const driver = await authenticateDriver(context, request);
-    if (!UNRESTRICTED_STATUSES.includes(driver.status)) throw new Refusal('account_restricted');
+    if (isDriverRestricted(driver)) throw new Refusal('account_restricted');
     return { driver };
   },
 

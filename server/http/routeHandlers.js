@@ -3,7 +3,8 @@ import express from 'express';
 import { ACCESS_CHECKS } from './access.js';
 import { createMultipartParser } from './multipart.js';
 
-const parseJson = express.json({ limit: '256kb' });
+// A body with another Content-Type would be ignored, and its fields would take their defaults.
+const parseJson = express.json({ limit: '256kb', type: () => true });
 
 function parseRequest(route, request) {
   const input = { files: request.files, ...request.caller };

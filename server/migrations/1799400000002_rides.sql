@@ -130,6 +130,8 @@ create index trips_cancelled_history on trips (driver_id, ended_at, id) where st
 create index trips_awaiting_cash on trips (driver_id, ended_at)
   where status = 'completed' and payment_method = 'cash' and payment_state = 'pending'
     and not is_reported_unpaid;
+create index trips_unassigned_unerased on trips (ended_at)
+  where driver_id is null and passenger_name is not null and ended_at is not null;
 create index trips_by_request on trips (requested_at, id);
 create index trips_by_status on trips (status, requested_at, id) where status <> 'completed';
 -- Only dispatch's list states this predicate, so no plan uses this index in place of trips_history.

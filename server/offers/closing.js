@@ -1,6 +1,7 @@
 import { lockDriver } from '../drivers/queries.js';
 import { publishEvent } from '../realtime/events.js';
 import { runInBatches } from '../tasks/batches.js';
+import { markDueForMatching } from '../trips/queries.js';
 import { listPendingTripOffers, lockOverdueOffers, updatePendingOffer } from './queries.js';
 
 export function isOfferOverdue(offer, now) {
@@ -15,6 +16,12 @@ export async function closeDriverOffer(tx, driverId, response, filters = {}) {
     await publishEvent(tx, driverId, 'offer.expired', offer.id);
   }
   return offer;
+}
+
+/** Leaving with an offer open counts as a decline, and the trip goes to the next driver. */
+export async function declineOfferOnLeaving(tx, driverId, filters) {
+  const offer = await closeDriverOffer(tx, driverId, 'declined', filters);
+  if (offer) await markDueForMatching(tx.db, offer.tripId, tx.now);
 }
 
 export async function withdrawTripOffers(tx, tripId) {

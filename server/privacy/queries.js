@@ -11,6 +11,11 @@ const TABLES_ERASED_BY_DRIVER = [
   'driver_positions',
 ];
 
+const ERASED_TRIP_COLUMNS = sql`
+  passenger_name = null, passenger_phone = null, pickup_address = null, pickup_lat = null,
+  pickup_lng = null, drop_address = null, drop_lat = null, drop_lng = null, route = null,
+  track = null, cancel_reason = null`;
+
 export function markDeletionRequested(db, driverId, requestedAt) {
   return db.queryRow(sql`
     update drivers
@@ -19,14 +24,19 @@ export function markDeletionRequested(db, driverId, requestedAt) {
 }
 
 /** Locks one deleted driver with no pending payout, and a zero balance or an expired grace period. */
-export function lockDriversToAnonymize(db, graceCutoff) {
-  return db.queryRows(sql`
+export async function lockDriversToAnonymize(db, graceCutoff) {
+  const dueDriverId = sql`
     select id from drivers
     where status = 'deletion_requested' and anonymized_at is null
       and (balance = 0 or deletion_requested_at <= ${graceCutoff})
       and not exists (
         select from payouts where driver_id = drivers.id and state in ('requested', 'processing'))
-    limit 1 for no key update skip locked`);
+    order by id limit 1`;
+  // The trips come first, to keep the lock order.
+  await db.execute(sql`
+    select from trips where driver_id = (${dueDriverId}) and ended_at is not null
+    order by id for no key update`);
+  return db.queryRows(sql`${dueDriverId} for no key update`);
 }
 
 export async function erasePersonalData(db, driverId, now) {
@@ -44,11 +54,7 @@ export async function erasePersonalData(db, driverId, now) {
     sql`delete from trip_actions where trip_id in ${tripIds}`,
     sql`update trip_flags set note = null, answer = null, answered_at = coalesce(answered_at, ${now})
         where trip_id in ${tripIds}`,
-    sql`update trips set
-          passenger_name = null, passenger_phone = null, pickup_address = null, pickup_lat = null,
-          pickup_lng = null, drop_address = null, drop_lat = null, drop_lng = null, route = null,
-          track = null, cancel_reason = null
-        where ${isOwnTrip}`,
+    sql`update trips set ${ERASED_TRIP_COLUMNS} where ${isOwnTrip}`,
     sql`update earning_entries set note = null where driver_id = ${driverId} and note is not null`,
     sql`update payouts set holder_name = null, encrypted_account_ref = null, masked_account_ref = null
         where driver_id = ${driverId}`,
@@ -59,6 +65,13 @@ export async function erasePersonalData(db, driverId, now) {
         where id = ${driverId}`,
   ];
   for (const statement of statements) await db.execute(statement);
+}
+
+/** No driver's deletion reaches a booking that nobody accepted. */
+export function eraseUnassignedTrips(db, cutoff) {
+  return db.execute(sql`
+    update trips set ${ERASED_TRIP_COLUMNS}
+    where driver_id is null and passenger_name is not null and ended_at < ${cutoff}`);
 }
 
 export function listDriversWithPingsBefore(db, cutoff) {

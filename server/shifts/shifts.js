@@ -2,7 +2,7 @@ import { Refusal } from '@flagfall/rules/refusals.js';
 import { min } from 'date-fns/min';
 import { areDocumentsValid } from '../documents/validity.js';
 import { lockDriver, updateOnlineState } from '../drivers/queries.js';
-import { closeDriverOffer } from '../offers/closing.js';
+import { closeDriverOffer, declineOfferOnLeaving } from '../offers/closing.js';
 import { deleteDriverPosition } from '../pings/queries.js';
 import { publishEvent } from '../realtime/events.js';
 import { endOpenShift, findOpenShift, insertShift, updateLastRide } from './queries.js';
@@ -41,8 +41,7 @@ export function goOffline(context, driverId, { shiftId, at }) {
     await lockDriver(tx.db, driverId);
     const openShift = await findOpenShift(tx.db, driverId);
     if (shiftId && openShift && openShift.id !== shiftId) return openShift;
-    // Otherwise going offline would dodge an offer without lowering the acceptance rate.
-    await closeDriverOffer(tx, driverId, 'declined', { sentBefore: at });
+    await declineOfferOnLeaving(tx, driverId, { sentBefore: at });
     return closeShift(tx, driverId, { endedAt: min([tx.now, at ?? tx.now]) });
   });
 }
@@ -59,9 +58,8 @@ export function setLastRide(context, driverId, { shiftId, isLastRide }) {
 }
 
 /** Makes the driver available after a trip, or ends the shift if the trip was the last ride. */
-export async function releaseDriver(tx, { driverId, status, cancelledBy, endedAt }) {
+export async function releaseDriver(tx, { driverId, endedAt }, { isDriverAction }) {
   await updateOnlineState(tx.db, driverId, 'online');
   const { isLastRide } = await findOpenShift(tx.db, driverId);
-  const keepsAcceptingPings = status === 'cancelled' && cancelledBy !== 'driver';
-  if (isLastRide) await closeShift(tx, driverId, { endedAt, keepsAcceptingPings });
+  if (isLastRide) await closeShift(tx, driverId, { endedAt, keepsAcceptingPings: !isDriverAction });
 }

@@ -5,3 +5,21 @@ export function findCompleteAction(db, tripId) {
   return db.queryRow(sql`
     select * from trip_actions where trip_id = ${tripId} and type = 'complete' and refusal is null`);
 }
+
+export function findTripAction(db, tripId, actionId) {
+  return db.queryRow(
+    sql`select * from trip_actions where trip_id = ${tripId} and id = ${actionId}`,
+  );
+}
+
+export function findLatestStartAction(db, tripId) {
+  return db.queryRow(sql`
+    select * from trip_actions where trip_id = ${tripId} and type = 'start'
+    order by performed_at desc limit 1`);
+}
+
+export function insertTripAction(db, tripId, { actionId, type, at }, refusal) {
+  return db.execute(sql`
+    insert into trip_actions (trip_id, id, type, performed_at, refusal)
+    values (${tripId}, ${actionId}, ${type}, ${at}, ${refusal?.toJSON()})`);
+}

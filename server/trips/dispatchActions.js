@@ -3,6 +3,7 @@ import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { min } from 'date-fns/min';
 import { addToRatingTotals } from '../drivers/queries.js';
+import { flagTrip } from '../flags/flags.js';
 import { listTripFlags } from '../flags/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { listTripOffers } from '../offers/queries.js';
@@ -61,14 +62,18 @@ export function completeAbandonedTrip(context, tripId, { at }) {
     if (trip.status === 'completed') return trip;
     requireStatus(trip, ['in_progress']);
     const position = await findDriverPosition(tx.db, trip.driverId);
-    const lastPingAt = position?.recordedAt > trip.startedAt ? position.recordedAt : tx.now;
-    return completeTrip(tx, trip, min([tx.now, at ?? lastPingAt]));
+    return completeTrip(tx, trip, min([tx.now, at ?? position?.recordedAt ?? trip.startedAt]));
   });
 }
 
-export function endTripForRestrictedDriver(tx, trip) {
-  if (trip.status === 'in_progress') return completeTrip(tx, trip, tx.now);
-  return cancelTrip(tx, trip, { cancelledBy: 'dispatch', reason: 'driver_restricted' });
+export async function endTripForRestrictedDriver(tx, trip) {
+  if (trip.status !== 'in_progress') {
+    await cancelTrip(tx, trip, { cancelledBy: 'dispatch', reason: 'driver_restricted' });
+    return;
+  }
+  await completeTrip(tx, trip, tx.now);
+  // A restricted driver never sees the summary, so the cash may go uncollected.
+  if (trip.paymentMethod === 'cash') await flagTrip(tx, trip, 'unpaid');
 }
 
 export function recordPayment(context, tripId) {

@@ -5,7 +5,8 @@ import { flagSchema } from '../flags/schemas.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { offerRecordSchema } from '../offers/schemas.js';
 import { driverPositionSchema } from '../pings/schemas.js';
-import { bookingSchema, bookTrip } from './booking.js';
+import { bookTrip } from './booking.js';
+import { bookingSchema } from './bookingSchema.js';
 import {
   cancelBooking,
   completeAbandonedTrip,

@@ -3,11 +3,12 @@ import { applyTripAction, clampToPreviousStage, findRefusalCode } from '@flagfal
 import { addMs, SECOND_MS } from '@flagfall/rules/time.js';
 import { min } from 'date-fns/min';
 import { flagTrip } from '../flags/flags.js';
+import { findLatestStartAction, findTripAction, insertTripAction } from './actionQueries.js';
 import { requireOwnTrip, toDriverTrip } from './driverTrips.js';
 import { settleLateAction } from './lateActions.js';
 import { meterCompletedTrip, meterUnstartedTrip } from './metering.js';
 import { checkPin } from './pin.js';
-import { findLatestStartAction, findTripAction, insertTripAction, lockTrip } from './queries.js';
+import { lockTrip } from './queries.js';
 import { saveTransition } from './transitions.js';
 
 // An outcome is {trip} or {refusal}. A returned refusal commits its side effects, such as a counted
@@ -44,7 +45,8 @@ async function executeAction(tx, trip, action) {
   if (refusal) return { refusal };
 
   if (FLAG_REASONS[action.type]) await flagTrip(tx, trip, FLAG_REASONS[action.type], action.note);
-  return { trip: await saveTransition(tx, trip, await getChangedTrip(tx, trip, action)) };
+  const changedTrip = await getChangedTrip(tx, trip, action);
+  return { trip: await saveTransition(tx, trip, changedTrip, { isDriverAction: true }) };
 }
 
 function replayOutcome(trip, previousAction, action) {

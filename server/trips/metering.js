@@ -3,7 +3,7 @@ import { toCoordinate } from '@flagfall/rules/geo.js';
 import { applyTripAction } from '@flagfall/rules/stages.js';
 import { simplify } from '@turf/simplify';
 import { listPings } from '../pings/queries.js';
-import { findLatestStartAction } from './queries.js';
+import { findLatestStartAction } from './actionQueries.js';
 
 // About 5 m.
 const TRACK_TOLERANCE_DEGREES = 0.00005;

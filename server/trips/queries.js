@@ -73,20 +73,9 @@ export function updateNextMatchTime(db, tripId, nextMatchAt) {
   return db.execute(sql`update trips set next_match_at = ${nextMatchAt} where id = ${tripId}`);
 }
 
-export function findTripAction(db, tripId, actionId) {
-  return db.queryRow(
-    sql`select * from trip_actions where trip_id = ${tripId} and id = ${actionId}`,
-  );
-}
-
-export function findLatestStartAction(db, tripId) {
-  return db.queryRow(sql`
-    select * from trip_actions where trip_id = ${tripId} and type = 'start'
-    order by performed_at desc limit 1`);
-}
-
-export function insertTripAction(db, tripId, { actionId, type, at }, refusal) {
+/** Skips a locked trip instead of waiting, so the caller may already hold a driver's lock. */
+export function markDueForMatching(db, tripId, now) {
   return db.execute(sql`
-    insert into trip_actions (trip_id, id, type, performed_at, refusal)
-    values (${tripId}, ${actionId}, ${type}, ${at}, ${refusal?.toJSON()})`);
+    update trips set next_match_at = ${now}
+    where id = (select id from trips where id = ${tripId} for no key update skip locked)`);
 }

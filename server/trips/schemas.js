@@ -36,6 +36,7 @@ export const tripSummarySchema = z.object({
   durationMin: z.int().nullable(),
   paymentMethod: paymentMethodSchema,
   paymentState: z.enum(['pending', 'paid', 'cash_collected']),
+  isReportedUnpaid: z.boolean(),
   cancelledBy: z.enum(['driver', 'passenger', 'dispatch']).nullable(),
   cancelReason: z.string().nullable(),
   ratingByPassenger: z.int().nullable(),
@@ -66,7 +67,6 @@ export const tripSchema = tripSummarySchema.extend({
       'The unbooked fare of a trip driven on after it was cancelled, or completed by dispatch',
     ),
   isEstimated: z.boolean(),
-  isReportedUnpaid: z.boolean(),
   wrongPinCount: z.int(),
   pinLockedUntil: optionalTimestampSchema,
 });

@@ -8,10 +8,10 @@ import { releaseDriver } from '../shifts/shifts.js';
 import { queueWebhook } from '../webhooks/webhookQueue.js';
 import { updateTrip } from './queries.js';
 
-async function applyStatusEffects(tx, previousTrip, trip) {
+async function applyStatusEffects(tx, previousTrip, trip, options) {
   if (previousTrip.status === 'requested') await withdrawTripOffers(tx, trip.id);
   if (isTripActive(previousTrip) && !isTripActive(trip)) {
-    await releaseDriver(tx, trip);
+    await releaseDriver(tx, trip, options);
   }
   if (trip.status === 'completed') {
     await bookTripEarnings(tx, trip);
@@ -28,11 +28,16 @@ async function applyStatusEffects(tx, previousTrip, trip) {
   });
 }
 
-/** Stores a change to a locked trip. Every change goes through here, with all of its effects. */
-export async function saveTransition(tx, previousTrip, changedTrip) {
+/**
+ * Stores a change to a locked trip. Every change goes through here, with all of its effects.
+ * `options.isDriverAction` says that the phone made the change, and so has sent its pings.
+ */
+export async function saveTransition(tx, previousTrip, changedTrip, options = {}) {
   const trip = await updateTrip(tx.db, changedTrip);
   if (trip.driverId) await publishEvent(tx, trip.driverId, 'trip.updated', trip.id);
-  if (trip.status !== previousTrip.status) await applyStatusEffects(tx, previousTrip, trip);
+  if (trip.status !== previousTrip.status) {
+    await applyStatusEffects(tx, previousTrip, trip, options);
+  }
   return trip;
 }
 

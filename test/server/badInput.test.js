@@ -28,6 +28,32 @@ test('malformed JSON is refused and changes nothing', async () => {
   assert.equal((await driver.api.get('/me')).driver.onlineState, 'online');
 });
 
+test('a body is read even without the JSON content type', async () => {
+  const { trip } = await createAssignedRide(server);
+  const headers = { 'Content-Type': 'application/x-www-form-urlencoded' };
+
+  await server.dispatchApi.post(
+    `/dispatch/trips/${trip.id}/cancel`,
+    '{"cancelledBy":"passenger"}',
+    { headers },
+  );
+
+  assert.equal((await getDispatchView(server, trip)).trip.cancelledBy, 'passenger');
+});
+
+test('a request that offers an upgrade to HTTP/2 is served over HTTP/1.1', async () => {
+  const { trip } = await createAssignedRide(server);
+  const headers = { Connection: 'Upgrade', Upgrade: 'h2c' };
+
+  await server.dispatchApi.post(
+    `/dispatch/trips/${trip.id}/cancel`,
+    { cancelledBy: 'passenger' },
+    { headers },
+  );
+
+  assert.equal((await getDispatchView(server, trip)).trip.cancelledBy, 'passenger');
+});
+
 test('an oversized body is refused', async () => {
   const driver = await createOnlineDriver(server);
 

@@ -146,8 +146,9 @@ test('after anonymisation, no table of any schema holds personal data', async ()
   const texts = Object.values(PERSONAL_DATA);
   const matchesBefore = await searchDatabase(texts);
   assert.ok(matchesBefore.includes(`pgboss.job: ${PERSONAL_DATA.driverMessage}`));
-  for (const text of texts)
+  for (const text of texts) {
     assert.ok(matchesBefore.join().includes(text), `${text} was not stored`);
+  }
 
   await deleteAndAnonymize(driver);
 

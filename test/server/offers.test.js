@@ -127,6 +127,23 @@ test('going offline declines the pending offer', async () => {
   assert.equal(await getOfferResponse(ride), 'declined');
 });
 
+test('signing out declines the pending offer', async () => {
+  const ride = await createOfferedRide(server);
+
+  await ride.driver.api.delete('/sessions/current');
+
+  assert.equal(await getOfferResponse(ride), 'declined');
+});
+
+test('going offline passes the offer to the next driver at once', async () => {
+  const { city, drivers } = await createDriversAtDistances(server, [100, 200]);
+  const trip = await bookTrip(server, { city });
+
+  await drivers[0].api.post('/shifts/end');
+
+  assert.equal((await drivers[1].socket.takeFrame('offer.new')).tripId, trip.id);
+});
+
 test('an offer sent after a queued tap on offline is withdrawn, not declined', async () => {
   const ride = await createOfferedRide(server);
 

@@ -3,10 +3,10 @@ import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@flagfall/rules/time.js';
 import { deleteExpiredData } from '@flagfall/server/privacy/retention.js';
 import sql from 'sql-template-tag';
-import { createOnlineDriver, sendPosition } from '../support/drivers.js';
+import { createCity, createOnlineDriver, sendPosition } from '../support/drivers.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { ORIGIN } from '../support/tracks.js';
-import { createCompletedRide } from '../support/trips.js';
+import { bookTrip, createCompletedRide, getDispatchView } from '../support/trips.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const server = await startSharedTestServer();
@@ -39,4 +39,15 @@ test('a trip keeps its track after the scheduler has dropped its pings', async (
   await waitUntil(async () => (await listPingTimes(driver)).length === 0);
 
   assert.ok((await driver.api.get(`/trips/${trip.id}`)).trip.track.length >= 2);
+});
+
+test('a booking that nobody accepted loses its passenger and addresses after 30 days', async () => {
+  const trip = await bookTrip(server, { city: await createCity(server) });
+  await server.dispatchApi.post(`/dispatch/trips/${trip.id}/cancel`);
+  server.clock.advance(30 * DAY_MS + 1);
+
+  await deleteExpiredData(server.context);
+
+  const { passengerName, pickupAddress } = (await getDispatchView(server, trip)).trip;
+  assert.deepEqual([passengerName, pickupAddress], [null, null]);
 });

@@ -146,8 +146,9 @@ test('the passenger’s number is given only during the trip', async () => {
   assert.equal((await driver.api.get('/me')).trip.passengerPhone, '+59899123456');
 
   const responses = [offer, await performAction(server, ride, 'complete')];
-  for (const path of ['/me', '/trips', `/trips/${trip.id}`])
+  for (const path of ['/me', '/trips', `/trips/${trip.id}`]) {
     responses.push(await driver.api.get(path));
+  }
 
   assert.doesNotMatch(JSON.stringify(responses), /59899123456/);
 });

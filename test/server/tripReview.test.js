@@ -95,7 +95,7 @@ test('suspension completes a trip in progress at the fare so far', async () => {
 });
 
 test('a Complete that a suspended driver had queued flags the trip', async () => {
-  const ride = await createStartedRide(server);
+  const ride = await createStartedRide(server, { paymentMethod: 'online' });
   await driveStandardTrack(server, ride);
   await suspendDriver(ride);
   server.clock.advance(5 * MINUTE_MS);
@@ -103,6 +103,58 @@ test('a Complete that a suspended driver had queued flags the trip', async () =>
   await assert.rejects(performAction(server, ride, 'complete'), { message: /will review/ });
 
   assert.deepEqual(await listOpenFlagReasons(ride), ['late_stage']);
+});
+
+test('a Complete tapped before a suspension is metered as of the tap', async () => {
+  const ride = await createStartedRide(server);
+  await driveStandardTrack(server, ride);
+  const at = server.clock.now();
+  server.clock.advance(15 * MINUTE_MS);
+  await suspendDriver(ride);
+
+  await assert.rejects(performAction(server, ride, 'complete', { at }), { message: /will review/ });
+
+  const { trip } = await getDispatchView(server, ride.trip);
+  assertProperties(trip, { finalFare: 24_000, meteredFare: 21_000 });
+});
+
+test('pings that were queued during a suspension still reach the track', async () => {
+  const ride = await createStartedRide(server);
+  await suspendDriver(ride);
+  await driveStandardTrack(server, ride);
+
+  await assert.rejects(performAction(server, ride, 'complete'), { message: /will review/ });
+
+  assert.equal((await getDispatchView(server, ride.trip)).trip.meteredFare, 21_000);
+});
+
+test('a last ride that dispatch completed still accepts its queued pings', async () => {
+  const ride = await createStartedRide(server);
+  const { shift } = await ride.driver.api.get('/me');
+  await ride.driver.api.post('/shifts/last-ride', { shiftId: shift.id, isLastRide: true });
+  await dispatchApi.post(`/dispatch/trips/${ride.trip.id}/complete`);
+  await driveStandardTrack(server, ride);
+
+  await assert.rejects(performAction(server, ride, 'complete'), { message: /will review/ });
+
+  assert.equal((await getDispatchView(server, ride.trip)).trip.meteredFare, 21_000);
+});
+
+test('dispatch bills no time for a phone that has been silent since Start', async () => {
+  const ride = await createStartedRide(server);
+  server.clock.advance(HOUR_MS);
+
+  const { trip } = await dispatchApi.post(`/dispatch/trips/${ride.trip.id}/complete`);
+
+  assert.equal(trip.durationMin, 0);
+});
+
+test('suspension during a cash trip flags its payment for review', async () => {
+  const ride = await createStartedRide(server);
+
+  await suspendDriver(ride);
+
+  assert.deepEqual(await listOpenFlagReasons(ride), ['unpaid']);
 });
 
 test('suspension cancels a trip that has not started, and ends the shift', async () => {

@@ -61,7 +61,7 @@ export async function createCluster() {
     dispatchApiKey: environment.DISPATCH_API_KEY,
     spawnServer,
 
-    /** Resolves, once the process listens, to a `server` as the helpers in test/support take it. */
+    /** Resolves, once the process listens, to a `server` as the functions in test/support take it. */
     async startServer(overrides) {
       const server = spawnServer(overrides);
       const findListeningLog = () => server.findLog('server listening');
