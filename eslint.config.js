@@ -47,6 +47,7 @@ export default defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'no-nested-ternary': 'error',
       'prefer-const': 'error',
+      curly: ['error', 'multi-line'],
     },
   },
   {

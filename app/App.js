@@ -9,7 +9,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { NoticeToast } from './components/NoticeToast.js';
 import { colors } from './constants/theme.js';
 import { RuntimeContext, useRuntimeState } from './context/RuntimeContext.js';
 import { SessionProvider } from './context/SessionContext.js';
@@ -32,7 +31,6 @@ function AppContent({ onReady }) {
   return (
     <SessionProvider key={session?.driverId} session={session}>
       <RootNavigator />
-      <NoticeToast />
     </SessionProvider>
   );
 }

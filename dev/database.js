@@ -5,12 +5,12 @@ const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/flagfa
 const CONNECT_TIMEOUT_MS = 3000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
-export function getConfiguredDatabaseUrl() {
+function getConfiguredDatabaseUrl() {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 }
 
 /** Returns the URL of the database `name` on the configured PostgreSQL server. */
-export function getDatabaseUrl(name) {
+function getDatabaseUrl(name) {
   const url = new URL(getConfiguredDatabaseUrl());
   url.pathname = `/${name}`;
   return url.href;

@@ -51,7 +51,7 @@ export async function startDevStack({ serverSettings, gatewayPort = 0, appHandle
   /** The phone hears of it only after its next frame, so the driver can still tap Accept. */
   function giveRideToRival(trip) {
     dispatcher.rivalTripId = trip.id;
-    gateway.updateDevice({ isOfferNewsDelayed: true });
+    gateway.updateDevice({ isOfferExpiryDelayed: true });
     return acceptAsRival(apiUrl, trip);
   }
 

@@ -32,6 +32,7 @@ export async function runExpo(projectPath, args, environment) {
     text(child.stderr),
     once(child, 'exit'),
   ]);
-  if (exitCode !== 0)
+  if (exitCode !== 0) {
     throw new Error(`expo ${args[0]} exited with code ${exitCode}:\n${stdout}${stderr}`);
+  }
 }

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '../constants/theme.js';
+import { useTapGuard } from '../hooks/useTapGuard.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -19,14 +20,16 @@ export function Button({
   icon,
   isDisabled,
   isLoading,
+  isTapGuarded = variant === 'danger',
   style,
   ...props
 }) {
   const { box, text, color: enabledColor } = VARIANTS[variant];
   const color = isDisabled ? 'muted' : enabledColor;
+  const isGuarding = useTapGuard(isTapGuarded ? title : null);
   return (
     <Touchable
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isGuarding}
       aria-busy={isLoading}
       style={[styles.button, styles[box], isDisabled && box !== 'bare' && styles.disabled, style]}
       {...props}

@@ -8,8 +8,9 @@ export async function shrinkImage(uri) {
   const context = ImageManipulator.manipulate(uri);
   const { width, height } = await context.renderAsync();
   const scale = MAX_SIZE_PX / Math.max(width, height);
-  if (scale < 1)
+  if (scale < 1) {
     context.resize({ width: Math.ceil(width * scale), height: Math.ceil(height * scale) });
+  }
   const image = await context.renderAsync();
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   return result.uri;

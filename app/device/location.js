@@ -39,8 +39,9 @@ async function getPermission() {
   const foreground = await Location.getForegroundPermissionsAsync();
   if (!foreground.granted) return foreground.status;
   // An approximate fix is kilometres off, which is useless for matching and for the meter.
-  if (foreground.android?.accuracy === 'coarse' || foreground.ios?.accuracy === 'reduced')
+  if (foreground.android?.accuracy === 'coarse' || foreground.ios?.accuracy === 'reduced') {
     return 'denied';
+  }
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'whileInUse';
 }
 

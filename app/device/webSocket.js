@@ -9,8 +9,9 @@ globalThis.MessageEvent ??= class MessageEvent extends Event {
 // React Native on Android ignores `close` during the handshake, so the connection would stay open.
 class AbortableWebSocket extends WebSocket {
   close(code, reason) {
-    if (this.readyState === WebSocket.CONNECTING)
+    if (this.readyState === WebSocket.CONNECTING) {
       this.addEventListener('open', () => super.close(code, reason));
+    }
     super.close(code, reason);
   }
 }

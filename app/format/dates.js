@@ -9,6 +9,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 
 const formattersByTimeZone = new Map();
 
+// @date-fns/tz needs the `longOffset` time zone name, so this relies on plain formatting only.
 function getLocalFields(time, { timeZone }) {
   if (!formattersByTimeZone.has(timeZone)) {
     const fields = {

@@ -13,12 +13,15 @@ export function getLatestDocuments(documents) {
 export function describeDocument({ type, state, daysUntilExpiry }) {
   const name = DOCUMENT_NAMES[type];
   if (state === 'submitted') return { label: 'Submitted', tone: 'warning' };
-  if (state === 'rejected')
+  if (state === 'rejected') {
     return { label: 'Rejected', tone: 'bad', message: `${name} needs another try.` };
-  if (daysUntilExpiry === null || daysUntilExpiry > FIRST_WARNING_DAYS)
+  }
+  if (daysUntilExpiry === null || daysUntilExpiry > FIRST_WARNING_DAYS) {
     return { label: 'Approved', tone: 'good' };
-  if (daysUntilExpiry < 0)
+  }
+  if (daysUntilExpiry < 0) {
     return { label: 'Expired', tone: 'bad', message: `${name} has expired.` };
+  }
   const deadline = daysUntilExpiry === 0 ? 'today' : `in ${formatCount(daysUntilExpiry, 'day')}`;
   return { label: 'Expires soon', tone: 'warning', message: `${name} expires ${deadline}.` };
 }

@@ -1,9 +1,9 @@
-import { formatMoney } from '@flagfall/rules/money.js';
+import { formatMoney, NO_BREAK_SPACE } from '@flagfall/rules/money.js';
 
 export const PAYOUT_KIND_NAMES = { bank: 'Bank', wallet: 'Wallet' };
 
 export function formatAccount({ kind, accountRef }) {
-  return `${PAYOUT_KIND_NAMES[kind]} ${accountRef}`;
+  return `${PAYOUT_KIND_NAMES[kind]} ${accountRef}`.replaceAll(' ', NO_BREAK_SPACE);
 }
 
 export function describeBalance(balance, city) {

@@ -10,7 +10,7 @@ import { useLinks } from '../hooks/useLinks.js';
 
 const DESTINATIONS = [
   { route: 'Profile', icon: 'person-outline', title: 'Profile and settings' },
-  { route: 'Inbox', icon: 'notifications-outline', title: 'Inbox' },
+  { route: 'Inbox', icon: 'notifications-outline', title: 'Notifications' },
   { route: 'Documents', icon: 'document-text-outline', title: 'Documents' },
   { route: 'Payouts', icon: 'card-outline', title: 'Payouts' },
   { route: 'Readiness', icon: 'pulse-outline', title: 'Ready to drive?' },

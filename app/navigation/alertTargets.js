@@ -23,6 +23,7 @@ const ROUTE_FINDERS = {
 /** Opens what an alert refers to, unless the current mode, such as a trip, lacks that screen. */
 export async function openAlertTarget(navigationRef, session, { kind, refId }) {
   const route = await ROUTE_FINDERS[kind](session, refId);
-  if (route && navigationRef.getRootState().routeNames.includes(route[0]))
+  if (route && navigationRef.getRootState().routeNames.includes(route[0])) {
     navigationRef.navigate(...route);
+  }
 }

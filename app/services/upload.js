@@ -14,8 +14,9 @@ export async function sendUpload(
 ) {
   const data = new FormData();
   for (const [name, value] of Object.entries(jsonFields)) data.append(name, JSON.stringify(value));
-  for (const [name, file] of Object.entries(fileFields))
+  for (const [name, file] of Object.entries(fileFields)) {
     data.append(name, await files.toUploadPart(file));
+  }
 
   const stallController = new AbortController();
   let stallTimer;

@@ -39,12 +39,14 @@ export function createActionQueue(session) {
 
   async function reportRefusal({ type, tripId }, refusal) {
     showNotice(refusal.message);
-    if (type === 'start' && refusal.code === 'trip_cancelled')
+    if (type === 'start' && refusal.code === 'trip_cancelled') {
       await stopMeterOfCancelledTrip(tripId);
+    }
     // The driver has dismissed an ending that did not happen, and must see the real one.
     const isEnding = type === 'complete' || type === 'cancel';
-    if (isEnding && driverState.getSnapshot().dismissedTripId === tripId)
+    if (isEnding && driverState.getSnapshot().dismissedTripId === tripId) {
       await driverState.updateSnapshot({ dismissedTripId: null });
+    }
   }
 
   async function applyRefusal(entry, refusal) {
@@ -68,7 +70,7 @@ export function createActionQueue(session) {
   const { flushOutbox } = createOutboxSender(session, {
     async onActionSettled(entry, { response, refusal }) {
       await (refusal ? applyRefusal(entry, refusal) : applyResponse(entry, response));
-      driverState.publish();
+      driverState.publishState();
       await removeSentPings();
     },
 
@@ -87,7 +89,7 @@ export function createActionQueue(session) {
     if (entry && !(isCurrentTrip && isBeforeStart(trip))) {
       if (isCurrentTrip && trip.status === 'cancelled') await stopMeterOfCancelledTrip(trip.id);
       await outbox.removeEntry(entry);
-      driverState.publish();
+      driverState.publishState();
     }
     flushOutbox();
   }
@@ -102,9 +104,10 @@ export function createActionQueue(session) {
     /** Saves {type, tripId, body}, shows its effect, and sends it in the background. */
     async queueAction(action) {
       const isSaved = await outbox.addAction(action);
-      if (!isSaved)
+      if (!isSaved) {
         showNotice('Your phone’s storage is full. Keep Flagfall open until it has synced.');
-      driverState.publish();
+      }
+      driverState.publishState();
       flushOutbox();
     },
   };

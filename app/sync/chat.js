@@ -11,6 +11,7 @@ function isUnread(message) {
 /** Holds the current trip's messages, so that they survive a restart without signal. */
 export async function loadChat({ storage, store, api, clock, socket, events, platform, signal }) {
   const ackTimers = new Map();
+  const setDraft = (messageDraft) => store.setState({ messageDraft });
   const getMessages = () => store.getState().messages;
   signal.addEventListener('abort', () => ackTimers.forEach((timer) => clearTimeout(timer)));
 
@@ -53,18 +54,22 @@ export async function loadChat({ storage, store, api, clock, socket, events, pla
     const isSent = socket.sendFrame('message.send', { id, tripId, body });
     updateMessages((message) => message.id === id, { delivery: isSent ? 'sending' : 'failed' });
     clearTimeout(ackTimers.get(id));
-    if (isSent)
+    if (isSent) {
       ackTimers.set(
         id,
         setTimeout(() => failUnacknowledged(id), ACK_TIMEOUT_MS),
       );
+    }
   }
 
   setMessages((await storage.readValue(STORAGE_KEY)) ?? []);
   failUnacknowledged();
   store.subscribe(
     (state) => state.trip?.id,
-    () => setMessages(getMessages()),
+    () => {
+      setMessages(getMessages());
+      setDraft('');
+    },
   );
   events.on('message.new', receiveMessage);
   events.on('message.ack', receiveMessage);
@@ -92,6 +97,7 @@ export async function loadChat({ storage, store, api, clock, socket, events, pla
       transmitMessage(message);
     },
 
+    setDraft,
     retryMessage: transmitMessage,
     markMessagesRead: () => updateMessages(isUnread, { isRead: true }),
   };

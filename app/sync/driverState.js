@@ -20,7 +20,7 @@ export async function loadDriverState({ storage, store, outbox, events, signal }
   let unverifiedActionId = null;
   let isCorrectingPin = false;
 
-  function publish() {
+  function publishState() {
     const { dismissedTripId, ...serverState } = snapshot;
     const entries = outbox
       .listActionEntries()
@@ -45,7 +45,7 @@ export async function loadDriverState({ storage, store, outbox, events, signal }
     const previousTrip = snapshot.trip;
     snapshot = newSnapshot;
     revision += 1;
-    publish();
+    publishState();
     if (snapshot.trip !== previousTrip && !isTripActive(snapshot.trip)) events.emit('dataChanged');
     // A trip can be reopened without signal only from this value, so it outranks idle pings.
     await storage.writeWithEviction(STORAGE_KEY, () => newSnapshot, outbox.takeEvictableKey);
@@ -55,15 +55,15 @@ export async function loadDriverState({ storage, store, outbox, events, signal }
     return replaceSnapshot({ ...snapshot, ...changes, trip: pickNewerTrip(snapshot.trip, trip) });
   }
 
-  publish();
+  publishState();
   return {
-    publish,
+    publishState,
     updateSnapshot,
     getSnapshot: () => snapshot,
     /** Changes with every update, so that a reader can tell that its response is outdated. */
     getRevision: () => revision,
 
-    /** Takes a trip from a response or an event. News of an older trip is not the current trip. */
+    /** Takes a trip from a response or an event. An update of an older trip is not the current trip. */
     async receiveTrip(trip) {
       const knownTrip = snapshot.trip;
       const isNewTrip = isTripActive(trip) && !(knownTrip?.acceptedAt > trip.acceptedAt);
@@ -79,16 +79,16 @@ export async function loadDriverState({ storage, store, outbox, events, signal }
       await replaceSnapshot({ ...snapshot, trip: { ...snapshot.trip, pinLockedUntil } });
     },
 
-    /** Keeps `isPinRefused` set while the driver waits for the verdict on a retyped PIN. */
+    /** Keeps `isPinRefused` set while the driver waits for the response to a retyped PIN. */
     setCorrectingPin(newIsCorrectingPin) {
       isCorrectingPin = newIsCorrectingPin;
-      publish();
+      publishState();
     },
 
-    /** Keeps one action out of the projection while the driver waits for the server's verdict. */
+    /** Keeps one action out of the projection while the driver waits for the server's response. */
     setUnverifiedActionId(actionId) {
       unverifiedActionId = actionId;
-      publish();
+      publishState();
     },
     getUnverifiedActionId: () => unverifiedActionId,
   };

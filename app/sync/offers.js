@@ -10,7 +10,7 @@ export function createOffers({ store, clock, events, socket, showNotice, signal 
   const getRemainingMs = (offer) => toEpochMs(offer.expiresAt) - clock.now();
   signal.addEventListener('abort', () => clearTimeout(expiryTimer));
 
-  /** Closes an offer for good: the server may send it twice. */
+  /** Closes an offer permanently: the server may send it twice. */
   function closeOffer(offerId, { isUnavailable = false } = {}) {
     closedOfferIds.add(offerId);
     if (getOffer()?.id !== offerId) return;

@@ -126,8 +126,9 @@ export async function loadOutbox(storage) {
         isHeld ||= Boolean(entry.isPinRefused);
         const isSendableAction =
           entry.action && (!isHeld || entry.action.type === 'report-problem');
-        if (isSendableAction || hasUnsentPings(entry))
+        if (isSendableAction || hasUnsentPings(entry)) {
           return pendingWrites.has(entry) ? null : entry;
+        }
       }
       return null;
     },

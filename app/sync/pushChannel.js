@@ -15,8 +15,9 @@ export function connectPushChannel({ driverId, api, store, events, platform, sig
 
   async function uploadPushToken() {
     const pushToken = await pushChannel.register();
-    if (pushToken && pushToken !== store.getState().driver.pushToken)
+    if (pushToken && pushToken !== store.getState().driver.pushToken) {
       await api.patch('/me', { pushToken });
+    }
   }
 
   // A failed upload is repeated after the next refresh.

@@ -1,3 +1,4 @@
+import { isDriverRestricted } from '@flagfall/rules/drivers.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { createCoalescedRunner } from './coalescedRunner.js';
 
@@ -16,9 +17,10 @@ export function createRefresher(session) {
   /** A trip that has left `GET /me` stays current until the driver has seen how it ended. */
   async function resolveCurrentTrip(serverTrip, driver) {
     const { trip: knownTrip, dismissedTripId } = driverState.getSnapshot();
-    if (isTripActive(serverTrip) || !knownTrip || serverTrip?.id === knownTrip.id)
+    if (isTripActive(serverTrip) || !knownTrip || serverTrip?.id === knownTrip.id) {
       return serverTrip;
-    if (driver.status === 'suspended' || driver.status === 'rejected') return null;
+    }
+    if (isDriverRestricted(driver)) return null;
     if (isTripActive(knownTrip)) return (await api.get(`/trips/${knownTrip.id}`)).trip;
     return knownTrip.id === dismissedTripId ? (serverTrip ?? knownTrip) : knownTrip;
   }

@@ -58,8 +58,9 @@ export function createRuntime(platform) {
       // Reading fails while an iPhone is locked; the request then fails as retryable.
       getToken: async () => (token ??= await tokenStore.readToken()),
       onUnauthorized({ message }) {
-        if (!session.signal.aborted)
+        if (!session.signal.aborted) {
           endSession(session, { signOutReason: message, keepsOutbox: true });
+        }
       },
     });
     return session;

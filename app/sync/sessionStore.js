@@ -26,6 +26,7 @@ const INITIAL_STATE = {
   isGpsStale: false,
 
   messages: [],
+  messageDraft: '',
   unreadMessageCount: 0,
 };
 

@@ -85,6 +85,7 @@ export function createSocket({ platform, getToken, store, events, signal }) {
 
   return {
     connect,
+    reconnect,
 
     /** Returns false if the socket is not open. */
     sendFrame: (type, data) => !signal.aborted && socket.send(JSON.stringify({ type, data })),

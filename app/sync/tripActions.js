@@ -1,7 +1,7 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { findRefusalCode, isActionAllowed } from '@flagfall/rules/stages.js';
 
-const PIN_VERDICT_TIMEOUT_MS = 4000;
+const PIN_RESPONSE_TIMEOUT_MS = 4000;
 
 export function createTripActions(session) {
   const { store, outbox, driverState, actionQueue, tracking, events, platform, showNotice } =
@@ -31,10 +31,10 @@ export function createTripActions(session) {
   }
 
   /** Resolves to the action's refusal, or to undefined on success or if no answer comes in time. */
-  function waitForVerdict(actionId) {
+  function waitForActionResult(actionId) {
     if (store.getState().connection !== 'connected') return undefined;
     return new Promise((resolve) => {
-      const timer = setTimeout(() => onSettled({ actionId }), PIN_VERDICT_TIMEOUT_MS);
+      const timer = setTimeout(() => onSettled({ actionId }), PIN_RESPONSE_TIMEOUT_MS);
       function onSettled(result) {
         if (result.actionId !== actionId) return;
         clearTimeout(timer);
@@ -67,7 +67,7 @@ export function createTripActions(session) {
       const actionId = platform.createId();
       driverState.setUnverifiedActionId(actionId);
       const isQueued = await queueTripAction('start', { actionId, pin });
-      const refusal = isQueued && (await waitForVerdict(actionId));
+      const refusal = isQueued && (await waitForActionResult(actionId));
       driverState.setUnverifiedActionId(null);
       if (refusal) throw refusal;
     },
@@ -80,7 +80,7 @@ export function createTripActions(session) {
       driverState.setCorrectingPin(true);
       await outbox.updateEntry(entry, { action: { ...entry.action, body }, isPinRefused: false });
       actionQueue.flushOutbox();
-      const refusal = await waitForVerdict(body.actionId);
+      const refusal = await waitForActionResult(body.actionId);
       driverState.setCorrectingPin(false);
       if (refusal) throw refusal;
     },
@@ -106,7 +106,7 @@ export function createTripActions(session) {
         outbox.updateEntry(startEntry, { action, isPinRefused: false }),
         outbox.removeEntries(isHeld),
       ]);
-      driverState.publish();
+      driverState.publishState();
       actionQueue.flushOutbox();
     },
 
@@ -119,7 +119,9 @@ export function createTripActions(session) {
     confirmCash: () => queueTripAction('collect-cash'),
 
     async reportUnpaid() {
-      if (await queueTripAction('report-unpaid')) await dismissTrip();
+      if (!(await queueTripAction('report-unpaid'))) return;
+      showNotice('Reported as unpaid. Dispatch will answer in your inbox.', 'neutral');
+      await dismissTrip();
     },
 
     reportProblem(tripId, note) {

@@ -71,7 +71,7 @@ function PhoneControls({ pace }) {
   return html`
     <${Choice}
       label="Car"
-      options=${Object.entries({ paused: 'Pause', normal: 'Drive', hurry: 'Hurry' })}
+      options=${Object.entries({ paused: 'Pause', normal: 'Drive', fast: 'Hurry' })}
       value=${pace}
       onChange=${(value) => runCommand('setPace', { pace: value })}
     />

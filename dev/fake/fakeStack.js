@@ -41,7 +41,7 @@ export async function startFakeStack({ gatewayPort = 0, appHandler }) {
   const dispatcher = createDispatcher({ dispatchApi, car });
 
   // No rival is needed: the desk's command goes on to cancel the trip, which withdraws the offer.
-  const giveRideToRival = () => gateway.updateDevice({ isOfferNewsDelayed: true });
+  const giveRideToRival = () => gateway.updateDevice({ isOfferExpiryDelayed: true });
   const controlRouter = express
     .Router()
     .use(createFaultRouter(faults, logger))

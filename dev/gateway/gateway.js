@@ -34,7 +34,7 @@ export async function startGateway({
 }) {
   const device = {
     signal: 'on',
-    isOfferNewsDelayed: false,
+    isOfferExpiryDelayed: false,
     hasGps: true,
     locationPermission: 'undetermined',
     alertPermission: 'granted',
@@ -82,9 +82,9 @@ export async function startGateway({
       .on('close', () => tcpSockets.delete(tcpSocket));
   });
   server.on('upgrade', (request, tcpSocket, head) => {
-    if (request.url.startsWith('/api'))
+    if (request.url.startsWith('/api')) {
       passIfConnected(tcpSocket, () => relay.handleUpgrade(request, tcpSocket, head));
-    else appHandler.upgrade?.(request, tcpSocket, head);
+    } else appHandler.upgrade?.(request, tcpSocket, head);
   });
   await once(server, 'listening');
 

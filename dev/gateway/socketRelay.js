@@ -14,14 +14,15 @@ export function createSocketRelay(apiUrl, device) {
       const frame = buffer.toString();
       if (device.signal === 'off') browserSocket.terminate();
       if (device.signal !== 'on') return;
-      if (device.isOfferNewsDelayed && JSON.parse(frame).type === 'offer.expired')
+      if (device.isOfferExpiryDelayed && JSON.parse(frame).type === 'offer.expired') {
         heldFrames.push(frame);
-      else browserSocket.send(frame);
-      if (!device.isOfferNewsDelayed)
+      } else browserSocket.send(frame);
+      if (!device.isOfferExpiryDelayed) {
         heldFrames.splice(0).forEach((held) => browserSocket.send(held));
+      }
     });
     browserSocket.on('message', (buffer) => {
-      device.isOfferNewsDelayed = false;
+      device.isOfferExpiryDelayed = false;
       if (device.signal === 'on') apiSocket.send(buffer.toString());
     });
     apiSocket.on('close', () => browserSocket.close());

@@ -51,7 +51,7 @@ async function driveRoute(work, { coordinates, durationMin }) {
   await recordPings(work.context, work.token, pings);
 }
 
-async function carryPassenger(work, trip) {
+async function seedCompletedTrip(work, trip) {
   const { context, random } = work;
   await performAction(work, trip, 'start', { pin: trip.pin });
   await driveRoute(work, trip.route);
@@ -60,7 +60,7 @@ async function carryPassenger(work, trip) {
   if (random() < 0.75) await recordRating(context, trip.id, pickRandom(RATINGS, random));
 }
 
-async function passUpOffer({ context, driverId, random }, offer) {
+async function seedUnacceptedOffer({ context, driverId, random }, offer) {
   if (random() < 0.7) {
     await declineOffer(context, driverId, offer.id);
   } else {
@@ -93,7 +93,7 @@ export async function seedRide(work, booking) {
   await recordPings(context, token, [createPing(work, getPickup(booking))]);
   const trip = await bookTrip(context, booking);
   const offer = await getPendingOffer(context, driverId);
-  if (random() < 0.12) return passUpOffer(work, offer);
+  if (random() < 0.12) return seedUnacceptedOffer(work, offer);
 
   await acceptOffer(context, driverId, offer.id);
   await driveToPickup(work, trip);
@@ -104,7 +104,7 @@ export async function seedRide(work, booking) {
   }
 
   context.clock.advance(MINUTE_MS);
-  return carryPassenger(work, trip);
+  return seedCompletedTrip(work, trip);
 }
 
 /** Returns an upper bound of the time by which `seedRide` advances the clock. */

@@ -8,7 +8,7 @@ import {
 import { streetRouter } from '../streets/streetRouter.js';
 
 // The meter discards hops above 198 km/h.
-export const CAR_SPEEDS_KMH = { paused: 0, normal: 50, hurry: 130 };
+const CAR_SPEEDS_KMH = { paused: 0, normal: 50, fast: 130 };
 
 /** A car that drives itself along the streets, in real time. */
 export function createCar(startPosition) {
@@ -56,7 +56,7 @@ export function createCar(startPosition) {
       };
     },
 
-    placeAt({ lat, lng }) {
+    setPosition({ lat, lng }) {
       drive = null;
       position = { lat, lng };
     },

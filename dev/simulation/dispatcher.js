@@ -49,7 +49,7 @@ export function createDispatcher({ dispatchApi, car, findPhonePosition }) {
     const stage = `${trip.id}:${trip.status}`;
     if (stage === steeredStage || trip.id === dispatcher.rivalTripId) return;
     // After a restart in mid-trip, the car continues from its last ping.
-    if (!steeredStage && driverPosition) car.placeAt(driverPosition);
+    if (!steeredStage && driverPosition) car.setPosition(driverPosition);
     steeredStage = stage;
     car.driveTo(DESTINATIONS[trip.status]?.(trip) ?? null);
   }
@@ -80,9 +80,9 @@ export function createDispatcher({ dispatchApi, car, findPhonePosition }) {
         isTripActive(trip) ||
         (isAwaitingCash(trip) && !trip.isReportedUnpaid));
     if (isBusy) nextBookingMs = Date.now() + NEXT_BOOKING_DELAY_MS;
-    else if (!driver || nextBookingMs === Infinity)
+    else if (!driver || nextBookingMs === Infinity) {
       nextBookingMs = Date.now() + FIRST_BOOKING_DELAY_MS;
-    else if (Date.now() >= nextBookingMs) {
+    } else if (Date.now() >= nextBookingMs) {
       // Also spaces out the retries of a booking that fails.
       nextBookingMs = Date.now() + NEXT_BOOKING_DELAY_MS;
       await bookRide(bookingCount++ % 2 === 0 ? 'cash' : 'online');

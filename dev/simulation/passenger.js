@@ -9,8 +9,9 @@ const DEFAULT_REPLY = 'Okay, thanks!';
 /** Returns what the passenger writes next in a chat of `messages`, or null. */
 export function getPassengerReply(trip, messages) {
   const pinMessage = `I can see you. My PIN is ${trip.pin}.`;
-  if (trip.status === 'arrived' && !messages.some(({ body }) => body === pinMessage))
+  if (trip.status === 'arrived' && !messages.some(({ body }) => body === pinMessage)) {
     return pinMessage;
+  }
   const lastMessage = messages.at(-1);
   return lastMessage?.sender === 'driver' ? (REPLIES.get(lastMessage.body) ?? DEFAULT_REPLY) : null;
 }

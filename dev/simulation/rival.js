@@ -21,8 +21,9 @@ export async function acceptAsRival(apiUrl, trip) {
     await api.post('/pings', { pings: [{ ...getPickup(trip), recordedAt: serverTime }] });
     for await (const [frame] of frames) {
       const { type, data } = JSON.parse(frame);
-      if (type === 'offer.new')
+      if (type === 'offer.new') {
         socket.send(JSON.stringify({ type: 'offer.accept', data: { offerId: data.id } }));
+      }
       if (type === 'trip.updated') break;
     }
     await api.post('/shifts/last-ride', { shiftId: shift.id, isLastRide: true });

@@ -28,8 +28,9 @@ function getLayerName({ type, properties }) {
   if (isLine && STREET_PATTERN.test(properties.highway)) return 'streets';
   if (isPolygon && ['park', 'golf_course'].includes(properties.leisure)) return 'parks';
   if (isPoint && properties.place === 'suburb') return 'districts';
-  if (isPoint && properties['addr:street'] && /^\d+$/.test(properties['addr:housenumber']))
+  if (isPoint && properties['addr:street'] && /^\d+$/.test(properties['addr:housenumber'])) {
     return 'addresses';
+  }
   return null;
 }
 

@@ -41,7 +41,7 @@ test('a restart without signal reopens the trip at every stage, and all of it sy
 }) => {
   const trip = await app.acceptRide();
   setSignal(stack, 'off');
-  stack.car.placeAt(getPickup(trip));
+  stack.car.setPosition(getPickup(trip));
 
   await page.reload();
   await app.getButton('Arrived').click();

@@ -11,7 +11,7 @@ async function driveStandardTrip(app, trip) {
   const startMs = toEpochMs((await getDispatchView(stack, trip)).trip.startedAt);
   for (let step = 1; step <= stepCount; step++) {
     const position = offsetPosition(ORIGIN, { eastM: (10_000 * step) / stepCount });
-    stack.car.placeAt(position);
+    stack.car.setPosition(position);
     await app.advanceTime(startMs + (20 * MINUTE_MS * step) / stepCount - stack.clock.now());
     const getLagM = async () =>
       getDistanceM((await getDispatchView(stack, trip)).driverPosition, position);
@@ -23,7 +23,7 @@ test('left alone, the stand-ins take a driver from sign-in to a trip summary', a
   app,
   stack,
 }) => {
-  stack.car.setPace('hurry');
+  stack.car.setPace('fast');
   stack.startDispatcher();
   await app.signIn();
   await app.goOnline();

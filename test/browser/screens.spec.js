@@ -12,7 +12,7 @@ async function fillFields(app, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) await app.getField(label).fill(value);
 }
 
-async function tourSignIn(app, auditScreen) {
+async function auditSignInScreens(app, auditScreen) {
   await app.open();
   await expect(app.getButton('Sign in')).toBeVisible();
   await auditScreen('welcome');
@@ -31,7 +31,7 @@ async function tourSignIn(app, auditScreen) {
   await auditScreen('sign-out');
 }
 
-async function tourRegistration(app, auditScreen) {
+async function auditRegistrationScreens(app, auditScreen) {
   await app.open();
   await app.getButton('Create account').click();
   await fillFields(app, {
@@ -77,7 +77,7 @@ async function tourRegistration(app, auditScreen) {
   }
 }
 
-async function tourRide(app, auditScreen) {
+async function auditRideScreens(app, auditScreen) {
   const { car, dispatcher, dispatchApi } = app.stack;
   await app.signIn(LOGINS.experienced);
   await app.goOnline();
@@ -96,7 +96,7 @@ async function tourRide(app, auditScreen) {
   await auditScreen('chat');
   await app.getButton('Back').click();
 
-  car.placeAt(getPickup(trip));
+  car.setPosition(getPickup(trip));
   await app.getButton('Arrived').click();
   await app.getField('Passenger PIN').fill(trip.pin.slice(0, 3));
   await auditScreen('trip-pin');
@@ -110,38 +110,38 @@ async function tourRide(app, auditScreen) {
   await auditScreen('trip-safety');
   await app.getButton('Close').click();
 
-  car.placeAt(getDropOff(trip));
+  car.setPosition(getDropOff(trip));
   await expect(app.getText(/^0 m ·/)).toBeVisible();
   await app.getButton('Complete').click();
   await auditScreen('trip-summary');
 }
 
-async function tourTabs(app, auditScreen) {
+async function auditTabScreens(app, auditScreen) {
   await app.signIn(LOGINS.experienced);
   await app.getButton(/^Daily goal/).click();
   await auditScreen('daily-goal');
   await app.getButton('Cancel').click();
   await app.openTab('Earnings');
   await auditScreen('earnings');
-  await visitEach(app, auditScreen, { balance: /^Payout balance/, payouts: 'See all' });
+  await auditLinkedScreens(app, auditScreen, { balance: /^Payout balance/, payouts: 'See all' });
   await app.openTab('Performance');
   await auditScreen('performance');
   await app.openTab('History');
   await auditScreen('history');
-  await visitEach(app, auditScreen, { 'trip-detail': /^Completed/ });
+  await auditLinkedScreens(app, auditScreen, { 'trip-detail': /^Completed/ });
   await app.getButton('Dates: All dates').click();
   await app.getButton('Choose dates').click();
   await auditScreen('history-dates');
 }
 
-async function tourProfile(app, auditScreen) {
+async function auditProfileScreens(app, auditScreen) {
   await app.signIn(LOGINS.experienced);
-  await visitEach(app, auditScreen, { inbox: /^Notifications/ });
+  await auditLinkedScreens(app, auditScreen, { inbox: /^Notifications/ });
   await app.getButton('Menu').click();
   await auditScreen('menu');
   await app.getButton('Profile and settings').click();
   await auditScreen('profile');
-  await visitEach(app, auditScreen, {
+  await auditLinkedScreens(app, auditScreen, {
     'personal-details': 'Personal details',
     vehicle: 'Vehicle',
     documents: 'Documents',
@@ -154,7 +154,7 @@ async function tourProfile(app, auditScreen) {
 }
 
 /** Opens each screen by its button, audits it and goes back. */
-async function visitEach(app, auditScreen, buttonsByScreenName) {
+async function auditLinkedScreens(app, auditScreen, buttonsByScreenName) {
   for (const [screenName, buttonName] of Object.entries(buttonsByScreenName)) {
     await app.getButton(buttonName).first().click();
     await auditScreen(screenName);
@@ -162,22 +162,22 @@ async function visitEach(app, auditScreen, buttonsByScreenName) {
   }
 }
 
-const TOURS = {
-  'sign-in': tourSignIn,
-  registration: tourRegistration,
-  ride: tourRide,
-  tab: tourTabs,
-  profile: tourProfile,
+const SCREEN_AUDITS = {
+  'sign-in': auditSignInScreens,
+  registration: auditRegistrationScreens,
+  ride: auditRideScreens,
+  tab: auditTabScreens,
+  profile: auditProfileScreens,
 };
 
 for (const viewport of VIEWPORTS) {
-  for (const [name, runTour] of Object.entries(TOURS)) {
+  for (const [name, auditScreens] of Object.entries(SCREEN_AUDITS)) {
     test(`the ${name} screens are clean and accessible at ${viewport.width}×${viewport.height}`, async ({
       app,
       page,
     }) => {
       await page.setViewportSize(viewport);
-      await runTour(app, createScreenAuditor(page));
+      await auditScreens(app, createScreenAuditor(page));
     });
   }
 }

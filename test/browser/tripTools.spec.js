@@ -47,6 +47,8 @@ test('a message over 500 characters is kept but cannot be sent', async ({ app })
 
   await app.getField('Message Martín').fill('x'.repeat(501));
 
+  await app.getButton('Back').click();
+  await app.getButton('Chat').click();
   await expect(app.getText('Too long: 501 of 500 characters')).toBeVisible();
   await expect(app.getButton('Send')).toBeDisabled();
 });
@@ -118,6 +120,27 @@ test('navigation, calls and sharing are handed to the phone’s own apps', async
   await app.getButton('Safety').click();
   await expectHandover('Call emergency, 911', 'would call 911');
   await expectHandover(/^Share my position/, 'plate STX4822');
+});
+
+test('a trip warns of lost GPS within half a minute', async ({ app, stack }) => {
+  await app.acceptRide();
+  stack.gateway.updateDevice({ hasGps: false });
+  await app.page.waitForResponse(
+    async (response) => response.url().endsWith('/dev/device') && !(await response.json()).hasGps,
+  );
+
+  await app.advanceTime(30_000);
+
+  await expect(app.getText('No GPS signal')).toBeVisible();
+});
+
+test('a suspension in mid-trip still shows the cash to collect', async ({ app, stack }) => {
+  const { trip } = await getDispatchView(stack, await app.startRide());
+
+  await stack.dispatchApi.patch(`/dispatch/drivers/${trip.driverId}`, { status: 'suspended' });
+
+  await expect(app.getText('Your account is suspended')).toBeVisible();
+  await expect(app.getText('Collect in cash from Martín')).toBeVisible();
 });
 
 test('moving the map offers to recentre it', async ({ app, page }) => {

@@ -32,8 +32,9 @@ async function listSourceDirectories(platform) {
 async function getExportSizeBytes(platform) {
   const { bundle, assets } = await readFileMetadata(platform);
   let sizeBytes = 0;
-  for (const filePath of [bundle, ...assets.map((asset) => asset.path)])
+  for (const filePath of [bundle, ...assets.map((asset) => asset.path)]) {
     sizeBytes += (await stat(path.join(outputDirectory, filePath))).size;
+  }
   return sizeBytes;
 }
 

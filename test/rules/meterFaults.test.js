@@ -39,8 +39,9 @@ for (const distanceM of [200, 2000, 500_000]) {
   });
 
   test(`a run of up to a minute of fixes ${distanceM} m off changes nothing`, () => {
-    for (let count = 2; count <= 13; count++)
+    for (let count = 2; count <= 13; count++) {
       assertDistance(displaceNorth(distanceM, 100, count), 10);
+    }
   });
 
   test(`five minutes of alternating good fixes and fixes ${distanceM} m off change nothing`, () => {

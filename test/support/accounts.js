@@ -26,7 +26,7 @@ export function createWrongCodes(code, count) {
   );
 }
 
-export function confirmAsDispatch(server, driver, channel) {
+function confirmAsDispatch(server, driver, channel) {
   return server.dispatchApi.post(`/dispatch/drivers/${driver.id}/contacts/${channel}/confirmation`);
 }
 

@@ -34,8 +34,9 @@ export function createProfile(overrides) {
 export function createUploadForm(files, jsonFields = {}) {
   const form = new FormData();
   for (const [name, value] of Object.entries(jsonFields)) form.append(name, JSON.stringify(value));
-  for (const [name, content] of Object.entries(files))
+  for (const [name, content] of Object.entries(files)) {
     form.append(name, new Blob([content], { type: 'image/jpeg' }), `${name}.jpg`);
+  }
   return form;
 }
 

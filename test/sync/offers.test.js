@@ -78,7 +78,7 @@ test('an accept that is lost with its connection is sent again', async (t) => {
   assertProperties(phone.state, { offer: null, isAcceptingOffer: false });
 });
 
-test('a trip whose accept won opens although the news of it was lost', async (t) => {
+test('a trip whose accept won opens although its event was lost', async (t) => {
   const { phone, trip, offerId } = await createOfferedPhone(t);
   phone.network.isFrameLost = (type) => type === 'trip.updated';
   phone.session.offers.acceptOffer(offerId);

@@ -106,7 +106,7 @@ test('a trip finished without signal after its cancellation goes to review', asy
   assert.equal((await getServerView()).flags[0].reason, 'late_stage');
 });
 
-test('the track is kept when the news of a cancellation arrives in mid-drive', async (t) => {
+test('the track is kept when a cancellation event arrives in mid-drive', async (t) => {
   const { phone, trip, getServerView } = await createArrivedPhone(t, server);
   phone.network.setSignal(false);
   await cancelAsPassenger(trip);

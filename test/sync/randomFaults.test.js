@@ -72,23 +72,23 @@ async function completeTrip(phone, { killDelayTurns }) {
 
 /** Takes an accepted trip to its summary under faults, and returns the trip that the phone shows. */
 async function driveTrip(phone, trip, plan) {
-  const disrupt = () => plan.disruptions.next().value?.(phone);
+  const injectFault = () => plan.disruptions.next().value?.(phone);
   phone.network.pickFault = () => plan.faults.next().value;
   phone.server.clock.advance(3 * SECOND_MS);
   await phone.actions.arriveAtPickup();
-  await disrupt();
+  await injectFault();
   await startTrip(phone, trip, plan);
   for (const leg of plan.legs) {
     await driveLeg(phone, leg);
-    await disrupt();
+    await injectFault();
   }
   if (plan.restartsServer) await phone.server.restart();
   await completeTrip(phone, plan);
   const shownTrip = phone.state.trip;
-  await disrupt();
+  await injectFault();
   await phone.actions.confirmCash();
   await phone.session.actionQueue.flushOutbox();
-  await disrupt();
+  await injectFault();
   phone.network.pickFault = () => null;
   return shownTrip;
 }

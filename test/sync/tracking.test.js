@@ -120,7 +120,7 @@ test('tracking that stalls in the background restarts only in the foreground', a
   assert.equal(phone.device.trackingStartCount, 2);
 });
 
-test('a last ride ends the shift and the tracking at Complete, for good', async (t) => {
+test('a last ride ends the shift and the tracking permanently at Complete', async (t) => {
   const { phone, driver } = await createStartedPhone(t, server);
   phone.network.setSignal(false);
   await phone.actions.setLastRide(true);

@@ -35,8 +35,9 @@ async function convertToJpeg(files, type, uri) {
 
 /** Turns a picked or captured `source` into a kept {uri, name, mimeType, sizeBytes} under the limit. */
 export async function prepareDocument(files, type, source) {
-  if ((await files.getFileSize(source.uri)) === 0)
+  if ((await files.getFileSize(source.uri)) === 0) {
     throw new Refusal('invalid_file', { message: 'That file is empty.' });
+  }
   const isPdf = type !== 'photo' && source.mimeType === PDF_MIME_TYPE;
   const uri = isPdf ? source.uri : await convertToJpeg(files, type, source.uri);
   const sizeBytes = await files.getFileSize(uri);

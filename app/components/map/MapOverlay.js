@@ -1,15 +1,27 @@
+import { TRIP_PING_INTERVAL_MS } from '@flagfall/rules/pings.js';
+import { isTripActive } from '@flagfall/rules/stages.js';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../../context/RuntimeContext.js';
-import { useSessionState } from '../../context/SessionContext.js';
+import { useSession, useSessionState } from '../../context/SessionContext.js';
+import { useServerTimeValue } from '../../hooks/useServerTime.js';
 import { Banner } from '../Banner.js';
 import { ConnectionBanner } from '../ConnectionBanner.js';
 import { Fade } from '../Fade.js';
+import { NoticeToast } from '../NoticeToast.js';
+
+// On a trip the meter and Arrived depend on GPS, so its loss is reported before tracking restarts.
+const MAX_TRIP_FIX_AGE_MS = 4 * TRIP_PING_INTERVAL_MS;
 
 function GpsBanner() {
   const { links } = usePlatform();
   const isGpsStale = useSessionState((state) => state.isGpsStale);
-  if (!isGpsStale) return null;
+  const { store } = useSession();
+  const isTripFixOverdue = useServerTimeValue((nowMs) => {
+    const { trip, position } = store.getState();
+    return isTripActive(trip) && Boolean(position) && nowMs - position.timeMs > MAX_TRIP_FIX_AGE_MS;
+  });
+  if (!isGpsStale && !isTripFixOverdue) return null;
   return (
     <Banner
       icon="locate"
@@ -37,6 +49,7 @@ export function MapOverlay({ children, ...props }) {
         <ConnectionBanner />
         <GpsBanner />
         {children}
+        <NoticeToast />
       </ScrollView>
     </>
   );

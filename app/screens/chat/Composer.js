@@ -1,6 +1,5 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
 import { MAX_MESSAGE_LENGTH, messageBodySchema } from '@flagfall/rules/schemas/trips.js';
-import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { TextInput } from '../../components/forms/TextInput.js';
@@ -8,14 +7,14 @@ import { IconButton } from '../../components/IconButton.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { colors, radii, sizes } from '../../constants/theme.js';
-import { useSession } from '../../context/SessionContext.js';
+import { useSession, useSessionState } from '../../context/SessionContext.js';
 
 const QUICK_REPLIES = ['On my way', 'Arrived', 'In traffic', 'Where are you?'];
 const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 100;
 
 export function Composer({ trip }) {
   const { chat } = useSession();
-  const [draft, setDraft] = useState('');
+  const draft = useSessionState((state) => state.messageDraft);
   const { data: body } = messageBodySchema.safeParse(draft);
   const length = draft.trim().length;
   const label = `Message ${getFirstName(trip.passengerName)}`;
@@ -23,7 +22,7 @@ export function Composer({ trip }) {
   function sendDraft() {
     if (!body) return;
     chat.sendMessage(body);
-    setDraft('');
+    chat.setDraft('');
   }
 
   return (
@@ -56,7 +55,7 @@ export function Composer({ trip }) {
           aria-label={label}
           placeholder={label}
           value={draft}
-          onChangeText={setDraft}
+          onChangeText={chat.setDraft}
           returnKeyType="send"
           submitBehavior="submit"
           onSubmitEditing={sendDraft}

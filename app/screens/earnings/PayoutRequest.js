@@ -26,6 +26,7 @@ function AllowedPayoutRequest({ summary: { balance, payoutMethod } }) {
           <MutationButton
             mutation={request}
             title="Confirm payout"
+            isTapGuarded
             onPress={() => request.mutate(undefined, { onSuccess: dialog.close })}
           />
         }

@@ -37,7 +37,7 @@ export function PeriodFigures({ totals: { tripCount, onlineMs, earningsPerHour }
     earningsPerHour === null ? NO_DATA : formatMoney(roundToMajorUnit(earningsPerHour, city), city);
   return (
     <Row gap={8} style={styles.figures}>
-      <Figure value={String(tripCount)} label="Trips" />
+      <Figure value={String(tripCount)} label={tripCount === 1 ? 'Trip' : 'Trips'} />
       <Figure value={formatShortDuration(onlineMs)} label="Online" />
       <Figure value={hourlyPay} label="Per hour" />
     </Row>

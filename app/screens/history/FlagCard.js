@@ -5,7 +5,7 @@ import { Text } from '../../components/Text.js';
 
 const FLAG_TITLES = {
   estimated_fare: 'Estimated fare',
-  late_stage: 'Cancelled while you had no signal',
+  late_stage: 'Ended while you had no signal',
   pin_unavailable: 'Driven without a PIN',
   unpaid: 'Passenger didn’t pay',
   problem: 'Your report',

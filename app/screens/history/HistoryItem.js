@@ -11,6 +11,7 @@ import { useCity } from '../../context/SessionContext.js';
 import { formatClockTime } from '../../format/dates.js';
 import {
   describeCancellation,
+  describePayment,
   ENDED_TRIP_BADGES,
   getTripEndTime,
   PAYMENT_METHOD_NAMES,
@@ -27,7 +28,9 @@ export function HistoryItem({ trip, onPress }) {
     <Touchable onPress={onPress} style={styles.item}>
       <Card border="amberMuted" gap={10}>
         <Row isSpread>
-          <Badge {...ENDED_TRIP_BADGES[trip.status]} />
+          <Badge
+            {...(trip.isReportedUnpaid ? describePayment(trip) : ENDED_TRIP_BADGES[trip.status])}
+          />
           <Text variant="subheading">
             {isCompleted ? formatMoney(trip.finalFare, city) : NO_DATA}
           </Text>

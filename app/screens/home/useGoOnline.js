@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { usePlatform } from '../../context/RuntimeContext.js';
 import { useSession } from '../../context/SessionContext.js';
 import { isLocationGranted, usePermission } from '../../hooks/usePermission.js';
 
 /** Going online: explain why location is needed, ask for the permissions, then start the shift. */
 export function useGoOnline() {
-  const { shiftActions } = useSession();
+  const { shiftActions, events } = useSession();
   const { getPermission } = usePlatform().location;
   const location = usePermission('location');
   const alerts = usePermission('alerts');
@@ -28,6 +29,14 @@ export function useGoOnline() {
     mutate,
     reset,
   } = useMutation({ mutationFn: attemptGoingOnline });
+
+  // An error from before the reconnection no longer applies.
+  useEffect(() => {
+    if (!error) return undefined;
+    events.on('connected', reset);
+    return () => events.off('connected', reset);
+  }, [error, events, reset]);
+
   return {
     error,
     isPending,

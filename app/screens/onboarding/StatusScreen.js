@@ -1,3 +1,4 @@
+import { isAwaitingCash } from '@flagfall/rules/stages.js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Banner } from '../../components/Banner.js';
@@ -12,6 +13,7 @@ import { useCity, useDriver, useSession, useSessionState } from '../../context/S
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { SignOutDialog } from '../profile/SignOutDialog.js';
+import { PaymentCard } from '../ride/PaymentCard.js';
 import { StatusSummary } from './StatusSummary.js';
 
 export function StatusScreen({ navigation }) {
@@ -22,6 +24,8 @@ export function StatusScreen({ navigation }) {
   const isOutOfDate = useSessionState(
     (state) => Boolean(state.refreshError) && state.connection !== 'disconnected',
   );
+  // A suspension ends the trip at once, and the passenger may still be in the car.
+  const trip = useSessionState((state) => state.trip);
   const signOutDialog = useDisclosure();
   useFocusEffect(
     useCallback(() => {
@@ -47,6 +51,7 @@ export function StatusScreen({ navigation }) {
       {isOutOfDate && (
         <Banner message="This may be out of date." actionTitle="Retry" onAction={refreshState} />
       )}
+      {trip && isAwaitingCash(trip) && <PaymentCard trip={trip} />}
       <StatusSummary />
       <StoredDocuments />
       {isInReview ? (

@@ -9,7 +9,7 @@ import { DRIVER_STATUS_BADGES } from '../../format/drivers.js';
 
 const STATUS_TEXTS = {
   pending_review: {
-    title: 'We’re reviewing your application',
+    title: 'We’re reviewing your documents',
     message: 'We’ll tell you as soon as you can drive.',
   },
   rejected: {

@@ -60,7 +60,7 @@ export function AlertSettingsScreen() {
   const { permission, upgradePermission } = usePermission('alerts');
   const warning = PERMISSION_WARNINGS[permission];
   return (
-    <Screen header={<ScreenHeader title="Notifications" />}>
+    <Screen header={<ScreenHeader title="Notification settings" />}>
       {warning && (
         <Banner
           icon="notifications-off"

@@ -1,4 +1,5 @@
 import { formatMoney } from '@flagfall/rules/money.js';
+import { isDriverRestricted } from '@flagfall/rules/drivers.js';
 import { getPayoutRefusal } from '@flagfall/rules/payouts.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -52,16 +53,19 @@ function BalanceWithPayout() {
 }
 
 export function DeleteAccountScreen() {
-  const { status, balance } = useDriver();
+  const driver = useDriver();
   const deletion = useAccountDeletion();
   const dialog = useDisclosure();
-  const isRestricted = status === 'rejected' || status === 'suspended';
   return (
     <Screen
       header={<ScreenHeader title="Delete account" />}
       footer={<Button variant="danger" title="Delete my account" onPress={dialog.open} />}
     >
-      {isRestricted ? <RemainingBalance balance={balance} /> : <BalanceWithPayout />}
+      {isDriverRestricted(driver) ? (
+        <RemainingBalance balance={driver.balance} />
+      ) : (
+        <BalanceWithPayout />
+      )}
       <RowGroup>
         <GroupRow
           icon="log-out-outline"

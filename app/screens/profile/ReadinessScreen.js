@@ -55,8 +55,9 @@ function AlertCheck({ onOpenSettings }) {
   const { permission, upgradePermission } = usePermission('alerts');
   const isEnabled = useDriver().alertSettings.offer;
   const row = { icon: 'notifications-outline', title: 'Offer alerts' };
-  if (permission !== 'granted')
+  if (permission !== 'granted') {
     return <CheckRow {...row} subtitle="Not allowed" fixTitle="Allow" onFix={upgradePermission} />;
+  }
   return (
     <CheckRow
       {...row}
@@ -100,7 +101,7 @@ function ConnectionCheck() {
       subtitle={subtitle}
       isPassed={isConnected}
       fixTitle="Reconnect"
-      onFix={socket.connect}
+      onFix={socket.reconnect}
     />
   );
 }

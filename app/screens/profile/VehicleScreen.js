@@ -22,12 +22,13 @@ export function VehicleScreen() {
     schema: createVehicleSchema(Number(useToday().slice(0, 4))),
     defaultValues: { make, model, colour, plate, year: String(year), seats: String(seats) },
     async onSubmit(vehicle) {
-      if (!registration)
+      if (!registration) {
         throw createFieldRefusal(
           'invalid_file',
           'registration',
           'Add this vehicle’s registration.',
         );
+      }
       await change.mutateAsync({ vehicle, registration, onProgress: setProgress });
       finishEditing();
     },

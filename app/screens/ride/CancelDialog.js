@@ -32,7 +32,11 @@ export function CancelDialog({ trip, onClose }) {
       isOpen
       onClose={onClose}
       title="Why are you cancelling?"
-      message="Choose a reason. Cancelling counts towards your cancellation rate."
+      message={
+        trip.status === 'arrived'
+          ? 'Any reason but a no-show counts towards your cancellation rate.'
+          : 'Choose a reason. It counts towards your cancellation rate.'
+      }
       actions={
         <Button
           variant="danger"

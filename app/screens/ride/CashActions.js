@@ -20,7 +20,7 @@ export function UnpaidReport() {
   const dialog = useDisclosure();
   return (
     <>
-      <Button variant="quiet" title="Passenger didn’t pay" onPress={dialog.open} />
+      <Button isTapGuarded variant="quiet" title="Passenger didn’t pay" onPress={dialog.open} />
       <Dialog
         isOpen={dialog.isOpen}
         onClose={dialog.close}

@@ -7,8 +7,11 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useSessionState } from '../../context/SessionContext.js';
 
-function getLatestUnreadMessage({ messages, unreadMessageCount }) {
-  return unreadMessageCount > 0 ? messages.findLast(({ sender }) => sender === 'passenger') : null;
+function getLatestUnreadMessage({ messages, unreadMessageCount, trip }) {
+  if (unreadMessageCount === 0) return null;
+  const message = messages.findLast(({ sender }) => sender === 'passenger');
+  // What was written before the pickup no longer matters once the passenger is aboard.
+  return trip?.startedAt && message.sentAt < trip.startedAt ? null : message;
 }
 
 /** Lets the driver read the passenger's newest message without leaving the map. */

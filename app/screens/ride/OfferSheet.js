@@ -46,6 +46,7 @@ function OfferActions({ offerId }) {
         <Button
           variant="outline"
           title="Decline"
+          isTapGuarded
           isDisabled={isAccepting}
           onPress={() => offers.declineOffer(offerId)}
           style={styles.decline}

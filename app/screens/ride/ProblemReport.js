@@ -24,7 +24,7 @@ export function ProblemReport({ tripId }) {
 
   return (
     <>
-      <Button variant="quiet" title="Report a problem" onPress={dialog.open} />
+      <Button isTapGuarded variant="quiet" title="Report a problem" onPress={dialog.open} />
       <Dialog
         isOpen={dialog.isOpen}
         onClose={dialog.close}

@@ -7,7 +7,7 @@ import { useLinks } from '../../hooks/useLinks.js';
 // Mobile networks route 112 to the local emergency service.
 const DEFAULT_EMERGENCY_PHONE = '112';
 
-function describeWhereabouts({ position, vehicle, city }) {
+function formatPositionMessage({ position, vehicle, city }) {
   const [lat, lng] = [position.lat.toFixed(5), position.lng.toFixed(5)];
   return (
     `I’m driving my ${vehicle.colour} ${vehicle.make} ${vehicle.model}, plate ${vehicle.plate}. ` +
@@ -43,7 +43,7 @@ export function SafetyDialog({ onClose }) {
             icon="share-social"
             title="Share my position"
             subtitle="With your car and plate"
-            onPress={() => links.shareText(describeWhereabouts(store.getState()))}
+            onPress={() => links.shareText(formatPositionMessage(store.getState()))}
           />
         )}
       </RowGroup>

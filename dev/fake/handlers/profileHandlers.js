@@ -104,8 +104,9 @@ export const PROFILE_HANDLERS = {
 
   async 'PUT /me/documents/:type'(context, { driver, params, files, now }) {
     const document = addDocument(driver, await prepareDocumentFile(params.type, files.file), now);
-    if (driver.status === 'rejected')
+    if (driver.status === 'rejected') {
       Object.assign(driver, { status: 'pending_review', statusReason: null });
+    }
     return { document };
   },
 

@@ -15,8 +15,9 @@ import { findRoute, updateTrip } from '../trips.js';
 import { getPage } from './pagination.js';
 
 function requirePin(context, trip, pin, now) {
-  if (trip.pinLockedUntil > now)
+  if (trip.pinLockedUntil > now) {
     throw new Refusal('pin_locked', { pinLockedUntil: trip.pinLockedUntil });
+  }
   if (pin === trip.pin) return;
   const attemptsLeft = MAX_PIN_ATTEMPTS - trip.wrongPinCount - 1;
   if (attemptsLeft > 0) {

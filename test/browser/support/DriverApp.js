@@ -64,7 +64,7 @@ export class DriverApp {
 
   async arriveAtPickup(booking) {
     const trip = await this.acceptRide(booking);
-    this.stack.car.placeAt(getPickup(trip));
+    this.stack.car.setPosition(getPickup(trip));
     await this.getButton('Arrived').click();
     return trip;
   }

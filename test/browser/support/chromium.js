@@ -11,9 +11,10 @@ export function findChromium() {
         EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
       );
   const executablePath = candidates.find((candidate) => existsSync(candidate));
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error(
       'Chromium was not found.\nInstall it, or set CHROMIUM_PATH in .env to its executable.',
     );
+  }
   return executablePath;
 }

@@ -32,8 +32,9 @@ export function createScreenAuditor(page) {
   });
   page.on('request', (request) => {
     const { protocol, hostname } = new URL(request.url());
-    if (protocol.startsWith('http') && hostname !== 'localhost')
+    if (protocol.startsWith('http') && hostname !== 'localhost') {
       problems.push(`request: ${request.url()}`);
+    }
   });
 
   return async function auditScreen(name) {
@@ -45,8 +46,9 @@ export function createScreenAuditor(page) {
 
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     for (const { id, impact, nodes } of violations) {
-      if (impact === 'serious' || impact === 'critical')
+      if (impact === 'serious' || impact === 'critical') {
         problems.push(`axe ${id}: ${nodes[0].html}`);
+      }
     }
     const overflowingTexts = await page.evaluate(findOverflowingTexts);
     problems.push(...overflowingTexts.map((text) => `overflow: ${text}`));

@@ -52,8 +52,9 @@ const REACT_NATIVE_GLOBALS = {
   WebSocket: 'react-native/Libraries/WebSocket/WebSocket',
   XMLHttpRequest: 'react-native/Libraries/Network/XMLHttpRequest',
 };
-for (const [name, modulePath] of Object.entries(REACT_NATIVE_GLOBALS))
+for (const [name, modulePath] of Object.entries(REACT_NATIVE_GLOBALS)) {
   globalThis[name] = jest.requireActual(modulePath).default;
+}
 globalThis.AbortController = jest.requireActual('abort-controller/dist/abort-controller');
 delete globalThis.MessageEvent;
 

@@ -21,8 +21,9 @@ export class MemoryStorage {
   }
 
   #writeValue(key, value) {
-    if (this.getUsedBytes(new Map(this.values).set(key, value)) > this.capacityBytes)
+    if (this.getUsedBytes(new Map(this.values).set(key, value)) > this.capacityBytes) {
       throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+    }
     this.values.set(key, value);
   }
 
