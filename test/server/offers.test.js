@@ -132,7 +132,7 @@ test('signing out declines the pending offer', async () => {
 
   await ride.driver.api.delete('/sessions/current');
 
-  assert.equal(await getOfferResponse(ride), 'declined');
+  assert.equal((await getDispatchView(server, ride.trip)).offers[0].response, 'declined');
 });
 
 test('going offline passes the offer to the next driver at once', async () => {
