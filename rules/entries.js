@@ -15,3 +15,7 @@ export const ENTRY_TYPES = Object.keys(ENTRY_DESCRIPTIONS);
 export function describeEntry({ type, amount }) {
   return type === 'payout' && amount > 0 ? 'Failed payout returned' : ENTRY_DESCRIPTIONS[type];
 }
+
+export function getStatementFileName({ startsOn, endsOn }) {
+  return `flagfall-statement-${startsOn}-to-${endsOn}.csv`;
+}

@@ -1,3 +1,4 @@
+import { getStatementFileName } from '@flagfall/rules/entries.js';
 import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { usePlatform } from '../context/RuntimeContext.js';
 import { useSession } from '../context/SessionContext.js';
@@ -30,7 +31,7 @@ export function useStatementSharing() {
     async mutationFn({ unit, offset, startsOn, endsOn }) {
       const request = { params: { period: unit, offset }, responseType: 'arraybuffer' };
       const content = new Uint8Array(await api.get('/earnings/statement', request));
-      await sharing.shareCsvFile(`flagfall-statement-${startsOn}-to-${endsOn}.csv`, content);
+      await sharing.shareCsvFile(getStatementFileName({ startsOn, endsOn }), content);
     },
   });
 }

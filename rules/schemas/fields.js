@@ -40,8 +40,10 @@ export function createIntegerSchema(min, max, message = `Enter a number from ${m
   return z.preprocess(parseDigits, z.int(message).min(min, message).max(max, message));
 }
 
+export const CITY_ID_PATTERN = /^[a-z0-9-]{1,60}$/;
+
 export const idSchema = z.guid('Expected a UUID.').toLowerCase();
-export const cityIdSchema = z.string('Choose a city.').regex(/^[a-z0-9-]{1,60}$/, 'Choose a city.');
+export const cityIdSchema = z.string('Choose a city.').regex(CITY_ID_PATTERN, 'Choose a city.');
 export const latitudeSchema = z.number().min(-85).max(85);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });

@@ -1,11 +1,10 @@
+import { CITY_ID_PATTERN } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 import { saveCity } from './cities.js';
 import { listCities } from './queries.js';
 import { cityInputSchema, citySchema } from './schemas.js';
 
-const slugSchema = z
-  .string()
-  .regex(/^[a-z0-9-]{1,60}$/, 'Use lower-case letters, digits and hyphens.');
+const slugSchema = z.string().regex(CITY_ID_PATTERN, 'Use lower-case letters, digits and hyphens.');
 
 export const cityRoutes = [
   {

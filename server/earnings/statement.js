@@ -1,4 +1,4 @@
-import { describeEntry } from '@flagfall/rules/entries.js';
+import { describeEntry, getStatementFileName } from '@flagfall/rules/entries.js';
 import { toMinorUnits } from '@flagfall/rules/money.js';
 import { stringify } from 'csv-stringify/sync';
 import { toLocalDateTime } from '../cities/calendar.js';
@@ -52,7 +52,7 @@ export async function getStatement({ db, clock }, driver, periodQuery) {
   rows.push({ time: period.endsOn, description: 'Closing balance', balance });
 
   return {
-    fileName: `flagfall-statement-${period.startsOn}-to-${period.endsOn}.csv`,
+    fileName: getStatementFileName(period),
     contentType: 'text/csv',
     content: toCsv(rows, city),
   };

@@ -107,6 +107,10 @@ test('every screen replaces its spinner with Retry when its call times out', asy
     appsByScreen.set(name, screenApp);
     stack.faults.setFault(call, STALL);
     await screenApp.open();
+    // Without a GPU, eight animated spinners would starve the other tests of CPU time.
+    await screenApp.page.addStyleTag({
+      content: '[role=progressbar] * { animation: none !important }',
+    });
     await tapControls(screenApp, controlNames);
     await expect(getSpinner(screenApp), name).toBeVisible();
   }
