@@ -43,6 +43,8 @@ export async function createAssignedPhone(t, server, deviceState) {
   const trip = await offerTrip(phone);
   phone.session.offers.acceptOffer(phone.state.offer.id);
   await phone.waitForState((state) => state.trip);
+  // The trip shows a moment before it is stored, and a test may kill the app at once.
+  await phone.synchronize();
   server.clock.advance(SECOND_MS);
   return { phone, driver, trip, getServerView: () => getDispatchView(server, trip) };
 }
