@@ -4,6 +4,7 @@ import pg from 'pg';
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/flagfall_dev';
 const CONNECT_TIMEOUT_MS = 3000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
+const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
 
 function getConfiguredDatabaseUrl() {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
@@ -56,10 +57,12 @@ export async function createDatabase(name, templateName = 'template0') {
 }
 
 export async function dropDatabase(name) {
-  await queryOnce(
-    getDatabaseUrl('postgres'),
-    `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
-  );
+  const statement = `drop database if exists ${pg.escapeIdentifier(name)}`;
+  await queryOnce(getDatabaseUrl('postgres'), `${statement} with (force)`).catch((error) => {
+    // Only a superuser may force an autovacuum worker out, but a plain drop cancels it.
+    if (error.cause.code !== INSUFFICIENT_PRIVILEGE_SQLSTATE) throw error;
+    return queryOnce(getDatabaseUrl('postgres'), statement);
+  });
 }
 
 /** Creates the configured database if needed. Refuses one that a real server has used. */
