@@ -36,7 +36,7 @@ export async function lockDriversToAnonymize(db, graceCutoff) {
   await db.execute(sql`
     select from trips where driver_id = (${dueDriverId}) and ended_at is not null
     order by id for no key update`);
-  return db.queryRows(sql`${dueDriverId} for no key update`);
+  return db.queryRows(sql`${dueDriverId} for no key update skip locked`);
 }
 
 export async function erasePersonalData(db, driverId, now) {
