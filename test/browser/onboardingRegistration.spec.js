@@ -20,6 +20,7 @@ import {
   openDocumentsStep,
   openRegistration,
   PERSONAL_FIELDS,
+  takePhoto,
   VEHICLE_FIELDS,
 } from './support/registration.js';
 
@@ -150,6 +151,21 @@ test('an unusable file is refused on its row, with the cause', async ({ app }) =
   await addFile(app, 'photo', SAMPLE_DOCUMENTS.photo);
   await app.getButton('Submit for review').click();
   await expect(alert).toContainText('cut off');
+});
+
+test('the camera closes only once the photo is on its row', async ({ app, page }) => {
+  // The browser's stand-in keeps a file with FileReader. The delay imitates a slow phone.
+  await page.addInitScript(() => {
+    const { readAsDataURL } = FileReader.prototype;
+    FileReader.prototype.readAsDataURL = function readLater(blob) {
+      setTimeout(() => readAsDataURL.call(this, blob), 1000);
+    };
+  });
+  await openDocumentsStep(app);
+
+  await takePhoto(app, 'licence');
+
+  expect(await getDocumentCard(app, 'licence').textContent()).toContain('licence.jpg');
 });
 
 test.describe('with the camera permission refused', () => {

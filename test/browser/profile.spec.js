@@ -2,6 +2,7 @@ import { LOGINS, TEST_PASSWORD } from '@flagfall/dev/seed/network.js';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { expect, test } from './support/fixtures.js';
 import { findSeededDriver, openProfileRow, signOut } from './support/profileActions.js';
+import { capturePhoto } from './support/registration.js';
 
 function readStorage(page) {
   return page.evaluate(() => JSON.stringify({ ...localStorage }));
@@ -81,8 +82,8 @@ test('a new vehicle needs its registration, and goes back to review', async ({ a
   await app.getButton('Submit for review').click();
   await expect(app.getText('Add this vehicle’s registration.')).toBeVisible();
 
-  for (const name of ['Take photo', 'Capture', 'Use photo']) await app.getButton(name).click();
-  await expect(app.getButton('Take photo')).toBeHidden();
+  await app.getButton('Take photo').click();
+  await capturePhoto(app);
   await app.getButton('Submit for review').click();
 
   await expect(app.getText('2 of 3 approved')).toBeVisible();

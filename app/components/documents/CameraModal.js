@@ -13,7 +13,7 @@ import { Screen } from '../Screen.js';
 import { Text } from '../Text.js';
 import { Viewfinder } from './Viewfinder.js';
 
-export function CameraModal({ type, onCapture, onChooseFile, onClose }) {
+export function CameraModal({ type, isPreparing, onCapture, onChooseFile, onClose }) {
   const { links } = usePlatform();
   const { permission, requestPermission } = usePermission('camera');
   // A modal would cover the offer sheet.
@@ -39,7 +39,7 @@ export function CameraModal({ type, onCapture, onChooseFile, onClose }) {
       onRequestClose={onClose}
     >
       {permission === 'granted' ? (
-        <Viewfinder type={type} header={header} onCapture={onCapture} />
+        <Viewfinder type={type} header={header} isPreparing={isPreparing} onCapture={onCapture} />
       ) : (
         <Screen
           header={header}

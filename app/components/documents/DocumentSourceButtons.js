@@ -16,16 +16,18 @@ export function DocumentSourceButtons({ type, onFile }) {
   const preparation = useMutation({
     mutationFn: (source) => prepareDocument(files, type, source),
     onSuccess: (file) => onFile(file),
+    // `onFile` changes the layout, so closing earlier would let controls move during a press.
+    onSettled: camera.close,
   });
 
-  function acceptSource(source) {
+  function acceptPickedFile(source) {
     camera.close();
     if (source) preparation.mutate(source);
   }
 
   const picking = useMutation({
     mutationFn: () => files.pickFile(getAcceptedMimeTypes(type)),
-    onSuccess: acceptSource,
+    onSuccess: acceptPickedFile,
   });
   const { error } = picking.submittedAt > preparation.submittedAt ? picking : preparation;
   const buttonProps = {
@@ -49,7 +51,8 @@ export function DocumentSourceButtons({ type, onFile }) {
       {camera.isOpen && (
         <CameraModal
           type={type}
-          onCapture={acceptSource}
+          isPreparing={preparation.isPending}
+          onCapture={preparation.mutate}
           onChooseFile={picking.mutate}
           onClose={camera.close}
         />

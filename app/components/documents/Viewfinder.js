@@ -11,7 +11,7 @@ import { Screen } from '../Screen.js';
 import { Text } from '../Text.js';
 
 /** The framed camera, then the photo with "Use photo" and "Retake". */
-export function Viewfinder({ type, header, onCapture }) {
+export function Viewfinder({ type, header, isPreparing, onCapture }) {
   const { CameraView } = usePlatform().camera;
   const cameraRef = useRef(null);
   const [cameraState, setCameraState] = useState('starting');
@@ -21,8 +21,8 @@ export function Viewfinder({ type, header, onCapture }) {
 
   const footer = photo ? (
     <>
-      <Button title="Use photo" onPress={() => onCapture(photo)} />
-      <Button variant="outline" title="Retake" onPress={capture.reset} />
+      <Button title="Use photo" isLoading={isPreparing} onPress={() => onCapture(photo)} />
+      <Button variant="outline" title="Retake" isDisabled={isPreparing} onPress={capture.reset} />
     </>
   ) : (
     <MutationButton

@@ -52,25 +52,26 @@ export async function chooseFile(app, type, buffer, mimeType = 'image/jpeg') {
   await fileChooser.setFiles({ name: type, mimeType, buffer });
 }
 
-/** A card collapses once it has its file, which moves the controls below it. */
-async function waitForCollapsedCard(app, type) {
-  await expect(getDocumentCard(app, type)).not.toContainText('Choose file');
-}
-
 export async function addFile(app, type, buffer, mimeType) {
   await chooseFile(app, type, buffer, mimeType);
-  await waitForCollapsedCard(app, type);
+  // A card collapses once it has its file, which moves the controls below it.
+  await expect(getDocumentCard(app, type)).not.toContainText('Choose file');
 }
 
 export async function openCamera(app, type) {
   await getDocumentCard(app, type).getByRole('button', { name: 'Take photo' }).click();
 }
 
-export async function takePhoto(app, type) {
-  await openCamera(app, type);
+/** Starts from the open camera. */
+export async function capturePhoto(app) {
   await app.getButton('Capture').click();
   await app.getButton('Use photo').click();
-  await waitForCollapsedCard(app, type);
+  await expect(app.getButton('Use photo')).toBeHidden();
+}
+
+export async function takePhoto(app, type) {
+  await openCamera(app, type);
+  await capturePhoto(app);
 }
 
 export async function chooseSampleDocuments(app) {
