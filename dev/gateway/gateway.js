@@ -45,6 +45,7 @@ export async function startGateway({
   function updateDevice(changes) {
     Object.assign(device, changes);
     if (device.signal === 'off') relay.dropConnections();
+    if (device.signal === 'stalled') relay.stallConnections();
   }
 
   function passIfConnected(tcpSocket, pass) {
@@ -91,6 +92,7 @@ export async function startGateway({
   return {
     url: `http://localhost:${server.address().port}`,
     updateDevice,
+    getSocketCount: relay.getSocketCount,
     stop() {
       server.close();
       tcpSockets.forEach((tcpSocket) => tcpSocket.destroy());

@@ -7,13 +7,16 @@ import { WebSocket, WebSocketServer } from 'ws';
  */
 export function createSocketRelay(apiUrl, device) {
   const webSocketServer = new WebSocketServer({ noServer: true });
+  // As after a carrier drops its NAT entry, these stay open and never pass a frame again.
+  const stalledSockets = new WeakSet();
 
   function relayFrames(browserSocket, apiSocket) {
     const heldFrames = [];
+    const isPassing = () => device.signal === 'on' && !stalledSockets.has(browserSocket);
     apiSocket.on('message', (buffer) => {
       const frame = buffer.toString();
       if (device.signal === 'off') browserSocket.terminate();
-      if (device.signal !== 'on') return;
+      if (!isPassing()) return;
       if (device.isOfferExpiryDelayed && JSON.parse(frame).type === 'offer.expired') {
         heldFrames.push(frame);
       } else browserSocket.send(frame);
@@ -23,7 +26,7 @@ export function createSocketRelay(apiUrl, device) {
     });
     browserSocket.on('message', (buffer) => {
       device.isOfferExpiryDelayed = false;
-      if (device.signal === 'on') apiSocket.send(buffer.toString());
+      if (isPassing()) apiSocket.send(buffer.toString());
     });
     apiSocket.on('close', () => browserSocket.close());
     browserSocket.on('error', () => browserSocket.terminate());
@@ -42,6 +45,8 @@ export function createSocketRelay(apiUrl, device) {
       });
     },
 
+    getSocketCount: () => webSocketServer.clients.size,
     dropConnections: () => webSocketServer.clients.forEach((socket) => socket.terminate()),
+    stallConnections: () => webSocketServer.clients.forEach((socket) => stalledSockets.add(socket)),
   };
 }

@@ -8,6 +8,7 @@ import {
   tapControls,
   test,
 } from './support/fakeFixtures.js';
+import { fillFields } from './support/registration.js';
 
 const TO_PROFILE = ['Menu', 'Profile and settings'];
 
@@ -65,7 +66,7 @@ const FORMS = {
 async function fillForm(app, { isSignedOut, controlNames, valuesByLabel, file }) {
   await (isSignedOut ? app.open() : app.signIn(LOGINS.experienced));
   await tapControls(app, controlNames);
-  for (const [label, value] of Object.entries(valuesByLabel)) await app.getField(label).fill(value);
+  await fillFields(app, valuesByLabel);
   if (!file) return;
   app.page.once('filechooser', (fileChooser) => fileChooser.setFiles(file));
   await app.getButton('Choose file').click();
@@ -120,4 +121,15 @@ test('a failed accept is shown, and the offer can be accepted again', async ({ a
   stack.faults.clearFaults();
   await app.getButton('Accept').click();
   await expect(app.getButton('Arrived')).toBeVisible();
+});
+
+test('a message that is never acknowledged shows Retry', async ({ app, stack }) => {
+  stack.faults.setFault('message.send', STALL);
+  await app.signIn();
+  await app.goOnline();
+  await app.acceptRide();
+
+  await tapControls(app, ['Chat', 'On my way']);
+
+  await expect(app.getButton('Not sent · Retry')).toBeVisible();
 });

@@ -41,7 +41,11 @@ test('scrolling history loads the trips beyond the first page', async ({ app, pa
     .getButton(/^Completed/)
     .first()
     .hover();
-  const olderHeadings = [7, 8, 9, 10].map((daysAgo) => describeDay(stack, daysAgo).heading);
+  // The list renders only the rows near the viewport, so scrolling can skip any one heading.
+  const olderHeadings = Array.from(
+    { length: 30 },
+    (_, index) => describeDay(stack, 7 + index).heading,
+  );
   const olderHeading = page.getByRole('heading', { name: new RegExp(olderHeadings.join('|')) });
 
   await expect(async () => {

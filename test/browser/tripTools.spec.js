@@ -107,6 +107,17 @@ test('a double tap on the cash confirmation does not close the summary', async (
   await expect(app.getButton('Back to Home')).toBeEnabled();
 });
 
+test('a fare that is reported unpaid is marked in the history', async ({ app }) => {
+  await app.startRide();
+  await app.completeEarly();
+
+  await app.getButton('Passenger didn’t pay').click();
+  await app.getButton('Report as unpaid').click();
+
+  await app.openTab('History');
+  await expect(app.getButton(/^Reported unpaid/)).toContainText('$60');
+});
+
 test('navigation, calls and sharing are handed to the phone’s own apps', async ({ app }) => {
   const trip = await app.acceptRide({ passengerPhone: '099 123 456' });
   async function expectHandover(buttonName, expectedText) {
