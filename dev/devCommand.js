@@ -36,7 +36,7 @@ export async function startDevelopment({ host, startBundler, hasRealGps = false 
     appHandler: bundler.handler,
     hasRealGps,
   });
-  stack.startDispatcher();
+  stack.dispatcher.start();
   await bundler.ready;
   printGuide(stack, bundler.url ?? stack.gateway.url);
 }

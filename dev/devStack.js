@@ -2,7 +2,6 @@ import { createMailer } from '@flagfall/server/gateways/mailer.js';
 import { createLogger } from '@flagfall/server/logger.js';
 import { findDriverPosition } from '@flagfall/server/pings/queries.js';
 import { startServer } from '@flagfall/server/startServer.js';
-import { startScheduler } from '@flagfall/server/tasks/scheduler.js';
 import { createTokenClient } from './apiClient.js';
 import { createControlRouter } from './gateway/controlRouter.js';
 import { startGateway } from './gateway/gateway.js';
@@ -37,7 +36,7 @@ export async function startDevStack({ serverSettings, gatewayPort = 0, appHandle
   const findPhonePosition = hasRealGps
     ? (driverId) => findDriverPosition(server.context.db, driverId)
     : null;
-  const dispatcher = createDispatcher({ dispatchApi, car, findPhonePosition });
+  const dispatcher = createDispatcher({ dispatchApi, car, clock, logger, findPhonePosition });
   const controlRouter = createControlRouter({
     dispatchApi,
     dispatcher,
@@ -46,7 +45,6 @@ export async function startDevStack({ serverSettings, gatewayPort = 0, appHandle
     giveRideToRival,
   });
   const gateway = await startGateway({ port: gatewayPort, apiUrl, car, controlRouter, appHandler });
-  let dispatcherLoop;
 
   /** The phone hears of it only after its next frame, so the driver can still tap Accept. */
   function giveRideToRival(trip) {
@@ -66,14 +64,8 @@ export async function startDevStack({ serverSettings, gatewayPort = 0, appHandle
     inbox,
     server,
 
-    startDispatcher() {
-      dispatcherLoop = startScheduler({ clock, logger }, [
-        { run: dispatcher.runStep, intervalMs: 1000 },
-      ]);
-    },
-
     async stop() {
-      await dispatcherLoop?.stop();
+      await dispatcher.stop();
       gateway.stop();
       await Promise.all([server.stop(), inbox.stop()]);
     },

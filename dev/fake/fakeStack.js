@@ -1,6 +1,5 @@
 import { createErrorHandler } from '@flagfall/server/http/errors.js';
 import { createLogger } from '@flagfall/server/logger.js';
-import { startScheduler } from '@flagfall/server/tasks/scheduler.js';
 import express from 'express';
 import { createTokenClient } from '../apiClient.js';
 import { createControlRouter } from '../gateway/controlRouter.js';
@@ -38,7 +37,7 @@ export async function startFakeStack({ gatewayPort = 0, appHandler }) {
   const { url: apiUrl, faults, inbox } = api;
   const dispatchApi = createTokenClient(apiUrl, DEV_DISPATCH_API_KEY);
   const car = createCar(START_POSITION);
-  const dispatcher = createDispatcher({ dispatchApi, car });
+  const dispatcher = createDispatcher({ dispatchApi, car, clock, logger });
 
   // No rival is needed: the desk's command goes on to cancel the trip, which withdraws the offer.
   const giveRideToRival = () => gateway.updateDevice({ isOfferExpiryDelayed: true });
@@ -54,7 +53,6 @@ export async function startFakeStack({ gatewayPort = 0, appHandler }) {
     appHandler,
     deskPage: 'fakePanel.html',
   });
-  let dispatcherLoop;
 
   return {
     apiUrl,
@@ -66,14 +64,8 @@ export async function startFakeStack({ gatewayPort = 0, appHandler }) {
     gateway,
     inbox,
 
-    startDispatcher() {
-      dispatcherLoop = startScheduler({ clock, logger }, [
-        { run: dispatcher.runStep, intervalMs: 1000 },
-      ]);
-    },
-
     async stop() {
-      await dispatcherLoop?.stop();
+      await dispatcher.stop();
       gateway.stop();
       await api.stop();
     },

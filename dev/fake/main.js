@@ -10,7 +10,7 @@ await runDevCommand(async () => {
   console.log('Building the app. The first run takes about a minute.');
   const bundler = await startBrowserBundler();
   const stack = await startFakeStack({ gatewayPort, appHandler: bundler.handler });
-  stack.startDispatcher();
+  stack.dispatcher.start();
   await bundler.ready;
   const { email, password } = LOGINS.experienced;
   console.log(`

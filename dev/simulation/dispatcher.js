@@ -1,6 +1,7 @@
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
 import { isAwaitingCash, isTripActive } from '@flagfall/rules/stages.js';
 import { SECOND_MS } from '@flagfall/rules/time.js';
+import { startScheduler } from '@flagfall/server/tasks/scheduler.js';
 import { CITY_ID } from '../seed/network.js';
 import { createBooking, createOffsetBooking } from './bookings.js';
 import { getPassengerReply } from './passenger.js';
@@ -13,11 +14,12 @@ const DESTINATIONS = { assigned: getPickup, arrived: getPickup, in_progress: get
  * Stands in for the network through the dispatch API: books rides, plays passengers, steers the car.
  * Given `findPhonePosition(driverId)`, it books near a real phone instead of near the car.
  */
-export function createDispatcher({ dispatchApi, car, findPhonePosition }) {
+export function createDispatcher({ dispatchApi, car, clock, logger, findPhonePosition }) {
+  let scheduler;
   let steeredStage = null;
   let nextBookingMs = Infinity;
   let bookingCount = 0;
-  const dispatcher = { isAutomatic: true, rivalTripId: null, bookRide, getLatestRide, runStep };
+  const dispatcher = { isAutomatic: true, rivalTripId: null, bookRide, getLatestRide, start, stop };
 
   async function findOnlineDriver() {
     const params = { onlineState: 'online', city: CITY_ID, limit: 1 };
@@ -96,6 +98,14 @@ export function createDispatcher({ dispatchApi, car, findPhonePosition }) {
       await playPassenger(ride);
     }
     if (dispatcher.isAutomatic) await bookWhenIdle(ride?.trip);
+  }
+
+  function start() {
+    scheduler = startScheduler({ clock, logger }, [{ run: runStep, intervalMs: SECOND_MS }]);
+  }
+
+  async function stop() {
+    await scheduler?.stop();
   }
 
   return dispatcher;

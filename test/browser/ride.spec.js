@@ -24,7 +24,7 @@ test('left alone, the stand-ins take a driver from sign-in to a trip summary', a
   stack,
 }) => {
   stack.car.setPace('fast');
-  stack.startDispatcher();
+  stack.dispatcher.start();
   await app.signIn();
   await app.goOnline();
 

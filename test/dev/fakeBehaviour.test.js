@@ -84,7 +84,7 @@ test('the script offers a ride, steers the car and answers as the passenger', as
   const { sendFrame, takeFrame } = driver.socket;
   await sendPosition(fake, driver, fake.car.getFix());
 
-  fake.startDispatcher();
+  fake.dispatcher.start();
   const { id: offerId, tripId } = await takeFrame('offer.new');
   sendFrame('offer.accept', { offerId });
   sendFrame('message.send', { id: randomUUID(), tripId, body: 'On my way' });
