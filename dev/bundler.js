@@ -26,6 +26,8 @@ async function buildFirstBundle(bundlerUrl) {
 export async function startBrowserBundler() {
   const port = await probePort(0);
   startMetro('dev/browser', ['--web', '--localhost', '--port', String(port)], {
+    // Headless mode would skip Expo's check of the web dependencies, and print a warning.
+    environment: { EXPO_NO_WEB_SETUP: '0' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const target = `http://localhost:${port}`;

@@ -4,7 +4,7 @@ import pg from 'pg';
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/flagfall_dev';
 const CONNECT_TIMEOUT_MS = 3000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
-const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
+const OBJECT_IN_USE_SQLSTATE = '55006';
 
 function getConfiguredDatabaseUrl() {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
@@ -58,10 +58,11 @@ export async function createDatabase(name, templateName = 'template0') {
 
 export async function dropDatabase(name) {
   const statement = `drop database if exists ${pg.escapeIdentifier(name)}`;
-  await queryOnce(getDatabaseUrl('postgres'), `${statement} with (force)`).catch((error) => {
-    // Only a superuser may force an autovacuum worker out, but a plain drop cancels it.
-    if (error.cause.code !== INSUFFICIENT_PRIVILEGE_SQLSTATE) throw error;
-    return queryOnce(getDatabaseUrl('postgres'), statement);
+  // A plain drop waits for closing connections and cancels autovacuum. Forcing out an autovacuum
+  // worker needs a superuser.
+  await queryOnce(getDatabaseUrl('postgres'), statement).catch((error) => {
+    if (error.cause.code !== OBJECT_IN_USE_SQLSTATE) throw error;
+    return queryOnce(getDatabaseUrl('postgres'), `${statement} with (force)`);
   });
 }
 
