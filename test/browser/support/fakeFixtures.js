@@ -1,11 +1,8 @@
-import { fileURLToPath } from 'node:url';
+import { serveBrowserBuild } from '@flagfall/dev/browserBuild.js';
 import { startFakeStack } from '@flagfall/dev/fake/fakeStack.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { HOUR_MS } from '@flagfall/rules/time.js';
-import express from 'express';
 import { test as realServerTest } from './fixtures.js';
-
-const BUILD_DIRECTORY = fileURLToPath(new URL('../../../dev/browser/dist', import.meta.url));
 
 /** The call stays pending until its fault is replaced or cleared. */
 export const STALL = { delayMs: HOUR_MS };
@@ -17,7 +14,7 @@ export { expect } from './fixtures.js';
 export const test = realServerTest.extend({
   /** The in-memory API fake. The car and the dispatcher stand still. */
   async stack({}, use) {
-    const stack = await startFakeStack({ appHandler: express.static(BUILD_DIRECTORY) });
+    const stack = await startFakeStack({ appHandler: serveBrowserBuild });
     stack.gateway.updateDevice({ locationPermission: 'always' });
     stack.car.setPace('paused');
     await use(stack);

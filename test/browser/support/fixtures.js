@@ -1,11 +1,8 @@
-import { fileURLToPath } from 'node:url';
+import { serveBrowserBuild } from '@flagfall/dev/browserBuild.js';
 import { startDevStack } from '@flagfall/dev/devStack.js';
 import { test as baseTest, expect } from '@playwright/test';
-import express from 'express';
 import { createTestDatabase } from '../../support/database.js';
 import { DriverApp } from './DriverApp.js';
-
-const BUILD_DIRECTORY = fileURLToPath(new URL('../../../dev/browser/dist', import.meta.url));
 
 export { expect };
 
@@ -15,7 +12,7 @@ export const test = baseTest.extend({
     const database = await createTestDatabase(process.env.FLAGFALL_TEMPLATE_DATABASE);
     const stack = await startDevStack({
       serverSettings: { databaseUrl: database.url },
-      appHandler: express.static(BUILD_DIRECTORY),
+      appHandler: serveBrowserBuild,
     });
     stack.gateway.updateDevice({ locationPermission: 'always' });
     stack.car.setPace('paused');

@@ -1,4 +1,4 @@
-import { runExpo } from '@flagfall/dev/expo.js';
+import { exportBrowserBuild } from '@flagfall/dev/browserBuild.js';
 import { seedDatabase } from '@flagfall/dev/seed/seedDatabase.js';
 import { createTestDatabase } from '../../support/database.js';
 
@@ -7,10 +7,7 @@ export default async function setUpBrowserTests() {
   const template = await createTestDatabase();
   process.env.FLAGFALL_TEMPLATE_DATABASE = template.name;
   try {
-    await Promise.all([
-      runExpo('dev/browser', ['export', '--platform', 'web', '--no-minify']),
-      seedDatabase(template.url),
-    ]);
+    await Promise.all([exportBrowserBuild(), seedDatabase(template.url)]);
   } catch (error) {
     await template.drop();
     throw error;
