@@ -95,6 +95,7 @@ function addWorkHistory(driver) {
   });
   addNotification(driver, {
     kind: 'trip_update',
+    topic: 'rating',
     title: 'You got 5 stars',
     body: dropAddress,
     refId,

@@ -91,6 +91,7 @@ export function addNotification(driver, fields) {
   const notification = {
     id: randomUUID(),
     driverId: driver.id,
+    topic: null,
     refId: null,
     read: false,
     ...fields,

@@ -119,6 +119,7 @@ create table notifications (
   id uuid primary key default gen_random_uuid(),
   driver_id uuid not null references drivers,
   kind text not null check (kind in ('offer', 'trip_update', 'document', 'payout')),
+  topic text check (topic in ('rating', 'cancellation')),
   title text not null,
   body text not null,
   ref_id uuid,

@@ -3,7 +3,7 @@ import { queueWebhook } from '../webhooks/webhookQueue.js';
 import { insertNotification } from './queries.js';
 
 /**
- * Adds {kind, title, body, refId} to the driver's inbox, and requests a push if there is a token.
+ * Adds {kind, topic, title, body, refId} to the inbox, and requests a push if there is a token.
  * One that is created as `read` is only a record, so it sends no socket event.
  */
 export async function notifyDriver(tx, driverId, { refId = null, read = false, ...content }) {

@@ -4,10 +4,11 @@ import { filterIfDefined, queryPage } from '../database/pagination.js';
 const MAX_UNREAD_COUNT = 100;
 
 /** Returns the row, with the driver's `pushToken` if alerts of its kind are on. */
-export function insertNotification(db, { driverId, kind, title, body, refId, read, createdAt }) {
+export function insertNotification(db, notification) {
+  const { driverId, kind, topic, title, body, refId, read, createdAt } = notification;
   return db.queryRow(sql`
-    insert into notifications (driver_id, kind, title, body, ref_id, read, created_at)
-    values (${driverId}, ${kind}, ${title}, ${body}, ${refId}, ${read}, ${createdAt})
+    insert into notifications (driver_id, kind, topic, title, body, ref_id, read, created_at)
+    values (${driverId}, ${kind}, ${topic}, ${title}, ${body}, ${refId}, ${read}, ${createdAt})
     returning *, (
       select push_token from drivers
       where drivers.id = driver_id and (alert_settings -> kind)::boolean

@@ -97,6 +97,7 @@ export function recordRating(context, tripId, rating) {
     });
     await notifyDriver(tx, trip.driverId, {
       kind: 'trip_update',
+      topic: 'rating',
       refId: trip.id,
       title: `${getFirstName(trip.passengerName)} rated your trip`,
       body: `${rating} ${rating === 1 ? 'star' : 'stars'} · ${trip.dropAddress}`,

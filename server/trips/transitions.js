@@ -48,6 +48,7 @@ export async function cancelTrip(tx, trip, { cancelledBy, reason }) {
   if (trip.driverId) {
     await notifyDriver(tx, trip.driverId, {
       kind: 'trip_update',
+      topic: 'cancellation',
       refId: trip.id,
       title: 'Trip cancelled',
       body: `${cancelledBy === 'passenger' ? 'The passenger' : 'Dispatch'} cancelled before pickup.`,

@@ -4,7 +4,7 @@ import { SECOND_MS } from '@flagfall/rules/time.js';
 import { createOnlineDriver, registerDriver } from '../support/drivers.js';
 import { listPages, postEntry } from '../support/money.js';
 import { startSharedTestServer } from '../support/testServer.js';
-import { createOfferedRide } from '../support/trips.js';
+import { createAssignedRide, createCompletedRide, createOfferedRide } from '../support/trips.js';
 
 const server = await startSharedTestServer();
 
@@ -78,4 +78,22 @@ test('an offer is listed as already read', async () => {
   const { kind, read } = (await listNotifications(driver)).find(({ refId }) => refId === offer.id);
 
   assert.deepEqual([kind, read], ['offer', true]);
+});
+
+test('the alert of a rating has the topic "rating"', async () => {
+  const { driver, trip } = await createCompletedRide(server);
+  server.clock.advance(SECOND_MS);
+
+  await server.dispatchApi.post(`/dispatch/trips/${trip.id}/rating`, { rating: 5 });
+
+  assert.equal((await listNotifications(driver))[0].topic, 'rating');
+});
+
+test('the alert of a cancelled trip has the topic "cancellation"', async () => {
+  const { driver, trip } = await createAssignedRide(server);
+  server.clock.advance(SECOND_MS);
+
+  await server.dispatchApi.post(`/dispatch/trips/${trip.id}/cancel`);
+
+  assert.equal((await listNotifications(driver))[0].topic, 'cancellation');
 });

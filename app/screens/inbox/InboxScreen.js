@@ -25,13 +25,14 @@ const KIND_ICONS = {
   document: 'document-text',
   payout: 'wallet',
 };
+const TOPIC_ICONS = { rating: 'star', cancellation: 'close-circle' };
 const getCreationTime = (notification) => notification.createdAt;
 
-function NotificationRow({ notification: { kind, title, body, read, createdAt }, onPress }) {
+function NotificationRow({ notification: { kind, topic, title, body, read, createdAt }, onPress }) {
   const city = useCity();
   return (
     <ListRow
-      icon={KIND_ICONS[kind]}
+      icon={TOPIC_ICONS[topic] ?? KIND_ICONS[kind]}
       iconColor={read ? 'muted' : 'amber'}
       iconBackground={read ? 'card' : 'navy'}
       title={title}
