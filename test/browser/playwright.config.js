@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './support/chromium.js';
+import { getLaunchOptions } from './support/chromium.js';
 
 export default defineConfig({
   globalSetup: './support/globalSetup.js',
@@ -14,9 +14,6 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     permissions: ['camera'],
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
-    },
+    launchOptions: getLaunchOptions(),
   },
 });

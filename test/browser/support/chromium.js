@@ -3,6 +3,22 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// Chromium reads only the last --disable-features, so this list replaces Playwright's own.
+const DISABLED_FEATURES = [
+  // Each window would preload the address bar's popups, for about a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // These contact outside services.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These interfere with automation.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
 
 export function findChromium() {
   const candidates = process.env.CHROMIUM_PATH
@@ -17,4 +33,16 @@ export function findChromium() {
     );
   }
   return executablePath;
+}
+
+export function getLaunchOptions() {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--use-fake-device-for-media-stream',
+      '--disable-gpu',
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    ],
+  };
 }
