@@ -51,12 +51,16 @@ export async function registerDriver(server, { files, ...overrides } = {}) {
   return { id: driver.id, token, profile, api: createTokenClient(server.url, token) };
 }
 
-export async function createApprovedDriver(server, overrides) {
-  const driver = await registerDriver(server, overrides);
+export async function approveDriver(server, driver) {
   for (const { id } of (await driver.api.get('/me')).documents) {
     await server.dispatchApi.patch(`/dispatch/documents/${id}`, { state: 'approved' });
   }
   await server.dispatchApi.patch(`/dispatch/drivers/${driver.id}`, { status: 'approved' });
+}
+
+export async function createApprovedDriver(server, overrides) {
+  const driver = await registerDriver(server, overrides);
+  await approveDriver(server, driver);
   return driver;
 }
 

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createLocalPushChannel } from '@flagfall/dev/localPushChannel.js';
 import { assertProperties } from '../support/assertProperties.js';
-import { createApprovedDriver } from '../support/drivers.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { bookTrip } from '../support/trips.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -12,6 +11,7 @@ import {
   createOnlinePhone,
   createPhone,
   offerTrip,
+  prepareDriver,
 } from './support/phones.js';
 
 const server = await startSharedTestServer();
@@ -95,7 +95,7 @@ test('a notification that comes by the socket and by the PushChannel alerts once
   const pushChannel = createLocalPushChannel();
   const phone = await createPhone(t, server, { pushChannel, isForeground: false });
   pushChannel.followRuntime(phone.runtime);
-  await phone.signIn(await createApprovedDriver(server));
+  await phone.signIn(await prepareDriver(server));
   await phone.synchronize();
   const onNotification = t.mock.fn();
   phone.session.events.on('notification.new', onNotification);

@@ -1,8 +1,19 @@
 import { SECOND_MS } from '@flagfall/rules/time.js';
-import { createApprovedDriver } from '../../support/drivers.js';
+import { approveDriver, registerDriver } from '../../support/drivers.js';
+import { openTestSocket } from '../../support/testSocket.js';
 import { bookTrip, getDispatchView } from '../../support/trips.js';
 import { startFaultyNetwork } from './faultyNetwork.js';
 import { TestPhone } from './TestPhone.js';
+
+/** Returns an approved driver. Waits for the approval's events, which a phone would alert about. */
+export async function prepareDriver(server) {
+  const driver = await registerDriver(server);
+  const socket = await openTestSocket(server.url, driver.token);
+  await approveDriver(server, driver);
+  await socket.takeFrame('notification.new', ({ title }) => title === 'You’re approved');
+  socket.webSocket.close();
+  return driver;
+}
 
 // Each `create` function takes the test's context `t`, and stops the phone when the test ends.
 
@@ -20,7 +31,7 @@ export async function createPhone(t, server, deviceState) {
 
 /** Returns {phone, driver} for a new, approved driver who is online at ORIGIN. */
 export async function createOnlinePhone(t, server, deviceState) {
-  const driver = await createApprovedDriver(server);
+  const driver = await prepareDriver(server);
   const phone = await createPhone(t, server, deviceState);
   await phone.runtime.signIn({ token: driver.token, driver });
   await phone.actions.goOnline();
