@@ -1,3 +1,4 @@
+import { isTripActive } from '@flagfall/rules/stages.js';
 import { findCity } from '../cities/queries.js';
 import { listDocuments } from '../documents/queries.js';
 import { countUnreadNotifications } from '../notifications/queries.js';
@@ -18,11 +19,12 @@ export async function getProfile({ db, clock }, driver) {
 /** Returns everything that the app needs after a start or a reconnect. */
 export async function getSnapshot(context, driver) {
   const { db, clock, smsGateway } = context;
-  const [profile, city, shift, offer, trip, unreadNotificationCount] = await Promise.all([
+  // Read before the trip, or an accept between the two reads would leave the snapshot with neither.
+  const offer = driver.hasPendingOffer ? await getPendingOffer(context, driver.id) : null;
+  const [profile, city, shift, trip, unreadNotificationCount] = await Promise.all([
     getProfile(context, driver),
     findCity(db, driver.city),
     findOpenShift(db, driver.id),
-    driver.hasPendingOffer ? getPendingOffer(context, driver.id) : null,
     findCurrentTrip(db, driver.id),
     countUnreadNotifications(db, driver.id),
   ]);
@@ -30,7 +32,7 @@ export async function getSnapshot(context, driver) {
     ...profile,
     city,
     shift,
-    offer,
+    offer: isTripActive(trip) ? null : offer,
     trip: trip && toDriverTrip(trip),
     unreadNotificationCount,
     isSmsEnabled: Boolean(smsGateway),

@@ -47,10 +47,14 @@ export async function createOfferedRide(server, { driver: givenDriver, ...bookin
   return { driver, trip, offer };
 }
 
+export async function acceptOffer({ driver, trip, offer }) {
+  driver.socket.sendFrame('offer.accept', { offerId: offer.id });
+  await driver.socket.takeFrame('trip.updated', ({ id }) => id === trip.id);
+}
+
 export async function createAssignedRide(server, options) {
   const ride = await createOfferedRide(server, options);
-  ride.driver.socket.sendFrame('offer.accept', { offerId: ride.offer.id });
-  await ride.driver.socket.takeFrame('trip.updated', ({ id }) => id === ride.trip.id);
+  await acceptOffer(ride);
   return ride;
 }
 
