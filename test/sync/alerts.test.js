@@ -29,9 +29,9 @@ async function postBonus(phone) {
 }
 
 /** Returns an online phone in the background, and `sendPush`, which delivers a push message. */
-async function createPushPhone(t) {
+async function createPushPhone(t, pushToken = null) {
   const pushChannel = {
-    register: async () => 'test-push-token',
+    register: async () => pushToken,
     onMessage: t.mock.fn(),
     unregister: t.mock.fn(),
   };
@@ -107,7 +107,7 @@ test('a notification that comes by the socket and by the PushChannel alerts once
 });
 
 test('the PushChannel is registered with the server for the length of the session', async (t) => {
-  const { phone, driver, pushChannel } = await createPushPhone(t);
+  const { phone, driver, pushChannel } = await createPushPhone(t, 'test-push-token');
   const pushToken = await waitUntil(async () => (await driver.api.get('/me')).driver.pushToken);
 
   await phone.runtime.signOut();

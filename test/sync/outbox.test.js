@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { addMs, MINUTE_MS, SECOND_MS } from '@flagfall/rules/time.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { startSharedTestServer } from '../support/testServer.js';
+import { openTestSocket } from '../support/testSocket.js';
 import { offsetPosition, ORIGIN } from '../support/tracks.js';
 import { FAULTS } from './support/faultyNetwork.js';
 import { createArrivedPhone, createAssignedPhone, createStartedPhone } from './support/phones.js';
@@ -88,7 +89,8 @@ test('a fix from before Complete that is delivered after it changes neither fare
 });
 
 test('a trip finished without signal after its cancellation goes to review', async (t) => {
-  const { phone, trip, getServerView } = await createAssignedPhone(t, server);
+  const { phone, driver, trip, getServerView } = await createAssignedPhone(t, server);
+  const observerSocket = await openTestSocket(server.url, driver.token);
   phone.network.setSignal(false);
   await cancelAsPassenger(trip);
   await phone.actions.arriveAtPickup();
@@ -97,9 +99,12 @@ test('a trip finished without signal after its cancellation goes to review', asy
   await phone.actions.completeTrip();
   await phone.actions.confirmCash();
   await phone.actions.dismissTrip();
+  // The server ends the silent shift. A later alert about that would be the phone's last notice.
+  await observerSocket.takeFrame('notification.new', ({ title }) => title === 'You’re offline');
 
   await phone.synchronize();
 
+  await phone.waitForState((state) => state.trip?.meteredFare);
   assertProperties(phone.state.trip, { status: 'cancelled', finalFare: null, meteredFare: 21_000 });
   assert.match(phone.notices.at(-1), /cancelled while you had no signal/);
   assert.equal(phone.state.queuedActionCount, 0);

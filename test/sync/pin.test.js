@@ -114,6 +114,6 @@ test('a cancellation by dispatch releases the actions that a refused PIN holds',
 
   await server.dispatchApi.post(`/dispatch/trips/${trip.id}/cancel`);
 
-  await phone.waitForState((state) => state.queuedActionCount === 0);
+  await phone.waitForState((state) => state.queuedActionCount === 0 && state.trip?.meteredFare);
   assertProperties(phone.state.trip, { status: 'cancelled', meteredFare: 21_000 });
 });

@@ -52,6 +52,8 @@ test('ten hours of pings fit the storage and drain in order, 100 at most a reque
   phone.network.setSignal(false);
   await phone.driveEast({ distanceM: 500_000, durationMs: 10 * HOUR_MS });
   await phone.actions.completeTrip();
+  // A request left in flight by the killed app could arrive after the signal has returned.
+  await phone.session.actionQueue.flushOutbox();
   await phone.restartApp();
   const { finalFare } = phone.state.trip;
   phone.network.requests = [];
