@@ -149,9 +149,7 @@ test('`entries post` takes a negative amount in major units', async () => {
 
 test('a list follows its pages up to --limit, and reports that more rows exist', async () => {
   const driver = await createApprovedDriver(server);
-  await Promise.all(
-    Array.from({ length: 103 }, (_, index) => postEntry(server, driver, { amount: index + 1 })),
-  );
+  for (let amount = 1; amount <= 103; amount++) await postEntry(server, driver, { amount });
 
   const { stdout, stderr } = await runDispatch(server, `entries list ${driver.id} --limit 102`);
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { after, mock, test } from 'node:test';
 import { createOsrmRouter } from '@flagfall/server/gateways/osrmRouter.js';
 import { getRoute } from '@flagfall/server/trips/routing.js';
 import { startHttpServer } from './support/httpServers.js';
@@ -19,6 +19,9 @@ const OSRM_ROUTE = {
   geometry: { type: 'LineString', coordinates: COORDINATES },
   legs: [],
 };
+
+// A busy machine can exceed the router's short timeout, which outsideServices.test.js covers.
+mock.method(AbortSignal, 'timeout', () => new AbortController().signal);
 
 let handleRequest;
 const osrm = await startHttpServer((request, response) => handleRequest(request, response));

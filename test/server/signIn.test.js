@@ -87,12 +87,9 @@ test('the password limit ends after 15 minutes', async () => {
 });
 
 test('one address can send 100 registrations in an hour', async () => {
-  const sendEmptyForm = () =>
-    server.publicApi.post('/drivers', new FormData()).catch(({ status }) => status);
-
-  const statuses = await Promise.all(Array.from({ length: 100 }, sendEmptyForm));
-
-  assert.deepEqual(new Set(statuses), new Set([400]));
+  for (let count = 0; count < 100; count++) {
+    await assert.rejects(server.publicApi.post('/drivers', new FormData()), { status: 400 });
+  }
 });
 
 test('only the hash of a token is stored', async () => {
