@@ -1,25 +1,43 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { createRuler, toCoordinate } from '@flagfall/rules/geo.js';
+import { openDatabase } from '@flagfall/server/database/database.js';
+import { migrateDatabase } from '@flagfall/server/database/migrate.js';
+import { createLogger } from '@flagfall/server/logger.js';
 import { lockNearestAvailableDriver } from '@flagfall/server/offers/queries.js';
 import { findDriverPosition } from '@flagfall/server/pings/queries.js';
 import seedrandom from 'seedrandom';
 import sql from 'sql-template-tag';
 import { CITY_CENTER, generatePosition } from '../../bench/support/positions.js';
 import { CITY_ID, seedOnlineDrivers } from '../../bench/support/seedDrivers.js';
+import { createTestDatabase } from '../support/database.js';
 import { listOfferedDriverIds } from '../support/offers.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { bookTrip, createAssignedRide, performAction } from '../support/trips.js';
 
 const SEARCH = { radiiM: [250, 2500, 30_000], oldestFixTime: new Date(0), now: new Date() };
 
-// The seeded rows are dated by the system clock, so this server runs on it too.
-const crowdedServer = await startSharedTestServer({ clock: { now: () => new Date() } });
-const server = await startSharedTestServer();
+/** Opens a database in which neither periodic tasks nor autovacuum run. */
+async function openIdleDatabase() {
+  const database = await createTestDatabase();
+  const logger = createLogger({ level: 'silent' });
+  await migrateDatabase(database.url, logger);
+  const db = openDatabase(database.url, logger);
+  after(() => db.close().then(database.drop));
+  const tables = await db.queryRows(
+    sql`select tablename from pg_tables where schemaname = 'public'`,
+  );
+  for (const { tablename } of tables) {
+    await db.query(`alter table ${tablename} set (autovacuum_enabled = false)`);
+  }
+  return db;
+}
+
+const [crowdedDb, server] = await Promise.all([openIdleDatabase(), startSharedTestServer()]);
 const random = seedrandom('search');
 const positions = Array.from({ length: 2000 }, () => generatePosition(random));
-const drivers = await seedOnlineDrivers(crowdedServer.db, positions);
+const drivers = await seedOnlineDrivers(crowdedDb, positions);
 
 function lockDriverNear(db, { lat, lng }) {
   const trip = { id: randomUUID(), city: CITY_ID, pickupLat: lat, pickupLng: lng };
@@ -43,23 +61,23 @@ async function countRowsRead(txDb) {
 
 test('the grid search finds the same driver as a full scan', async () => {
   for (const pickup of Array.from({ length: 200 }, () => generatePosition(random))) {
-    const driver = await lockDriverNear(crowdedServer.db, pickup);
+    const driver = await lockDriverNear(crowdedDb, pickup);
 
     assert.equal(driver.id, findNearestByFullScan(pickup).id, JSON.stringify(pickup));
   }
 });
 
 test('the search locks only the driver that it returns', async () => {
-  const unlockedCount = await crowdedServer.db.runTransaction(async (txDb) => {
+  const unlockedCount = await crowdedDb.runTransaction(async (txDb) => {
     await lockDriverNear(txDb, CITY_CENTER);
-    return crowdedServer.db.execute(sql`select from drivers for no key update skip locked`);
+    return crowdedDb.execute(sql`select from drivers for no key update skip locked`);
   });
 
   assert.equal(unlockedCount, drivers.length - 1);
 });
 
 test('the search reads few rows of tables that have no statistics', async () => {
-  const rowCount = await crowdedServer.db.runTransaction(async (txDb) => {
+  const rowCount = await crowdedDb.runTransaction(async (txDb) => {
     const initialRowCount = await countRowsRead(txDb);
     await lockDriverNear(txDb, CITY_CENTER);
     return (await countRowsRead(txDb)) - initialRowCount;
