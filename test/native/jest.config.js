@@ -25,7 +25,7 @@ function createProject(platform) {
     transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],
-    fakeTimers: { enableGlobally: true },
+    fakeTimers: { enableGlobally: true, now: Date.parse('2027-01-13T15:00:00Z') },
   };
 }
 
