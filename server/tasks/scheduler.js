@@ -10,12 +10,13 @@ const ERROR_LOG_INTERVAL_MS = 10_000;
  */
 export function startScheduler(context, tasks) {
   const { clock, logger } = context;
-  let isStopped = false;
+  const stopController = new AbortController();
+  const { signal } = stopController;
 
   async function runPeriodically({ run, intervalMs }) {
     let lastRunMs = -Infinity;
     let lastErrorLogMs = -Infinity;
-    while (!isStopped) {
+    while (!signal.aborted) {
       const nowMs = clock.now().getTime();
       if (Math.abs(nowMs - lastRunMs) >= intervalMs) {
         lastRunMs = nowMs;
@@ -25,14 +26,14 @@ export function startScheduler(context, tasks) {
           logger.error({ error, task: run.name }, 'task failed');
         });
       }
-      await sleep(POLL_INTERVAL_MS);
+      await sleep(POLL_INTERVAL_MS, null, { signal }).catch(() => {});
     }
   }
 
   const loops = tasks.map(runPeriodically);
   return {
     async stop() {
-      isStopped = true;
+      stopController.abort();
       await Promise.all(loops);
     },
   };
