@@ -16,12 +16,12 @@ const START_TIME = '2027-01-13T15:00:00.000Z';
  * `settings` and `dependencies` override those of `startServer`.
  */
 export async function startTestServer({ settings: settingOverrides, ...dependencies } = {}) {
-  const database = await createTestDatabase();
+  const ownDatabase = settingOverrides?.databaseUrl ? null : await createTestDatabase();
   const inbox = await startInbox();
   const clock = createManualClock(START_TIME);
   const logLines = [];
   const settings = createDevSettings({
-    databaseUrl: database.url,
+    databaseUrl: ownDatabase?.url,
     smtpUrl: inbox.smtpUrl,
     ...settingOverrides,
   });
@@ -48,7 +48,7 @@ export async function startTestServer({ settings: settingOverrides, ...dependenc
 
     async stop() {
       await Promise.all([server.stop(), inbox.stop()]);
-      await database.drop();
+      await ownDatabase?.drop();
     },
   };
 }
