@@ -9,8 +9,9 @@ const RETRY_OPTIONS = { retryLimit: 16, retryDelay: 2, retryBackoff: true, expir
 // Maintenance requeues the expired jobs of a process that died during their delivery.
 const MAINTENANCE_INTERVAL_S = 15;
 
-function toPgBossDatabase(db) {
-  return { executeSql: db.query };
+/** For pg-boss's insert, which takes as long to plan as to run. */
+function toPreparingDatabase(db) {
+  return { executeSql: async (text, values) => ({ rows: await db.queryRows({ text, values }) }) };
 }
 
 /** pg-boss's schema and queue creation fail when two processes run them at once. */
@@ -24,9 +25,10 @@ function installQueue(db, boss) {
 
 export async function startWebhookQueue({ db, settings, logger }) {
   const deliveries = new Set();
+  const deliveredJobIds = [];
   const logQueueError = (error) => logger.error({ error }, 'webhook queue failed');
   const boss = new PgBoss({
-    db: toPgBossDatabase(db),
+    db: { executeSql: db.query },
     schedule: false,
     maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_S,
   });
@@ -36,24 +38,31 @@ export async function startWebhookQueue({ db, settings, logger }) {
   async function processJob({ id, data: { event }, retryCount, retryLimit }) {
     try {
       await deliverWebhook(settings, id, event);
+      deliveredJobIds.push(id);
     } catch (error) {
       const fields = { error, webhookId: id, type: event.type, retryCount };
       if (retryCount < retryLimit) logger.warn(fields, 'webhook delivery failed');
       else logger.error(fields, 'webhook abandoned');
-      return boss.fail(QUEUE_NAME, id);
+      await boss.fail(QUEUE_NAME, id);
     }
-    return boss.deleteJob(QUEUE_NAME, id);
+  }
+
+  // One statement per poll. One per job would take every pooled connection at once.
+  async function deleteDeliveredJobs() {
+    const jobIds = deliveredJobIds.splice(0);
+    if (jobIds.length > 0) await boss.deleteJob(QUEUE_NAME, jobIds).catch(logQueueError);
   }
 
   return {
     async enqueue(txDb, data) {
       if (!settings.webhookUrl) return;
-      await boss.send(QUEUE_NAME, data, { ...RETRY_OPTIONS, db: toPgBossDatabase(txDb) });
+      await boss.send(QUEUE_NAME, data, { ...RETRY_OPTIONS, db: toPreparingDatabase(txDb) });
     },
 
     // `boss.work` leaves its completion query unawaited, so a database fault would end the
     // process. It also holds every later job until the slowest one of a batch has finished.
     async startDueDeliveries() {
+      await deleteDeliveredJobs();
       const batchSize = MAX_CONCURRENT_DELIVERIES - deliveries.size;
       if (!settings.webhookUrl || batchSize === 0) return;
       for (const job of await boss.fetch(QUEUE_NAME, { batchSize, includeMetadata: true })) {
@@ -66,6 +75,7 @@ export async function startWebhookQueue({ db, settings, logger }) {
 
     async stop() {
       await Promise.all(deliveries);
+      await deleteDeliveredJobs();
       await boss.stop();
     },
   };
