@@ -8,15 +8,9 @@ function getOffsetMs(timeMs, city) {
   return tzOffset(city.timeZone, new Date(timeMs)) * MINUTE_MS;
 }
 
-/** Returns the city's wall-clock time at `time`, as "YYYY-MM-DD HH:mm". */
-export function toLocalDateTime(time, city) {
-  const timeMs = toEpochMs(time);
-  const isoString = toIsoString(timeMs + getOffsetMs(timeMs, city));
-  return isoString.slice(0, 16).replace('T', ' ');
-}
-
 export function toLocalDate(time, city) {
-  return toLocalDateTime(time, city).slice(0, 10);
+  const timeMs = toEpochMs(time);
+  return toIsoString(timeMs + getOffsetMs(timeMs, city)).slice(0, 10);
 }
 
 export function addLocalDays(localDate, dayCount) {

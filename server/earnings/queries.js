@@ -33,9 +33,11 @@ export function listEntries(db, driverId, page) {
   });
 }
 
-export function listEntriesInRange(db, driverId, { start, end }) {
+// PostgreSQL formats `localTime` several times faster than Intl does.
+export function listEntriesInRange(db, driverId, { start, end }, timeZone) {
   return db.queryRows(sql`
-    select created_at, type, amount, note, pickup_address, drop_address
+    select to_char(created_at at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI') as local_time,
+      type, amount, note, pickup_address, drop_address
     from ${ENTRIES_WITH_ADDRESSES}
     where driver_id = ${driverId} and created_at >= ${start} and created_at < ${end}
     order by created_at, sequence`);

@@ -1,15 +1,12 @@
 import { describeEntry, getStatementFileName } from '@flagfall/rules/entries.js';
 import { toMinorUnits } from '@flagfall/rules/money.js';
 import { stringify } from 'csv-stringify/sync';
-import { toLocalDateTime } from '../cities/calendar.js';
 import { findCity } from '../cities/queries.js';
 import { getPeriod } from './periods.js';
 import { getBalanceAt, listEntriesInRange } from './queries.js';
 
 function toAmountCell(amount, city) {
-  const value = (amount / toMinorUnits(1, city)).toFixed(city.currencyDecimals);
-  // A minus sign must not be escaped as a formula. Options on a cell are slow, so others have none.
-  return amount < 0 ? { value, escape_formulas: false } : value;
+  return (amount / toMinorUnits(1, city)).toFixed(city.currencyDecimals);
 }
 
 function toCsv(rows, city) {
@@ -27,6 +24,7 @@ function toCsv(rows, city) {
       amount: `Amount (${city.currency})`,
       balance: `Balance (${city.currency})`,
     },
+    // This leaves the minus sign of a number alone, so amounts stay numbers until `cast`.
     escape_formulas: true,
     cast: { number: (amount) => toAmountCell(amount, city) },
   });
@@ -37,15 +35,14 @@ export async function getStatement({ db, clock }, driver, periodQuery) {
   const period = getPeriod(periodQuery, clock.now(), city);
   const [openingBalance, entries] = await Promise.all([
     getBalanceAt(db, driver.id, period.start),
-    listEntriesInRange(db, driver.id, period),
+    listEntriesInRange(db, driver.id, period, city.timeZone),
   ]);
 
   let balance = openingBalance;
   const rows = [{ time: period.startsOn, description: 'Opening balance', balance }];
   for (const entry of entries) {
-    const { pickupAddress, dropAddress, note, amount } = entry;
+    const { localTime: time, pickupAddress, dropAddress, note, amount } = entry;
     balance += amount;
-    const time = toLocalDateTime(entry.createdAt, city);
     const description = describeEntry(entry);
     rows.push({ time, description, pickupAddress, dropAddress, note, amount, balance });
   }
