@@ -60,11 +60,14 @@ export async function storePingRequests(db, requests, now) {
   return senders;
 }
 
+// A long trip has thousands of timestamps, and converting each through a Date is slow.
 export function listPings(db, driverId, from, to) {
   return db.queryRows(sql`
-    select lat, lng, heading, speed_kmh, accuracy_m, recorded_at from location_pings
+    select lat, lng, heading, speed_kmh, accuracy_m,
+      to_char(recorded_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as recorded_at
+    from location_pings
     where driver_id = ${driverId} and recorded_at between ${from} and ${to}
-    order by recorded_at`);
+    order by location_pings.recorded_at`);
 }
 
 export function findDriverPosition(db, driverId) {
