@@ -8,7 +8,8 @@ create table shifts (
   is_last_ride boolean not null default false
 );
 create unique index shifts_one_open_per_driver on shifts (driver_id) where ended_at is null;
-create index shifts_by_driver on shifts (driver_id, coalesce(ended_at, 'infinity'));
+-- With started_at, a query for an old period skips the later shifts without reading their rows.
+create index shifts_by_driver on shifts (driver_id, coalesce(ended_at, 'infinity'), started_at);
 
 -- Neither ping table has a foreign key: the check would lock the driver's row on every ping.
 create table location_pings (
