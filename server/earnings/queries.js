@@ -43,14 +43,16 @@ export function listEntriesInRange(db, driverId, { start, end }, timeZone) {
     order by created_at, sequence`);
 }
 
-// Working back from the current balance reads only the entries since `time`.
 export async function getBalanceAt(db, driverId, time) {
+  const monthStart = sql`date_trunc('month', ${time}::timestamptz, 'UTC')`;
   const { balance } = await db.queryRow(sql`
-    select balance - (
-      select coalesce(sum(amount), 0) from earning_entries
-      where driver_id = ${driverId} and created_at >= ${time}
-    ) as balance
-    from drivers where id = ${driverId}`);
+    select coalesce(sum(amount), 0) as balance from (
+      select amount from monthly_entry_totals
+      where driver_id = ${driverId} and month_start < ${monthStart}
+      union all
+      select amount from earning_entries
+      where driver_id = ${driverId} and created_at >= ${monthStart} and created_at < ${time}
+    ) as amounts`);
   return balance;
 }
 

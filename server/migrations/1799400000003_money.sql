@@ -64,11 +64,24 @@ create unique index earning_entries_once_per_reference on earning_entries (drive
 create index earning_entries_by_driver on earning_entries (driver_id, created_at, sequence)
   include (type, amount);
 
+-- The sum of a driver's entries in each UTC month, so that a past balance needs few rows.
+create table monthly_entry_totals (
+  driver_id uuid not null references drivers,
+  month_start timestamptz not null,
+  amount bigint not null,
+  primary key (driver_id, month_start)
+);
+
 create function add_entries_to_balances() returns trigger language plpgsql as $$
 begin
   update drivers set balance = balance + totals.amount
   from (select driver_id, sum(amount) as amount from new_entries group by driver_id) as totals
   where drivers.id = totals.driver_id;
+
+  insert into monthly_entry_totals (driver_id, month_start, amount)
+  select driver_id, date_trunc('month', created_at, 'UTC'), sum(amount) from new_entries group by 1, 2
+  on conflict (driver_id, month_start)
+    do update set amount = monthly_entry_totals.amount + excluded.amount;
   return null;
 end $$;
 create trigger earning_entries_update_balance after insert on earning_entries
