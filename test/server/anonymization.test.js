@@ -114,7 +114,7 @@ test('after anonymisation, only the books refer to the driver', async () => {
 
   const matches = await searchDatabase([driver.id]);
   const bookPattern =
-    /^(pgboss\.|public\.(drivers|earning_entries|payouts|ride_offers|shifts|trips):)/;
+    /^(pgboss\.|public\.(drivers|earning_entries|monthly_entry_totals|payouts|ride_offers|shifts|trips):)/;
   assert.deepEqual(
     matches.filter((match) => !bookPattern.test(match)),
     [],
