@@ -1,6 +1,6 @@
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import currencyCodes from 'currency-codes';
-import { findCity, upsertCity } from './queries.js';
+import { findCity, isTimeZoneKnown, upsertCity } from './queries.js';
 
 // Resolved here because Hermes does not support narrow symbols on every platform.
 function getCurrencySymbol(currency) {
@@ -10,6 +10,11 @@ function getCurrencySymbol(currency) {
 }
 
 export async function saveCity({ db }, cityId, input) {
+  // Some systems omit legacy names that Node accepts, such as Asia/Calcutta.
+  if (!(await isTimeZoneKnown(db, input.timeZone))) {
+    const message = `PostgreSQL does not know the zone ${input.timeZone}. Use its current name.`;
+    throw createFieldRefusal('invalid_input', 'timeZone', message);
+  }
   const city = await upsertCity(db, {
     ...input,
     id: cityId,

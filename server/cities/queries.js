@@ -1,11 +1,23 @@
 import sql from 'sql-template-tag';
 
+const INVALID_PARAMETER_VALUE = '22023';
+
 export function listCities(db) {
   return db.queryRows(sql`select * from cities order by name`);
 }
 
 export function findCity(db, cityId) {
   return db.queryRow(sql`select * from cities where id = ${cityId}`);
+}
+
+export async function isTimeZoneKnown(db, timeZone) {
+  try {
+    await db.queryRow(sql`select now() at time zone ${timeZone}::text`);
+    return true;
+  } catch (error) {
+    if (error.code === INVALID_PARAMETER_VALUE) return false;
+    throw error;
+  }
 }
 
 /** Returns null if the update would change the currency of a city that has drivers or trips. */
