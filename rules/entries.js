@@ -12,8 +12,10 @@ const ENTRY_DESCRIPTIONS = {
 export const ENTRY_TYPES = Object.keys(ENTRY_DESCRIPTIONS);
 
 /** Names a ledger entry in the driver's words, for the app and the statement. */
-export function describeEntry({ type, amount }) {
-  return type === 'payout' && amount > 0 ? 'Failed payout returned' : ENTRY_DESCRIPTIONS[type];
+export function describeEntry({ type, amount, paymentState }) {
+  if (type === 'payout' && amount > 0) return 'Failed payout returned';
+  if (type === 'cash_kept' && paymentState === 'pending') return 'Cash not collected';
+  return ENTRY_DESCRIPTIONS[type];
 }
 
 export function getStatementFileName({ startsOn, endsOn }) {

@@ -1,10 +1,11 @@
 import sql from 'sql-template-tag';
 import { queryPage } from '../database/pagination.js';
 
-const ENTRIES_WITH_ADDRESSES = sql`
+const ENTRIES_WITH_TRIPS = sql`
   earning_entries
-  left join (select id as trip_id, pickup_address, drop_address from trips) as trip using (trip_id)`;
-const SELECT_ENTRIES = sql`select * from ${ENTRIES_WITH_ADDRESSES}`;
+  left join (select id as trip_id, pickup_address, drop_address, payment_state from trips) as trip
+    using (trip_id)`;
+const SELECT_ENTRIES = sql`select * from ${ENTRIES_WITH_TRIPS}`;
 
 /** Inserts {type, amount} `lines` that share the other columns. A trigger updates the balance. */
 export function insertEntries(
@@ -37,8 +38,8 @@ export function listEntries(db, driverId, page) {
 export function listEntriesInRange(db, driverId, { start, end }, timeZone) {
   return db.queryRows(sql`
     select to_char(created_at at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI') as local_time,
-      type, amount, note, pickup_address, drop_address
-    from ${ENTRIES_WITH_ADDRESSES}
+      type, amount, note, pickup_address, drop_address, payment_state
+    from ${ENTRIES_WITH_TRIPS}
     where driver_id = ${driverId} and created_at >= ${start} and created_at < ${end}
     order by created_at, sequence`);
 }

@@ -8,6 +8,7 @@ import {
 } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 import { payoutMethodSchema, payoutSchema } from '../payouts/schemas.js';
+import { paymentStateSchema } from '../trips/schemas.js';
 
 const periodUnitSchema = z.enum(['day', 'week', 'month']);
 
@@ -49,6 +50,7 @@ export const entrySchema = z.object({
   note: z.string().nullable(),
   pickupAddress: z.string().nullable(),
   dropAddress: z.string().nullable(),
+  paymentState: paymentStateSchema.nullable(),
   createdAt: timestampSchema,
 });
 

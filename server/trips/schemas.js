@@ -6,6 +6,7 @@ const coordinatesSchema = z.array(z.array(z.number())).describe('[lng, lat] pair
 const optionalTimestampSchema = timestampSchema.nullable();
 
 export const paymentMethodSchema = z.enum(['cash', 'online']);
+export const paymentStateSchema = z.enum(['pending', 'paid', 'cash_collected']);
 export const tripStatusSchema = z.enum([
   'requested',
   'assigned',
@@ -35,7 +36,7 @@ export const tripSummarySchema = z.object({
   distanceKm: z.number().nullable(),
   durationMin: z.int().nullable(),
   paymentMethod: paymentMethodSchema,
-  paymentState: z.enum(['pending', 'paid', 'cash_collected']),
+  paymentState: paymentStateSchema,
   isReportedUnpaid: z.boolean(),
   cancelledBy: z.enum(['driver', 'passenger', 'dispatch']).nullable(),
   cancelReason: z.string().nullable(),

@@ -4,7 +4,7 @@ import { DAY_MS } from '@flagfall/rules/time.js';
 import { createApprovedDriver, createCity } from '../support/drivers.js';
 import { parseStatement, postEntry } from '../support/money.js';
 import { startSharedTestServer } from '../support/testServer.js';
-import { createCompletedRide } from '../support/trips.js';
+import { createCompletedRide, performAction } from '../support/trips.js';
 
 const server = await startSharedTestServer();
 
@@ -26,9 +26,10 @@ test('addresses that start like a formula stay text', async () => {
 });
 
 test('negative amounts and balances stay numbers', async () => {
-  const { driver } = await createCompletedRide(server, { paymentMethod: 'cash' });
+  const ride = await createCompletedRide(server, { paymentMethod: 'cash' });
+  await performAction(server, ride, 'collect-cash');
 
-  const rows = await getStatementRows(driver);
+  const rows = await getStatementRows(ride.driver);
 
   assert.deepEqual(
     rows.map(({ description, amount, balance }) => [description, amount, balance]),
@@ -40,6 +41,15 @@ test('negative amounts and balances stay numbers', async () => {
       ['Closing balance', '', '-42.00'],
     ],
   );
+});
+
+test('a fare that was reported unpaid is not described as cash kept', async () => {
+  const ride = await createCompletedRide(server, { paymentMethod: 'cash' });
+  await performAction(server, ride, 'report-unpaid');
+
+  const rows = await getStatementRows(ride.driver);
+
+  assert.equal(rows.find((row) => row.amount === '-210.00').description, 'Cash not collected');
 });
 
 test('a note with commas, quotes and accents is quoted, in UTF-8 with a byte order mark', async () => {

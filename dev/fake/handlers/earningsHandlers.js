@@ -51,11 +51,21 @@ function getEarnings(context, { driver, query, now }) {
   };
 }
 
+function listEntries({ entries, trips }) {
+  return entries.map((entry) => ({
+    ...entry,
+    paymentState: trips.find((trip) => trip.id === entry.tripId)?.paymentState ?? null,
+  }));
+}
+
 export const EARNINGS_HANDLERS = {
   'GET /earnings': getEarnings,
 
   'GET /earnings/entries': (context, { driver, query }) =>
-    getPage('entries', driver.entries, query, (entry) => [entry.createdAt, entry.sequenceNumber]),
+    getPage('entries', listEntries(driver), query, (entry) => [
+      entry.createdAt,
+      entry.sequenceNumber,
+    ]),
 
   'GET /earnings/statement'(context, input) {
     const rows = getEarnings(context, input).days.map(
