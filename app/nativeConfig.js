@@ -8,6 +8,8 @@ const BACKGROUND_LOCATION_PURPOSE =
   'While you are online, Flagfall keeps sharing your location with dispatch when the app is closed, so that offers and the meter don’t stop.';
 const CAMERA_PURPOSE =
   'Flagfall uses the camera to photograph your licence, your vehicle registration and you.';
+// expo-location links Core Motion, and App Store Connect refuses such a build without this text.
+const MOTION_PURPOSE = 'Flagfall does not use your motion data, and works without it.';
 
 const NOTIFEE_MAVEN_DIRECTORY = path.join(
   createRequire(import.meta.url).resolve('@notifee/react-native/package.json'),
@@ -51,7 +53,7 @@ const LIBRARY_PLUGINS = [
       locationWhenInUsePermission: LOCATION_PURPOSE,
       locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      motionUsagePermission: MOTION_PURPOSE,
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
     },

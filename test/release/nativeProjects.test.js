@@ -83,7 +83,7 @@ test('Android has the notification icon and the offer sound as resources', () =>
   assert.ok(existsSync(`${resourceDirectory}/raw/offer_notification.wav`));
 });
 
-test('iOS asks only for the camera and location, in the app’s own words', () => {
+test('iOS has the app’s own purpose strings, for the camera, location and motion only', () => {
   const keys = Object.keys(infoPlist)
     // expo-dev-client's build phase removes its key from a release.
     .filter((key) => key !== 'NSLocalNetworkUsageDescription')
@@ -92,6 +92,7 @@ test('iOS asks only for the camera and location, in the app’s own words', () =
     'NSCameraUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
   ]);
   for (const key of keys) assert.match(infoPlist[key], /Flagfall/);
 });
