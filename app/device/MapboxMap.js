@@ -38,6 +38,14 @@ function RouteLine({ id, coordinates, color, isDashed }) {
   );
 }
 
+// Padding that is sent without bounds stays on the map, and every later fit would add to it.
+function toCameraStop({ southWest, northEast }, { top, bottom, left, right }) {
+  return {
+    bounds: { sw: southWest, ne: northEast },
+    padding: { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+  };
+}
+
 function MapboxMap(props) {
   const { lines, markers, bounds, padding, attributionBottom, isInteractive, onUserMove } = props;
   const isMotionReduced = useReducedMotion();
@@ -64,13 +72,7 @@ function MapboxMap(props) {
         onCameraChanged={({ gestures }) => gestures.isGestureActive && onUserMove()}
       >
         <Camera
-          bounds={bounds ? { sw: bounds.southWest, ne: bounds.northEast } : undefined}
-          padding={{
-            paddingTop: padding.top,
-            paddingBottom: padding.bottom,
-            paddingLeft: padding.left,
-            paddingRight: padding.right,
-          }}
+          {...(bounds && toCameraStop(bounds, padding))}
           animationMode="easeTo"
           animationDuration={isStyleLoaded && !isMotionReduced ? CAMERA_ANIMATION_MS : 0}
         />

@@ -58,6 +58,15 @@ test('Mapbox takes over the markers once its style has loaded', async () => {
   expect(listMarkerLabels()).toEqual(MARKER_LABELS);
 });
 
+test('the camera gets neither bounds nor padding once the driver has moved the map', async () => {
+  await renderRideMap('pk.test');
+  const getCameraProps = () => screen.UNSAFE_getByType('MapboxCamera').props;
+  expect(getCameraProps()).toMatchObject({ bounds: {}, padding: {} });
+  const cameraState = { gestures: { isGestureActive: true } };
+  fireEvent(screen.UNSAFE_getByType('MapboxMapView'), 'cameraChanged', cameraState);
+  expect([getCameraProps().bounds, getCameraProps().padding]).toEqual([undefined, undefined]);
+});
+
 test('the car keeps its direction when a fix has no heading', () => {
   render(<CarMarker heading={90} />);
   screen.rerender(<CarMarker heading={null} />);
