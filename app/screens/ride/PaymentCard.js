@@ -18,7 +18,7 @@ function describeCollection(trip) {
 export function PaymentCard({ trip }) {
   const city = useCity();
   return (
-    <Card background="navy" border="amberMuted" gap={4} isCentered style={styles.card}>
+    <Card background="navy" border="amberMuted" gap={2} isCentered style={styles.card}>
       <Text variant="overline" color="muted" align="center">
         {describeCollection(trip)}
       </Text>
@@ -49,5 +49,5 @@ export function SettlementNote({ trip }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 18 },
-  amount: { fontSize: 56, lineHeight: 62 },
+  amount: { fontSize: 56 },
 });
