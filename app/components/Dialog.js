@@ -13,6 +13,7 @@ import { Text } from './Text.js';
 export function Dialog({
   isOpen,
   onClose,
+  onDismiss,
   title,
   message,
   actions,
@@ -39,6 +40,7 @@ export function Dialog({
       visible={isFirstOpen && !hasOffer}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { Modal } from 'react-native';
 import { usePlatform } from '../../context/RuntimeContext.js';
 import { useSessionState } from '../../context/SessionContext.js';
+import { useModalDismissal } from '../../hooks/useModalDismissal.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { Button } from '../Button.js';
 import { EmptyState } from '../EmptyState.js';
@@ -18,6 +19,7 @@ export function CameraModal({ type, isPreparing, onCapture, onChooseFile, onClos
   const { permission, requestPermission } = usePermission('camera');
   // A modal would cover the offer sheet.
   const hasOffer = useSessionState((state) => Boolean(state.offer));
+  const modal = useModalDismissal(onChooseFile);
   useEffect(() => {
     requestPermission();
   }, [requestPermission]);
@@ -32,18 +34,19 @@ export function CameraModal({ type, isPreparing, onCapture, onChooseFile, onClos
   );
   return (
     <Modal
-      visible={!hasOffer}
+      visible={modal.isVisible && !hasOffer}
       aria-label="Camera"
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
+      onDismiss={modal.onDismiss}
     >
       {permission === 'granted' ? (
         <Viewfinder type={type} header={header} isPreparing={isPreparing} onCapture={onCapture} />
       ) : (
         <Screen
           header={header}
-          footer={<Button title="Choose a file instead" onPress={onChooseFile} />}
+          footer={<Button title="Choose a file instead" onPress={modal.dismiss} />}
         >
           {permission === 'denied' ? (
             <EmptyState

@@ -19,15 +19,10 @@ export function DocumentSourceButtons({ type, onFile }) {
     // `onFile` changes the layout, so closing earlier would let controls move during a press.
     onSettled: camera.close,
   });
-
-  function acceptPickedFile(source) {
-    camera.close();
-    if (source) preparation.mutate(source);
-  }
-
   const picking = useMutation({
+    onMutate: camera.close,
     mutationFn: () => files.pickFile(getAcceptedMimeTypes(type)),
-    onSuccess: acceptPickedFile,
+    onSuccess: (source) => source && preparation.mutate(source),
   });
   const { error } = picking.submittedAt > preparation.submittedAt ? picking : preparation;
   const buttonProps = {

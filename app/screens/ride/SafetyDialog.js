@@ -3,6 +3,7 @@ import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { useCity, useSession, useSessionState } from '../../context/SessionContext.js';
 import { formatClockTime } from '../../format/dates.js';
 import { useLinks } from '../../hooks/useLinks.js';
+import { useModalDismissal } from '../../hooks/useModalDismissal.js';
 
 // Mobile networks route 112 to the local emergency service.
 const DEFAULT_EMERGENCY_PHONE = '112';
@@ -22,8 +23,21 @@ export function SafetyDialog({ onClose }) {
   const city = useCity();
   const hasPosition = useSessionState((state) => Boolean(state.position));
   const emergencyPhone = city.emergencyPhone ?? DEFAULT_EMERGENCY_PHONE;
+
+  function sharePosition() {
+    onClose();
+    links.shareText(formatPositionMessage(store.getState()));
+  }
+
+  const modal = useModalDismissal(sharePosition);
   return (
-    <Dialog isOpen onClose={onClose} title="Safety" closeTitle="Close">
+    <Dialog
+      isOpen={modal.isVisible}
+      onDismiss={modal.onDismiss}
+      onClose={onClose}
+      title="Safety"
+      closeTitle="Close"
+    >
       <RowGroup>
         <GroupRow
           icon="warning"
@@ -43,7 +57,7 @@ export function SafetyDialog({ onClose }) {
             icon="share-social"
             title="Share my position"
             subtitle="With your car and plate"
-            onPress={() => links.shareText(formatPositionMessage(store.getState()))}
+            onPress={modal.dismiss}
           />
         )}
       </RowGroup>
