@@ -22,7 +22,7 @@ import { createTripActions } from './tripActions.js';
  * - `connected`, `disconnected`: the socket's state has changed;
  * - `refreshed`: a `GET /me` has been applied;
  * - `dataChanged`: earnings or history have changed on the server;
- * - `actionSettled`, `passengerMessage`.
+ * - `actionSettled`, `passengerMessage`, `missedNotification`.
  */
 export async function startSession({
   driverId,
@@ -66,7 +66,7 @@ export async function startSession({
   const unsubscribeFromAppState = platform.appState.subscribe((isActive) => {
     if (!isActive) return;
     session.socket.checkLiveness();
-    session.tracking.checkFixAge();
+    session.tracking.resumeInForeground();
     session.refreshState();
   });
   session.signal.addEventListener('abort', unsubscribeFromAppState);

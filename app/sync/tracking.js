@@ -22,6 +22,7 @@ export function createTracking({ store, clock, outbox, actionQueue, socket, plat
   const { location, appState } = platform;
   let lastPingMs = -Infinity;
   let fixDeadlineMs = Infinity;
+  let wasStartRejected = false;
   let watchdogTimer;
 
   function recordPing(position, timeMs) {
@@ -53,7 +54,11 @@ export function createTracking({ store, clock, outbox, actionQueue, socket, plat
 
   function startUpdates() {
     fixDeadlineMs = clock.now() + MAX_FIX_AGE_MS;
-    location.startUpdates().catch(() => store.setState({ isGpsStale: true }));
+    wasStartRejected = false;
+    location.startUpdates().catch(() => {
+      wasStartRejected = true;
+      store.setState({ isGpsStale: true });
+    });
   }
 
   function checkFixAge() {
@@ -87,6 +92,12 @@ export function createTracking({ store, clock, outbox, actionQueue, socket, plat
 
   return {
     checkFixAge,
+
+    /** After a rejected start, fixes can still arrive, but without Android's foreground service. */
+    resumeInForeground() {
+      checkFixAge();
+      if (wasStartRejected && store.getState().shift) startUpdates();
+    },
 
     /** Resolves once a send has been tried, because Android runs timers only during the task. */
     async receiveFixes(fixes) {

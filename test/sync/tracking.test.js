@@ -120,6 +120,18 @@ test('tracking that stalls in the background restarts only in the foreground', a
   assert.equal(phone.device.trackingStartCount, 2);
 });
 
+test('a start that is rejected in the background is repeated in the foreground', async (t) => {
+  const { phone } = await createOnlinePhone(t, server);
+  phone.setForeground(false);
+  phone.device.isBackgroundStartRejected = true;
+  await phone.restartApp();
+  assert.equal(phone.device.trackingStartCount, 1);
+
+  phone.setForeground(true);
+
+  assert.equal(phone.device.trackingStartCount, 2);
+});
+
 test('a last ride ends the shift and the tracking permanently at Complete', async (t) => {
   const { phone, driver } = await createStartedPhone(t, server);
   phone.network.setSignal(false);

@@ -22,6 +22,7 @@ export function createDevice() {
     appStateListeners: new Set(),
     isTracking: false,
     trackingStartCount: 0,
+    isBackgroundStartRejected: false,
     alertCalls: [],
     pushChannel: null,
   };
@@ -60,8 +61,12 @@ export function createTestPlatform({ device, network, clock, killSignal }) {
       },
     },
     location: {
-      startUpdates: () =>
-        updateDevice({ isTracking: true, trackingStartCount: device.trackingStartCount + 1 }),
+      async startUpdates() {
+        if (device.isBackgroundStartRejected && !device.isForeground) {
+          throw new Error('A foreground service cannot start in the background.');
+        }
+        await updateDevice({ isTracking: true, trackingStartCount: device.trackingStartCount + 1 });
+      },
       stopUpdates: () => updateDevice({ isTracking: false }),
     },
     tokenStore: {
