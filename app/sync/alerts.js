@@ -57,10 +57,9 @@ export function startAlerts({ store, clock, events, platform, showNotice, signal
 
   // The alert settings arrive with the driver, which can be after the first offer.
   store.subscribe((state) => state.driver && state.offer, handleOfferChange);
-  events.on(
-    'notification.new',
-    (notification) => notification.kind !== 'offer' && raiseAlert(notification),
-  );
+  for (const type of ['notification.new', 'missedNotification']) {
+    events.on(type, (notification) => notification.kind !== 'offer' && raiseAlert(notification));
+  }
   events.on('passengerMessage', ({ id, tripId, body }) => {
     const { trip } = store.getState();
     if (trip?.id !== tripId) return;

@@ -33,6 +33,14 @@ export function createRefresher(session) {
     mergedTrackTripId = trip.id;
   }
 
+  /** The socket does not replay notifications, and a driver in another app sees no screen change. */
+  async function fetchMissedNotifications() {
+    const { refreshedAt } = driverState.getSnapshot();
+    if (platform.appState.isActive() || !refreshedAt) return [];
+    const { notifications } = await api.get('/notifications');
+    return notifications.filter(({ read, createdAt }) => !read && createdAt > refreshedAt);
+  }
+
   async function fetchSnapshot() {
     if (signal.aborted) return;
     const revision = driverState.getRevision();
@@ -43,6 +51,7 @@ export function createRefresher(session) {
     const trip = await resolveCurrentTrip(snapshot.trip, snapshot.driver);
     // The track comes first, so that the trip cannot be completed on part of it.
     await mergeServerTrack(trip);
+    const missedNotifications = await fetchMissedNotifications();
 
     // An event that arrived during the request may be newer than the response.
     if (
@@ -51,8 +60,9 @@ export function createRefresher(session) {
     ) {
       return fetchSnapshot();
     }
+    for (const notification of missedNotifications) events.emit('missedNotification', notification);
     session.offers.reconcileOffer(offer, trip);
-    await driverState.updateSnapshot({ ...snapshot, trip });
+    await driverState.updateSnapshot({ ...snapshot, trip, refreshedAt: serverTime });
     await session.chat.fetchMessages();
     if (!signal.aborted) events.emit('refreshed');
   }

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createLocalPushChannel } from '@flagfall/dev/localPushChannel.js';
+import { SECOND_MS } from '@flagfall/rules/time.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { startSharedTestServer } from '../support/testServer.js';
+import { openTestSocket } from '../support/testSocket.js';
 import { bookTrip } from '../support/trips.js';
 import { waitUntil } from '../support/waitUntil.js';
 import {
@@ -76,6 +78,23 @@ test('a passenger’s message alerts once, although a refresh delivers it again'
   assert.deepEqual(
     listCalls(phone, 'showNotification').map(({ title, body }) => [title, body]),
     [['Martín', 'Blue door']],
+  );
+});
+
+test('a cancellation during lost signal alerts a driver in another app once it returns', async (t) => {
+  const { phone, driver, trip } = await createAssignedPhone(t, server);
+  const observerSocket = await openTestSocket(server.url, driver.token);
+  phone.setForeground(false);
+  phone.network.setSignal(false);
+  server.clock.advance(SECOND_MS);
+  await server.dispatchApi.post(`/dispatch/trips/${trip.id}/cancel`);
+  await observerSocket.takeFrame('notification.new', ({ topic }) => topic === 'cancellation');
+
+  await phone.synchronize();
+
+  assert.deepEqual(
+    listCalls(phone, 'showNotification').map(({ topic, refId }) => [topic, refId]),
+    [['cancellation', trip.id]],
   );
 });
 
