@@ -37,7 +37,14 @@ const LIBRARY_PLUGINS = [
     'expo-audio',
     { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
   ],
-  ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_DIRECTORY] } }],
+  [
+    'expo-build-properties',
+    {
+      android: { extraMavenRepos: [NOTIFEE_MAVEN_DIRECTORY] },
+      // An app that Xcode 27 builds without scenes crashes at launch.
+      ios: { enableSceneSupport: true },
+    },
+  ],
   [
     'expo-camera',
     {
@@ -102,6 +109,7 @@ export function createNativeConfig({ name, slug, applicationId, appDirectory }) 
           soundPath: getAssetPath('offer_notification.wav'),
         },
       ],
+      `${appDirectory}/plugins/withAdvanceLineBreaks.js`,
       `${appDirectory}/plugins/withoutBackgroundFetch.js`,
       `${appDirectory}/plugins/withoutDocumentBackup.js`,
     ],

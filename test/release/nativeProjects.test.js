@@ -83,6 +83,17 @@ test('Android has the notification icon and the offer sound as resources', () =>
   assert.ok(existsSync(`${resourceDirectory}/raw/offer_notification.wav`));
 });
 
+test('Android’s text views break lines as React Native measures them', async () => {
+  const styles = await project.readFile('android/app/src/main/res/values/styles.xml', 'utf8');
+  assert.match(styles, /xmlns:tools=/);
+  assert.match(styles, /"android:textViewStyle">@style\/FlagfallTextView</);
+  assert.match(styles, /"FlagfallTextView".*\s*<item name="android:useBoundsForWidth".*>false</);
+});
+
+test('iOS uses the scene life cycle', () => {
+  assert.match(JSON.stringify(infoPlist.UIApplicationSceneManifest), /EXExpoAppSceneDelegate/);
+});
+
 test('iOS has the app’s own purpose strings, for the camera, location and motion only', () => {
   const keys = Object.keys(infoPlist)
     // expo-dev-client's build phase removes its key from a release.
