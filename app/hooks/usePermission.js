@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { usePlatform } from '../context/RuntimeContext.js';
 
 /** Tracks the permission of the device module `moduleName`: 'location', 'alerts' or 'camera'. */
@@ -22,13 +22,19 @@ export function usePermission(moduleName) {
     onSuccess: (newPermission) => queryClient.setQueryData(queryKey, newPermission),
   });
 
-  /** Asks for the next level, and opens the settings if the system no longer shows its prompt. */
-  async function upgradePermission() {
+  const [wasUpgradeRefused, setWasUpgradeRefused] = useState(false);
+  async function requestUpgrade() {
     const newPermission = await requestPermission({ isBackground: permission === 'whileInUse' });
-    if (newPermission === permission) links.openSettings();
+    setWasUpgradeRefused(newPermission === permission);
   }
 
-  return { permission, requestPermission, upgradePermission };
+  // App Review rejects an "Allow" button before the prompt, and Settings opening after a refusal.
+  const upgrade =
+    permission === 'denied' || wasUpgradeRefused
+      ? { title: 'Settings', start: links.openSettings }
+      : { title: 'Continue', start: requestUpgrade };
+
+  return { permission, requestPermission, upgrade };
 }
 
 export function isLocationGranted(permission) {

@@ -96,8 +96,23 @@ test('without "always" location a banner warns until it is allowed', async ({ ap
   await app.goOnline();
   await expect(app.getText('Offers stop when the app is closed')).toBeVisible();
 
-  await app.getButton('Allow').click();
+  await app.getButton('Continue').click();
   await app.getButton('Always allow').click();
 
   await expect(app.getText('Offers stop when the app is closed')).toBeHidden();
+});
+
+test('the banner offers Settings once "always" location has been refused', async ({
+  app,
+  stack,
+}) => {
+  stack.gateway.updateDevice({ locationPermission: 'whileInUse' });
+  await app.signIn();
+  await app.goOnline();
+  await app.getButton('Continue').click();
+  await app.getButton('Allow while using the app').click();
+
+  await app.getButton('Settings').click();
+
+  await expect(app.getText('The phone would open Settings')).toBeVisible();
 });

@@ -14,7 +14,7 @@ export function HomeWarnings() {
   const navigation = useNavigation();
   const isOnline = useSessionState((state) => Boolean(state.shift));
   const documentProblem = describeDocumentProblem(useSessionState((state) => state.documents));
-  const { permission, upgradePermission } = usePermission('location');
+  const { permission, upgrade } = usePermission('location');
   const locationWarning = isOnline && LOCATION_WARNINGS[permission];
 
   if (locationWarning) {
@@ -22,8 +22,8 @@ export function HomeWarnings() {
       <Banner
         icon="location"
         message={locationWarning}
-        actionTitle="Allow"
-        onAction={upgradePermission}
+        actionTitle={upgrade.title}
+        onAction={upgrade.start}
       />
     );
   }

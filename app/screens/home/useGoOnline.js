@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { usePlatform } from '../../context/RuntimeContext.js';
 import { useSession } from '../../context/SessionContext.js';
 import { isLocationGranted, usePermission } from '../../hooks/usePermission.js';
@@ -42,7 +43,8 @@ export function useGoOnline() {
     isPending,
     explanation: { isOpen: outcome === 'needsExplanation', close: reset },
     isLocationRefused: outcome === 'locationRefused' && !isLocationGranted(location.permission),
-    beginGoingOnline: () => mutate({ isExplained: false }),
+    // iOS's prompt holds the explanation, and App Review rejects a dismissible one before it.
+    beginGoingOnline: () => mutate({ isExplained: Platform.OS === 'ios' }),
     continueGoingOnline: () => mutate({ isExplained: true }),
   };
 }

@@ -57,7 +57,7 @@ function AlertToggleRow({ kind }) {
 }
 
 export function AlertSettingsScreen() {
-  const { permission, upgradePermission } = usePermission('alerts');
+  const { permission, upgrade } = usePermission('alerts');
   const warning = PERMISSION_WARNINGS[permission];
   return (
     <Screen header={<ScreenHeader title="Notification settings" />}>
@@ -65,8 +65,8 @@ export function AlertSettingsScreen() {
         <Banner
           icon="notifications-off"
           message={warning}
-          actionTitle="Allow"
-          onAction={upgradePermission}
+          actionTitle={upgrade.title}
+          onAction={upgrade.start}
         />
       )}
       <RowGroup>

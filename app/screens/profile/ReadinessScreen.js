@@ -37,7 +37,7 @@ function CheckRow({ isPassed, fixTitle, onFix, ...row }) {
 }
 
 function LocationCheck() {
-  const { permission, upgradePermission } = usePermission('location');
+  const { permission, upgrade } = usePermission('location');
   const subtitle = LOCATION_DETAILS[permission] ?? 'Not allowed';
   return (
     <CheckRow
@@ -45,18 +45,20 @@ function LocationCheck() {
       title="Location"
       subtitle={subtitle}
       isPassed={permission === 'always'}
-      fixTitle="Allow"
-      onFix={upgradePermission}
+      fixTitle={upgrade.title}
+      onFix={upgrade.start}
     />
   );
 }
 
 function AlertCheck({ onOpenSettings }) {
-  const { permission, upgradePermission } = usePermission('alerts');
+  const { permission, upgrade } = usePermission('alerts');
   const isEnabled = useDriver().alertSettings.offer;
   const row = { icon: 'notifications-outline', title: 'Offer alerts' };
   if (permission !== 'granted') {
-    return <CheckRow {...row} subtitle="Not allowed" fixTitle="Allow" onFix={upgradePermission} />;
+    return (
+      <CheckRow {...row} subtitle="Not allowed" fixTitle={upgrade.title} onFix={upgrade.start} />
+    );
   }
   return (
     <CheckRow
