@@ -1,6 +1,8 @@
 import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 // notifee is no longer maintained, so no other file imports it.
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
+import escapeHtml from 'escape-html';
+import { Platform } from 'react-native';
 import { colors } from '../constants/theme.js';
 
 // Native resources, which plugins/withNotificationResources.js adds.
@@ -47,6 +49,11 @@ async function toPermission({ authorizationStatus }) {
   return (await notifee.isChannelBlocked(CHANNELS.offers.id)) ? 'denied' : 'granted';
 }
 
+// On Android, notifee parses a title and a body as HTML.
+function escapeText(text) {
+  return Platform.OS === 'android' ? escapeHtml(text) : text;
+}
+
 export const notifications = {
   getPermission: async () => toPermission(await notifee.getNotificationSettings()),
   requestPermission: async () => toPermission(await notifee.requestPermission()),
@@ -55,8 +62,8 @@ export const notifications = {
     const isOffer = kind === 'offer';
     await notifee.displayNotification({
       id,
-      title,
-      body,
+      title: escapeText(title),
+      body: escapeText(body),
       data: { kind, refId: refId ?? '' },
       android: {
         channelId: await notifee.createChannel(isOffer ? CHANNELS.offers : CHANNELS.updates),

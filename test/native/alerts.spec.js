@@ -5,7 +5,13 @@ import { DeviceEventEmitter, NativeModules, Platform, Vibration } from 'react-na
 import { alerts } from '../../app/device/alerts.js';
 
 const nativeNotifee = NativeModules.NotifeeApiModule;
-const OFFER_ALERT = { id: 'offer-1', kind: 'offer', refId: 'offer-1', title: 'New ride' };
+const OFFER_ALERT = {
+  id: 'offer-1',
+  kind: 'offer',
+  refId: 'offer-1',
+  title: 'New ride',
+  body: 'Colonia 1020',
+};
 
 describe('ringing', () => {
   afterEach(() => alerts.stopRinging());
@@ -43,6 +49,13 @@ describe('notifications', () => {
         : createChannel.mock.lastCall[0];
     expect(sound).toBe(
       Platform.select({ android: 'offer_notification', ios: 'offer_notification.wav' }),
+    );
+  });
+
+  test('a passenger’s text is not parsed as HTML', async () => {
+    await alerts.showNotification({ id: 'message-1', kind: 'message', title: 'Ana', body: '<b>' });
+    expect(nativeNotifee.displayNotification.mock.lastCall[0].body).toBe(
+      Platform.select({ android: '&lt;b&gt;', ios: '<b>' }),
     );
   });
 
