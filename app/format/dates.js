@@ -7,22 +7,29 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 
 // Times are shown in the city's zone. A `date` is a calendar date there, as YYYY-MM-DD.
 
+const FORMAT_OPTIONS = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
 const formattersByTimeZone = new Map();
+
+function createFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-GB', { ...FORMAT_OPTIONS, timeZone });
+  } catch {
+    // An older Android lacks recent names such as Europe/Kyiv. Its own zone is usually the city's.
+    return new Intl.DateTimeFormat('en-GB', FORMAT_OPTIONS);
+  }
+}
 
 // @date-fns/tz needs the `longOffset` time zone name, so this relies on plain formatting only.
 function getLocalFields(time, { timeZone }) {
   if (!formattersByTimeZone.has(timeZone)) {
-    const fields = {
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    };
-    formattersByTimeZone.set(
-      timeZone,
-      new Intl.DateTimeFormat('en-GB', { ...fields, hourCycle: 'h23', timeZone }),
-    );
+    formattersByTimeZone.set(timeZone, createFormatter(timeZone));
   }
   const text = formattersByTimeZone.get(timeZone).format(new Date(time));
   const [day, month, year, hour, minute] = text.match(/\d+/g);

@@ -44,3 +44,9 @@ test('the date presets of New Year’s Day reach back into the old year', () => 
     { label: 'This month', from: '2027-01-01' },
   ]);
 });
+
+test('a zone that the phone does not know gives the phone’s own time', () => {
+  const localTime = new Date(2027, 0, 13, 9, 5);
+
+  assert.equal(formatClockTime(localTime, { timeZone: 'Europe/Renamed' }), '09:05');
+});
