@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { radii, tones } from '../constants/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
@@ -14,13 +15,9 @@ export function Banner({
   children,
 }) {
   const { foreground, background } = tones[tone];
+  useAnnouncement(message);
   return (
-    <Row
-      role="alert"
-      aria-live="polite"
-      gap={10}
-      style={[styles.banner, { backgroundColor: background }]}
-    >
+    <Row role="alert" gap={10} style={[styles.banner, { backgroundColor: background }]}>
       <Icon name={icon} size={20} color={foreground} />
       <Text variant="label" style={styles.message}>
         {message}

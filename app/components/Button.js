@@ -30,6 +30,8 @@ export function Button({
   return (
     <Touchable
       disabled={isDisabled || isLoading || isGuarding}
+      // Without a label, Android names the button "busy", also after it has loaded.
+      aria-label={title}
       aria-busy={isLoading}
       style={[styles.button, styles[box], isDisabled && box !== 'bare' && styles.disabled, style]}
       {...props}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../constants/theme.js';
 import { useRuntime, useRuntimeState } from '../context/RuntimeContext.js';
 import { Banner } from './Banner.js';
@@ -11,7 +11,6 @@ const ICONS = { good: 'checkmark-circle', neutral: 'notifications', warning: 'al
 function TimedNotice({ notice, style }) {
   const { dismissNotice } = useRuntime();
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(notice.message);
     const timer = setTimeout(dismissNotice, DISPLAY_DURATIONS_MS[notice.tone]);
     return () => clearTimeout(timer);
   }, [notice, dismissNotice]);

@@ -14,6 +14,7 @@ export function DigitBoxes({
   value,
   onChange,
   errorMessage,
+  errorAnnouncement,
   isDisabled,
   ...inputProps
 }) {
@@ -56,7 +57,7 @@ export function DigitBoxes({
           {...inputProps}
         />
       </View>
-      <ErrorText message={errorMessage} />
+      <ErrorText message={errorMessage} announcement={errorAnnouncement} />
     </Column>
   );
 }

@@ -14,7 +14,7 @@ import { useEarnings } from '../../services/earnings.service.js';
 
 function Chip({ icon, value, caption, ...props }) {
   return (
-    <Row accessible gap={6} style={styles.chip} {...props}>
+    <Row gap={6} style={styles.chip} {...props}>
       <Icon name={icon} size={18} />
       <Text variant="strong">{value}</Text>
       {caption && (
@@ -31,7 +31,15 @@ function ShiftDurationChip({ startedAt }) {
     (nowMs) => formatDuration(nowMs - toEpochMs(startedAt)),
     SECOND_MS,
   );
-  return <Chip icon="time" value={duration} role="img" aria-label={`Online for ${duration}`} />;
+  return (
+    <Chip
+      accessible
+      icon="time"
+      value={duration}
+      role="img"
+      aria-label={`Online for ${duration}`}
+    />
+  );
 }
 
 export function ShiftChips() {

@@ -15,6 +15,7 @@ export function PinField({ lockedUntil, errorMessage, ...props }) {
       autoComplete="off"
       isDisabled={Boolean(lockedUntil)}
       errorMessage={lockedUntil ? <LockMessage lockedUntil={lockedUntil} /> : errorMessage}
+      errorAnnouncement={lockedUntil ? 'Three wrong PINs. Start is locked.' : errorMessage}
       {...props}
     />
   );
