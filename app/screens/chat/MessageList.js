@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Column } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
@@ -52,7 +52,11 @@ export function MessageList({ messages, onRetry }) {
     const message = onRetry
       ? 'Tap a quick reply to let your passenger know where you are.'
       : 'Nothing was sent on this trip.';
-    return <EmptyState icon="chatbubbles-outline" title="No messages" message={message} />;
+    return (
+      <ScrollView tabIndex={0} contentContainerStyle={styles.emptyContent}>
+        <EmptyState icon="chatbubbles-outline" title="No messages" message={message} />
+      </ScrollView>
+    );
   }
   return (
     <FlashList
@@ -66,6 +70,7 @@ export function MessageList({ messages, onRetry }) {
 }
 
 const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
   message: { alignItems: 'flex-start', paddingHorizontal: sizes.pagePadding, paddingVertical: 5 },
   ownMessage: { alignItems: 'flex-end' },
   bubble: { maxWidth: '80%', paddingHorizontal: 14, paddingVertical: 10, borderRadius: 18 },
