@@ -2,6 +2,7 @@ import { Linking, Platform, Share } from 'react-native';
 
 export const links = {
   openSettings: () => Linking.openSettings(),
+  openWebPage: (url) => Linking.openURL(url),
   callNumber: (phone) => Linking.openURL(`tel:${phone}`),
   shareText: (message) => Share.share({ message }),
 

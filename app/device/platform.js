@@ -17,6 +17,7 @@ import { createWebSocket } from './webSocket.js';
 /** Everything that the app needs from the phone. An entry point passes it to `startApp`. */
 export const platform = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, ''),
+  privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL || null,
   MapView: createMapView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
   // sync/pushChannel.js describes the interface.
   pushChannel: null,

@@ -3,11 +3,12 @@ import { useRuntime } from '../context/RuntimeContext.js';
 /** Opens other apps, and tells the driver when the phone has none for the job. */
 export function useLinks() {
   const { platform, showNotice } = useRuntime();
-  const { callNumber, openNavigation, shareText } = platform.links;
+  const { callNumber, openNavigation, openWebPage, shareText } = platform.links;
   return {
     callNumber: (phone) => callNumber(phone).catch(() => showNotice(`We couldn’t call ${phone}.`)),
     openNavigation: (stop) =>
       openNavigation(stop).catch(() => showNotice('We couldn’t open a maps app.')),
+    openWebPage: (url) => openWebPage(url).catch(() => showNotice(`We couldn’t open ${url}.`)),
     shareText: (text) => shareText(text).catch(() => showNotice('We couldn’t open sharing.')),
   };
 }

@@ -15,6 +15,7 @@ const TOKEN_KEY = 'sessionToken';
 /** The counterpart of app/device/platform.js for a browser. */
 export const browserPlatform = {
   apiUrl: `${window.location.origin}/api`,
+  privacyPolicyUrl: 'https://example.com/privacy',
   MapView: StreetMap,
   pushChannel: createLocalPushChannel(),
   storage: AsyncStorage,

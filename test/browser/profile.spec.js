@@ -129,3 +129,11 @@ test('settings explain how to enable alerts that the phone blocks', async ({ app
 
   await expect(app.getText('Turn on Notifications for Flagfall in Settings.')).toBeVisible();
 });
+
+test('the privacy policy opens in the phone’s browser', async ({ app }) => {
+  await app.signIn();
+
+  await openProfileRow(app, 'Privacy policy');
+
+  await expect(app.getText('would open https://example.com/privacy')).toBeVisible();
+});

@@ -14,6 +14,7 @@ import { ContactFields, VehicleFields } from '../../components/forms/ProfileFiel
 import { PasswordField } from '../../components/forms/TextField.js';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
+import { PrivacyPolicyLink } from '../../components/PrivacyPolicyLink.js';
 import { Text } from '../../components/Text.js';
 import { getErrorMessage } from '../../format/errors.js';
 import { CityField } from './CityField.js';
@@ -114,6 +115,7 @@ export function DocumentsStep({ position, values, refusedFields, submission, onC
           Only the network’s review team sees these.
         </Text>
       </Row>
+      <PrivacyPolicyLink />
     </StepShell>
   );
 }

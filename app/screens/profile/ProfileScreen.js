@@ -1,5 +1,6 @@
 import { Badge } from '../../components/Badge.js';
 import { DriverIdentity } from '../../components/DriverIdentity.js';
+import { PrivacyPolicyLink } from '../../components/PrivacyPolicyLink.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
@@ -49,6 +50,7 @@ export function ProfileScreen({ navigation }) {
           onPress={linkTo('DeleteAccount')}
         />
       </RowGroup>
+      <PrivacyPolicyLink />
       {signOutDialog.isOpen && <SignOutDialog onClose={signOutDialog.close} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ export const links = {
     showSystemDialog(
       'The phone would open Settings. Here, the dispatch desk sets the permissions.',
     ),
+  openWebPage: (url) => showSystemDialog(`The phone’s browser would open ${url}.`),
   callNumber: (phone) => showSystemDialog(`The phone would call ${phone}.`),
   shareText: (text) => showSystemDialog(`The phone would share: ${text}`),
   openNavigation: ({ lat, lng }) =>
