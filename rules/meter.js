@@ -57,6 +57,15 @@ export function isAtDropOff(trip, position) {
   return getHop(position, getDropOff(trip)).distanceM <= DROP_OFF_RADIUS_M;
 }
 
+/** After its last fix, a trip is taken to go on at the route's pace, up to the route's length. */
+function estimateDistanceKm(trip, { trackedKm, lastFix, finalGapMs }) {
+  const { route } = trip;
+  if (!lastFix || isAtDropOff(trip, lastFix)) return route.distanceKm;
+  if (finalGapMs <= MIN_GAP_MS || trackedKm >= route.distanceKm) return trackedKm;
+  const untrackedKm = (route.distanceKm * finalGapMs) / (route.durationMin * MINUTE_MS);
+  return toRoundedKm(Math.min(trackedKm + untrackedKm, route.distanceKm) * 1000);
+}
+
 /** Measures the distance driven. `pings` may be unordered, repeated or invalid. */
 export function measureTrack(pings) {
   return measureFixes(parseFixes(pings));
@@ -71,13 +80,16 @@ export function measureTrip(trip, pings, endedAt) {
   const durationMin = Math.round((endMs - startMs) / MINUTE_MS);
 
   const gapsMs = sumGapsMs([startMs, ...validFixes.map((fix) => fix.timeMs), endMs]);
-  const isEstimated = gapsMs > (endMs - startMs) / 2;
+  const isMostlyUntracked = gapsMs > (endMs - startMs) / 2;
+  const lastFix = validFixes.at(-1);
+  const finalGapMs = lastFix && !isAtDropOff(trip, lastFix) ? endMs - lastFix.timeMs : 0;
+  const isEstimated = isMostlyUntracked || finalGapMs > MIN_GAP_MS;
   if (!isEstimated) return { distanceKm, durationMin, isEstimated, path };
 
-  const lastFix = validFixes.at(-1);
+  const maxDurationMin = trip.route.durationMin * MAX_ESTIMATED_DURATION_FACTOR;
   return {
-    distanceKm: !lastFix || isAtDropOff(trip, lastFix) ? trip.route.distanceKm : distanceKm,
-    durationMin: Math.min(durationMin, trip.route.durationMin * MAX_ESTIMATED_DURATION_FACTOR),
+    distanceKm: estimateDistanceKm(trip, { trackedKm: distanceKm, lastFix, finalGapMs }),
+    durationMin: isMostlyUntracked ? Math.min(durationMin, maxDurationMin) : durationMin,
     isEstimated,
     path,
   };

@@ -108,6 +108,26 @@ test('an estimated trip that ends elsewhere bills the bridged distance', () => {
   assertProperties(price, { isEstimated: true, distanceKm: 5 });
 });
 
+test('a trip that loses GPS at its start bills the route distance', () => {
+  assertProperties(pricePings([STANDARD_PINGS[0]]), { isEstimated: true, distanceKm: 13 });
+});
+
+test('the minutes after the last fix are billed at the route’s pace', () => {
+  // 5 km are tracked. The route covers 2.6 km in the last three minutes.
+  const price = pricePings(STANDARD_PINGS.slice(0, 121), 780);
+  assertProperties(price, { isEstimated: true, distanceKm: 7.6 });
+});
+
+test('losing GPS at the drop-off adds no distance', () => {
+  assertProperties(pricePings(STANDARD_PINGS, 1500), { isEstimated: false, distanceKm: 10 });
+});
+
+test('a slow detour that loses GPS at its end keeps its distance and duration', () => {
+  const track = { startTime: START_MS, distanceM: 20_000, durationMs: 60 * MINUTE_MS };
+  const price = pricePings(createStraightTrack(track), 3900);
+  assertProperties(price, { isEstimated: true, distanceKm: 20, durationMin: 65 });
+});
+
 test('an estimated trip bills at most twice the route duration', () => {
   assertProperties(pricePings(STANDARD_PINGS, 3 * 3600), { isEstimated: true, durationMin: 30 });
 });

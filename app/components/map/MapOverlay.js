@@ -1,27 +1,20 @@
-import { TRIP_PING_INTERVAL_MS } from '@flagfall/rules/pings.js';
-import { isTripActive } from '@flagfall/rules/stages.js';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../../context/RuntimeContext.js';
-import { useSession, useSessionState } from '../../context/SessionContext.js';
-import { useServerTimeValue } from '../../hooks/useServerTime.js';
+import { useIsDisconnected } from '../../context/SessionContext.js';
+import { useIsGpsLost } from '../../hooks/useIsGpsLost.js';
 import { Banner } from '../Banner.js';
 import { ConnectionBanner } from '../ConnectionBanner.js';
 import { Fade } from '../Fade.js';
 import { NoticeToast } from '../NoticeToast.js';
 
-// On a trip the meter and Arrived depend on GPS, so its loss is reported before tracking restarts.
-const MAX_TRIP_FIX_AGE_MS = 4 * TRIP_PING_INTERVAL_MS;
+const FADE_HEIGHT = 110;
+const BANNER_HEIGHT = 70;
 
 function GpsBanner() {
   const { links } = usePlatform();
-  const isGpsStale = useSessionState((state) => state.isGpsStale);
-  const { store } = useSession();
-  const isTripFixOverdue = useServerTimeValue((nowMs) => {
-    const { trip, position } = store.getState();
-    return isTripActive(trip) && Boolean(position) && nowMs - position.timeMs > MAX_TRIP_FIX_AGE_MS;
-  });
-  if (!isGpsStale && !isTripFixOverdue) return null;
+  const isGpsLost = useIsGpsLost();
+  if (!isGpsLost) return null;
   return (
     <Banner
       icon="locate"
@@ -36,9 +29,10 @@ function GpsBanner() {
 /** The warnings and `children` at the top of a full-screen map. */
 export function MapOverlay({ children, ...props }) {
   const insets = useSafeAreaInsets();
+  const bannerHeight = useIsDisconnected() ? BANNER_HEIGHT : 0;
   return (
     <>
-      <Fade edge="top" height={insets.top + 110} />
+      <Fade edge="top" height={insets.top + bannerHeight + FADE_HEIGHT} />
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ import { Panel } from '../../components/Panel.js';
 import { StageButton } from '../../components/StageButton.js';
 import { useSession, useSessionState } from '../../context/SessionContext.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { useIsGpsLost } from '../../hooks/useIsGpsLost.js';
 import { LiveMeter } from './LiveMeter.js';
 import { TripShortcuts } from './TripShortcuts.js';
 
@@ -12,6 +13,9 @@ export function MeterPanel({ trip, onLayout }) {
   const hasReachedDropOff = useSessionState(
     ({ position }) => Boolean(position) && isAtDropOff(trip, position),
   );
+  const confirmationMessage = useIsGpsLost()
+    ? 'We can’t see where you are. After a minute without GPS, the fare includes an estimate of the missing distance.'
+    : `You haven’t reached ${trip.dropAddress}. The fare covers what you’ve driven so far.`;
   const confirmation = useDisclosure();
   return (
     <Panel
@@ -29,7 +33,7 @@ export function MeterPanel({ trip, onLayout }) {
         isOpen={confirmation.isOpen}
         onClose={confirmation.close}
         title="End the trip here?"
-        message={`You haven’t reached ${trip.dropAddress}. The fare covers what you’ve driven so far.`}
+        message={confirmationMessage}
         actions={<StageButton title="End trip here" onPress={completeTrip} />}
         closeTitle="Keep driving"
       />
