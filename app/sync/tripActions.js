@@ -85,18 +85,16 @@ export function createTripActions(session) {
       if (refusal) throw refusal;
     },
 
-    /** Replaces a refused start and the trip's held actions with an `abandon`. */
+    /** Replaces a refused start and the trip's completion with an `abandon`. */
     async abandonTrip() {
       const startEntry = outbox.findRefusedStart();
       if (!startEntry) return;
       const { tripId } = startEntry.action;
-      const isHeld = (entry) =>
-        entry !== startEntry &&
-        entry.action?.tripId === tripId &&
-        entry.action.type !== 'report-problem';
       const completion = outbox
         .listActionEntries()
-        .find((entry) => isHeld(entry) && entry.action.type === 'complete');
+        .find(({ action }) => action.tripId === tripId && action.type === 'complete');
+      const isReplaced = ({ action }) =>
+        action?.tripId === tripId && ['complete', 'report-unpaid'].includes(action.type);
       const action = actionQueue.createTripAction(
         'abandon',
         tripId,
@@ -104,9 +102,10 @@ export function createTripActions(session) {
       );
       await Promise.all([
         outbox.updateEntry(startEntry, { action, isPinRefused: false }),
-        outbox.removeEntries(isHeld),
+        outbox.removeEntries(isReplaced),
       ]);
       driverState.publishState();
+      showNotice('Sent for review. Dispatch will answer in your inbox.', 'neutral');
       actionQueue.flushOutbox();
     },
 

@@ -7,6 +7,14 @@ import { saveTransition } from './transitions.js';
 const STAGE_ACTION_TYPES = ['arrive', 'start', 'complete', 'abandon', 'collect-cash'];
 
 async function settleAfterCancellation(tx, trip, action) {
+  // To settle a metered fare, dispatch must know whether the driver holds it.
+  if (
+    action.type === 'collect-cash' &&
+    trip.paymentMethod === 'cash' &&
+    trip.meteredFare !== null
+  ) {
+    return { trip: await saveTransition(tx, trip, { ...trip, paymentState: 'cash_collected' }) };
+  }
   if (action.type === 'complete' || action.type === 'abandon') {
     await saveTransition(tx, trip, await meterUnstartedTrip(tx.db, trip, action.at));
   }

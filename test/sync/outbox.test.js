@@ -137,3 +137,17 @@ test('a refused action does not block a later one that is independent of it', as
   assert.ok(phone.notices.includes('This trip was cancelled.'));
   assert.equal((await driver.api.get('/me')).driver.onlineState, 'offline');
 });
+
+test('dispatch sees that cash was collected after a cancellation that the phone missed', async (t) => {
+  const { phone, trip, getServerView } = await createArrivedPhone(t, server);
+  phone.network.setSignal(false);
+  await cancelAsPassenger(trip);
+  await phone.actions.startTrip(trip.pin);
+  await phone.actions.completeTrip();
+  await phone.actions.confirmCash();
+
+  await phone.synchronize();
+
+  const expectedTrip = { status: 'cancelled', paymentState: 'cash_collected' };
+  assertProperties((await getServerView()).trip, expectedTrip);
+});

@@ -100,6 +100,15 @@ test('abandoning a refused PIN frees the driver and sends the metered trip to re
   assert.deepEqual([phone.state.driver.onlineState, phone.state.queuedActionCount], ['online', 0]);
 });
 
+test('dispatch sees that cash was collected on an abandoned trip', async (t) => {
+  const { phone, getServerView } = await createRefusedRide(t);
+
+  await phone.actions.abandonTrip();
+  await phone.synchronize();
+
+  assert.equal((await getServerView()).trip.paymentState, 'cash_collected');
+});
+
 test('a problem report is not held back by a refused PIN', async (t) => {
   const { phone, trip, getServerView } = await createRefusedRide(t);
 

@@ -16,9 +16,12 @@ export function CancellationCard({ trip }) {
       </Text>
       {trip.meteredFare !== null && (
         <Text color="muted">
-          The meter read {formatMoney(trip.meteredFare, city)}. Dispatch has the route you drove,
-          and will review it.
+          The meter read {formatMoney(trip.meteredFare, city)}. The route you drove went to dispatch
+          for review.
         </Text>
+      )}
+      {trip.paymentState === 'cash_collected' && (
+        <Text color="muted">You collected the fare in cash.</Text>
       )}
     </Card>
   );
