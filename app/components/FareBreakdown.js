@@ -46,19 +46,20 @@ export function FareBreakdown({ trip }) {
       <Divider />
       <DetailLine
         isTotal
-        label="You keep"
+        label={trip.isReportedUnpaid ? 'Yours if paid' : 'You keep'}
         value={formatAmount(calculateNetFare(finalFare))}
-        valueColor="good"
+        valueColor={trip.isReportedUnpaid ? 'muted' : 'good'}
       />
       {trip.isEstimated && (
         <Text variant="caption" color="muted">
-          GPS was missing for most of this trip, so the fare is estimated. Dispatch will check it.
+          GPS was missing for part of this trip, so the fare is estimated. Dispatch checks such
+          fares.
         </Text>
       )}
       {trip.meteredFare !== null && (
         <Text variant="caption" color="muted">
           Dispatch ended this trip before you did. Your meter read{' '}
-          {formatMoney(trip.meteredFare, city)}, and dispatch will review the difference.
+          {formatMoney(trip.meteredFare, city)}, and the difference went to dispatch for review.
         </Text>
       )}
     </Card>

@@ -35,10 +35,15 @@ export function describePayment({ paymentMethod, paymentState, isReportedUnpaid 
   return { label: 'Not collected yet', tone: 'warning' };
 }
 
-export const ENDED_TRIP_BADGES = {
+const ENDED_TRIP_BADGES = {
   completed: { label: 'Completed', tone: 'warning' },
   cancelled: { label: 'Cancelled', tone: 'bad' },
 };
+
+/** Returns the props of a Badge for how a trip ended, or undefined while it is active. */
+export function describeOutcome(trip) {
+  return trip.isReportedUnpaid ? describePayment(trip) : ENDED_TRIP_BADGES[trip.status];
+}
 
 export function getTripEndTime(trip) {
   return trip.completedAt ?? trip.cancelledAt;

@@ -11,8 +11,7 @@ import { useCity } from '../../context/SessionContext.js';
 import { formatClockTime } from '../../format/dates.js';
 import {
   describeCancellation,
-  describePayment,
-  ENDED_TRIP_BADGES,
+  describeOutcome,
   getTripEndTime,
   PAYMENT_METHOD_NAMES,
 } from '../../format/trips.js';
@@ -28,9 +27,7 @@ export function HistoryItem({ trip, onPress }) {
     <Touchable onPress={onPress} style={styles.item}>
       <Card border="amberMuted" gap={10}>
         <Row isSpread>
-          <Badge
-            {...(trip.isReportedUnpaid ? describePayment(trip) : ENDED_TRIP_BADGES[trip.status])}
-          />
+          <Badge {...describeOutcome(trip)} />
           <Text variant="subheading">
             {isCompleted ? formatMoney(trip.finalFare, city) : NO_DATA}
           </Text>

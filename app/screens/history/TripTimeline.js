@@ -6,13 +6,13 @@ import { Text } from '../../components/Text.js';
 import { TripStops } from '../../components/TripStops.js';
 import { useCity } from '../../context/SessionContext.js';
 import { formatClockTime, formatDayHeading, toLocalDate } from '../../format/dates.js';
-import { ENDED_TRIP_BADGES, getTripEndTime } from '../../format/trips.js';
+import { describeOutcome, getTripEndTime } from '../../format/trips.js';
 import { useToday } from '../../hooks/useToday.js';
 
 export function TripTimeline({ trip }) {
   const city = useCity();
   const today = useToday();
-  const badge = ENDED_TRIP_BADGES[trip.status];
+  const badge = describeOutcome(trip);
   const stages = [
     { label: 'Accepted', time: trip.acceptedAt },
     { label: 'Arrived', time: trip.arrivedAt },
