@@ -34,6 +34,7 @@ export async function loadDriverState({ storage, store, outbox, events, signal }
       shift,
       trip: isDismissed ? null : trip,
       queuedActionCount: entries.length,
+      hasUnsentTrip: actions.some(({ type }) => type === 'complete'),
       isPinRefused,
     };
     // Keeps the identity of unchanged values, so that their subscribers do not re-render.

@@ -15,6 +15,7 @@ const INITIAL_STATE = {
   trip: null,
   shift: null,
   queuedActionCount: 0,
+  hasUnsentTrip: false,
   isPinRefused: false,
 
   offer: null,

@@ -28,6 +28,7 @@ test('acceptance 10: Complete without a network shows "Syncing", then reaches th
   await app.completeEarly();
 
   await expect(app.getText('Syncing')).toBeVisible();
+  await expect(app.getText('Your trip is saved')).toBeVisible();
   await pollServerTrip(stack, trip).toMatchObject({ status: 'in_progress' });
   await context.setOffline(false);
   await pollServerTrip(stack, trip).toMatchObject({ status: 'completed' });
