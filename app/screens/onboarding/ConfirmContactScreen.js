@@ -29,7 +29,8 @@ export function ConfirmContactScreen({ navigation, route }) {
   const { mutate: requestCode } = delivery;
   useEffect(() => requestCode(channel), [channel, requestCode]);
 
-  const contact = channel === 'phone' ? formatPhone(driver.phone) : driver.email;
+  const unbreakablePhone = formatPhone(driver.phone).replaceAll(' ', '\u00a0');
+  const contact = channel === 'phone' ? unbreakablePhone : driver.email;
   const footer = (
     <Button
       variant="link"

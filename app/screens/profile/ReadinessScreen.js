@@ -110,6 +110,7 @@ function ConnectionCheck() {
 
 export function ReadinessScreen({ navigation }) {
   const { alerts } = usePlatform();
+  const isApproved = useDriver().status === 'approved';
 
   function playTestAlert() {
     alerts.startRinging();
@@ -124,7 +125,11 @@ export function ReadinessScreen({ navigation }) {
 
   return (
     <Screen header={<ScreenHeader title="Ready to drive?" />}>
-      <Text color="muted">Offers reach you when all four of these work.</Text>
+      <Text color="muted">
+        {isApproved
+          ? 'Offers reach you when all four of these work.'
+          : 'Offers start once your account is approved. They need all four of these.'}
+      </Text>
       <RowGroup>
         <LocationCheck />
         <AlertCheck onOpenSettings={() => navigation.navigate('AlertSettings')} />

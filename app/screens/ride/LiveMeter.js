@@ -1,4 +1,3 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { priceTrip } from '@flagfall/rules/fare.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { TRIP_PING_INTERVAL_MS } from '@flagfall/rules/pings.js';
@@ -11,11 +10,11 @@ import { useServerTimeValue } from '../../hooks/useServerTime.js';
 
 function Reading({ value, caption }) {
   return (
-    <Column accessible style={styles.reading}>
+    <Column accessible>
       <Text variant="subheading" style={styles.figures}>
         {value}
       </Text>
-      <Text variant="caption" color="muted" numberOfLines={1}>
+      <Text variant="caption" color="muted">
         {caption}
       </Text>
     </Column>
@@ -45,10 +44,7 @@ export function LiveMeter({ trip }) {
       </Column>
       <Row gap={18}>
         <Reading value={`${distanceKm.toFixed(1)} km`} caption="driven" />
-        <Reading
-          value={formatMinutes(durationMin)}
-          caption={`with ${getFirstName(trip.passengerName)}`}
-        />
+        <Reading value={formatMinutes(durationMin)} caption="on trip" />
       </Row>
     </Row>
   );
@@ -56,6 +52,5 @@ export function LiveMeter({ trip }) {
 
 const styles = StyleSheet.create({
   meter: { flexWrap: 'wrap' },
-  reading: { maxWidth: 130 },
   figures: { fontVariant: ['tabular-nums'] },
 });

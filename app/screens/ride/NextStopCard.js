@@ -9,6 +9,7 @@ import { useLinks } from '../../hooks/useLinks.js';
 import { useServerTimeValue } from '../../hooks/useServerTime.js';
 import { useNextStop } from './useNextStop.js';
 
+const MAX_SHORT_ADDRESS_LENGTH = 44;
 const STAGE_LABELS = { assigned: 'Pickup', arrived: 'At pickup', in_progress: 'Drop-off' };
 
 function WaitingTime({ arrivedAt }) {
@@ -20,6 +21,9 @@ function WaitingTime({ arrivedAt }) {
 export function NextStopCard({ trip }) {
   const links = useLinks();
   const { isPickup, stop, route } = useNextStop(trip);
+  const address = isPickup ? trip.pickupAddress : trip.dropAddress;
+  // A long address gets smaller type, because cutting it would hide the house number.
+  const addressVariant = address.length > MAX_SHORT_ADDRESS_LENGTH ? 'label' : 'subheading';
   const routeSummary = route ? formatRoute(route) : 'Finding your position…';
   return (
     <Card background="navy" style={styles.card}>
@@ -28,8 +32,8 @@ export function NextStopCard({ trip }) {
           <Text variant="overline" color="muted">
             {STAGE_LABELS[trip.status]}
           </Text>
-          <Text role="heading" variant="subheading" numberOfLines={2}>
-            {isPickup ? trip.pickupAddress : trip.dropAddress}
+          <Text role="heading" variant={addressVariant} numberOfLines={4}>
+            {address}
           </Text>
           <Text variant="label" color="amber" style={styles.progress}>
             {trip.status === 'arrived' ? <WaitingTime arrivedAt={trip.arrivedAt} /> : routeSummary}
