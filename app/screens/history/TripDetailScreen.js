@@ -69,7 +69,7 @@ export function TripDetailScreen({ navigation, route }) {
             {flags.map((flag) => (
               <FlagCard key={flag.id} flag={flag} />
             ))}
-            <ProblemReport tripId={tripId} />
+            <ProblemReport key={tripId} tripId={tripId} />
           </>
         )}
       </QueryState>

@@ -1,4 +1,5 @@
 import { problemReportSchema } from '@flagfall/rules/schemas/trips.js';
+import { useEffect } from 'react';
 import { Button } from '../../components/Button.js';
 import { Dialog } from '../../components/Dialog.js';
 import { SubmitButton } from '../../components/forms/SubmitButton.js';
@@ -7,20 +8,27 @@ import { useSession } from '../../context/SessionContext.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
+// Accepting an offer unmounts the screen, so unsent text is kept outside of it.
+const draftNotesByTripId = new Map();
+
 /** The "Report a problem" button and its dialog, which keeps its text when it is closed. */
 export function ProblemReport({ tripId }) {
   const { tripActions, showNotice } = useSession();
   const dialog = useDisclosure();
   const form = useSchemaForm({
     schema: problemReportSchema,
-    defaultValues: { note: '' },
+    defaultValues: { note: draftNotesByTripId.get(tripId) ?? '' },
     async onSubmit({ note }) {
       await tripActions.reportProblem(tripId, note);
-      form.reset();
+      form.reset({ note: '' });
       dialog.close();
       showNotice('Reported. Dispatch will answer in your inbox.', 'good');
     },
   });
+  const { getValues } = form;
+  useEffect(() => {
+    return () => draftNotesByTripId.set(tripId, getValues('note'));
+  }, [getValues, tripId]);
 
   return (
     <>
