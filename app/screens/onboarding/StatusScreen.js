@@ -20,6 +20,7 @@ export function StatusScreen({ navigation }) {
   const { refreshState } = useSession();
   const { supportPhone } = useCity();
   const links = useLinks();
+  const { make, model, plate } = useSessionState((state) => state.vehicle);
   const isInReview = useDriver().status === 'pending_review';
   const isOutOfDate = useSessionState(
     (state) => Boolean(state.refreshError) && state.connection !== 'disconnected',
@@ -55,7 +56,17 @@ export function StatusScreen({ navigation }) {
       <StatusSummary />
       <StoredDocuments />
       {isInReview ? (
-        <UnconfirmedContacts />
+        <>
+          <UnconfirmedContacts />
+          <RowGroup>
+            <GroupRow
+              icon="car-outline"
+              title={`${make} ${model} · ${plate}`}
+              subtitle="Correct your vehicle’s details"
+              onPress={() => navigation.navigate('Vehicle')}
+            />
+          </RowGroup>
+        </>
       ) : (
         <RowGroup>
           {supportPhone && (
