@@ -1,11 +1,15 @@
 import { formatMoney } from '@flagfall/rules/money.js';
+import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { useCity } from '../../context/SessionContext.js';
 import { describeCancellation } from '../../format/trips.js';
+import { useLinks } from '../../hooks/useLinks.js';
 
 export function CancellationCard({ trip }) {
   const city = useCity();
+  const links = useLinks();
+  const wasDriven = trip.meteredFare !== null;
   return (
     <Card background="navy" gap={4}>
       <Text variant="subheading">{describeCancellation(trip)}</Text>
@@ -14,7 +18,7 @@ export function CancellationCard({ trip }) {
           ? 'This counts towards your cancellation rate.'
           : 'This doesn’t count against you.'}
       </Text>
-      {trip.meteredFare !== null && (
+      {wasDriven && (
         <Text color="muted">
           The meter read {formatMoney(trip.meteredFare, city)}. The route you drove went to dispatch
           for review.
@@ -22,6 +26,14 @@ export function CancellationCard({ trip }) {
       )}
       {trip.paymentState === 'cash_collected' && (
         <Text color="muted">You collected the fare in cash.</Text>
+      )}
+      {wasDriven && city.supportPhone && (
+        <Button
+          variant="link"
+          icon="headset"
+          title="Call dispatch"
+          onPress={() => links.callNumber(city.supportPhone)}
+        />
       )}
     </Card>
   );
