@@ -6,8 +6,10 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
-import { useCity } from '../../context/SessionContext.js';
+import { useCity, useSessionState } from '../../context/SessionContext.js';
 import { describePayment } from '../../format/trips.js';
+
+const PENDING_BALANCE_BADGE = { label: 'Goes to your balance', tone: 'good' };
 
 function describeCollection(trip) {
   const firstName = getFirstName(trip.passengerName);
@@ -17,6 +19,8 @@ function describeCollection(trip) {
 
 export function PaymentCard({ trip }) {
   const city = useCity();
+  const hasUnsentTrip = useSessionState((state) => state.hasUnsentTrip);
+  const isBalancePending = hasUnsentTrip && trip.paymentMethod === 'online';
   return (
     <Card background="navy" border="amberMuted" gap={2} isCentered style={styles.card}>
       <Text variant="overline" color="muted" align="center">
@@ -31,7 +35,7 @@ export function PaymentCard({ trip }) {
       >
         {formatMoney(trip.finalFare, city)}
       </Text>
-      <Badge {...describePayment(trip)} />
+      <Badge {...(isBalancePending ? PENDING_BALANCE_BADGE : describePayment(trip))} />
     </Card>
   );
 }
