@@ -27,6 +27,10 @@ export function isAwaitingCash(trip) {
   );
 }
 
+export function needsCashConfirmation(trip) {
+  return isAwaitingCash(trip) && !trip.isReportedUnpaid;
+}
+
 export function isAtPickup(trip, position) {
   return getDistanceM(position, getPickup(trip)) <= ARRIVAL_RADIUS_M;
 }

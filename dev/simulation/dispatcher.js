@@ -1,5 +1,5 @@
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
-import { isAwaitingCash, isTripActive } from '@flagfall/rules/stages.js';
+import { isTripActive, needsCashConfirmation } from '@flagfall/rules/stages.js';
 import { SECOND_MS } from '@flagfall/rules/time.js';
 import { startScheduler } from '@flagfall/server/tasks/scheduler.js';
 import { CITY_ID } from '../seed/network.js';
@@ -77,10 +77,7 @@ export function createDispatcher({ dispatchApi, car, clock, logger, findPhonePos
   async function bookWhenIdle(trip) {
     const driver = await findOnlineDriver();
     const isBusy =
-      trip &&
-      (trip.status === 'requested' ||
-        isTripActive(trip) ||
-        (isAwaitingCash(trip) && !trip.isReportedUnpaid));
+      trip && (trip.status === 'requested' || isTripActive(trip) || needsCashConfirmation(trip));
     if (isBusy) nextBookingMs = Date.now() + NEXT_BOOKING_DELAY_MS;
     else if (!driver || nextBookingMs === Infinity) {
       nextBookingMs = Date.now() + FIRST_BOOKING_DELAY_MS;

@@ -1,8 +1,11 @@
+import { getFirstName } from '@flagfall/rules/contacts.js';
 import { formatMoney } from '@flagfall/rules/money.js';
+import { needsCashConfirmation } from '@flagfall/rules/stages.js';
+import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Dialog } from '../../components/Dialog.js';
 import { StageButton } from '../../components/StageButton.js';
-import { useCity, useSession } from '../../context/SessionContext.js';
+import { useCity, useSession, useSessionState } from '../../context/SessionContext.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 
 export function CashConfirmationButton({ trip }) {
@@ -11,6 +14,22 @@ export function CashConfirmationButton({ trip }) {
     <StageButton
       title={`I collected ${formatMoney(trip.finalFare, useCity())}`}
       onPress={confirmCash}
+    />
+  );
+}
+
+/** Repeats the cash that is due, for a sheet that covers the trip's summary. */
+export function CashReminder() {
+  const { confirmCash } = useSession().tripActions;
+  const city = useCity();
+  const trip = useSessionState((state) => state.trip);
+  if (!trip || !needsCashConfirmation(trip)) return null;
+  return (
+    <Banner
+      icon="cash"
+      message={`First collect ${formatMoney(trip.finalFare, city)} from ${getFirstName(trip.passengerName)}`}
+      actionTitle="Collected"
+      onAction={confirmCash}
     />
   );
 }

@@ -10,6 +10,7 @@ import { StageButton } from '../../components/StageButton.js';
 import { Text } from '../../components/Text.js';
 import { sizes } from '../../constants/theme.js';
 import { useIsDisconnected, useSession, useSessionState } from '../../context/SessionContext.js';
+import { CashReminder } from './CashActions.js';
 import { OfferDetails } from './OfferDetails.js';
 
 /** The sheet's usual height above the safe area, for fitting the map around it. */
@@ -78,6 +79,7 @@ function OpenOfferSheet({ offer }) {
       <BottomSheetScrollView
         contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, 16) }]}
       >
+        <CashReminder />
         <OfferDetails offer={offer} />
         <OfferActions offerId={offer.id} />
       </BottomSheetScrollView>

@@ -1,4 +1,4 @@
-import { isAwaitingCash, isTripActive } from '@flagfall/rules/stages.js';
+import { isTripActive, needsCashConfirmation } from '@flagfall/rules/stages.js';
 import { StyleSheet } from 'react-native';
 import { FareBreakdown } from '../../components/FareBreakdown.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -19,7 +19,7 @@ import { ProblemReport } from './ProblemReport.js';
 function SummaryActions({ trip }) {
   const { dismissTrip } = useSession().tripActions;
   const isPinRefused = useSessionState((state) => state.isPinRefused);
-  const needsCash = isAwaitingCash(trip) && !trip.isReportedUnpaid;
+  const needsCash = needsCashConfirmation(trip);
   return (
     <>
       {needsCash ? (
@@ -42,6 +42,7 @@ export function TripSummaryScreen({ navigation }) {
   if (!trip || isTripActive(trip)) return null;
 
   const isCompleted = trip.status === 'completed';
+  const wasDriven = isCompleted || trip.meteredFare !== null;
   return (
     <Screen header={<PinCorrection />} footer={<SummaryActions key={trip.id} trip={trip} />}>
       <Column isCentered gap={4}>
@@ -55,7 +56,7 @@ export function TripSummaryScreen({ navigation }) {
           {isCompleted ? 'Trip complete' : 'Trip cancelled'}
         </Text>
         <Text color="muted" align="center" numberOfLines={2}>
-          {`${formatClockTime(getTripEndTime(trip), city)} · ${isCompleted ? trip.dropAddress : trip.pickupAddress}`}
+          {`${formatClockTime(getTripEndTime(trip), city)} · ${wasDriven ? trip.dropAddress : trip.pickupAddress}`}
         </Text>
         <IconButton
           icon="chatbubble-ellipses-outline"

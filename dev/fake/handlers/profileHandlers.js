@@ -5,7 +5,7 @@ import {
   createRegistrationSchema,
   createVehicleSchema,
 } from '@flagfall/rules/schemas/accounts.js';
-import { isAwaitingCash, isTripActive } from '@flagfall/rules/stages.js';
+import { isTripActive, needsCashConfirmation } from '@flagfall/rules/stages.js';
 import { prepareDocumentFile } from '@flagfall/server/documents/files.js';
 import {
   addDocument,
@@ -25,7 +25,7 @@ const VALIDATION_OPTIONS = {
 };
 
 function isCurrentTrip(trip) {
-  return isTripActive(trip) || (isAwaitingCash(trip) && !trip.isReportedUnpaid);
+  return isTripActive(trip) || needsCashConfirmation(trip);
 }
 
 function requireUnusedContacts(otherDrivers, profile) {
