@@ -4,6 +4,7 @@ import { MINUTE_MS, toEpochMs } from './time.js';
 import { collapseStationaryDrift } from './track/drift.js';
 import { dropDisplacedEndpoints, replaceDroppedEndpoints } from './track/endpoints.js';
 import { dropDisplacedRuns, dropSpikes } from './track/excursions.js';
+import { estimateFinalGapKm } from './track/finalGap.js';
 import { getHop, getTrackLengthM } from './track/hops.js';
 import { dropDuplicateFixes, dropFrozenFixes, dropInaccurateFixes } from './track/quality.js';
 import { dropUnreachableFixes } from './track/reachability.js';
@@ -57,13 +58,13 @@ export function isAtDropOff(trip, position) {
   return getHop(position, getDropOff(trip)).distanceM <= DROP_OFF_RADIUS_M;
 }
 
-/** After its last fix, a trip is taken to go on at the route's pace, up to the route's length. */
-function estimateDistanceKm(trip, { trackedKm, lastFix, finalGapMs }) {
-  const { route } = trip;
-  if (!lastFix || isAtDropOff(trip, lastFix)) return route.distanceKm;
-  if (finalGapMs <= MIN_GAP_MS || trackedKm >= route.distanceKm) return trackedKm;
-  const untrackedKm = (route.distanceKm * finalGapMs) / (route.durationMin * MINUTE_MS);
-  return toRoundedKm(Math.min(trackedKm + untrackedKm, route.distanceKm) * 1000);
+function estimateDistanceKm(trip, { trackedKm, fixes, lastFix, endMs }) {
+  const routeKm = trip.route.distanceKm;
+  if (!lastFix || isAtDropOff(trip, lastFix)) return routeKm;
+  if (endMs - lastFix.timeMs <= MIN_GAP_MS || trackedKm >= routeKm) return trackedKm;
+  const newestFix = dropFrozenFixes(dropDuplicateFixes(fixes)).at(-1);
+  const finalGapKm = estimateFinalGapKm(trip, { lastFix, newestFix, endMs });
+  return toRoundedKm(Math.min(trackedKm + finalGapKm, routeKm) * 1000);
 }
 
 /** Measures the distance driven. `pings` may be unordered, repeated or invalid. */
@@ -82,13 +83,13 @@ export function measureTrip(trip, pings, endedAt) {
   const gapsMs = sumGapsMs([startMs, ...validFixes.map((fix) => fix.timeMs), endMs]);
   const isMostlyUntracked = gapsMs > (endMs - startMs) / 2;
   const lastFix = validFixes.at(-1);
-  const finalGapMs = lastFix && !isAtDropOff(trip, lastFix) ? endMs - lastFix.timeMs : 0;
-  const isEstimated = isMostlyUntracked || finalGapMs > MIN_GAP_MS;
+  const hasFinalGap = Boolean(lastFix) && endMs - lastFix.timeMs > MIN_GAP_MS;
+  const isEstimated = isMostlyUntracked || (hasFinalGap && !isAtDropOff(trip, lastFix));
   if (!isEstimated) return { distanceKm, durationMin, isEstimated, path };
 
   const maxDurationMin = trip.route.durationMin * MAX_ESTIMATED_DURATION_FACTOR;
   return {
-    distanceKm: estimateDistanceKm(trip, { trackedKm: distanceKm, lastFix, finalGapMs }),
+    distanceKm: estimateDistanceKm(trip, { trackedKm: distanceKm, fixes, lastFix, endMs }),
     durationMin: isMostlyUntracked ? Math.min(durationMin, maxDurationMin) : durationMin,
     isEstimated,
     path,

@@ -13,6 +13,8 @@ import { createStraightTrack, offsetPosition } from '../support/tracks.js';
 const DROP_OFF = STANDARD_PINGS.at(-1);
 const TRIP = {
   startedAt: toTimestamp(0),
+  pickupLat: STANDARD_PINGS[0].lat,
+  pickupLng: STANDARD_PINGS[0].lng,
   dropLat: DROP_OFF.lat,
   dropLng: DROP_OFF.lng,
   route: { distanceKm: 13, durationMin: 15 },
@@ -116,6 +118,20 @@ test('the minutes after the last fix are billed at the route’s pace', () => {
   // 5 km are tracked. The route covers 2.6 km in the last three minutes.
   const price = pricePings(STANDARD_PINGS.slice(0, 121), 780);
   assertProperties(price, { isEstimated: true, distanceKm: 7.6 });
+});
+
+test('the estimate goes no further than the drop-off', () => {
+  // 9 km are tracked. The last straight kilometre is 1.3 km by road.
+  const price = pricePings(STANDARD_PINGS.slice(0, 217), 1800);
+  assertProperties(price, { isEstimated: true, distanceKm: 10.3 });
+});
+
+test('a car that is parked with coarse fixes gains no distance', () => {
+  const { lat, lng } = STANDARD_PINGS[48];
+  const pings = STANDARD_PINGS.map((ping, index) =>
+    index <= 48 ? ping : { ...ping, lat, lng, speedKmh: 0, accuracyM: 120 },
+  );
+  assertProperties(pricePings(pings), { isEstimated: true, distanceKm: 2 });
 });
 
 test('losing GPS at the drop-off adds no distance', () => {
