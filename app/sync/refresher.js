@@ -34,9 +34,9 @@ export function createRefresher(session) {
   }
 
   /** The socket does not replay notifications, and a driver in another app sees no screen change. */
-  async function fetchMissedNotifications() {
+  async function fetchMissedNotifications(driver) {
     const { refreshedAt } = driverState.getSnapshot();
-    if (platform.appState.isActive() || !refreshedAt) return [];
+    if (platform.appState.isActive() || !refreshedAt || isDriverRestricted(driver)) return [];
     const { notifications } = await api.get('/notifications');
     return notifications.filter(({ read, createdAt }) => !read && createdAt > refreshedAt);
   }
@@ -51,7 +51,7 @@ export function createRefresher(session) {
     const trip = await resolveCurrentTrip(snapshot.trip, snapshot.driver);
     // The track comes first, so that the trip cannot be completed on part of it.
     await mergeServerTrack(trip);
-    const missedNotifications = await fetchMissedNotifications();
+    const missedNotifications = await fetchMissedNotifications(snapshot.driver);
 
     // An event that arrived during the request may be newer than the response.
     if (

@@ -132,6 +132,17 @@ test('a start that is rejected in the background is repeated in the foreground',
   assert.equal(phone.device.trackingStartCount, 2);
 });
 
+test('a suspension stops the tracking of an app in the background', async (t) => {
+  const { phone, driver } = await createOnlinePhone(t, server);
+  phone.setForeground(false);
+
+  const suspension = { status: 'suspended', reason: 'A complaint is open.' };
+  await server.dispatchApi.patch(`/dispatch/drivers/${driver.id}`, suspension);
+
+  await phone.waitForState((state) => state.driver.status === 'suspended');
+  assert.equal(phone.device.isTracking, false);
+});
+
 test('a last ride ends the shift and the tracking permanently at Complete', async (t) => {
   const { phone, driver } = await createStartedPhone(t, server);
   phone.network.setSignal(false);
