@@ -2,6 +2,7 @@ import { Refusal } from '@flagfall/rules/refusals.js';
 import { findRefusalCode, isActionAllowed } from '@flagfall/rules/stages.js';
 
 const PIN_RESPONSE_TIMEOUT_MS = 4000;
+const ABANDONED_TYPES = ['start', 'complete', 'report-unpaid'];
 
 export function createTripActions(session) {
   const { store, outbox, driverState, actionQueue, tracking, events, platform, showNotice } =
@@ -90,19 +91,19 @@ export function createTripActions(session) {
       const startEntry = outbox.findRefusedStart();
       if (!startEntry) return;
       const { tripId } = startEntry.action;
-      const completion = outbox
+      const replacedEntries = outbox
         .listActionEntries()
-        .find(({ action }) => action.tripId === tripId && action.type === 'complete');
-      const isReplaced = ({ action }) =>
-        action?.tripId === tripId && ['complete', 'report-unpaid'].includes(action.type);
+        .filter(({ action }) => action.tripId === tripId && ABANDONED_TYPES.includes(action.type));
+      const completion = replacedEntries.find(({ action }) => action.type === 'complete');
       const action = actionQueue.createTripAction(
         'abandon',
         tripId,
         completion && { at: completion.action.body.at },
       );
+      // The server meters the trip on receiving it, so it must follow the trip's pings.
       await Promise.all([
-        outbox.updateEntry(startEntry, { action, isPinRefused: false }),
-        outbox.removeEntries(isReplaced),
+        completion ? outbox.updateEntry(completion, { action }) : outbox.addAction(action),
+        outbox.removeEntries((entry) => entry !== completion && replacedEntries.includes(entry)),
       ]);
       driverState.publishState();
       showNotice('Sent for review. Dispatch will answer in your inbox.', 'neutral');

@@ -100,6 +100,21 @@ test('abandoning a refused PIN frees the driver and sends the metered trip to re
   assert.deepEqual([phone.state.driver.onlineState, phone.state.queuedActionCount], ['online', 0]);
 });
 
+test('a trip that is abandoned without signal is metered on its whole track', async (t) => {
+  const { phone, trip, getServerView } = await createArrivedPhone(t, server);
+  phone.network.setSignal(false);
+  await phone.actions.startTrip(getWrongPin(trip));
+  await phone.synchronize();
+  phone.network.setSignal(false);
+  await phone.driveEast();
+  await phone.actions.completeTrip();
+
+  await phone.actions.abandonTrip();
+  await phone.synchronize();
+
+  assert.equal((await getServerView()).trip.meteredFare, 21_000);
+});
+
 test('dispatch sees that cash was collected on an abandoned trip', async (t) => {
   const { phone, getServerView } = await createRefusedRide(t);
 
