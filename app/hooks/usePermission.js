@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { usePlatform } from '../context/RuntimeContext.js';
 
 /** Tracks the permission of the device module `moduleName`: 'location', 'alerts' or 'camera'. */
@@ -28,9 +29,11 @@ export function usePermission(moduleName) {
     setWasUpgradeRefused(newPermission === permission);
   }
 
+  // notifee reports Android's alerts as denied before their first prompt.
+  const isDenialFinal = moduleName !== 'alerts' || Platform.OS !== 'android';
   // App Review rejects an "Allow" button before the prompt, and Settings opening after a refusal.
   const upgrade =
-    permission === 'denied' || wasUpgradeRefused
+    (permission === 'denied' && isDenialFinal) || wasUpgradeRefused
       ? { title: 'Settings', start: links.openSettings }
       : { title: 'Continue', start: requestUpgrade };
 
