@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { queryPage } from '../database/pagination.js';
 
-/** Returns null if the trip already has this automatic flag. */
+/** Returns null if the trip already has this automatic flag, unanswered. */
 export function insertFlag(db, { tripId, reason, note, createdAt }) {
   return db.queryRow(sql`
     insert into trip_flags (trip_id, reason, note, created_at)

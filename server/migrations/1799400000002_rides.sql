@@ -158,8 +158,8 @@ create table trip_flags (
   created_at timestamptz not null,
   answered_at timestamptz
 );
-create unique index trip_flags_one_per_reason on trip_flags (trip_id, reason)
-  where reason <> 'problem';
+create unique index trip_flags_one_open_per_reason on trip_flags (trip_id, reason)
+  where reason <> 'problem' and answered_at is null;
 create index trip_flags_by_trip on trip_flags (trip_id);
 create index trip_flags_open on trip_flags (created_at, id) where answered_at is null;
 create index trip_flags_answered on trip_flags (created_at, id) where answered_at is not null;

@@ -56,13 +56,17 @@ export function cancelBooking(context, tripId, cancellation) {
   });
 }
 
-/** Without `at`, the trip ends at the driver's last ping, so that silent hours are not billed. */
+/** A trip that dispatch ends is billed up to this time, so that silent hours cost nothing. */
+async function getLastPingTime(tx, trip) {
+  const position = await findDriverPosition(tx.db, trip.driverId);
+  return position?.recordedAt ?? trip.startedAt;
+}
+
 export function completeAbandonedTrip(context, tripId, { at }) {
   return changeTrip(context, tripId, async (tx, trip) => {
     if (trip.status === 'completed') return trip;
     requireStatus(trip, ['in_progress']);
-    const position = await findDriverPosition(tx.db, trip.driverId);
-    return completeTrip(tx, trip, min([tx.now, at ?? position?.recordedAt ?? trip.startedAt]));
+    return completeTrip(tx, trip, min([tx.now, at ?? (await getLastPingTime(tx, trip))]));
   });
 }
 
@@ -71,7 +75,7 @@ export async function endTripForRestrictedDriver(tx, trip) {
     await cancelTrip(tx, trip, { cancelledBy: 'dispatch', reason: 'driver_restricted' });
     return;
   }
-  await completeTrip(tx, trip, tx.now);
+  await completeTrip(tx, trip, min([tx.now, await getLastPingTime(tx, trip)]));
   // A restricted driver never sees the summary, so the cash may go uncollected.
   if (trip.paymentMethod === 'cash') await flagTrip(tx, trip, 'unpaid');
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
+import { PIN_UNAVAILABLE_REASON } from '@flagfall/rules/stages.js';
 import { flagTrip } from '../flags/flags.js';
 import { findCompleteAction } from './actionQueries.js';
 import { meterCompletedTrip, meterUnstartedTrip } from './metering.js';
@@ -6,14 +7,20 @@ import { saveTransition } from './transitions.js';
 
 const STAGE_ACTION_TYPES = ['arrive', 'start', 'complete', 'abandon', 'collect-cash'];
 
+/** To settle a metered fare, dispatch must know whether the driver holds it. */
+async function recordLateCash(tx, trip) {
+  const wasAbandoned = trip.cancelReason === PIN_UNAVAILABLE_REASON;
+  await flagTrip(tx, trip, wasAbandoned ? 'pin_unavailable' : 'late_stage');
+  return { trip: await saveTransition(tx, trip, { ...trip, paymentState: 'cash_collected' }) };
+}
+
 async function settleAfterCancellation(tx, trip, action) {
-  // To settle a metered fare, dispatch must know whether the driver holds it.
   if (
     action.type === 'collect-cash' &&
     trip.paymentMethod === 'cash' &&
     trip.meteredFare !== null
   ) {
-    return { trip: await saveTransition(tx, trip, { ...trip, paymentState: 'cash_collected' }) };
+    return recordLateCash(tx, trip);
   }
   if (action.type === 'complete' || action.type === 'abandon') {
     await saveTransition(tx, trip, await meterUnstartedTrip(tx.db, trip, action.at));

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { getDropOff } from '@flagfall/rules/geo.js';
 import { HOUR_MS, MINUTE_MS } from '@flagfall/rules/time.js';
 import { assertProperties } from '../support/assertProperties.js';
+import { sendPosition } from '../support/drivers.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import {
   createArrivedRide,
@@ -63,6 +65,29 @@ test('dispatch completes a silent trip as of its last ping', async () => {
   assert.equal(trip.finalFare, 21_000);
 });
 
+test('a suspension ends a silent trip as of its last ping', async () => {
+  const ride = await createStartedRide(server);
+  await driveStandardTrack(server, ride);
+  server.clock.advance(3 * HOUR_MS);
+
+  await suspendDriver(ride);
+
+  assert.equal((await getDispatchView(server, ride.trip)).trip.finalFare, 21_000);
+});
+
+test('a late Complete raises a new flag if dispatch has answered the first', async () => {
+  const ride = await createArrivedRide(server);
+  await dispatchApi.post(`/dispatch/trips/${ride.trip.id}/cancel`);
+  const refusal = { code: 'trip_cancelled' };
+  await assert.rejects(performAction(server, ride, 'start', { pin: ride.trip.pin }), refusal);
+  const [flag] = await listOpenFlags(ride);
+  await dispatchApi.patch(`/dispatch/flags/${flag.id}`, { answer: 'Nothing was driven.' });
+
+  await assert.rejects(performAction(server, ride, 'complete'), refusal);
+
+  assert.deepEqual(await listOpenFlagReasons(ride), ['late_stage']);
+});
+
 test('a Complete that agrees with dispatch’s completion succeeds unflagged', async () => {
   const ride = await createStartedRide(server);
   await driveStandardTrack(server, ride);
@@ -110,6 +135,7 @@ test('a Complete tapped before a suspension is metered as of the tap', async () 
   await driveStandardTrack(server, ride);
   const at = server.clock.now();
   server.clock.advance(15 * MINUTE_MS);
+  await sendPosition(server, ride.driver, getDropOff(ride.trip));
   await suspendDriver(ride);
 
   await assert.rejects(performAction(server, ride, 'complete', { at }), { message: /will review/ });
