@@ -86,16 +86,17 @@ export function openDatabase(databaseUrl, logger) {
 
   function runTransaction(work) {
     return withClient(async (query) => {
-      // NOTIFY takes effect on commit anyway, so sending both together saves a round trip.
+      // Inside a transaction, NOTIFY holds a cluster-wide lock during the commit's disk flush, which
+      // serializes commits. So it follows COMMIT, in the same message.
       const notifyCommands = [];
-      function notifyOnCommit(channel, payload) {
+      function notifyAfterCommit(channel, payload) {
         notifyCommands.push(`notify ${pg.escapeIdentifier(channel)}, ${pg.escapeLiteral(payload)}`);
       }
 
       await query('begin');
       try {
-        const result = await work({ ...createQueryMethods(query), notifyOnCommit });
-        await query([...notifyCommands, 'commit'].join('; '));
+        const result = await work({ ...createQueryMethods(query), notifyAfterCommit });
+        await query(['commit', ...notifyCommands].join('; '));
         return result;
       } catch (error) {
         // A broken client is destroyed on release, which also rolls back.
