@@ -17,14 +17,22 @@ export function roundToMajorUnit(amount, city) {
   return Math.round(amount / majorUnit) * majorUnit;
 }
 
+const numberFormatsByDecimals = new Map();
+
+// Creating a format takes far longer than using it, and toLocaleString creates one on each call.
+function getNumberFormat(decimals) {
+  if (!numberFormatsByDecimals.has(decimals)) {
+    const options = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
+    numberFormatsByDecimals.set(decimals, new Intl.NumberFormat('en-US', options));
+  }
+  return numberFormatsByDecimals.get(decimals);
+}
+
 /** Formats `amount` as "$1,284" or "$134.40". `fixedDecimals` keeps a zero fraction. */
 export function formatMoney(amount, city, { fixedDecimals = false } = {}) {
   const majorUnit = toMinorUnits(1, city);
   const decimals = fixedDecimals || amount % majorUnit !== 0 ? city.currencyDecimals : 0;
-  const digits = (Math.abs(amount) / majorUnit).toLocaleString('en-US', {
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  });
+  const digits = getNumberFormat(decimals).format(Math.abs(amount) / majorUnit);
   const separator = /[a-z]$/i.test(city.currencySymbol) ? NO_BREAK_SPACE : '';
   return `${amount < 0 ? MINUS_SIGN : ''}${city.currencySymbol}${separator}${digits}`;
 }
