@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import { storePingRequests } from './queries.js';
 
-const BATCH_WINDOW_MS = 5;
+const BATCH_WINDOW_MS = 15;
 // Small, so that PostgreSQL stores one batch while Node reads the requests of the next.
 const MAX_BATCH_SIZE = 16;
 
