@@ -1,3 +1,4 @@
+import { getFirstName } from '@flagfall/rules/contacts.js';
 import { priceTrip } from '@flagfall/rules/fare.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { TRIP_PING_INTERVAL_MS } from '@flagfall/rules/pings.js';
@@ -10,11 +11,11 @@ import { useServerTimeValue } from '../../hooks/useServerTime.js';
 
 function Reading({ value, caption }) {
   return (
-    <Column accessible>
+    <Column accessible style={styles.reading}>
       <Text variant="subheading" style={styles.figures}>
         {value}
       </Text>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" numberOfLines={1}>
         {caption}
       </Text>
     </Column>
@@ -44,7 +45,10 @@ export function LiveMeter({ trip }) {
       </Column>
       <Row gap={18}>
         <Reading value={`${distanceKm.toFixed(1)} km`} caption="driven" />
-        <Reading value={formatMinutes(durationMin)} caption="on trip" />
+        <Reading
+          value={formatMinutes(durationMin)}
+          caption={`with ${getFirstName(trip.passengerName)}`}
+        />
       </Row>
     </Row>
   );
@@ -52,5 +56,6 @@ export function LiveMeter({ trip }) {
 
 const styles = StyleSheet.create({
   meter: { flexWrap: 'wrap' },
+  reading: { maxWidth: 100 },
   figures: { fontVariant: ['tabular-nums'] },
 });
