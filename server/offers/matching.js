@@ -2,6 +2,7 @@ import { formatMoney } from '@flagfall/rules/money.js';
 import { MAX_FIX_AGE_MS } from '@flagfall/rules/pings.js';
 import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 import { addMs, MINUTE_MS, SECOND_MS } from '@flagfall/rules/time.js';
+import { min } from 'date-fns/min';
 import { findCity } from '../cities/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { publishEvent } from '../realtime/events.js';
@@ -54,7 +55,8 @@ export async function matchTrip(tx, trip) {
 }
 
 export function matchDueTrips(context) {
-  // A fixed cutoff ends the run even when retries fall due faster than they are processed.
-  const cutoff = context.clock.now();
-  return runInBatches(context, (tx) => lockTripsDueForMatching(tx.db, cutoff), matchTrip);
+  // The run must end when retries fall due faster than they are processed, or the clock is set back.
+  const startTime = context.clock.now();
+  const lockBatch = (tx) => lockTripsDueForMatching(tx.db, min([startTime, tx.now]));
+  return runInBatches(context, lockBatch, matchTrip);
 }

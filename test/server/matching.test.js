@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE_MS, SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
+import { addMs, MINUTE_MS, SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
+import { matchDueTrips } from '@flagfall/server/offers/matching.js';
 import { createCity, createOnlineDriver, sendPosition } from '../support/drivers.js';
 import { runPeriodicTasks } from '../support/periodicTasks.js';
 import {
@@ -159,4 +160,14 @@ test('a booking is cancelled after three minutes without a driver', async () => 
   await waitUntil(async () => (await getTrip()).status === 'cancelled');
   const { cancelledBy, cancelReason } = await getTrip();
   assert.deepEqual([cancelledBy, cancelReason], ['dispatch', 'no_driver']);
+});
+
+test('a matching run ends although the clock is set back during it', async (t) => {
+  await bookTrip(server, { city: await createCity(server) });
+  const clock = { now: () => addMs(server.clock.now(), MINUTE_MS) };
+  const runTransaction = t.mock.fn(server.context.runTransaction);
+  runTransaction.mock.mockImplementationOnce(() => Promise.reject(new Error('No end')), 100);
+
+  // The run starts on the later `clock`, and its transactions read the server's.
+  await assert.doesNotReject(matchDueTrips({ clock, runTransaction }));
 });
