@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
@@ -24,6 +25,49 @@ const NATIVE_MODULES = {
   message: 'Reach native modules through the platform object, which the entry point passes in.',
 };
 
+// Each directory may import only from those before it.
+const SERVER_LAYERS = [
+  'infrastructure',
+  'features/cities',
+  'features/drivers',
+  'features/sessions',
+  'features/notifications',
+  'features/documents',
+  'features/pings',
+  'features/flags',
+  'features/ledger',
+  'features/offers',
+  'features/shifts',
+  'features/trips',
+  'features/matching',
+  'features/bookings',
+  'features/chat',
+  'features/accounts',
+  'features/payouts',
+  'features/earnings',
+  'features/performance',
+  'features/profiles',
+  'features/privacy',
+  'api',
+  'cli',
+];
+
+// The directories are read from disk, so that one missing from SERVER_LAYERS can import nothing.
+const serverLayerZones = ['infrastructure', 'api', 'cli']
+  .concat(
+    readdirSync(new URL('server/features', import.meta.url)).map((name) => `features/${name}`),
+  )
+  .map((layer) => ({
+    target: `server/${layer}`,
+    from: 'server',
+    except: [
+      'node_modules',
+      layer,
+      ...SERVER_LAYERS.slice(0, Math.max(0, SERVER_LAYERS.indexOf(layer))),
+    ],
+    message: `server/${layer} may import only from the directories before it in SERVER_LAYERS.`,
+  }));
+
 function forbidImports(files, patterns, ignores = []) {
   return {
     files,
@@ -42,6 +86,13 @@ export default defineConfig([
       // With no type checker, these two catch misspelt imports.
       'import/named': 'error',
       'import/no-unresolved': ['error', { ignore: ['^\\./vendor/'] }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -53,6 +104,15 @@ export default defineConfig([
   {
     files: ['server/**', 'dev/**', 'test/**', 'bench/**'],
     languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['server/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: serverLayerZones },
+      ],
+    },
   },
   // Playwright names a fixture's callback `use`, and requires a destructured first parameter.
   {

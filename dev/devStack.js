@@ -1,6 +1,6 @@
-import { createMailer } from '@flagfall/server/gateways/mailer.js';
-import { createLogger } from '@flagfall/server/logger.js';
-import { findDriverPosition } from '@flagfall/server/pings/queries.js';
+import { findDriverPosition } from '@flagfall/server/features/pings/queries.js';
+import { createMailer } from '@flagfall/server/infrastructure/gateways/mailer.js';
+import { createLogger } from '@flagfall/server/infrastructure/logger.js';
 import { startServer } from '@flagfall/server/startServer.js';
 import { createTokenClient } from './apiClient.js';
 import { createControlRouter } from './gateway/controlRouter.js';

@@ -1,8 +1,8 @@
-import { createAttemptLimits } from './accounts/attemptLimits.js';
-import { createCipher } from './cipher.js';
-import { openDatabase } from './database/database.js';
-import { createPingBatcher } from './pings/pingBatcher.js';
-import { startWebhookQueue } from './webhooks/webhookQueue.js';
+import { createPingBatcher } from './features/pings/pingBatcher.js';
+import { createAttemptLimits } from './infrastructure/attemptLimits.js';
+import { createCipher } from './infrastructure/cipher.js';
+import { openDatabase } from './infrastructure/database/database.js';
+import { startWebhookQueue } from './infrastructure/webhooks/webhookQueue.js';
 
 /** Creates the first argument of every feature function: the dependencies and shared resources. */
 export async function createContext(dependencies) {

@@ -1,9 +1,9 @@
 import 'dotenv/config';
-import { createMailer } from './gateways/mailer.js';
-import { createOsrmRouter } from './gateways/osrmRouter.js';
-import { createSmsGateway } from './gateways/smsGateway.js';
-import { createLogger } from './logger.js';
-import { parseSettings } from './settings.js';
+import { createMailer } from './infrastructure/gateways/mailer.js';
+import { createOsrmRouter } from './infrastructure/gateways/osrmRouter.js';
+import { createSmsGateway } from './infrastructure/gateways/smsGateway.js';
+import { createLogger } from './infrastructure/logger.js';
+import { parseSettings } from './infrastructure/settings.js';
 import { startServer } from './startServer.js';
 
 // Below the 30 s after which most supervisors send SIGKILL.

@@ -1,13 +1,13 @@
 import { once } from 'node:events';
+import { createHttpApp } from './api/http/createHttpApp.js';
+import { createHttpServer } from './api/http/createHttpServer.js';
+import { routes } from './api/routes.js';
+import { startSocketServer } from './api/socket/socketServer.js';
 import { createContext } from './context.js';
-import { migrateDatabase } from './database/migrate.js';
-import { verifyDataKey } from './dataKey.js';
-import { createHttpApp } from './http/createHttpApp.js';
-import { createHttpServer } from './http/createHttpServer.js';
-import { startSocketServer } from './realtime/socketServer.js';
-import { routes } from './routes.js';
-import { periodicTasks } from './tasks/periodicTasks.js';
-import { startScheduler } from './tasks/scheduler.js';
+import { migrateDatabase } from './infrastructure/database/migrate.js';
+import { verifyDataKey } from './infrastructure/dataKey.js';
+import { startScheduler } from './infrastructure/tasks/scheduler.js';
+import { periodicTasks } from './periodicTasks.js';
 
 const HTTP_TIMEOUTS_MS = {
   headersTimeout: 30_000,

@@ -15,7 +15,7 @@ export function ConnectionBanner() {
   const isDisconnected = useIsDisconnected();
   const isMeterRunning = useSessionState((state) => state.trip?.status === 'in_progress');
   const hasUnsentTrip = useSessionState((state) => state.hasUnsentTrip);
-  const isSyncing = useSessionState((state) => state.queuedActionCount > 0 && !state.isPinRefused);
+  const isSyncing = useSessionState((state) => state.queuedActionCount > 0 && !state.pinState);
   const isSyncSlow = useDelayedFlag(isSyncing, SYNC_NOTICE_DELAY_MS);
   if (!isDisconnected) {
     return (

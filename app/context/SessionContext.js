@@ -39,3 +39,8 @@ export function useCity() {
 export function useIsDisconnected() {
   return useSessionState((state) => state.connection === 'disconnected');
 }
+
+/** True from the refusal of a queued PIN until the server has accepted a retyped one. */
+export function useIsPinRefused() {
+  return useSessionState(({ pinState }) => pinState === 'refused' || pinState === 'rechecking');
+}

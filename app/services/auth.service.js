@@ -21,7 +21,7 @@ export function useSignIn() {
   );
 }
 
-export function usePasswordReset() {
+export function useSignInWithNewPassword() {
   return useSignInMutation(({ publicApi }, reset) => publicApi.post('/password-resets', reset));
 }
 

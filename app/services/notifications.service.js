@@ -1,6 +1,6 @@
 import { useApiMutation, usePagedApiQuery } from './queryHooks.js';
 
-export function useNotifications() {
+export function useInboxPages() {
   return usePagedApiQuery('/notifications');
 }
 

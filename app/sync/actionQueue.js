@@ -1,13 +1,13 @@
 import { isBeforeStart, isTripActive } from '@flagfall/rules/stages.js';
 import { toIsoString } from '@flagfall/rules/time.js';
+import { describeAction } from '@flagfall/rules/tripActions.js';
 import { createOutboxSender } from './outboxSender.js';
 
 const PIN_REFUSAL_CODES = ['wrong_pin', 'pin_locked'];
-const METER_STOPPING_TYPES = ['complete', 'abandon'];
 
 /** Queues actions, and applies the server's answers to the outbox and the driver's state. */
-export function createActionQueue(session) {
-  const { outbox, driverState, clock, events, platform, showNotice, refreshState } = session;
+export function createActionQueue(environment, { outbox, driverState, refreshState }) {
+  const { api, clock, events, platform, showNotice, signal } = environment;
 
   function createTripAction(type, tripId, fields) {
     const body = { actionId: platform.createId(), at: toIsoString(clock.now()), ...fields };
@@ -24,7 +24,7 @@ export function createActionQueue(session) {
   async function stopMeterOfCancelledTrip(tripId) {
     const isStopQueued = outbox
       .listActionEntries()
-      .some(({ action }) => action.tripId === tripId && METER_STOPPING_TYPES.includes(action.type));
+      .some(({ action }) => action.tripId === tripId && describeAction(action).stopsMeter);
     if (!isStopQueued) await outbox.addAction(createTripAction('abandon', tripId));
   }
 
@@ -37,14 +37,15 @@ export function createActionQueue(session) {
     events.emit('actionSettled', { actionId: entry.action.body.actionId });
   }
 
-  async function reportRefusal({ type, tripId }, refusal) {
+  async function reportRefusal(action, refusal) {
+    const { tripId } = action;
+    const { startsMeter, endsTrip } = describeAction(action);
     showNotice(refusal.message);
-    if (type === 'start' && refusal.code === 'trip_cancelled') {
+    if (startsMeter && refusal.code === 'trip_cancelled') {
       await stopMeterOfCancelledTrip(tripId);
     }
     // The driver has dismissed an ending that did not happen, and must see the real one.
-    const isEnding = type === 'complete' || type === 'cancel';
-    if (isEnding && driverState.getSnapshot().dismissedTripId === tripId) {
+    if (endsTrip && driverState.getSnapshot().dismissedTripId === tripId) {
       await driverState.updateSnapshot({ dismissedTripId: null });
     }
   }
@@ -52,14 +53,14 @@ export function createActionQueue(session) {
   async function applyRefusal(entry, refusal) {
     const { tripId, body } = entry.action;
     const { pinLockedUntil } = refusal.details;
-    const isAwaitedByDriver = body.actionId === driverState.getUnverifiedActionId();
+    const isAwaitedByDriver = entry.pinState === 'checking';
     // The meter is already running, so the start keeps its time and waits for the right PIN.
     const isHeld = PIN_REFUSAL_CODES.includes(refusal.code) && !isAwaitedByDriver;
     if (!isAwaitedByDriver && !isHeld) await reportRefusal(entry.action, refusal);
 
     const writes = [
       pinLockedUntil && driverState.setPinLock(tripId, pinLockedUntil),
-      isHeld ? outbox.updateEntry(entry, { isPinRefused: true }) : outbox.removeEntry(entry),
+      isHeld ? outbox.updateEntry(entry, { pinState: 'refused' }) : outbox.removeEntry(entry),
     ];
     // Emitted before anything is awaited, or the driver's wait could time out and miss the refusal.
     events.emit('actionSettled', { actionId: body.actionId, refusal });
@@ -67,29 +68,30 @@ export function createActionQueue(session) {
     await refreshState();
   }
 
-  const { flushOutbox } = createOutboxSender(session, {
-    async onActionSettled(entry, { response, refusal }) {
-      await (refusal ? applyRefusal(entry, refusal) : applyResponse(entry, response));
-      driverState.publishState();
-      await removeSentPings();
-    },
+  const { flushOutbox } = createOutboxSender(
+    { outbox, api, signal },
+    {
+      async onActionSettled(entry, { response, refusal }) {
+        await (refusal ? applyRefusal(entry, refusal) : applyResponse(entry, response));
+        await removeSentPings();
+      },
 
-    async onPingsSettled({ response, refusal }) {
-      await removeSentPings();
-      const isOffline = refusal || response.onlineState === 'offline';
-      if (isOffline && driverState.getSnapshot().shift) refreshState();
+      async onPingsSettled({ response, refusal }) {
+        await removeSentPings();
+        const isOffline = refusal || response.onlineState === 'offline';
+        if (isOffline && driverState.getSnapshot().shift) refreshState();
+      },
     },
-  });
+  );
 
   /** A refused start is obsolete once its trip has moved on without it. */
   async function releaseHeldActions() {
     const { trip } = driverState.getSnapshot();
-    const entry = outbox.findRefusedStart();
+    const entry = outbox.findEntryByPinState('refused');
     const isCurrentTrip = entry && entry.action.tripId === trip?.id;
     if (entry && !(isCurrentTrip && isBeforeStart(trip))) {
       if (isCurrentTrip && trip.status === 'cancelled') await stopMeterOfCancelledTrip(trip.id);
       await outbox.removeEntry(entry);
-      driverState.publishState();
     }
     flushOutbox();
   }
@@ -102,12 +104,11 @@ export function createActionQueue(session) {
     flushOutbox,
 
     /** Saves {type, tripId, body}, shows its effect, and sends it in the background. */
-    async queueAction(action) {
-      const isSaved = await outbox.addAction(action);
+    async queueAction(action, pinState) {
+      const isSaved = await outbox.addAction(action, pinState);
       if (!isSaved) {
         showNotice('Your phone’s storage is full. Keep Flagfall open until it has synced.');
       }
-      driverState.publishState();
       flushOutbox();
     },
   };

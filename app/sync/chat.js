@@ -9,7 +9,10 @@ function isUnread(message) {
 }
 
 /** Holds the current trip's messages, so that they survive a restart without signal. */
-export async function loadChat({ storage, store, api, clock, socket, events, platform, signal }) {
+export async function loadChat(
+  { storage, store, api, clock, events, platform, signal },
+  { socket },
+) {
   const ackTimers = new Map();
   const setDraft = (messageDraft) => store.setState({ messageDraft });
   const getMessages = () => store.getState().messages;

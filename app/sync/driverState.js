@@ -1,4 +1,5 @@
 import { isTripActive } from '@flagfall/rules/stages.js';
+import { describeAction } from '@flagfall/rules/tripActions.js';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { projectQueuedActions } from './projection.js';
 
@@ -14,28 +15,26 @@ function pickNewerTrip(knownTrip, trip) {
  * the store with the outbox's actions applied. An ended trip stays in it after the driver has
  * dismissed it, so that a late event cannot bring the trip back.
  */
-export async function loadDriverState({ storage, store, outbox, events, signal }) {
+export async function loadDriverState({ storage, store, events, signal }, { outbox }) {
   let snapshot = (await storage.readValue(STORAGE_KEY)) ?? { trip: null, shift: null };
   let revision = 0;
-  let unverifiedActionId = null;
-  let isCorrectingPin = false;
 
   function publishState() {
     const { dismissedTripId, ...serverState } = snapshot;
-    const entries = outbox
-      .listActionEntries()
-      .filter(({ action }) => !unverifiedActionId || action.body.actionId !== unverifiedActionId);
+    const allEntries = outbox.listActionEntries();
+    const pinState = allEntries.find((entry) => entry.pinState)?.pinState ?? null;
+    const entries = allEntries.filter((entry) => entry.pinState !== 'checking');
     const actions = entries.map((entry) => entry.action);
     const { trip, shift } = projectQueuedActions(snapshot, actions, outbox.getTrack);
-    const isPinRefused = isCorrectingPin || entries.some((entry) => entry.isPinRefused);
-    const isDismissed = trip?.id === dismissedTripId && !isTripActive(trip) && !isPinRefused;
+    const isDismissed = trip?.id === dismissedTripId && !isTripActive(trip) && !pinState;
     const changes = {
       ...serverState,
       shift,
       trip: isDismissed ? null : trip,
+      track: isTripActive(trip) ? outbox.getTrack(trip.id) : [],
       queuedActionCount: entries.length,
-      hasUnsentTrip: actions.some(({ type }) => type === 'complete'),
-      isPinRefused,
+      hasUnsentTrip: actions.some((action) => describeAction(action).stopsMeter),
+      pinState,
     };
     // Keeps the identity of unchanged values, so that their subscribers do not re-render.
     store.setState((state) => replaceEqualDeep(state, { ...state, ...changes }));
@@ -56,41 +55,30 @@ export async function loadDriverState({ storage, store, outbox, events, signal }
     return replaceSnapshot({ ...snapshot, ...changes, trip: pickNewerTrip(snapshot.trip, trip) });
   }
 
+  /** Takes a trip from a response or an event. An update of an older trip is not the current trip. */
+  async function receiveTrip(trip) {
+    const knownTrip = snapshot.trip;
+    const isNewTrip = isTripActive(trip) && !(knownTrip?.acceptedAt > trip.acceptedAt);
+    if (trip.id === knownTrip?.id || isNewTrip) return updateSnapshot({ trip });
+    // A `GET /me` in flight may still hold this trip as active.
+    revision += 1;
+    events.emit('dataChanged');
+  }
+
+  outbox.subscribe(publishState);
+  events.on('trip.updated', receiveTrip);
   publishState();
   return {
-    publishState,
+    receiveTrip,
     updateSnapshot,
     getSnapshot: () => snapshot,
     /** Changes with every update, so that a reader can tell that its response is outdated. */
     getRevision: () => revision,
-
-    /** Takes a trip from a response or an event. An update of an older trip is not the current trip. */
-    async receiveTrip(trip) {
-      const knownTrip = snapshot.trip;
-      const isNewTrip = isTripActive(trip) && !(knownTrip?.acceptedAt > trip.acceptedAt);
-      if (trip.id === knownTrip?.id || isNewTrip) return updateSnapshot({ trip });
-      // A `GET /me` in flight may still hold this trip as active.
-      revision += 1;
-      events.emit('dataChanged');
-    },
 
     /** Stores the lock that a refusal reports, since signal may be lost before the next refresh. */
     async setPinLock(tripId, pinLockedUntil) {
       if (snapshot.trip?.id !== tripId) return;
       await replaceSnapshot({ ...snapshot, trip: { ...snapshot.trip, pinLockedUntil } });
     },
-
-    /** Keeps `isPinRefused` set while the driver waits for the response to a retyped PIN. */
-    setCorrectingPin(newIsCorrectingPin) {
-      isCorrectingPin = newIsCorrectingPin;
-      publishState();
-    },
-
-    /** Keeps one action out of the projection while the driver waits for the server's response. */
-    setUnverifiedActionId(actionId) {
-      unverifiedActionId = actionId;
-      publishState();
-    },
-    getUnverifiedActionId: () => unverifiedActionId,
   };
 }

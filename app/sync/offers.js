@@ -2,7 +2,7 @@ import { Refusal } from '@flagfall/rules/refusals.js';
 import { toEpochMs } from '@flagfall/rules/time.js';
 
 /** Holds the pending offer, and the driver's response until the server has confirmed it. */
-export function createOffers({ store, clock, events, socket, showNotice, signal }) {
+export function createOffers({ store, clock, events, showNotice, signal }, { socket }) {
   let response = null;
   let expiryTimer;
   const closedOfferIds = new Set();

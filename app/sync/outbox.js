@@ -1,8 +1,16 @@
+import { describeAction } from '@flagfall/rules/tripActions.js';
+
 // Later releases must read this format; docs/trips.md describes it.
 // An entry is stored under `outbox/<sequence>`, as one of:
 //   {sequence, action: {type, tripId, body}, isPinRefused}
 //   {sequence, tripId, pings, sentCount}
 // Sent pings of the current trip stay stored, because they are also the meter's track.
+//
+// In memory, an action that carries a PIN may have a `pinState`:
+//   'checking':   the driver awaits the server's response, and the meter has not started;
+//   'refused':    the meter is running on a wrong PIN, and later actions are held;
+//   'rechecking': the driver awaits the response to a retyped PIN.
+// Nobody awaits a response after a restart, so only 'refused' is stored.
 
 const KEY_PREFIX = 'outbox/';
 const MAX_PINGS_PER_ENTRY = 100;
@@ -11,16 +19,28 @@ function getKey(entry) {
   return KEY_PREFIX + entry.sequence;
 }
 
+function toStoredEntry({ pinState, ...entry }) {
+  return pinState === 'refused' ? { ...entry, isPinRefused: true } : entry;
+}
+
+function parseStoredEntry({ isPinRefused, ...entry }) {
+  return isPinRefused ? { ...entry, pinState: 'refused' } : entry;
+}
+
 function hasUnsentPings(entry) {
   return Boolean(entry.pings) && entry.sentCount < entry.pings.length;
 }
 
 /** Opens one driver's durable, ordered queue of actions and pings. */
 export async function loadOutbox(storage) {
-  let entries = (await storage.readValues(KEY_PREFIX)).sort((a, b) => a.sequence - b.sequence);
+  let entries = (await storage.readValues(KEY_PREFIX))
+    .map(parseStoredEntry)
+    .sort((first, second) => first.sequence - second.sequence);
   let lastSequence = entries.at(-1)?.sequence ?? 0;
   const pendingWrites = new Map();
   const unsavedEntries = new WeakSet();
+  const listeners = [];
+  const notifyListeners = () => listeners.forEach((listener) => listener());
 
   function appendEntry(content) {
     const entry = { ...content, sequence: ++lastSequence };
@@ -34,7 +54,9 @@ export async function loadOutbox(storage) {
 
   async function removeEntries(shouldRemove) {
     const removedEntries = entries.filter(shouldRemove);
+    if (removedEntries.length === 0) return;
     entries = entries.filter((entry) => !removedEntries.includes(entry));
+    notifyListeners();
     // An entry that survives a failed removal is sent again, which the server ignores.
     await Promise.allSettled(removedEntries.map((entry) => storage.removeValue(getKey(entry))));
   }
@@ -55,13 +77,15 @@ export async function loadOutbox(storage) {
     const pendingWrite = storage.writeWithEviction(
       getKey(entry),
       // The first queued write stores every change so far, so a batch of pings is written once.
-      () => (entries.includes(entry) && unsavedEntries.delete(entry) ? entry : null),
+      () => (entries.includes(entry) && unsavedEntries.delete(entry) ? toStoredEntry(entry) : null),
       () => takeEvictableKey(entry),
     );
     pendingWrites.set(entry, pendingWrite);
     const isSaved = await pendingWrite;
-    if (pendingWrites.get(entry) === pendingWrite) pendingWrites.delete(entry);
     if (!isSaved) unsavedEntries.add(entry);
+    if (pendingWrites.get(entry) !== pendingWrite) return;
+    pendingWrites.delete(entry);
+    notifyListeners();
   }
 
   /** Also retries the entries that a full disk has left in memory only. */
@@ -76,8 +100,11 @@ export async function loadOutbox(storage) {
     removeEntry,
     takeEvictableKey,
 
+    /** Calls `listener` after an entry has been saved or removed. */
+    subscribe: (listener) => listeners.push(listener),
+
     /** Resolves to false if the action is queued in memory only. */
-    addAction: (action) => saveNewContent(appendEntry({ action })),
+    addAction: (action, pinState) => saveNewContent(appendEntry({ action, pinState })),
 
     /** `tripId` is null for an idle ping. */
     addPing(ping, tripId) {
@@ -123,9 +150,9 @@ export async function loadOutbox(storage) {
     getNextEntry() {
       let isHeld = false;
       for (const entry of entries) {
-        isHeld ||= Boolean(entry.isPinRefused);
+        isHeld ||= entry.pinState === 'refused';
         const isSendableAction =
-          entry.action && (!isHeld || entry.action.type === 'report-problem');
+          entry.action && (!isHeld || describeAction(entry.action).bypassesPinHold);
         if (isSendableAction || hasUnsentPings(entry)) {
           return pendingWrites.has(entry) ? null : entry;
         }
@@ -134,7 +161,7 @@ export async function loadOutbox(storage) {
     },
 
     listActionEntries: () => entries.filter((entry) => entry.action),
-    findRefusedStart: () => entries.find((entry) => entry.isPinRefused),
+    findEntryByPinState: (pinState) => entries.find((entry) => entry.pinState === pinState),
     getLastPing: () => entries.findLast((entry) => entry.pings)?.pings.at(-1),
     getTrack,
   };

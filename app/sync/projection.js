@@ -1,4 +1,5 @@
-import { applyTripAction, isActionAllowed, isTripActive } from '@flagfall/rules/stages.js';
+import { isTripActive } from '@flagfall/rules/stages.js';
+import { applyTripAction, isActionAllowed } from '@flagfall/rules/tripActions.js';
 
 /** The server ends the shift with the last ride, but reports the trip's end before the shift's. */
 function applyLastRide({ trip, shift }) {

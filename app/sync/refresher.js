@@ -8,8 +8,8 @@ const RETRY_DELAY_MS = 5000;
  * Returns `refreshState`, which reconciles the local state with `GET /me`. It resolves after one
  * attempt, keeps retrying in the background, and never rejects.
  */
-export function createRefresher(session) {
-  const { api, clock, driverState, outbox, events, platform, signal, store } = session;
+export function createRefresher(environment, { outbox, driverState, chat, offers }) {
+  const { api, clock, events, platform, signal, store } = environment;
   let mergedTrackTripId = null;
   let retryTimer;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
@@ -44,7 +44,7 @@ export function createRefresher(session) {
   async function fetchSnapshot() {
     if (signal.aborted) return;
     const revision = driverState.getRevision();
-    const offerBeforeRequest = session.offers.getOffer();
+    const offerBeforeRequest = offers.getOffer();
     const sentAtMs = platform.deviceClock.getMonotonicMs();
     const { serverTime, offer, ...snapshot } = await api.get('/me');
     clock.synchronize(serverTime, platform.deviceClock.getMonotonicMs() - sentAtMs);
@@ -54,16 +54,13 @@ export function createRefresher(session) {
     const missedNotifications = await fetchMissedNotifications(snapshot.driver);
 
     // An event that arrived during the request may be newer than the response.
-    if (
-      driverState.getRevision() !== revision ||
-      session.offers.getOffer() !== offerBeforeRequest
-    ) {
+    if (driverState.getRevision() !== revision || offers.getOffer() !== offerBeforeRequest) {
       return fetchSnapshot();
     }
     for (const notification of missedNotifications) events.emit('missedNotification', notification);
-    session.offers.reconcileOffer(offer, trip);
+    offers.reconcileOffer(offer, trip);
     await driverState.updateSnapshot({ ...snapshot, trip, refreshedAt: serverTime });
-    await session.chat.fetchMessages();
+    await chat.fetchMessages();
     if (!signal.aborted) events.emit('refreshed');
   }
 

@@ -16,7 +16,8 @@ import { createTracking } from './tracking.js';
 import { createTripActions } from './tripActions.js';
 
 /**
- * Starts everything that runs for one signed-in driver. Each module receives the session so far.
+ * Starts everything that runs for one signed-in driver. Each module receives `environment`, and by
+ * name the earlier modules that it uses.
  *
  * `events` carries every socket frame under its type, and:
  * - `connected`, `disconnected`: the socket's state has changed;
@@ -33,45 +34,61 @@ export async function startSession({
   onUnauthorized,
 }) {
   const stopController = new AbortController();
-  const session = {
+  const environment = {
     driverId,
     platform,
     clock,
     showNotice,
-    getToken,
     signal: stopController.signal,
-    stop: () => stopController.abort(),
     events: mitt(),
     store: createSessionStore(),
     storage: createJsonStorage(platform.storage, `v1/drivers/${driverId}/`),
     api: createApiClient({ apiUrl: platform.apiUrl, getToken, onUnauthorized }),
   };
-  session.outbox = await loadOutbox(session.storage);
-  // The device's clock may have been set back while the app was not running.
-  const lastPing = session.outbox.getLastPing();
-  if (lastPing && !clock.isVerified()) clock.synchronize(lastPing.recordedAt);
-  session.driverState = await loadDriverState(session);
-  session.socket = createSocket(session);
-  session.chat = await loadChat(session);
-  session.offers = createOffers(session);
-  session.refreshState = createRefresher(session);
-  session.actionQueue = createActionQueue(session);
-  session.tracking = createTracking(session);
-  session.tripActions = createTripActions(session);
-  session.shiftActions = createShiftActions(session);
-  startAlerts(session);
-  connectPushChannel(session);
 
-  session.events.on('trip.updated', session.driverState.receiveTrip);
+  const outbox = await loadOutbox(environment.storage);
+  // The device's clock may have been set back while the app was not running.
+  const lastPing = outbox.getLastPing();
+  if (lastPing && !clock.isVerified()) clock.synchronize(lastPing.recordedAt);
+
+  const driverState = await loadDriverState(environment, { outbox });
+  const socket = createSocket(environment, { getToken });
+  const chat = await loadChat(environment, { socket });
+  const offers = createOffers(environment, { socket });
+  const refreshState = createRefresher(environment, { outbox, driverState, chat, offers });
+  const actionQueue = createActionQueue(environment, { outbox, driverState, refreshState });
+  const tracking = createTracking(environment, { outbox, socket, actionQueue });
+  const tripActions = createTripActions(environment, {
+    outbox,
+    driverState,
+    refreshState,
+    actionQueue,
+    tracking,
+  });
+  const shiftActions = createShiftActions(environment, { driverState, refreshState, actionQueue });
+  startAlerts(environment);
+  connectPushChannel(environment);
+
   const unsubscribeFromAppState = platform.appState.subscribe((isActive) => {
     if (!isActive) return;
-    session.socket.checkLiveness();
-    session.tracking.resumeInForeground();
-    session.refreshState();
+    socket.checkLiveness();
+    tracking.resumeInForeground();
+    refreshState();
   });
-  session.signal.addEventListener('abort', unsubscribeFromAppState);
+  environment.signal.addEventListener('abort', unsubscribeFromAppState);
 
-  session.socket.connect();
-  session.actionQueue.flushOutbox();
-  return session;
+  socket.connect();
+  actionQueue.flushOutbox();
+  return {
+    ...environment,
+    socket,
+    chat,
+    offers,
+    refreshState,
+    actionQueue,
+    tracking,
+    tripActions,
+    shiftActions,
+    stop: () => stopController.abort(),
+  };
 }

@@ -16,7 +16,10 @@ const INITIAL_STATE = {
   shift: null,
   queuedActionCount: 0,
   hasUnsentTrip: false,
-  isPinRefused: false,
+  // outbox.js lists the values.
+  pinState: null,
+  // The active trip's pings.
+  track: [],
 
   offer: null,
   isAcceptingOffer: false,

@@ -2,7 +2,10 @@ import { Refusal } from '@flagfall/rules/refusals.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { toIsoString } from '@flagfall/rules/time.js';
 
-export function createShiftActions({ api, store, clock, driverState, actionQueue, refreshState }) {
+export function createShiftActions(
+  { api, store, clock },
+  { driverState, refreshState, actionQueue },
+) {
   async function queueShiftAction(type, fields) {
     const { shift } = store.getState();
     if (shift) await actionQueue.queueAction({ type, body: { shiftId: shift.id, ...fields } });

@@ -4,7 +4,7 @@ import ReconnectingWebSocket from 'partysocket/ws';
 const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + 1000;
 
 /** Keeps the WebSocket open, and emits each frame on `events` under its type. */
-export function createSocket({ platform, getToken, store, events, signal }) {
+export function createSocket({ platform, store, events, signal }, { getToken }) {
   const { getMonotonicMs } = platform.deviceClock;
   let token;
   let socket;

@@ -18,7 +18,10 @@ const MAX_STAGE_FIX_AGE_MS = 15_000;
  * Runs location updates during a shift, and turns fixes into the position and paced pings.
  * A fix is {lat, lng, heading, speedKmh, accuracyM, timestamp}.
  */
-export function createTracking({ store, clock, outbox, actionQueue, socket, platform, signal }) {
+export function createTracking(
+  { store, clock, platform, signal },
+  { outbox, socket, actionQueue },
+) {
   const { location, appState } = platform;
   let lastPingMs = -Infinity;
   let fixDeadlineMs = Infinity;

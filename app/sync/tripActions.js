@@ -1,16 +1,21 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
-import { findRefusalCode, isActionAllowed } from '@flagfall/rules/stages.js';
+import { describeAction, findRefusalCode, isActionAllowed } from '@flagfall/rules/tripActions.js';
 
 const PIN_RESPONSE_TIMEOUT_MS = 4000;
-const ABANDONED_TYPES = ['start', 'complete', 'report-unpaid'];
 
-export function createTripActions(session) {
-  const { store, outbox, driverState, actionQueue, tracking, events, platform, showNotice } =
-    session;
+function isReplacedByAbandon(action) {
+  const { startsMeter, stopsMeter, paymentReport } = describeAction(action);
+  return startsMeter || stopsMeter || paymentReport === 'unpaid';
+}
+
+export function createTripActions(
+  { store, events, platform, showNotice },
+  { outbox, driverState, refreshState, actionQueue, tracking },
+) {
   let isQueueing = false;
 
   /** Queues an action on the current trip. A repeated tap is ignored, and returns false. */
-  async function queueTripAction(type, fields) {
+  async function queueTripAction(type, fields, pinState) {
     const { trip } = store.getState();
     if (isQueueing || !trip || !isActionAllowed(trip, type)) return false;
     const action = actionQueue.createTripAction(type, trip.id, fields);
@@ -21,11 +26,11 @@ export function createTripActions(session) {
       return false;
     }
     isQueueing = true;
-    const bindsMeter = type === 'start' || type === 'complete';
+    const { startsMeter, stopsMeter } = describeAction(action);
     // Both are appended in the same tick, so that no later ping can come between them.
     await Promise.all([
-      bindsMeter && tracking.recordStagePing(action.body.at),
-      actionQueue.queueAction(action),
+      (startsMeter || stopsMeter) && tracking.recordStagePing(action.body.at),
+      actionQueue.queueAction(action, pinState),
     ]);
     isQueueing = false;
     return true;
@@ -46,12 +51,21 @@ export function createTripActions(session) {
     });
   }
 
+  /** Rejects with the refusal of the PIN in `pinState`. After a timeout the meter runs on it. */
+  async function waitForPinCheck(actionId, pinState) {
+    const refusal = await waitForActionResult(actionId);
+    if (refusal) throw refusal;
+    const unansweredEntry = outbox.findEntryByPinState(pinState);
+    if (unansweredEntry) await outbox.updateEntry(unansweredEntry, { pinState: null });
+    actionQueue.flushOutbox();
+  }
+
   async function dismissTrip() {
     const { trip } = store.getState();
     if (!trip) return;
     await driverState.updateSnapshot({ dismissedTripId: trip.id });
     // An earlier trip may still await its cash confirmation.
-    session.refreshState();
+    refreshState();
   }
 
   return {
@@ -64,37 +78,34 @@ export function createTripActions(session) {
 
     /** Rejects if the server refuses the PIN promptly. Otherwise the meter starts. */
     async startTrip(pin) {
-      if (driverState.getUnverifiedActionId()) return;
+      if (outbox.findEntryByPinState('checking')) return;
       const actionId = platform.createId();
-      driverState.setUnverifiedActionId(actionId);
-      const isQueued = await queueTripAction('start', { actionId, pin });
-      const refusal = isQueued && (await waitForActionResult(actionId));
-      driverState.setUnverifiedActionId(null);
-      if (refusal) throw refusal;
+      const isQueued = await queueTripAction('start', { actionId, pin }, 'checking');
+      if (isQueued) await waitForPinCheck(actionId, 'checking');
     },
 
     /** Resends a refused start with a new PIN and its original time. */
     async correctPin(pin) {
-      const entry = outbox.findRefusedStart();
+      const entry = outbox.findEntryByPinState('refused');
       if (!entry) return;
       const body = { ...entry.action.body, actionId: platform.createId(), pin };
-      driverState.setCorrectingPin(true);
-      await outbox.updateEntry(entry, { action: { ...entry.action, body }, isPinRefused: false });
+      await outbox.updateEntry(entry, {
+        action: { ...entry.action, body },
+        pinState: 'rechecking',
+      });
       actionQueue.flushOutbox();
-      const refusal = await waitForActionResult(body.actionId);
-      driverState.setCorrectingPin(false);
-      if (refusal) throw refusal;
+      await waitForPinCheck(body.actionId, 'rechecking');
     },
 
     /** Replaces a refused start and the trip's completion with an `abandon`. */
     async abandonTrip() {
-      const startEntry = outbox.findRefusedStart();
+      const startEntry = outbox.findEntryByPinState('refused');
       if (!startEntry) return;
       const { tripId } = startEntry.action;
       const replacedEntries = outbox
         .listActionEntries()
-        .filter(({ action }) => action.tripId === tripId && ABANDONED_TYPES.includes(action.type));
-      const completion = replacedEntries.find(({ action }) => action.type === 'complete');
+        .filter(({ action }) => action.tripId === tripId && isReplacedByAbandon(action));
+      const completion = replacedEntries.find(({ action }) => describeAction(action).stopsMeter);
       const action = actionQueue.createTripAction(
         'abandon',
         tripId,
@@ -105,7 +116,6 @@ export function createTripActions(session) {
         completion ? outbox.updateEntry(completion, { action }) : outbox.addAction(action),
         outbox.removeEntries((entry) => entry !== completion && replacedEntries.includes(entry)),
       ]);
-      driverState.publishState();
       showNotice('Sent for review. Dispatch will answer in your inbox.', 'neutral');
       actionQueue.flushOutbox();
     },

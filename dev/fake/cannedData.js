@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { applyTripAction } from '@flagfall/rules/stages.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoString } from '@flagfall/rules/time.js';
+import { applyTripAction } from '@flagfall/rules/tripActions.js';
 import seedrandom from 'seedrandom';
 import { LOGINS, START_POSITION } from '../seed/network.js';
 import { SAMPLE_DOCUMENTS } from '../seed/sampleDocuments.js';

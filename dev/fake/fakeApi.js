@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Refusal } from '@flagfall/rules/refusals.js';
-import { createHttpApp } from '@flagfall/server/http/createHttpApp.js';
-import { routes } from '@flagfall/server/routes.js';
-import { startScheduler } from '@flagfall/server/tasks/scheduler.js';
+import { createHttpApp } from '@flagfall/server/api/http/createHttpApp.js';
+import { routes } from '@flagfall/server/api/routes.js';
+import { startScheduler } from '@flagfall/server/infrastructure/tasks/scheduler.js';
 import { createDevSettings, LOOPBACK_HOST } from '../settings.js';
 import { createCannedDrivers } from './cannedData.js';
 import { startFakeSocket } from './fakeSocket.js';

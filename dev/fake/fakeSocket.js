@@ -4,12 +4,12 @@ import {
   SOCKET_PATH,
 } from '@flagfall/rules/protocol.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
-import { messageSchema } from '@flagfall/server/chat/schemas.js';
-import { toRefusal } from '@flagfall/server/http/errors.js';
-import { notificationSchema } from '@flagfall/server/notifications/schemas.js';
-import { offerSchema } from '@flagfall/server/offers/schemas.js';
-import { getCorrelationIds, parseFrame } from '@flagfall/server/realtime/clientFrames.js';
-import { tripSchema } from '@flagfall/server/trips/schemas.js';
+import { toRefusal } from '@flagfall/server/api/http/errors.js';
+import { getCorrelationIds, parseFrame } from '@flagfall/server/api/socket/clientFrames.js';
+import { messageSchema } from '@flagfall/server/features/chat/schemas.js';
+import { offerSchema } from '@flagfall/server/features/matching/schemas.js';
+import { notificationSchema } from '@flagfall/server/features/notifications/schemas.js';
+import { tripSchema } from '@flagfall/server/features/trips/schemas.js';
 import { WebSocketServer } from 'ws';
 import { FRAME_HANDLERS } from './handlers/frameHandlers.js';
 

@@ -1,5 +1,5 @@
-import { createErrorHandler } from '@flagfall/server/http/errors.js';
-import { createLogger } from '@flagfall/server/logger.js';
+import { createErrorHandler } from '@flagfall/server/api/http/errors.js';
+import { createLogger } from '@flagfall/server/infrastructure/logger.js';
 import express from 'express';
 import { createTokenClient } from '../apiClient.js';
 import { createControlRouter } from '../gateway/controlRouter.js';

@@ -4,8 +4,8 @@ import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { buildRoute, buildStraightRoute } from '@flagfall/rules/routes.js';
 import { isTripActive, PIN_LENGTH } from '@flagfall/rules/stages.js';
-import { generateDigits } from '@flagfall/server/accounts/codes.js';
-import { tripSchema } from '@flagfall/server/trips/schemas.js';
+import { tripSchema } from '@flagfall/server/features/trips/schemas.js';
+import { generateDigits } from '@flagfall/server/infrastructure/randomDigits.js';
 import { streetRouter } from '../streets/streetRouter.js';
 import { addEntry, FAKE_CITY, findPendingOffer, requireRecord } from './drivers.js';
 

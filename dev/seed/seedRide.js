@@ -3,18 +3,21 @@ import { createRuler, getPathLengthM, getPickup, toPosition } from '@flagfall/ru
 import { buildRoute } from '@flagfall/rules/routes.js';
 import { NO_SHOW_REASON, NO_SHOW_WAIT_MS, OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 import { MINUTE_MS, SECOND_MS } from '@flagfall/rules/time.js';
-import { sendDriverMessage, sendPassengerMessage } from '@flagfall/server/chat/messages.js';
-import { expireOffers } from '@flagfall/server/offers/closing.js';
-import { getPendingOffer } from '@flagfall/server/offers/pendingOffers.js';
-import { acceptOffer, declineOffer } from '@flagfall/server/offers/responses.js';
-import { recordPings } from '@flagfall/server/pings/pings.js';
-import { bookTrip } from '@flagfall/server/trips/booking.js';
+import { bookTrip } from '@flagfall/server/features/bookings/bookings.js';
+import {
+  sendDriverMessage,
+  sendPassengerMessage,
+} from '@flagfall/server/features/chat/messages.js';
+import { getPendingOffer } from '@flagfall/server/features/matching/pendingOffers.js';
+import { acceptOffer, declineOffer } from '@flagfall/server/features/matching/responses.js';
+import { expireOffers } from '@flagfall/server/features/offers/closing.js';
+import { recordPings } from '@flagfall/server/features/pings/pings.js';
 import {
   cancelBooking,
   recordPayment,
   recordRating,
-} from '@flagfall/server/trips/dispatchActions.js';
-import { performTripAction } from '@flagfall/server/trips/driverActions.js';
+} from '@flagfall/server/features/trips/dispatchActions.js';
+import { performTripAction } from '@flagfall/server/features/trips/driverActions.js';
 import { pickRandom } from '../simulation/bookings.js';
 
 const PING_INTERVAL_MS = 15 * SECOND_MS;

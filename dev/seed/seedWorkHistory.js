@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@flagfall/rules/time.js';
-import { updatePreferences } from '@flagfall/server/drivers/queries.js';
-import { postEntry } from '@flagfall/server/earnings/ledger.js';
-import { markNotificationsRead } from '@flagfall/server/notifications/queries.js';
-import { savePayoutMethod } from '@flagfall/server/payouts/methods.js';
-import { advancePayout, requestPayout } from '@flagfall/server/payouts/payouts.js';
-import { goOffline, goOnline } from '@flagfall/server/shifts/shifts.js';
+import { updatePreferences } from '@flagfall/server/features/drivers/queries.js';
+import { postEntry } from '@flagfall/server/features/ledger/ledger.js';
+import { markNotificationsRead } from '@flagfall/server/features/notifications/queries.js';
+import { savePayoutMethod } from '@flagfall/server/features/payouts/methods.js';
+import { advancePayout, requestPayout } from '@flagfall/server/features/payouts/payouts.js';
+import { goOffline, goOnline } from '@flagfall/server/features/shifts/shifts.js';
 import seedrandom from 'seedrandom';
 import { createBooking } from '../simulation/bookings.js';
 import { streetRouter } from '../streets/streetRouter.js';

@@ -1,7 +1,7 @@
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
 import { isTripActive, needsCashConfirmation } from '@flagfall/rules/stages.js';
 import { SECOND_MS } from '@flagfall/rules/time.js';
-import { startScheduler } from '@flagfall/server/tasks/scheduler.js';
+import { startScheduler } from '@flagfall/server/infrastructure/tasks/scheduler.js';
 import { CITY_ID } from '../seed/network.js';
 import { createBooking, createOffsetBooking } from './bookings.js';
 import { getPassengerReply } from './passenger.js';

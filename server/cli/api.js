@@ -1,5 +1,5 @@
-import axios from 'axios';
-import { DEFAULT_PORT } from '../settings.js';
+import { joinUrl, sendRequest } from '../infrastructure/httpClient.js';
+import { DEFAULT_PORT } from '../infrastructure/settings.js';
 import { CommandError, createUsageError, EXIT_CODES } from './errors.js';
 
 const TIMEOUT_MS = 30_000;
@@ -15,38 +15,43 @@ function parseConnectionSettings({ DISPATCH_API_URL, DISPATCH_API_KEY, PORT }) {
   return { apiUrl, apiKey };
 }
 
-function toCommandError({ response, code }, apiUrl) {
-  const refusal = response?.data?.error;
-  if (!refusal?.code) {
-    const reason = response ? `HTTP ${response.status}` : code;
-    const message = `Flagfall does not answer at ${apiUrl} (${reason}). Start it, or set DISPATCH_API_URL.`;
-    return new CommandError(message, EXIT_CODES.unavailable);
-  }
+function createUnavailableError(apiUrl, reason) {
+  const message = `Flagfall does not answer at ${apiUrl} (${reason}). Start it, or set DISPATCH_API_URL.`;
+  return new CommandError(message, EXIT_CODES.unavailable);
+}
+
+async function toCommandError({ statusCode, body }, apiUrl) {
+  const refusal = (await body.json().catch(() => null))?.error;
+  if (!refusal?.code) return createUnavailableError(apiUrl, `HTTP ${statusCode}`);
   const fieldLines = Object.entries(refusal.fields ?? {}).map(
     ([name, text]) => `  ${name}: ${text}`,
   );
   const message = [`${refusal.message} (${refusal.code})`, ...fieldLines].join('\n');
-  const exitCode = response.status >= 500 ? EXIT_CODES.unavailable : EXIT_CODES.failure;
-  return new CommandError(message, exitCode);
+  return new CommandError(message, statusCode >= 500 ? EXIT_CODES.unavailable : EXIT_CODES.failure);
 }
 
-/** Resolves to the response body. `config` is axios's. */
-export async function callApi(method, path, config) {
+async function requestBody(method, path, { data, params = {} } = {}) {
   const { apiUrl, apiKey } = parseConnectionSettings(process.env);
-  try {
-    const response = await axios.request({
-      ...config,
-      method,
-      baseURL: apiUrl,
-      url: path,
-      headers: { Authorization: `Bearer ${apiKey}` },
-      timeout: TIMEOUT_MS,
-      maxRedirects: 0,
-    });
-    return response.data;
-  } catch (error) {
-    throw toCommandError(error, apiUrl);
-  }
+  const response = await sendRequest(joinUrl(apiUrl, path), {
+    method: method.toUpperCase(),
+    query: Object.fromEntries(Object.entries(params).filter(([, value]) => value !== undefined)),
+    headers: { authorization: `Bearer ${apiKey}` },
+    body: JSON.stringify(data),
+    timeoutMs: TIMEOUT_MS,
+  }).catch((error) => {
+    throw createUnavailableError(apiUrl, error.message || error.code);
+  });
+  if (response.statusCode >= 300) throw await toCommandError(response, apiUrl);
+  return response.body;
+}
+
+/** Resolves to the parsed response. `input` is {data, params}: the JSON body and the query. */
+export async function callApi(method, path, input) {
+  return (await requestBody(method, path, input)).json();
+}
+
+export async function downloadFile(path) {
+  return Buffer.from(await (await requestBody('get', path)).arrayBuffer());
 }
 
 /** Follows cursors until it has `limit` rows. Resolves to {[listName]: rows, nextCursor}. */

@@ -1,4 +1,4 @@
-import { ratesSchema } from '../cities/schemas.js';
+import { ratesSchema } from '../features/cities/schemas.js';
 import { callApi, fetchCitiesById } from './api.js';
 import { createUsageError } from './errors.js';
 import { parseAmount } from './input.js';

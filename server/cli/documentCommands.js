@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { documentStateSchema } from '../documents/schemas.js';
-import { callApi, fetchList } from './api.js';
+import { documentStateSchema } from '../features/documents/schemas.js';
+import { callApi, downloadFile, fetchList } from './api.js';
 import { createEnumOption, createLimitOption, parseId } from './input.js';
 import { createAction, formatRecord, formatTable } from './output.js';
 
@@ -39,7 +39,7 @@ async function saveDriverFiles(driverId, directory) {
   const files = [];
   for (const { id, type, fileUrl, contentType } of documents) {
     const filePath = path.join(outputDirectory, `${type}-${id}.${contentType.split('/')[1]}`);
-    const content = await callApi('get', fileUrl, { responseType: 'arraybuffer' });
+    const content = await downloadFile(fileUrl);
     await writeFile(filePath, content, { mode: 0o600 });
     files.push(filePath);
   }

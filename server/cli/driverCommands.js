@@ -1,5 +1,5 @@
 import { Argument } from 'commander';
-import { driverStatusSchema, onlineStateSchema } from '../drivers/schemas.js';
+import { driverStatusSchema, onlineStateSchema } from '../features/drivers/schemas.js';
 import { callApi, fetchCitiesById, fetchList } from './api.js';
 import { toDocumentRow } from './documentCommands.js';
 import { createEnumOption, createLimitOption, parseId } from './input.js';

@@ -1,4 +1,4 @@
-import { entryInputSchema } from '../earnings/schemas.js';
+import { entryInputSchema } from '../features/earnings/schemas.js';
 import { callApi, fetchCitiesById, fetchList } from './api.js';
 import { createEnumOption, createLimitOption, parseAmount, parseId } from './input.js';
 import { createAction, formatAmount, formatRecord, formatTable } from './output.js';

@@ -1,5 +1,5 @@
 import { Argument } from 'commander';
-import { payoutStateSchema } from '../payouts/schemas.js';
+import { payoutStateSchema } from '../features/payouts/schemas.js';
 import { callApi, fetchList } from './api.js';
 import { createEnumOption, createLimitOption, parseId } from './input.js';
 import { createAction, formatAmount, formatRecord, formatTable } from './output.js';

@@ -1,5 +1,5 @@
 import { Argument, Option } from 'commander';
-import { paymentMethodSchema, tripStatusSchema } from '../trips/schemas.js';
+import { paymentMethodSchema, tripStatusSchema } from '../features/trips/schemas.js';
 import { callApi, fetchList } from './api.js';
 import { createEnumOption, createLimitOption, parseId, parsePosition } from './input.js';
 import { createAction, formatRecord, formatTable } from './output.js';
@@ -64,7 +64,7 @@ export function addTripCommands(group) {
       ),
     );
 
-  addTripCommand('complete', 'complete a trip that its driver has abandoned')
+  addTripCommand('complete', 'complete a trip that its driver has left running')
     .option('--at <time>', 'ISO 8601 with an offset; the default is the driver’s last ping')
     .action(createAction((id, { at }) => postToTrip(id, 'complete', { at }), formatTrip));
 

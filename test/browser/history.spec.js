@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { formatDate, formatDayHeading } from '@flagfall/app/format/dates.js';
 import { CITY, LOGINS } from '@flagfall/dev/seed/network.js';
-import { addLocalDays, toLocalDate } from '@flagfall/server/cities/calendar.js';
-import { requestPayout } from '@flagfall/server/payouts/payouts.js';
+import { addLocalDays, toLocalDate } from '@flagfall/server/features/cities/calendar.js';
+import { requestPayout } from '@flagfall/server/features/payouts/payouts.js';
 import { postEntry, setPayoutState } from '../support/money.js';
 import { expect, test } from './support/fixtures.js';
 import { chooseOption, findSeededDriver } from './support/profileActions.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { createOpenApiDocument, OPENAPI_FILE_PATH } from '@flagfall/server/openapi/document.js';
+import { createOpenApiDocument, OPENAPI_FILE_PATH } from '@flagfall/server/api/openapi/document.js';
 
 const generatedDocument = JSON.parse(JSON.stringify(createOpenApiDocument()));
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { PER_PROCESS_LIMITS } from '@flagfall/server/accounts/attemptLimits.js';
+import { PER_PROCESS_LIMITS } from '@flagfall/server/infrastructure/attemptLimits.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { createOnlineDriver, sendPosition } from '../support/drivers.js';
 import { startSharedTestServer } from '../support/testServer.js';

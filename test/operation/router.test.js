@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, mock, test } from 'node:test';
-import { createOsrmRouter } from '@flagfall/server/gateways/osrmRouter.js';
-import { getRoute } from '@flagfall/server/trips/routing.js';
+import { getRoute } from '@flagfall/server/features/trips/routing.js';
+import { createOsrmRouter } from '@flagfall/server/infrastructure/gateways/osrmRouter.js';
 import { startHttpServer } from './support/httpServers.js';
 
 // The requests and answers here follow docs/http.md of Project-OSRM/osrm-backend.

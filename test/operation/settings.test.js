@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { parseSettings } from '@flagfall/server/settings.js';
+import { parseSettings } from '@flagfall/server/infrastructure/settings.js';
 import { assertProperties } from '../support/assertProperties.js';
 
 const ENVIRONMENT = {

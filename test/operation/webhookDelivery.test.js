@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { deliverWebhook } from '@flagfall/server/webhooks/delivery.js';
+import { deliverWebhook } from '@flagfall/server/infrastructure/webhooks/delivery.js';
 import { startHttpServer } from './support/httpServers.js';
 
 async function startReceiver(context, respond = (response) => response.end()) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { queueWebhook } from '@flagfall/server/webhooks/webhookQueue.js';
+import { queueWebhook } from '@flagfall/server/infrastructure/webhooks/webhookQueue.js';
 import sql from 'sql-template-tag';
 import { startSharedTestServer, startTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';

@@ -3,8 +3,8 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { SAMPLE_DOCUMENTS } from '@flagfall/dev/seed/sampleDocuments.js';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
-import { webhooks } from '@flagfall/server/webhooks/schemas.js';
-import { queueWebhook } from '@flagfall/server/webhooks/webhookQueue.js';
+import { webhooks } from '@flagfall/server/api/openapi/webhookSchemas.js';
+import { queueWebhook } from '@flagfall/server/infrastructure/webhooks/webhookQueue.js';
 import {
   createApprovedDriver,
   createCity,

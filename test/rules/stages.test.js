@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { TRIP_ACTION_SCHEMAS } from '@flagfall/rules/schemas/trips.js';
-import { applyTripAction, findRefusalCode, isActionAllowed } from '@flagfall/rules/stages.js';
+import {
+  applyTripAction,
+  findRefusalCode,
+  isActionAllowed,
+  TRIP_ACTIONS,
+} from '@flagfall/rules/tripActions.js';
 
 const ARRIVED_TRIP = {
   status: 'arrived',
@@ -25,7 +29,7 @@ for (const [state, stageTypes] of ALLOWED_ACTION_CASES) {
   test(`a trip that is ${Object.values(state).join(' and ')} allows ${expectedTypes.join(', ')}`, () => {
     const trip = { paymentMethod: 'cash', paymentState: 'pending', ...state };
 
-    const types = Object.keys(TRIP_ACTION_SCHEMAS).filter((type) => isActionAllowed(trip, type));
+    const types = Object.keys(TRIP_ACTIONS).filter((type) => isActionAllowed(trip, type));
 
     assert.deepEqual(types, expectedTypes);
   });

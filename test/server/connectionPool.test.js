@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { DatabaseUnavailableError, openDatabase } from '@flagfall/server/database/database.js';
-import { createLogger } from '@flagfall/server/logger.js';
+import {
+  DatabaseUnavailableError,
+  openDatabase,
+} from '@flagfall/server/infrastructure/database/database.js';
+import { createLogger } from '@flagfall/server/infrastructure/logger.js';
 import sql from 'sql-template-tag';
 import { createTestDatabase } from '../support/database.js';
 

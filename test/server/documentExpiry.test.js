@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@flagfall/rules/time.js';
-import { warnOfExpiringDocuments } from '@flagfall/server/documents/expiry.js';
-import { endUnlicensedShifts } from '@flagfall/server/shifts/forcedOffline.js';
+import { warnOfExpiringDocuments } from '@flagfall/server/features/documents/expiry.js';
+import { endUnlicensedShifts } from '@flagfall/server/features/shifts/forcedOffline.js';
 import { listDocuments, reviewDocument, uploadDocument } from '../support/accounts.js';
 import { createPdf } from '../support/documentFiles.js';
 import { createApprovedDriver, createOnlineDriver } from '../support/drivers.js';

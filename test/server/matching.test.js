@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMs, MINUTE_MS, SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
-import { matchDueTrips } from '@flagfall/server/offers/matching.js';
+import { matchDueTrips } from '@flagfall/server/features/matching/matching.js';
 import { createCity, createOnlineDriver, sendPosition } from '../support/drivers.js';
-import { runPeriodicTasks } from '../support/periodicTasks.js';
 import {
   createDriversAtDistances,
   listOfferedDriverIds,
   waitForOffers,
 } from '../support/offers.js';
+import { runPeriodicTasks } from '../support/periodicTasks.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { offsetPosition, ORIGIN } from '../support/tracks.js';
 import {

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { LOOPBACK_HOST } from '@flagfall/dev/settings.js';
-import { createSmsGateway } from '@flagfall/server/gateways/smsGateway.js';
+import { createSmsGateway } from '@flagfall/server/infrastructure/gateways/smsGateway.js';
 import { createConfirmedDriver, takeMessage } from '../support/accounts.js';
 import { registerDriver } from '../support/drivers.js';
 import { startSharedTestServer } from '../support/testServer.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addMs, DAY_MS, HOUR_MS } from '@flagfall/rules/time.js';
-import { getBalanceAt, insertEntries } from '@flagfall/server/earnings/queries.js';
+import { getBalanceAt, insertEntries } from '@flagfall/server/features/ledger/queries.js';
 import fc from 'fast-check';
 import { createApprovedDriver } from '../support/drivers.js';
 import { startSharedTestServer } from '../support/testServer.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS } from '@flagfall/rules/time.js';
-import { getPeriod } from '@flagfall/server/earnings/periods.js';
+import { getPeriod } from '@flagfall/server/features/earnings/periods.js';
 
 // The server's own clocks change within hours of those of several cities below.
 process.env.TZ = 'America/Santiago';

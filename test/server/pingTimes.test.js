@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMs, MINUTE_MS } from '@flagfall/rules/time.js';
+import { listPings } from '@flagfall/server/features/pings/queries.js';
 import sql from 'sql-template-tag';
-import { listPings } from '@flagfall/server/pings/queries.js';
 import { createOnlineDriver } from '../support/drivers.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { ORIGIN } from '../support/tracks.js';

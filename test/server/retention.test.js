@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS } from '@flagfall/rules/time.js';
-import { deleteExpiredData } from '@flagfall/server/privacy/retention.js';
+import { deleteExpiredData } from '@flagfall/server/features/privacy/retention.js';
 import sql from 'sql-template-tag';
 import { createCity, createOnlineDriver, sendPosition } from '../support/drivers.js';
 import { startSharedTestServer } from '../support/testServer.js';

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { createTokenClient } from '@flagfall/dev/apiClient.js';
 import { DEV_DISPATCH_API_KEY } from '@flagfall/dev/settings.js';
-import { TRIP_ACTION_SCHEMAS } from '@flagfall/rules/schemas/trips.js';
-import { routes } from '@flagfall/server/routes.js';
+import { TRIP_ACTIONS } from '@flagfall/rules/tripActions.js';
+import { routes } from '@flagfall/server/api/routes.js';
 import { setStatus } from '../support/accounts.js';
 import { createApprovedDriver, registerDriver } from '../support/drivers.js';
 import { startSharedTestServer } from '../support/testServer.js';
@@ -31,7 +31,7 @@ const RESTRICTED_DRIVER_ROUTES = [
   'POST /pings',
   'POST /shifts/end',
   'POST /shifts/last-ride',
-  ...Object.keys(TRIP_ACTION_SCHEMAS).map((type) => `POST /trips/:id/${type}`),
+  ...Object.keys(TRIP_ACTIONS).map((type) => `POST /trips/:id/${type}`),
 ];
 
 const server = await startSharedTestServer();

@@ -1,4 +1,4 @@
-import { periodicTasks } from '@flagfall/server/tasks/periodicTasks.js';
+import { periodicTasks } from '@flagfall/server/periodicTasks.js';
 
 /** Runs every periodic task once, so that a test can assert that nothing was due. */
 export async function runPeriodicTasks(server) {

@@ -3,8 +3,8 @@ import { createTokenClient } from '@flagfall/dev/apiClient.js';
 import { createDevSettings, LOOPBACK_HOST } from '@flagfall/dev/settings.js';
 import { createManualClock } from '@flagfall/dev/simulation/clock.js';
 import { startInbox } from '@flagfall/dev/simulation/inbox.js';
-import { createMailer } from '@flagfall/server/gateways/mailer.js';
-import { createLogger } from '@flagfall/server/logger.js';
+import { createMailer } from '@flagfall/server/infrastructure/gateways/mailer.js';
+import { createLogger } from '@flagfall/server/infrastructure/logger.js';
 import { startServer } from '@flagfall/server/startServer.js';
 import { createTestDatabase } from './database.js';
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addMs, MINUTE_MS } from '@flagfall/rules/time.js';
 import { assertProperties } from '../support/assertProperties.js';
-import { getWrongPin } from '../support/trips.js';
 import { startSharedTestServer } from '../support/testServer.js';
+import { getWrongPin } from '../support/trips.js';
 import { FAULTS } from './support/faultyNetwork.js';
 import { createArrivedPhone } from './support/phones.js';
 
@@ -54,7 +54,7 @@ test('a refused PIN brings its trip back, also after a restart, and costs one tr
   await phone.restartApp();
   await phone.synchronize();
 
-  assert.deepEqual([phone.state.isPinRefused, phone.state.trip.finalFare], [true, 21_000]);
+  assert.deepEqual([phone.state.pinState, phone.state.trip.finalFare], ['refused', 21_000]);
   assertProperties((await getServerView()).trip, { status: 'arrived', wrongPinCount: 1 });
 });
 
@@ -71,13 +71,13 @@ test('the corrected PIN releases the later actions with their own times', async 
     finalFare: 21_000,
     paymentState: 'cash_collected',
   });
-  assertProperties(phone.state, { isPinRefused: false, queuedActionCount: 0 });
+  assertProperties(phone.state, { pinState: null, queuedActionCount: 0 });
 });
 
 test('the PIN prompt stays open throughout a second wrong PIN', async (t) => {
   const { phone, trip } = await createRefusedRide(t);
   const onPromptChange = t.mock.fn();
-  phone.session.store.subscribe((state) => state.isPinRefused, onPromptChange);
+  phone.session.store.subscribe((state) => Boolean(state.pinState), onPromptChange);
   phone.network.failNextRequest('/start', (forward) => phone.session.refreshState().then(forward));
 
   await assert.rejects(phone.actions.correctPin(getWrongPin(trip)), { code: 'wrong_pin' });

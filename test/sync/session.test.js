@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { createApprovedDriver } from '../support/drivers.js';
-import { getWrongPin } from '../support/trips.js';
 import { startSharedTestServer } from '../support/testServer.js';
+import { getWrongPin } from '../support/trips.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { FAULTS } from './support/faultyNetwork.js';
 import {

@@ -34,7 +34,7 @@ test('an outbox stored by release 1 is shown and sent', async (t) => {
 
   await phone.launchApp();
   await phone.synchronize();
-  assertProperties(phone.state, { isPinRefused: true, queuedActionCount: 4 });
+  assertProperties(phone.state, { pinState: 'refused', queuedActionCount: 4 });
   await phone.actions.correctPin(trip.pin);
   await phone.synchronize();
 

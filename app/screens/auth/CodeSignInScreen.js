@@ -3,13 +3,17 @@ import { CodeField, ResendCodeButton } from '../../components/forms/CodeField.js
 import { SubmitButton } from '../../components/forms/SubmitButton.js';
 import { PasswordField } from '../../components/forms/TextField.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { useCodeRequest, usePasswordReset, useSignIn } from '../../services/auth.service.js';
+import {
+  useCodeRequest,
+  useSignInWithNewPassword,
+  useSignIn,
+} from '../../services/auth.service.js';
 import { AuthShell } from './AuthShell.js';
 
 export function CodeSignInScreen({ route }) {
   const { identifier, isPasswordReset, resendAtMs } = route.params;
   const signIn = useSignIn();
-  const passwordReset = usePasswordReset();
+  const passwordReset = useSignInWithNewPassword();
   const delivery = useCodeRequest();
   const form = useSchemaForm({
     schema: isPasswordReset ? passwordResetSchema : codeSignInSchema,

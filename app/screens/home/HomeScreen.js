@@ -8,7 +8,7 @@ import { useDriver, useSessionState } from '../../context/SessionContext.js';
 import { useMeasuredHeight } from '../../hooks/useMeasuredHeight.js';
 import { OFFER_SHEET_HEIGHT } from '../ride/OfferSheet.js';
 import { DailyGoal } from './DailyGoal.js';
-import { HomeHeader } from './HomeHeader.js';
+import { GreetingBar } from './GreetingBar.js';
 import { HomeMap } from './HomeMap.js';
 import { HomeWarnings } from './HomeWarnings.js';
 import { OnlineControl } from './OnlineControl.js';
@@ -25,7 +25,7 @@ export function HomeScreen() {
     <View style={styles.page}>
       <HomeMap insetTop={overlayHeight} insetBottom={hasOffer ? offerInset : panelHeight} />
       <MapOverlay onLayout={onOverlayLayout}>
-        <HomeHeader />
+        <GreetingBar />
         {!hasOffer && <ShiftChips />}
         {!hasOffer && <HomeWarnings />}
       </MapOverlay>

@@ -14,10 +14,7 @@ import { useCity, useSession, useSessionState } from '../../context/SessionConte
 import { formatClockTime } from '../../format/dates.js';
 import { getErrorMessage } from '../../format/errors.js';
 import { openAlertTarget } from '../../navigation/alertTargets.js';
-import {
-  useMarkNotificationsRead,
-  useNotifications,
-} from '../../services/notifications.service.js';
+import { useMarkNotificationsRead, useInboxPages } from '../../services/notifications.service.js';
 
 const KIND_ICONS = {
   offer: 'car',
@@ -80,7 +77,7 @@ export function InboxScreen() {
   return (
     <Screen isScrollable={false} header={header}>
       <PagedList
-        query={useNotifications()}
+        query={useInboxPages()}
         listName="notifications"
         getTime={getCreationTime}
         renderItem={(notification) => (

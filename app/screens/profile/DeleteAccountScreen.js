@@ -1,5 +1,5 @@
-import { formatMoney } from '@flagfall/rules/money.js';
 import { isDriverRestricted } from '@flagfall/rules/drivers.js';
+import { formatMoney } from '@flagfall/rules/money.js';
 import { getPayoutRefusal } from '@flagfall/rules/payouts.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';

@@ -5,7 +5,7 @@ import { TRIP_PING_INTERVAL_MS } from '@flagfall/rules/pings.js';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { useCity, useSession } from '../../context/SessionContext.js';
+import { useCity, useSession, useSessionState } from '../../context/SessionContext.js';
 import { formatMinutes } from '../../format/units.js';
 import { useServerTimeValue } from '../../hooks/useServerTime.js';
 
@@ -23,15 +23,12 @@ function Reading({ value, caption }) {
 }
 
 export function LiveMeter({ trip }) {
-  const { outbox, clock } = useSession();
+  const { clock } = useSession();
+  const track = useSessionState((state) => state.track);
   const city = useCity();
   // Measuring reads the whole track, so it runs once per ping interval and not on every fix.
   useServerTimeValue((nowMs) => Math.floor(nowMs / TRIP_PING_INTERVAL_MS));
-  const { fare, distanceKm, durationMin, isEstimated } = priceTrip(
-    trip,
-    outbox.getTrack(trip.id),
-    clock.now(),
-  );
+  const { fare, distanceKm, durationMin, isEstimated } = priceTrip(trip, track, clock.now());
   const meteredLabel = fare === trip.rates.minimum ? 'Minimum fare' : 'Fare so far';
   return (
     <Row isSpread gap={4} style={styles.meter}>

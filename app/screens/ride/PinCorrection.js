@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Dialog } from '../../components/Dialog.js';
-import { useSession, useSessionState } from '../../context/SessionContext.js';
+import { useIsPinRefused, useSession } from '../../context/SessionContext.js';
 import { PinField } from './PinField.js';
 import { usePinEntry } from './usePinEntry.js';
 
@@ -56,5 +56,5 @@ function RefusedPinPrompt() {
 
 /** Asks for the PIN again after the server has refused one that was queued without signal. */
 export function PinCorrection() {
-  return useSessionState((state) => state.isPinRefused) ? <RefusedPinPrompt /> : null;
+  return useIsPinRefused() ? <RefusedPinPrompt /> : null;
 }

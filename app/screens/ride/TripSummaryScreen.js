@@ -7,7 +7,12 @@ import { Column, Row } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { StageButton } from '../../components/StageButton.js';
 import { Text } from '../../components/Text.js';
-import { useCity, useSession, useSessionState } from '../../context/SessionContext.js';
+import {
+  useCity,
+  useIsPinRefused,
+  useSession,
+  useSessionState,
+} from '../../context/SessionContext.js';
 import { formatClockTime } from '../../format/dates.js';
 import { getTripEndTime } from '../../format/trips.js';
 import { CancellationCard } from './CancellationCard.js';
@@ -18,7 +23,7 @@ import { ProblemReport } from './ProblemReport.js';
 
 function SummaryActions({ trip }) {
   const { dismissTrip } = useSession().tripActions;
-  const isPinRefused = useSessionState((state) => state.isPinRefused);
+  const isPinRefused = useIsPinRefused();
   const needsCash = needsCashConfirmation(trip);
   return (
     <>

@@ -1,8 +1,8 @@
 import { toMinorUnits } from '@flagfall/rules/money.js';
 import { getPayoutRefusal, maskAccountRef } from '@flagfall/rules/payouts.js';
 import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from '@flagfall/rules/time.js';
-import { toLocalDate } from '@flagfall/server/cities/calendar.js';
-import { getPeriod } from '@flagfall/server/earnings/periods.js';
+import { toLocalDate } from '@flagfall/server/features/cities/calendar.js';
+import { getPeriod } from '@flagfall/server/features/earnings/periods.js';
 import { addPayout, FAKE_CITY, findPendingPayout, sumAmounts } from '../drivers.js';
 import { getPage } from './pagination.js';
 import { requirePassword } from './signInHandlers.js';

@@ -6,7 +6,7 @@ import {
   createVehicleSchema,
 } from '@flagfall/rules/schemas/accounts.js';
 import { isTripActive, needsCashConfirmation } from '@flagfall/rules/stages.js';
-import { prepareDocumentFile } from '@flagfall/server/documents/files.js';
+import { prepareDocumentFile } from '@flagfall/server/features/documents/files.js';
 import {
   addDocument,
   createDriver,

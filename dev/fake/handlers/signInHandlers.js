@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getContactChannel, normalizeEmail, normalizePhone } from '@flagfall/rules/contacts.js';
 import { createFieldRefusal, Refusal } from '@flagfall/rules/refusals.js';
 import { CODE_LENGTH } from '@flagfall/rules/schemas/accounts.js';
-import { generateDigits } from '@flagfall/server/accounts/codes.js';
+import { generateDigits } from '@flagfall/server/infrastructure/randomDigits.js';
 import { FAKE_CITY } from '../drivers.js';
 import { endShift } from '../trips.js';
 

@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { getDropOff, getPickup, toCoordinate } from '@flagfall/rules/geo.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
-import { TRIP_ACTION_SCHEMAS } from '@flagfall/rules/schemas/trips.js';
-import {
-  applyTripAction,
-  findRefusalCode,
-  MAX_PIN_ATTEMPTS,
-  PIN_LOCK_MS,
-} from '@flagfall/rules/stages.js';
+import { MAX_PIN_ATTEMPTS, PIN_LOCK_MS } from '@flagfall/rules/stages.js';
 import { addMs } from '@flagfall/rules/time.js';
-import { toLocalDate } from '@flagfall/server/cities/calendar.js';
+import { applyTripAction, findRefusalCode, TRIP_ACTIONS } from '@flagfall/rules/tripActions.js';
+import { toLocalDate } from '@flagfall/server/features/cities/calendar.js';
 import { FAKE_CITY, requireRecord } from '../drivers.js';
 import { findRoute, updateTrip } from '../trips.js';
 import { getPage } from './pagination.js';
@@ -55,7 +50,7 @@ function listEndedTrips(driver) {
 
 export const TRIP_HANDLERS = {
   ...Object.fromEntries(
-    Object.keys(TRIP_ACTION_SCHEMAS).map((type) => [
+    Object.keys(TRIP_ACTIONS).map((type) => [
       `POST /trips/:id/${type}`,
       (context, input) => performAction(context, input, type),
     ]),

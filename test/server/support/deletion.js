@@ -1,5 +1,5 @@
 import { after } from 'node:test';
-import { anonymizeDeletedDrivers } from '@flagfall/server/privacy/deletion.js';
+import { anonymizeDeletedDrivers } from '@flagfall/server/features/privacy/deletion.js';
 import sql from 'sql-template-tag';
 import { startWebhookReceiver } from '../../operation/support/httpServers.js';
 import { startSharedTestServer } from '../../support/testServer.js';

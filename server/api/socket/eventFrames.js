@@ -1,0 +1,37 @@
+import { findMessage } from '../../features/chat/queries.js';
+import { messageSchema } from '../../features/chat/schemas.js';
+import { getPendingOffer } from '../../features/matching/pendingOffers.js';
+import { offerSchema } from '../../features/matching/schemas.js';
+import { findNotification } from '../../features/notifications/queries.js';
+import { notificationSchema } from '../../features/notifications/schemas.js';
+import { findOffer } from '../../features/offers/queries.js';
+import { getDriverTrip } from '../../features/trips/driverTrips.js';
+import { tripSchema } from '../../features/trips/schemas.js';
+
+/** Loads the `data` of the frame for each event type. Null means that the event is obsolete. */
+export const EVENT_DATA_LOADERS = {
+  async 'offer.new'(context, { driverId }) {
+    const offer = await getPendingOffer(context, driverId);
+    return offer && offerSchema.parse(offer);
+  },
+
+  async 'offer.expired'({ db }, { driverId, id }) {
+    const { tripId, response } = await findOffer(db, driverId, id);
+    return { id, offerId: id, tripId, reason: response };
+  },
+
+  async 'trip.updated'(context, { driverId, id }) {
+    return tripSchema.parse(await getDriverTrip(context, driverId, id));
+  },
+
+  async 'message.new'({ db }, { id: { tripId, messageId } }) {
+    return messageSchema.parse(await findMessage(db, tripId, messageId));
+  },
+
+  async 'notification.new'({ db }, { id }) {
+    return notificationSchema.parse(await findNotification(db, id));
+  },
+
+  /** Tells the app to fetch `GET /me` again. */
+  'state.changed': async () => ({}),
+};

@@ -1,0 +1,16 @@
+import { dispatchTripResponseSchema } from '../trips/schemas.js';
+import { bookTrip } from './bookings.js';
+import { bookingSchema } from './schemas.js';
+
+export const bookingRoutes = [
+  {
+    method: 'post',
+    path: '/dispatch/trips',
+    summary: 'Book a ride; a repeated `reference` returns the same trip',
+    access: 'dispatch',
+    body: bookingSchema,
+    status: 201,
+    response: dispatchTripResponseSchema,
+    handle: async (context, { body }) => ({ trip: await bookTrip(context, body) }),
+  },
+];

@@ -1,0 +1,66 @@
+import { formatMoney } from '@flagfall/rules/money.js';
+import { MAX_FIX_AGE_MS } from '@flagfall/rules/pings.js';
+import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
+import { addMs, MINUTE_MS, SECOND_MS } from '@flagfall/rules/time.js';
+import { min } from 'date-fns/min';
+import { publishEvent } from '../../infrastructure/events/events.js';
+import { runInBatches } from '../../infrastructure/tasks/batches.js';
+import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
+import { findCity } from '../cities/queries.js';
+import { notifyDriver } from '../notifications/notifications.js';
+import { insertOffer, listPendingTripOffers } from '../offers/queries.js';
+import { cancelTrip } from '../trips/transitions.js';
+import {
+  lockTripsDueForMatching,
+  updateNextMatchTime,
+  lockNearestAvailableDriver,
+} from './queries.js';
+
+// The search widens in steps, so that a dense city center sorts only the closest drivers.
+const SEARCH_RADII_M = [250, 750, 2500, 7000];
+const MAX_PENDING_OFFERS = 3;
+export const NEXT_DRIVER_DELAY_MS = 5 * SECOND_MS;
+const SEARCH_RETRY_DELAY_MS = SECOND_MS;
+const MATCHING_TIMEOUT_MS = 3 * MINUTE_MS;
+
+async function offerToNearestDriver(tx, trip) {
+  const { db, now } = tx;
+  const search = { radiiM: SEARCH_RADII_M, oldestFixTime: addMs(now, -MAX_FIX_AGE_MS), now };
+  const driver = await lockNearestAvailableDriver(db, trip, search);
+  if (!driver) return false;
+
+  const expiresAt = addMs(now, OFFER_DURATION_MS);
+  const offer = await insertOffer(db, { tripId: trip.id, driver, sentAt: now, expiresAt });
+  await publishEvent(tx, driver.id, 'offer.new', offer.id);
+  await notifyDriver(tx, driver.id, {
+    kind: 'offer',
+    refId: offer.id,
+    read: true,
+    title: 'Ride offer',
+    body: `${formatMoney(trip.estFare, await findCity(db, trip.city))} · ${trip.pickupAddress}`,
+  });
+  return true;
+}
+
+/** Offers a locked, requested trip to one more driver, and schedules the next attempt. */
+export async function matchTrip(tx, trip) {
+  if (tx.now >= addMs(trip.requestedAt, MATCHING_TIMEOUT_MS)) {
+    await cancelTrip(tx, trip, { cancelledBy: 'dispatch', reason: 'no_driver' });
+    await queueWebhook(tx, 'trip.unmatched', { tripId: trip.id, reference: trip.reference });
+    return;
+  }
+  const pendingOffers = await listPendingTripOffers(tx.db, trip.id);
+  const isOffered =
+    pendingOffers.length < MAX_PENDING_OFFERS && (await offerToNearestDriver(tx, trip));
+  const nextMatchAt = addMs(tx.now, isOffered ? NEXT_DRIVER_DELAY_MS : SEARCH_RETRY_DELAY_MS);
+  if (nextMatchAt.toISOString() !== trip.nextMatchAt) {
+    await updateNextMatchTime(tx.db, trip.id, nextMatchAt);
+  }
+}
+
+export function matchDueTrips(context) {
+  // The run must end when retries fall due faster than they are processed, or the clock is set back.
+  const startTime = context.clock.now();
+  const lockBatch = (tx) => lockTripsDueForMatching(tx.db, min([startTime, tx.now]));
+  return runInBatches(context, lockBatch, matchTrip);
+}

@@ -1,0 +1,53 @@
+import { createRuler } from '@flagfall/rules/geo.js';
+import sql from 'sql-template-tag';
+import { hasValidDocuments } from '../documents/validity.js';
+
+/** Selects the fresh positions within `radiusM` of the pickup, nearest first. */
+function selectNearbyPositions({ pickupLat, pickupLng }, radiusM, oldestFixTime) {
+  const [lngPerM, latPerM] = createRuler(pickupLat).offset([0, 0], 1, 1);
+  const pickup = sql`point(${pickupLng}, ${pickupLat})`;
+  const cornerOffset = sql`point(${radiusM} * ${lngPerM}, ${radiusM} * ${latPerM})`;
+  const offsetM = sql`point((lng - ${pickupLng}) / ${lngPerM}, (lat - ${pickupLat}) / ${latPerM})`;
+  const distanceM = sql`(${offsetM} <-> point(0, 0))`;
+  return sql`
+    select driver_id, lat, lng, ${distanceM} as distance_m from driver_positions
+    where not is_on_trip and cell && box(${pickup} - ${cornerOffset}, ${pickup} + ${cornerOffset})
+      and ${distanceM} <= ${radiusM} and recorded_at > ${oldestFixTime}
+    order by distance_m`;
+}
+
+/**
+ * Locks the nearest driver who can take `trip`, trying each of the ascending `radiiM` in turn.
+ * SKIP LOCKED sends a concurrent booking to the next nearest driver, and a driver who has just been
+ * claimed fails the recheck of the locked row. The lateral joins stop at the first match, whatever
+ * the planner's statistics, so only that driver is locked.
+ */
+export function lockNearestAvailableDriver(db, trip, { radiiM, oldestFixTime, now }) {
+  const lockDriverIfAvailable = sql`
+    select id from drivers
+    where id = nearby.driver_id
+      and city = ${trip.city} and online_state = 'online' and not has_pending_offer
+      and id <> all (array(select driver_id from ride_offers where trip_id = ${trip.id}))
+      and ${hasValidDocuments(now)}
+    for no key update skip locked`;
+  return db.queryRow(sql`
+    select nearest.*
+    from unnest(${radiiM}::float8[]) with ordinality as search (radius_m, attempt), lateral (
+      select id, lat, lng
+      from (${selectNearbyPositions(trip, sql`radius_m`, oldestFixTime)}) as nearby,
+        lateral (${lockDriverIfAvailable}) as available
+      order by distance_m limit 1
+    ) as nearest
+    order by attempt limit 1`);
+}
+
+// One trip per transaction, so that an offer is published as soon as it is made.
+export function lockTripsDueForMatching(db, cutoff) {
+  return db.queryRows(sql`
+    select * from trips where status = 'requested' and next_match_at <= ${cutoff}
+    order by next_match_at limit 1 for no key update skip locked`);
+}
+
+export function updateNextMatchTime(db, tripId, nextMatchAt) {
+  return db.execute(sql`update trips set next_match_at = ${nextMatchAt} where id = ${tripId}`);
+}

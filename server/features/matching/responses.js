@@ -1,0 +1,39 @@
+import { Refusal } from '@flagfall/rules/refusals.js';
+import { isTripActive } from '@flagfall/rules/stages.js';
+import { publishEvent } from '../../infrastructure/events/events.js';
+import { updateOnlineState } from '../drivers/queries.js';
+import { closeDriverOffer, isOfferOverdue } from '../offers/closing.js';
+import { findOffer } from '../offers/queries.js';
+import { lockTrip } from '../trips/queries.js';
+import { saveTransition } from '../trips/transitions.js';
+import { matchTrip } from './matching.js';
+
+async function lockOfferedTrip(tx, driverId, offerId) {
+  const offer = await findOffer(tx.db, driverId, offerId);
+  if (!offer) throw new Refusal('ride_unavailable');
+  return { trip: await lockTrip(tx.db, offer.tripId), isOverdue: isOfferOverdue(offer, tx.now) };
+}
+
+export function acceptOffer(context, driverId, offerId) {
+  return context.runTransaction(async (tx) => {
+    const { trip, isOverdue } = await lockOfferedTrip(tx, driverId, offerId);
+    if (trip.driverId === driverId && isTripActive(trip)) {
+      // The phone repeats an accept when it did not receive the result.
+      await publishEvent(tx, driverId, 'trip.updated', trip.id);
+      return;
+    }
+    if (isOverdue || !(await closeDriverOffer(tx, driverId, 'accepted', { offerId }))) {
+      throw new Refusal('ride_unavailable');
+    }
+    await updateOnlineState(tx.db, driverId, 'on_trip');
+    await saveTransition(tx, trip, { ...trip, status: 'assigned', driverId, acceptedAt: tx.now });
+  });
+}
+
+export function declineOffer(context, driverId, offerId) {
+  return context.runTransaction(async (tx) => {
+    const { trip, isOverdue } = await lockOfferedTrip(tx, driverId, offerId);
+    const response = isOverdue ? 'expired' : 'declined';
+    if (await closeDriverOffer(tx, driverId, response, { offerId })) await matchTrip(tx, trip);
+  });
+}

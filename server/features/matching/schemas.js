@@ -1,0 +1,16 @@
+import { offerRecordSchema } from '../offers/schemas.js';
+import { routeSchema, tripSchema } from '../trips/schemas.js';
+
+export const offerSchema = tripSchema
+  .pick({
+    pickupAddress: true,
+    pickupLat: true,
+    pickupLng: true,
+    dropAddress: true,
+    dropLat: true,
+    dropLng: true,
+    route: true,
+    estFare: true,
+    paymentMethod: true,
+  })
+  .extend({ ...offerRecordSchema.shape, pickupRoute: routeSchema });

@@ -1,0 +1,44 @@
+import sql from 'sql-template-tag';
+import { filterIfDefined, queryPage } from '../../infrastructure/database/pagination.js';
+
+const MAX_UNREAD_COUNT = 100;
+
+/** Returns the row, with the driver's `pushToken` if alerts of its kind are on. */
+export function insertNotification(db, notification) {
+  const { driverId, kind, topic, title, body, refId, read, createdAt } = notification;
+  return db.queryRow(sql`
+    insert into notifications (driver_id, kind, topic, title, body, ref_id, read, created_at)
+    values (${driverId}, ${kind}, ${topic}, ${title}, ${body}, ${refId}, ${read}, ${createdAt})
+    returning *, (
+      select push_token from drivers
+      where drivers.id = driver_id and (alert_settings -> kind)::boolean
+    ) as push_token`);
+}
+
+export function findNotification(db, notificationId) {
+  return db.queryRow(sql`select * from notifications where id = ${notificationId}`);
+}
+
+export function listNotifications(db, driverId, page) {
+  const statement = sql`select * from notifications where driver_id = ${driverId}`;
+  return queryPage(db, statement, {
+    ...page,
+    listName: 'notifications',
+    timeColumn: sql`created_at`,
+  });
+}
+
+export async function countUnreadNotifications(db, driverId) {
+  const { count } = await db.queryRow(sql`
+    select count(*) from (
+      select from notifications where driver_id = ${driverId} and not read limit ${MAX_UNREAD_COUNT}
+    ) as unread`);
+  return count;
+}
+
+/** Marks the notifications in `ids` as read, or all of them if `ids` is undefined. */
+export async function markNotificationsRead(db, driverId, ids) {
+  await db.execute(sql`
+    update notifications set read = true
+    where driver_id = ${driverId} and not read ${filterIfDefined(ids, sql`id = any(${ids})`)}`);
+}

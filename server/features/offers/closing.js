@@ -1,0 +1,44 @@
+import { publishEvent } from '../../infrastructure/events/events.js';
+import { runInBatches } from '../../infrastructure/tasks/batches.js';
+import { lockDriver } from '../drivers/queries.js';
+import {
+  markDueForMatching,
+  listPendingTripOffers,
+  lockOverdueOffers,
+  updatePendingOffer,
+} from './queries.js';
+
+export function isOfferOverdue(offer, now) {
+  return now >= new Date(offer.expiresAt);
+}
+
+/** Closes the driver's pending offer and returns it, or returns null if none passes `filters`. */
+export async function closeDriverOffer(tx, driverId, response, filters = {}) {
+  await lockDriver(tx.db, driverId);
+  const offer = await updatePendingOffer(tx.db, driverId, response, filters);
+  if (offer && (response === 'expired' || response === 'withdrawn')) {
+    await publishEvent(tx, driverId, 'offer.expired', offer.id);
+  }
+  return offer;
+}
+
+/** Leaving with an offer open counts as a decline, and the trip goes to the next driver. */
+export async function declineOfferOnLeaving(tx, driverId, filters) {
+  const offer = await closeDriverOffer(tx, driverId, 'declined', filters);
+  if (offer) await markDueForMatching(tx.db, offer.tripId, tx.now);
+}
+
+export async function withdrawTripOffers(tx, tripId) {
+  for (const offer of await listPendingTripOffers(tx.db, tripId)) {
+    const response = isOfferOverdue(offer, tx.now) ? 'expired' : 'withdrawn';
+    await closeDriverOffer(tx, offer.driverId, response, { offerId: offer.id });
+  }
+}
+
+export function expireOffers(context) {
+  return runInBatches(
+    context,
+    (tx) => lockOverdueOffers(tx.db, tx.now),
+    (tx, offer) => closeDriverOffer(tx, offer.driverId, 'expired', { offerId: offer.id }),
+  );
+}

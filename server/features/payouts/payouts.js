@@ -1,0 +1,84 @@
+import { formatMoney } from '@flagfall/rules/money.js';
+import { getPayoutRefusal } from '@flagfall/rules/payouts.js';
+import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
+import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
+import { findCity } from '../cities/queries.js';
+import { lockDriver } from '../drivers/queries.js';
+import { insertEntries } from '../ledger/queries.js';
+import { notifyDriver } from '../notifications/notifications.js';
+import {
+  findPayout,
+  findPayoutByActionId,
+  findPayoutMethod,
+  findPendingPayout,
+  insertPayout,
+  updatePayoutState,
+} from './queries.js';
+
+const STATE_NOTIFICATIONS = {
+  processing: (amount, account) => ({
+    title: 'Payout on its way',
+    body: `${amount} is being sent to ${account}.`,
+  }),
+  paid: (amount, account) => ({ title: 'Payout sent', body: `${amount} went to ${account}.` }),
+  failed: (amount, account) => ({
+    title: 'Payout failed',
+    body: `${amount} is back in your balance. Check ${account} and try again.`,
+  }),
+};
+
+function bookPayoutEntry(tx, driverId, payoutId, amount) {
+  return insertEntries(tx.db, { driverId, payoutId, createdAt: tx.now }, [
+    { type: 'payout', amount },
+  ]);
+}
+
+/** Pays out the whole balance, once per `actionId`. */
+export function requestPayout(context, driverId, actionId) {
+  return context.runTransaction(async (tx) => {
+    const { db, now } = tx;
+    const { balance, city } = await lockDriver(db, driverId);
+    const repeatedPayout = await findPayoutByActionId(db, driverId, actionId);
+    if (repeatedPayout) return repeatedPayout;
+
+    const payoutMethod = await findPayoutMethod(db, driverId);
+    const pendingPayout = await findPendingPayout(db, driverId);
+    const refusal = getPayoutRefusal(
+      { balance, payoutMethod, pendingPayout },
+      await findCity(db, city),
+    );
+    if (refusal) throw refusal;
+
+    const payoutId = await insertPayout(db, {
+      driverId,
+      actionId,
+      amount: balance,
+      requestedAt: now,
+    });
+    await bookPayoutEntry(tx, driverId, payoutId, -balance);
+    await queueWebhook(tx, 'payout.requested', { payoutId, driverId, amount: balance });
+    return findPayout(db, payoutId);
+  });
+}
+
+async function notifyOfState(tx, driver, payout, state) {
+  const amount = formatMoney(payout.amount, await findCity(tx.db, driver.city));
+  const content = STATE_NOTIFICATIONS[state](amount, `${payout.kind} ${payout.accountRef}`);
+  await notifyDriver(tx, driver.id, { ...content, kind: 'payout', refId: payout.id });
+}
+
+export function advancePayout(context, payoutId, { state, providerRef }) {
+  return context.runTransaction(async (tx) => {
+    const { driverId } = requireFound(await findPayout(tx.db, payoutId));
+    const driver = await lockDriver(tx.db, driverId);
+    // Read again under the lock, so that concurrent reports of a failure refund once.
+    const payout = await findPayout(tx.db, payoutId);
+    if (payout.state !== state) {
+      if (payout.state === 'paid' || payout.state === 'failed') throw new Refusal('payout_settled');
+      if (state === 'failed') await bookPayoutEntry(tx, driverId, payoutId, payout.amount);
+      await notifyOfState(tx, driver, payout, state);
+    }
+    await updatePayoutState(tx.db, payoutId, { state, providerRef });
+    return findPayout(tx.db, payoutId);
+  });
+}

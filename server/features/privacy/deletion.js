@@ -1,0 +1,31 @@
+import { addMs, DAY_MS } from '@flagfall/rules/time.js';
+import { runInBatches } from '../../infrastructure/tasks/batches.js';
+import {
+  deletePersonalWebhooks,
+  queueWebhook,
+} from '../../infrastructure/webhooks/webhookQueue.js';
+import { endSession } from '../sessions/sessions.js';
+import { closeShift } from '../shifts/shifts.js';
+import { erasePersonalData, lockDriversToAnonymize, markDeletionRequested } from './queries.js';
+
+const BALANCE_GRACE_PERIOD_MS = 30 * DAY_MS;
+
+export function requestDeletion(context, driverId) {
+  return context.runTransaction(async (tx) => {
+    await closeShift(tx, driverId);
+    await endSession(tx, driverId);
+    const driver = await markDeletionRequested(tx.db, driverId, tx.now);
+    await queueWebhook(tx, 'driver.deletion_requested', { driverId, balance: driver.balance });
+    return driver;
+  });
+}
+
+export function anonymizeDeletedDrivers(context) {
+  const lockBatch = (tx) => lockDriversToAnonymize(tx.db, addMs(tx.now, -BALANCE_GRACE_PERIOD_MS));
+  return runInBatches(context, lockBatch, async (tx, driver) => {
+    await deletePersonalWebhooks(tx.db, driver.id);
+    await erasePersonalData(tx.db, driver.id, tx.now);
+    // pg-boss requeues a failed job as a new row, which a concurrent delete does not see.
+    await deletePersonalWebhooks(tx.db, driver.id);
+  });
+}

@@ -1,0 +1,71 @@
+import { DOCUMENT_TYPES } from '@flagfall/rules/documents.js';
+import { preferencesSchema } from '@flagfall/rules/schemas/accounts.js';
+import { cityIdSchema } from '@flagfall/rules/schemas/fields.js';
+import * as z from 'zod';
+import { updatePreferences } from '../drivers/queries.js';
+import { driverResponseSchema, sessionResponseSchema } from '../drivers/schemas.js';
+import { changePersonalDetails, changeVehicle } from './profile.js';
+import { registerDriver } from './registration.js';
+import { snapshotSchema } from './schemas.js';
+import { getSnapshot } from './snapshot.js';
+
+// The full schemas of these bodies depend on the city, so their handlers validate them.
+const cityDependentBodySchema = z.looseObject({});
+
+export const driverRoutes = [
+  {
+    method: 'get',
+    path: '/me',
+    summary: 'Get the driver’s current state',
+    access: 'account',
+    response: snapshotSchema,
+    handle: (context, { driver }) => getSnapshot(context, driver),
+  },
+  {
+    method: 'post',
+    path: '/drivers',
+    summary: 'Register, with the vehicle and three documents',
+    access: 'public',
+    addressLimit: 'addressRegistration',
+    multipart: { jsonField: 'profile', fileFields: DOCUMENT_TYPES },
+    body: cityDependentBodySchema.extend({ city: cityIdSchema }),
+    status: 201,
+    response: sessionResponseSchema,
+    handle: (context, { body, files }) => registerDriver(context, body, files),
+  },
+  {
+    method: 'patch',
+    path: '/me',
+    summary: 'Change the daily goal, the alert settings or the push token',
+    access: 'account',
+    body: preferencesSchema,
+    response: driverResponseSchema,
+    handle: async ({ db }, { driver, body }) => ({
+      driver: await updatePreferences(db, driver.id, body),
+    }),
+  },
+  {
+    method: 'put',
+    path: '/me/details',
+    summary: 'Change the name, phone or email; the last two take the password',
+    access: 'driver',
+    body: cityDependentBodySchema,
+    response: driverResponseSchema,
+    handle: async (context, { driver, body }) => ({
+      driver: await changePersonalDetails(context, driver, body),
+    }),
+  },
+  {
+    method: 'put',
+    path: '/me/vehicle',
+    summary: 'Replace the vehicle and its registration, and return to review',
+    access: 'driver',
+    driverLimit: 'upload',
+    multipart: { jsonField: 'vehicle', fileFields: ['registration'] },
+    body: cityDependentBodySchema,
+    response: driverResponseSchema,
+    handle: async (context, { driver, body, files }) => ({
+      driver: await changeVehicle(context, driver, body, files.registration),
+    }),
+  },
+];

@@ -1,0 +1,25 @@
+import sql from 'sql-template-tag';
+
+export function findDriverByTokenHash(db, tokenHash) {
+  return db.queryRow(sql`
+    select drivers.*, sessions.id as session_id
+    from sessions join drivers on drivers.id = sessions.driver_id
+    where token_hash = ${tokenHash}`);
+}
+
+export function insertSession(db, { driverId, tokenHash, createdAt }) {
+  return db.execute(sql`
+    insert into sessions (driver_id, token_hash, created_at)
+    values (${driverId}, ${tokenHash}, ${createdAt})`);
+}
+
+export function deleteSession(db, driverId) {
+  return db.queryRow(sql`
+    with cleared as (update drivers set push_token = null where id = ${driverId})
+    delete from sessions where driver_id = ${driverId} returning id`);
+}
+
+export async function listSessionIds(db, driverIds) {
+  const rows = await db.queryRows(sql`select id from sessions where driver_id = any(${driverIds})`);
+  return rows.map((row) => row.id);
+}

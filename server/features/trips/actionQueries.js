@@ -1,0 +1,28 @@
+import { listActionTypes } from '@flagfall/rules/tripActions.js';
+import sql from 'sql-template-tag';
+
+/** Returns the driver's own, successful completion of a trip. */
+export function findAcceptedMeterStop(db, tripId) {
+  return db.queryRow(sql`
+    select * from trip_actions
+    where trip_id = ${tripId} and type = any(${listActionTypes('stopsMeter')}) and refusal is null`);
+}
+
+export function findTripAction(db, tripId, actionId) {
+  return db.queryRow(
+    sql`select * from trip_actions where trip_id = ${tripId} and id = ${actionId}`,
+  );
+}
+
+export function findLatestMeterStart(db, tripId) {
+  return db.queryRow(sql`
+    select * from trip_actions
+    where trip_id = ${tripId} and type = any(${listActionTypes('startsMeter')})
+    order by performed_at desc limit 1`);
+}
+
+export function insertTripAction(db, tripId, { actionId, type, at }, refusal) {
+  return db.execute(sql`
+    insert into trip_actions (trip_id, id, type, performed_at, refusal)
+    values (${tripId}, ${actionId}, ${type}, ${at}, ${refusal?.toJSON()})`);
+}

@@ -1,0 +1,69 @@
+import { Refusal } from '@flagfall/rules/refusals.js';
+import { clampToPreviousStage } from '@flagfall/rules/stages.js';
+import { addMs, SECOND_MS } from '@flagfall/rules/time.js';
+import { applyTripAction, describeAction, findRefusalCode } from '@flagfall/rules/tripActions.js';
+import { min } from 'date-fns/min';
+import { flagTrip } from '../flags/flags.js';
+import { findLatestMeterStart, findTripAction, insertTripAction } from './actionQueries.js';
+import { requireOwnTrip, toDriverTrip } from './driverTrips.js';
+import { settleLateAction } from './lateActions.js';
+import { applyMeteredAction, meterUnstartedTrip } from './metering.js';
+import { checkPin } from './pin.js';
+import { lockTrip } from './queries.js';
+import { saveTransition } from './transitions.js';
+
+// An outcome is {trip} or {refusal}. A returned refusal commits its side effects, such as a counted
+// PIN attempt, and is replayed for the same action id. A thrown refusal changes nothing.
+
+const MAX_CLOCK_SKEW_MS = 5 * SECOND_MS;
+
+async function checkPreconditions(tx, trip, action) {
+  const refusalCode = findRefusalCode(trip, action);
+  if (refusalCode) throw new Refusal(refusalCode);
+  if (describeAction(action).requiresRefusedPin && !(await findLatestMeterStart(tx.db, trip.id))) {
+    throw new Refusal('wrong_stage');
+  }
+}
+
+function getChangedTrip({ db }, trip, action) {
+  if (!describeAction(action).stopsMeter) return applyTripAction(trip, action);
+  if (trip.startedAt) return applyMeteredAction(db, trip, action);
+  return meterUnstartedTrip(db, applyTripAction(trip, action), action.at);
+}
+
+async function executeAction(tx, trip, action) {
+  const { startsMeter, flagReason } = describeAction(action);
+  const lateOutcome = await settleLateAction(tx, trip, action);
+  if (lateOutcome) return lateOutcome;
+  await checkPreconditions(tx, trip, action);
+  const refusal = startsMeter ? await checkPin(tx, trip, action.pin) : null;
+  if (refusal) return { refusal };
+
+  if (flagReason) await flagTrip(tx, trip, flagReason, action.note);
+  const changedTrip = await getChangedTrip(tx, trip, action);
+  return { trip: await saveTransition(tx, trip, changedTrip, { isDriverAction: true }) };
+}
+
+function replayOutcome(trip, previousAction, action) {
+  if (previousAction.type !== action.type) throw new Refusal('reference_reused');
+  if (!previousAction.refusal) return { trip };
+  const { code, ...details } = previousAction.refusal;
+  return { refusal: new Refusal(code, details) };
+}
+
+/** Performs {type, actionId, at, ...} once per `actionId`, as of the time of the tap. */
+export async function performTripAction(context, driverId, tripId, input) {
+  const outcome = await context.runTransaction(async (tx) => {
+    const trip = requireOwnTrip(await lockTrip(tx.db, tripId), driverId);
+    const previousAction = await findTripAction(tx.db, tripId, input.actionId);
+    if (previousAction) return replayOutcome(trip, previousAction, input);
+
+    const at = clampToPreviousStage(trip, min([input.at, addMs(tx.now, MAX_CLOCK_SKEW_MS)]));
+    const action = { ...input, at };
+    const newOutcome = await executeAction(tx, trip, action);
+    await insertTripAction(tx.db, tripId, action, newOutcome.refusal);
+    return newOutcome;
+  });
+  if (outcome.refusal) throw outcome.refusal;
+  return toDriverTrip(outcome.trip);
+}

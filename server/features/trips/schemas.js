@@ -1,0 +1,78 @@
+import { timestampSchema } from '@flagfall/rules/schemas/fields.js';
+import * as z from 'zod';
+import { ratesSchema } from '../cities/schemas.js';
+
+const coordinatesSchema = z.array(z.array(z.number())).describe('[lng, lat] pairs');
+const optionalTimestampSchema = timestampSchema.nullable();
+
+export const paymentMethodSchema = z.enum(['cash', 'online']);
+export const paymentStateSchema = z.enum(['pending', 'paid', 'cash_collected']);
+export const tripStatusSchema = z.enum([
+  'requested',
+  'assigned',
+  'arrived',
+  'in_progress',
+  'completed',
+  'cancelled',
+]);
+
+export const routeSchema = z.object({
+  coordinates: coordinatesSchema,
+  distanceKm: z.number(),
+  durationMin: z.int(),
+  isApproximate: z.boolean(),
+});
+
+// Names, addresses, coordinates and routes are null once the driver has been anonymised.
+export const tripSummarySchema = z.object({
+  id: z.guid(),
+  driverId: z.guid().nullable(),
+  status: tripStatusSchema,
+  passengerName: z.string().nullable(),
+  pickupAddress: z.string().nullable(),
+  dropAddress: z.string().nullable(),
+  estFare: z.int(),
+  finalFare: z.int().nullable(),
+  distanceKm: z.number().nullable(),
+  durationMin: z.int().nullable(),
+  paymentMethod: paymentMethodSchema,
+  paymentState: paymentStateSchema,
+  isReportedUnpaid: z.boolean(),
+  cancelledBy: z.enum(['driver', 'passenger', 'dispatch']).nullable(),
+  cancelReason: z.string().nullable(),
+  ratingByPassenger: z.int().nullable(),
+  requestedAt: timestampSchema,
+  acceptedAt: optionalTimestampSchema,
+  arrivedAt: optionalTimestampSchema,
+  startedAt: optionalTimestampSchema,
+  completedAt: optionalTimestampSchema,
+  cancelledAt: optionalTimestampSchema,
+});
+
+/** A trip as the phone receives it. It must never declare the PIN. */
+export const tripSchema = tripSummarySchema.extend({
+  version: z.int(),
+  passengerPhone: z.string().nullable(),
+  pickupLat: z.number().nullable(),
+  pickupLng: z.number().nullable(),
+  dropLat: z.number().nullable(),
+  dropLng: z.number().nullable(),
+  route: routeSchema.nullable(),
+  track: coordinatesSchema.nullable(),
+  rates: ratesSchema,
+  currencyDecimals: z.int(),
+  meteredFare: z
+    .int()
+    .nullable()
+    .describe(
+      'The unbilled fare of a trip driven on after it was cancelled, or completed by dispatch',
+    ),
+  isEstimated: z.boolean(),
+  wrongPinCount: z.int(),
+  pinLockedUntil: optionalTimestampSchema,
+});
+
+const dispatchOnlyFields = { reference: z.string(), city: z.string(), pin: z.string() };
+export const dispatchTripSchema = tripSchema.extend(dispatchOnlyFields);
+export const dispatchTripSummarySchema = tripSummarySchema.extend(dispatchOnlyFields);
+export const dispatchTripResponseSchema = z.object({ trip: dispatchTripSchema });

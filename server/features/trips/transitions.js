@@ -1,0 +1,58 @@
+import { isTripActive } from '@flagfall/rules/stages.js';
+import { publishEvent } from '../../infrastructure/events/events.js';
+import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
+import { flagTrip } from '../flags/flags.js';
+import { postTripEntries } from '../ledger/ledger.js';
+import { notifyDriver } from '../notifications/notifications.js';
+import { withdrawTripOffers } from '../offers/closing.js';
+import { releaseDriver } from '../shifts/shifts.js';
+import { updateTrip } from './queries.js';
+
+async function applyStatusEffects(tx, previousTrip, trip, options) {
+  if (previousTrip.status === 'requested') await withdrawTripOffers(tx, trip.id);
+  if (isTripActive(previousTrip) && !isTripActive(trip)) {
+    await releaseDriver(tx, trip, options);
+  }
+  if (trip.status === 'completed') {
+    await postTripEntries(tx, trip);
+    if (trip.isEstimated) await flagTrip(tx, trip, 'estimated_fare');
+  }
+  const { id: tripId, reference, status, driverId, finalFare, cancelledBy } = trip;
+  await queueWebhook(tx, 'trip.updated', {
+    tripId,
+    reference,
+    status,
+    driverId,
+    finalFare,
+    cancelledBy,
+  });
+}
+
+/**
+ * Stores a change to a locked trip. Every change goes through here, with all of its effects.
+ * `options.isDriverAction` says that the phone made the change, and so has sent its pings.
+ */
+export async function saveTransition(tx, previousTrip, changedTrip, options = {}) {
+  const trip = await updateTrip(tx.db, previousTrip, changedTrip);
+  if (trip.driverId) await publishEvent(tx, trip.driverId, 'trip.updated', trip.id);
+  if (trip.status !== previousTrip.status) {
+    await applyStatusEffects(tx, previousTrip, trip, options);
+  }
+  return trip;
+}
+
+/** Cancels a locked trip for the passenger or for dispatch, and tells its driver. */
+export async function cancelTrip(tx, trip, { cancelledBy, reason }) {
+  const changes = { status: 'cancelled', cancelledAt: tx.now, cancelledBy, cancelReason: reason };
+  const cancelledTrip = await saveTransition(tx, trip, { ...trip, ...changes });
+  if (trip.driverId) {
+    await notifyDriver(tx, trip.driverId, {
+      kind: 'trip_update',
+      topic: 'cancellation',
+      refId: trip.id,
+      title: 'Trip cancelled',
+      body: `${cancelledBy === 'passenger' ? 'The passenger' : 'Dispatch'} cancelled before pickup.`,
+    });
+  }
+  return cancelledTrip;
+}
