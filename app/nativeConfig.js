@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { colors } from './constants/theme.js';
+import { APP_VERSION } from './constants/version.js';
 
 const LOCATION_PURPOSE =
   'Flagfall shows you on the map and, while you are online, shares your precise location with dispatch to send you nearby rides and measure fares.';
@@ -75,7 +76,7 @@ export function createNativeConfig({ name, slug, applicationId, appDirectory }) 
   return {
     name,
     slug,
-    version: '1.0.0',
+    version: APP_VERSION,
     orientation: 'portrait',
     userInterfaceStyle: 'dark',
     backgroundColor: colors.page,

@@ -1,3 +1,5 @@
+import { FIRST_APP_VERSION } from '@flagfall/server/infrastructure/appVersions.js';
+
 export const LOOPBACK_HOST = '127.0.0.1';
 export const DEV_DISPATCH_API_KEY = 'development-only-dispatch-api-key';
 
@@ -10,6 +12,7 @@ export function createDevSettings(overrides) {
     host: LOOPBACK_HOST,
     port: 0,
     trustedProxyCount: 0,
+    minAppVersion: FIRST_APP_VERSION,
     ...overrides,
   };
 }

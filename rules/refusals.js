@@ -23,6 +23,7 @@ const REFUSALS = {
   account_restricted: [403, 'Your account can’t use this right now.'],
 
   not_approved: [403, 'You can go online once your account is approved.'],
+  update_required: [403, 'Update Flagfall in your phone’s app store to go online.'],
   document_expired: [
     403,
     'One of your documents is no longer valid. Upload a new one to go online.',

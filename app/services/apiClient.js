@@ -1,5 +1,7 @@
+import { APP_VERSION_HEADER } from '@flagfall/rules/protocol.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import axios from 'axios';
+import { APP_VERSION } from '../constants/version.js';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 const STATUSES_WITH_BODY = [200, 201];
@@ -33,7 +35,11 @@ function readBody({ data, status, headers }) {
  * `getToken` and `onUnauthorized` are omitted for calls made before sign-in.
  */
 export function createApiClient({ apiUrl, getToken, onUnauthorized }) {
-  const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  const client = axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: { [APP_VERSION_HEADER]: APP_VERSION },
+  });
 
   client.interceptors.request.use(async (config) => {
     if (getToken) config.headers.Authorization = `Bearer ${await getToken()}`;

@@ -1,5 +1,6 @@
 import { createIntegerSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
+import { appVersionSchema } from './appVersions.js';
 
 export const DEFAULT_PORT = 4000;
 const HTTP_URL_SCHEMA = z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' });
@@ -27,6 +28,7 @@ const environmentSchema = z
       .string()
       .regex(WEBHOOK_SECRET_PATTERN, 'must be base64 of 24 bytes or more')
       .optional(),
+    MIN_APP_VERSION: appVersionSchema,
     LOG_LEVEL: z
       .string()
       .toLowerCase()
@@ -61,6 +63,7 @@ export function parseSettings(environment) {
     osrmUrl: data.OSRM_URL,
     webhookUrl: data.DISPATCH_WEBHOOK_URL,
     webhookSecret: data.DISPATCH_WEBHOOK_SECRET,
+    minAppVersion: data.MIN_APP_VERSION,
     logLevel: data.LOG_LEVEL,
   };
 }

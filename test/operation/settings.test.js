@@ -24,6 +24,7 @@ const BAD_SETTINGS = [
   ['OSRM_URL', 'router.example.com:5000', 'must be an http(s):// URL'],
   ['DISPATCH_WEBHOOK_SECRET', 'whsec_c2hvcnQ=', 'must be base64 of 24 bytes or more'],
   ['DISPATCH_WEBHOOK_SECRET', 'A'.repeat(33), 'must be base64 of 24 bytes or more'],
+  ['MIN_APP_VERSION', '1.1', 'must be a version, such as 1.1.0'],
   ['LOG_LEVEL', 'verbose', 'must be one of debug, info, warn, error'],
 ];
 

@@ -8,7 +8,7 @@ const parseJson = express.json({ limit: '256kb', type: () => true });
 
 function parseRequest(route, request) {
   const input = { files: request.files, ...request.caller };
-  for (const part of ['params', 'query', 'body']) {
+  for (const part of ['headers', 'params', 'query', 'body']) {
     if (route[part]) input[part] = parseInput(route[part], request[part] ?? {});
   }
   return input;
@@ -22,7 +22,8 @@ function sendFile(response, { fileName, contentType, content }) {
  * Returns the Express handlers of a route definition:
  * - `method`, `path`, `summary`, and `access`, a key of ACCESS_CHECKS;
  * - `addressLimit` and `driverLimit`, optional: attempt limits to consume per IP address or driver;
- * - `params`, `query` and `body`, optional zod schemas, and `multipart` for an upload;
+ * - `headers` (in lower case), `params`, `query` and `body`, optional zod schemas;
+ * - `multipart`, for an upload;
  * - `handle(context, input)`, whose result is sent with `status` (default 200);
  * - `response`, a zod schema that also strips undeclared properties, or `fileTypes` for a download.
  */

@@ -63,6 +63,7 @@ function getOperationId({ method, path }) {
 
 export function describeOperation(route) {
   const parameters = [
+    ...describeParameters(route.headers, 'header'),
     ...describeParameters(route.params, 'path'),
     ...describeParameters(route.query, 'query'),
   ];

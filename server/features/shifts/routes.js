@@ -1,19 +1,29 @@
+import { APP_VERSION_HEADER } from '@flagfall/rules/protocol.js';
+import { Refusal } from '@flagfall/rules/refusals.js';
 import { idSchema, timestampSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
+import { appVersionSchema, isVersionBelow } from '../../infrastructure/appVersions.js';
 import { shiftSchema } from './schemas.js';
 import { goOffline, goOnline, setLastRide } from './shifts.js';
 
+const VERSION_HEADER_KEY = APP_VERSION_HEADER.toLowerCase();
 const shiftResponseSchema = z.object({ shift: shiftSchema.nullable() });
 
 export const shiftRoutes = [
   {
     method: 'post',
     path: '/shifts',
-    summary: 'Go online',
+    summary: 'Go online, unless the app is older than MIN_APP_VERSION',
     access: 'driver',
     status: 201,
+    headers: z.object({ [VERSION_HEADER_KEY]: appVersionSchema }),
     response: shiftResponseSchema,
-    handle: async (context, { driver }) => ({ shift: await goOnline(context, driver.id) }),
+    async handle(context, { driver, headers }) {
+      if (isVersionBelow(headers[VERSION_HEADER_KEY], context.settings.minAppVersion)) {
+        throw new Refusal('update_required');
+      }
+      return { shift: await goOnline(context, driver.id) };
+    },
   },
   {
     method: 'post',
