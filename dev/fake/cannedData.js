@@ -1,136 +1,77 @@
 import { randomUUID } from 'node:crypto';
+import { ALERT_KINDS } from '@flagfall/rules/schemas/accounts.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoString } from '@flagfall/rules/time.js';
-import { applyTripAction } from '@flagfall/rules/tripActions.js';
 import seedrandom from 'seedrandom';
 import { LOGINS, START_POSITION } from '../seed/network.js';
 import { SAMPLE_DOCUMENTS } from '../seed/sampleDocuments.js';
 import { createBooking } from '../simulation/bookings.js';
-import { getPassengerReply } from '../simulation/passenger.js';
-import { addEntry, addNotification, addPayout, createDriver } from './drivers.js';
-import { addMessage, addTripEntries, createTrip, quoteBooking } from './trips.js';
+import { createTrip } from './trips.js';
 
-const HISTORY_MS = 42 * DAY_MS;
-const PAST_TRIP_INTERVAL_MS = 7 * HOUR_MS;
-const TRIPS_PER_PAYOUT = 24;
+const CONFIRMED = { isPhoneConfirmed: true, isEmailConfirmed: true };
+const DRIVER_STATES = {
+  experienced: { ...CONFIRMED, status: 'approved', rating: 4.8, dailyGoal: 60_000 },
+  newcomer: { ...CONFIRMED, status: 'approved' },
+  pending: { status: 'pending_review', state: 'submitted' },
+  rejected: { status: 'rejected', state: 'rejected', reason: 'The photos are blurred.' },
+  suspended: { ...CONFIRMED, status: 'suspended', reason: 'A passenger’s report is in review.' },
+};
 
 const random = seedrandom('flagfall');
-const QUOTES = ['online', 'cash', 'online', 'online', 'cash'].map((paymentMethod) =>
-  quoteBooking(
-    createBooking(START_POSITION, { paymentMethod, rideDistanceRangeM: [2500, 5000], random }),
-  ),
+const TRIP_TEMPLATES = ['online', 'cash', 'online'].map((paymentMethod) =>
+  createTrip(createBooking(START_POSITION, { paymentMethod, random })),
 );
-const DOCUMENT_FILES = Object.entries(SAMPLE_DOCUMENTS).map(([type, content]) => ({
-  type,
-  content,
-  thumbnail: content,
-  contentType: 'image/jpeg',
-}));
+const createRecord = (fields) => ({ ...fields, id: randomUUID() });
 
 /** `index` counts back from the newest trip. */
-function addPastTrip(driver, index) {
-  const bookedMs = Date.now() - HOUR_MS - index * PAST_TRIP_INTERVAL_MS;
-  const getTime = (elapsedMin) => toIsoString(bookedMs + elapsedMin * MINUTE_MS);
-  const trip = createTrip(QUOTES[index % QUOTES.length], getTime(0));
-  Object.assign(trip, {
-    driverId: driver.id,
-    passengerPhone: null,
-    acceptedAt: getTime(0),
-    arrivedAt: getTime(4),
-  });
-  driver.trips.unshift(trip);
-  addMessage(trip, { sender: 'driver', body: 'On my way', sentAt: getTime(1) });
-  addMessage(trip, {
-    sender: 'passenger',
-    body: getPassengerReply(trip, trip.messages),
-    sentAt: getTime(2),
-  });
-
-  if (index % 20 === 3) {
-    Object.assign(
-      trip,
-      applyTripAction(trip, { type: 'cancel', at: getTime(6), reason: 'Vehicle problem' }),
-    );
-    return;
-  }
-  const { coordinates, distanceKm, durationMin } = trip.route;
-  Object.assign(trip, {
+function createPastTrip(driverId, index) {
+  const trip = createRecord({ ...TRIP_TEMPLATES[index % TRIP_TEMPLATES.length], driverId });
+  const startedMs = Date.now() - (1 + index * 7) * HOUR_MS;
+  const getTime = (offsetMin) => toIsoString(startedMs + offsetMin * MINUTE_MS);
+  const message = { sender: 'passenger', body: 'I’m in a blue jacket.', sentAt: getTime(-3) };
+  return Object.assign(trip, trip.route, {
     status: 'completed',
-    startedAt: getTime(5),
-    completedAt: getTime(5 + durationMin),
-    track: coordinates,
-    distanceKm,
-    durationMin,
+    requestedAt: getTime(-5),
+    acceptedAt: getTime(-5),
+    arrivedAt: getTime(-1),
+    startedAt: getTime(0),
+    completedAt: getTime(trip.route.durationMin),
+    track: trip.route.coordinates,
     finalFare: trip.estFare,
     paymentState: trip.paymentMethod === 'cash' ? 'cash_collected' : 'paid',
     ratingByPassenger: index % 5 === 2 ? 4 : 5,
-  });
-  addTripEntries(driver, trip);
-}
-
-function addWorkHistory(driver) {
-  Object.assign(driver, {
-    rating: 4.8,
-    dailyGoal: 60_000,
-    payoutMethod: {
-      driverId: driver.id,
-      holderName: driver.fullName,
-      kind: 'bank',
-      accountRef: '•••• 4821',
-    },
-  });
-  for (let index = HISTORY_MS / PAST_TRIP_INTERVAL_MS - 1; index >= 0; index--) {
-    addPastTrip(driver, index);
-    if (index > 0 && index % TRIPS_PER_PAYOUT === 0) {
-      addPayout(driver, { id: randomUUID(), requestedAt: driver.trips[0].completedAt }).state =
-        'paid';
-    }
-  }
-  const { id: refId, completedAt: createdAt, dropAddress } = driver.trips[0];
-  addEntry(driver, { type: 'bonus', amount: 30_000, note: 'Weekly streak', createdAt });
-  addNotification(driver, {
-    kind: 'payout',
-    title: '$300 bonus',
-    body: 'Weekly streak',
-    createdAt,
-  });
-  addNotification(driver, {
-    kind: 'trip_update',
-    topic: 'rating',
-    title: 'You got 5 stars',
-    body: dropAddress,
-    refId,
-    createdAt,
+    messages: [createRecord({ ...message, tripId: trip.id })],
   });
 }
 
-function approveDriver(driver) {
-  for (const document of driver.documents) {
-    Object.assign(document, { state: 'approved', reviewedAt: driver.createdAt });
-  }
-  Object.assign(driver, { status: 'approved', isPhoneConfirmed: true, isEmailConfirmed: true });
+function createWorkHistory({ id, fullName }) {
+  const createdAt = toIsoString(Date.now() - HOUR_MS / 2);
+  const payoutMethod = { holderName: fullName, kind: 'bank', accountRef: '•••• 4821' };
+  const payout = { amount: 80_000, state: 'paid', requestedAt: toIsoString(Date.now() - DAY_MS) };
+  const bonus = { type: 'bonus', amount: 30_000, note: 'Weekly streak', createdAt };
+  const notification = { kind: 'payout', title: '$300 bonus', body: bonus.note, createdAt };
+  return {
+    payoutMethod,
+    trips: Array.from({ length: 30 }, (_, index) => createPastTrip(id, index)),
+    payouts: [createRecord({ ...payoutMethod, ...payout })],
+    bonuses: [bonus],
+    notifications: [createRecord(notification)],
+  };
 }
 
-/** Returns a driver for each of the test logins. */
-export function createCannedDrivers() {
-  const createdAt = toIsoString(Date.now() - HISTORY_MS - DAY_MS);
-  const drivers = Object.fromEntries(
-    Object.entries(LOGINS).map(([name, login]) => [
-      name,
-      createDriver(login, DOCUMENT_FILES, createdAt),
-    ]),
-  );
-  const { experienced, newcomer, rejected, suspended } = drivers;
-  [experienced, newcomer, suspended].forEach(approveDriver);
-  addWorkHistory(experienced);
-  Object.assign(suspended, {
-    status: 'suspended',
-    statusReason: 'A passenger’s report is in review.',
-  });
-  Object.assign(rejected, { status: 'rejected', statusReason: 'We couldn’t read your licence.' });
-  Object.assign(rejected.documents[0], {
-    state: 'rejected',
-    rejectReason: 'The photo is blurred.',
-    reviewedAt: createdAt,
-  });
-  return Object.values(drivers);
+function createAccount([name, { vehicle, ...login }]) {
+  const { state = 'approved', reason, ...driverState } = DRIVER_STATES[name];
+  const alertSettings = Object.fromEntries(ALERT_KINDS.map((kind) => [kind, true]));
+  const driver = createRecord({ ...login, ...driverState, statusReason: reason, alertSettings });
+  const rejectReason = state === 'rejected' ? reason : null;
+  const documents = Object.keys(SAMPLE_DOCUMENTS)
+    .map((type) => createRecord({ type, state, rejectReason, contentType: 'image/jpeg' }))
+    .map((document) => ({ ...document, fileUrl: `/documents/${document.id}/file` }));
+  const lists = { trips: [], payouts: [], bonuses: [], notifications: [], offers: [], pings: [] };
+  const history = name === 'experienced' && createWorkHistory(driver);
+  return { driver, vehicle, documents, token: randomUUID(), ...lists, ...history };
+}
+
+/** Returns an account for each test login. Its properties have the names that answers use. */
+export function createCannedAccounts() {
+  return Object.entries(LOGINS).map(createAccount);
 }

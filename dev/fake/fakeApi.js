@@ -5,98 +5,65 @@ import { createHttpApp } from '@flagfall/server/api/http/createHttpApp.js';
 import { routes } from '@flagfall/server/api/routes.js';
 import { startScheduler } from '@flagfall/server/infrastructure/tasks/scheduler.js';
 import { createDevSettings, LOOPBACK_HOST } from '../settings.js';
-import { createCannedDrivers } from './cannedData.js';
+import { createCannedAccounts } from './cannedData.js';
 import { startFakeSocket } from './fakeSocket.js';
 import { createFaults } from './faults.js';
-import { DISPATCH_HANDLERS } from './handlers/dispatchHandlers.js';
-import { EARNINGS_HANDLERS } from './handlers/earningsHandlers.js';
-import { FRAME_HANDLERS } from './handlers/frameHandlers.js';
-import { PROFILE_HANDLERS } from './handlers/profileHandlers.js';
-import { SHIFT_HANDLERS } from './handlers/shiftHandlers.js';
-import { SIGN_IN_HANDLERS } from './handlers/signInHandlers.js';
-import { TRIP_HANDLERS } from './handlers/tripHandlers.js';
+import { describeAccount, FRAME_HANDLERS, ROUTE_HANDLERS } from './handlers.js';
+import { fillDefaults } from './schemaDefaults.js';
 import { runScriptStep } from './script.js';
+import { FAKE_CITY } from './trips.js';
 
-// A handler takes the input of the real route's `handle`, and `now` as an ISO string.
-const APP_HANDLERS = {
-  ...SIGN_IN_HANDLERS,
-  ...PROFILE_HANDLERS,
-  ...SHIFT_HANDLERS,
-  ...TRIP_HANDLERS,
-  ...EARNINGS_HANDLERS,
-};
+const NETWORK = { status: 'ok', city: FAKE_CITY, cities: [FAKE_CITY], isSmsEnabled: true };
+const CANNED_FILE = { fileName: 'sample.csv', contentType: 'text/csv', content: 'Date,Amount' };
 
 export function getCallName({ method, path }) {
   return `${method.toUpperCase()} ${path}`;
 }
 
-/** Returns the real definition of `call`, whose schemas check the fake's input and answers. */
-function getRealRoute(call) {
-  const route = routes.find((candidate) => getCallName(candidate) === call);
-  if (!route) throw new Error(`The fake handles "${call}", which server/routes.js does not define`);
-  return route;
+/** Runs the call's handler, if it has one, and answers with what the route's schema declares. */
+async function answerCall(context, route, { token, ...input }) {
+  const { accounts, bookedTrips, clock, faults } = context;
+  const call = getCallName(route);
+  // Dispatch is exempt, so the simulation and the panel keep working under a fault.
+  if (route.access !== 'dispatch') await faults.applyFault(call);
+  const account = accounts.find((candidate) => candidate.token === token);
+  if (token && !account) throw new Refusal('signed_out');
+  const trip = [...bookedTrips, ...(account?.trips ?? [])].find(
+    ({ id }) => id === input.params?.id,
+  );
+  const now = clock.now().toISOString();
+  const result = ROUTE_HANDLERS[call]?.({ ...input, account, trip, now }, context);
+  if (route.fileTypes) return result ?? CANNED_FILE;
+  const tripState = trip && { trip, messages: trip.messages, offers: trip.offers };
+  const state = { ...NETWORK, ...(account && describeAccount(account)), ...tripState };
+  return fillDefaults(route.response, { ...state, serverTime: now, ...result });
 }
 
-function authenticateToken({ drivers }, token) {
-  const driver = drivers.find((candidate) => candidate.token === token);
-  if (!driver) throw new Refusal('signed_out');
-  return driver;
-}
-
-function createAppRoute([call, handleCall]) {
-  // The fake limits no attempts, and checks tokens itself.
-  const { addressLimit, driverLimit, ...route } = getRealRoute(call);
-  return {
-    ...route,
-    access: route.access === 'public' ? 'public' : 'token',
-    async handle(context, { token, ...input }) {
-      await context.faults.applyFault(call);
-      const driver = token && authenticateToken(context, token);
-      return handleCall(context, { ...input, driver, now: context.clock.now().toISOString() });
-    },
-  };
-}
-
-/** Faults do not apply here, so the simulation and the panel keep working under them. */
-function createDispatchRoute([call, handleCall]) {
-  return {
-    ...getRealRoute(call),
-    handle: (context, input) =>
-      handleCall(context, { ...input, now: context.clock.now().toISOString() }),
-  };
-}
+// The fake limits no attempts, and checks drivers' tokens itself.
+const FAKE_ROUTES = routes.map(({ addressLimit, driverLimit, ...route }) => ({
+  ...route,
+  access: ['public', 'dispatch'].includes(route.access) ? route.access : 'token',
+  handle: (context, input) => answerCall(context, route, input),
+}));
 
 /** Serves the API and its socket from memory, on a free loopback port. */
 export async function startFakeApi({ clock, logger }) {
-  const context = {
-    clock,
-    logger,
-    settings: createDevSettings(),
-    attemptLimits: { consume: () => {} },
-    faults: createFaults(Object.keys({ ...APP_HANDLERS, ...FRAME_HANDLERS })),
-    drivers: createCannedDrivers(),
-    bookedTrips: [],
-    inbox: { messages: [] },
-  };
-  const fakeRoutes = [
-    ...Object.entries(APP_HANDLERS).map(createAppRoute),
-    ...Object.entries(DISPATCH_HANDLERS).map(createDispatchRoute),
-  ];
-  const httpServer = createServer(createHttpApp(context, fakeRoutes));
+  const appCalls = routes.filter(({ access }) => access !== 'dispatch').map(getCallName);
+  const faults = createFaults([...appCalls, ...Object.keys(FRAME_HANDLERS)]);
+  const httpContext = { logger, settings: createDevSettings(), attemptLimits: { consume() {} } };
+  const accounts = createCannedAccounts();
+  const context = { ...httpContext, clock, faults, accounts, bookedTrips: [] };
+  const httpServer = createServer(createHttpApp(context, FAKE_ROUTES));
   context.socket = startFakeSocket(context, httpServer);
   await once(httpServer.listen(0, LOOPBACK_HOST), 'listening');
   const scriptLoop = startScheduler(context, [{ run: runScriptStep, intervalMs: 200 }]);
 
-  return {
-    url: `http://${LOOPBACK_HOST}:${httpServer.address().port}`,
-    faults: context.faults,
-    inbox: context.inbox,
-    async stop() {
-      // Releases the delayed calls and their timers.
-      context.faults.clearFaults();
-      context.socket.stop();
-      httpServer.close().closeAllConnections();
-      await scriptLoop.stop();
-    },
-  };
+  async function stop() {
+    // Releases the delayed calls.
+    faults.clearFaults();
+    context.socket.stop();
+    httpServer.close().closeAllConnections();
+    await scriptLoop.stop();
+  }
+  return { url: `http://${LOOPBACK_HOST}:${httpServer.address().port}`, faults, stop };
 }

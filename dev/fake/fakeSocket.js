@@ -1,9 +1,4 @@
-import {
-  HEARTBEAT_INTERVAL_MS,
-  SESSION_ENDED_CLOSE_CODE,
-  SOCKET_PATH,
-} from '@flagfall/rules/protocol.js';
-import { Refusal } from '@flagfall/rules/refusals.js';
+import { HEARTBEAT_INTERVAL_MS, SOCKET_PATH } from '@flagfall/rules/protocol.js';
 import { toRefusal } from '@flagfall/server/api/http/errors.js';
 import { getCorrelationIds, parseFrame } from '@flagfall/server/api/socket/clientFrames.js';
 import { messageSchema } from '@flagfall/server/features/chat/schemas.js';
@@ -11,7 +6,8 @@ import { offerSchema } from '@flagfall/server/features/matching/schemas.js';
 import { notificationSchema } from '@flagfall/server/features/notifications/schemas.js';
 import { tripSchema } from '@flagfall/server/features/trips/schemas.js';
 import { WebSocketServer } from 'ws';
-import { FRAME_HANDLERS } from './handlers/frameHandlers.js';
+import { FRAME_HANDLERS } from './handlers.js';
+import { fillDefaults } from './schemaDefaults.js';
 
 // The other frames carry no record, and the real server declares no schema for them.
 const FRAME_SCHEMAS = {
@@ -22,58 +18,46 @@ const FRAME_SCHEMAS = {
   'notification.new': notificationSchema,
 };
 
-export function startFakeSocket(context, httpServer) {
-  const { clock, drivers, faults, logger } = context;
-  const findDriver = ({ headers }) =>
-    drivers.find(({ token }) => token && headers.authorization === `Bearer ${token}`);
-  const webSocketServer = new WebSocketServer({
-    server: httpServer,
-    path: SOCKET_PATH,
-    verifyClient: ({ req }) => Boolean(findDriver(req)),
-  });
-  const listSockets = (driverId) =>
-    [...webSocketServer.clients].filter((socket) => socket.driverId === driverId);
+export function startFakeSocket(context, server) {
+  const { accounts, clock, faults, logger } = context;
+  const findAccount = ({ headers }) =>
+    accounts.find(({ token }) => headers.authorization === `Bearer ${token}`);
+  const verifyClient = ({ req }) => Boolean(findAccount(req));
+  const webSocketServer = new WebSocketServer({ server, path: SOCKET_PATH, verifyClient });
 
-  function sendFrame(driverId, type, data) {
-    for (const socket of listSockets(driverId)) {
-      socket.send(JSON.stringify({ type, data: FRAME_SCHEMAS[type]?.parse(data) ?? data }));
+  function sendFrame(driverId, type, record) {
+    const data = FRAME_SCHEMAS[type] ? fillDefaults(FRAME_SCHEMAS[type], record) : record;
+    for (const socket of webSocketServer.clients) {
+      if (socket.driverId === driverId) socket.send(JSON.stringify({ type, data }));
     }
   }
 
-  async function receiveFrame(driver, buffer) {
+  async function receiveFrame(account, buffer) {
     let frame;
     try {
       frame = parseFrame(buffer);
-      const { type, data } = frame;
-      if (!Object.hasOwn(FRAME_HANDLERS, type)) throw new Refusal('unknown_frame');
-      await faults.applyFault(type);
-      FRAME_HANDLERS[type](context, { driver, data, now: clock.now().toISOString() });
+      await faults.applyFault(frame.type);
+      FRAME_HANDLERS[frame.type]({ ...frame, account, now: clock.now().toISOString() }, context);
     } catch (error) {
-      sendFrame(driver.id, 'error', {
-        ...toRefusal(error, logger).toJSON(),
-        ...getCorrelationIds(frame),
-      });
+      const refusal = toRefusal(error, logger).toJSON();
+      sendFrame(account.driver.id, 'error', { ...refusal, ...getCorrelationIds(frame) });
     }
   }
 
   webSocketServer.on('connection', (socket, request) => {
-    const driver = findDriver(request);
-    socket.driverId = driver.id;
-    socket.on('message', (buffer) => receiveFrame(driver, buffer));
+    socket.driverId = findAccount(request).driver.id;
+    socket.on('message', (buffer) => receiveFrame(findAccount(request), buffer));
     socket.on('error', () => socket.terminate());
   });
   const heartbeatTimer = setInterval(() => {
-    for (const { id } of drivers) sendFrame(id, 'heartbeat', { serverTime: clock.now() });
+    for (const { driver } of accounts) {
+      sendFrame(driver.id, 'heartbeat', { serverTime: clock.now() });
+    }
   }, HEARTBEAT_INTERVAL_MS);
 
-  return {
-    sendFrame,
-    disconnectDriver(driverId) {
-      for (const socket of listSockets(driverId)) socket.close(SESSION_ENDED_CLOSE_CODE);
-    },
-    stop() {
-      clearInterval(heartbeatTimer);
-      for (const socket of webSocketServer.clients) socket.terminate();
-    },
-  };
+  function stop() {
+    clearInterval(heartbeatTimer);
+    for (const socket of webSocketServer.clients) socket.terminate();
+  }
+  return { sendFrame, stop };
 }

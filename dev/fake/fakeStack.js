@@ -11,22 +11,14 @@ import { createRunningClock } from '../simulation/clock.js';
 import { createDispatcher } from '../simulation/dispatcher.js';
 import { startFakeApi } from './fakeApi.js';
 
-function createFaultRouter(faults, logger) {
-  const sendFaults = (response) =>
-    response.json({ calls: faults.calls, faults: faults.listFaults() });
-  const router = express.Router();
-  router
-    .route('/faults')
-    .get((request, response) => sendFaults(response))
-    .put(({ body }, response) => {
-      faults.setFault(body?.call, body);
-      sendFaults(response);
-    })
-    .delete((request, response) => {
-      faults.clearFaults();
-      sendFaults(response);
-    });
-  return router.use(createErrorHandler(logger));
+const inbox = { messages: [{ channel: 'sms', text: 'Any code works, such as 123456.' }] };
+
+function createFaultRouter({ calls, listFaults, setFault }, logger) {
+  return express
+    .Router()
+    .get('/faults', (request, response) => response.json({ calls, faults: listFaults() }))
+    .put('/faults', ({ body }, response) => response.json(setFault(body?.call, body)))
+    .use(createErrorHandler(logger));
 }
 
 /** The counterpart of `startDevStack` with the in-memory fake in place of the server. */
@@ -34,7 +26,7 @@ export async function startFakeStack({ gatewayPort = 0, appHandler }) {
   const clock = createRunningClock();
   const logger = createLogger({ level: 'warn' });
   const api = await startFakeApi({ clock, logger });
-  const { url: apiUrl, faults, inbox } = api;
+  const { url: apiUrl, faults } = api;
   const dispatchApi = createTokenClient(apiUrl, DEV_DISPATCH_API_KEY);
   const car = createCar(START_POSITION);
   const dispatcher = createDispatcher({ dispatchApi, car, clock, logger });
@@ -54,20 +46,10 @@ export async function startFakeStack({ gatewayPort = 0, appHandler }) {
     deskPage: 'fakePanel.html',
   });
 
-  return {
-    apiUrl,
-    car,
-    clock,
-    dispatchApi,
-    dispatcher,
-    faults,
-    gateway,
-    inbox,
-
-    async stop() {
-      await dispatcher.stop();
-      gateway.stop();
-      await api.stop();
-    },
-  };
+  async function stop() {
+    await dispatcher.stop();
+    gateway.stop();
+    await api.stop();
+  }
+  return { apiUrl, car, clock, dispatchApi, dispatcher, faults, gateway, inbox, stop };
 }

@@ -1,71 +1,40 @@
 import { randomUUID } from 'node:crypto';
 import { getPickup } from '@flagfall/rules/geo.js';
-import { formatMoney } from '@flagfall/rules/money.js';
 import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 import { addMs, SECOND_MS } from '@flagfall/rules/time.js';
-import { addNotification, FAKE_CITY, findPendingOffer, findPendingPayout } from './drivers.js';
 import { closeOffer, findRoute } from './trips.js';
 
 export const PAYOUT_DURATION_MS = 20 * SECOND_MS;
 
-function notifyDriver({ socket }, driver, fields) {
-  socket.sendFrame(driver.id, 'notification.new', addNotification(driver, fields));
+function notifyDriver({ socket, clock }, account, fields) {
+  account.notifications.unshift({ ...fields, id: randomUUID(), createdAt: clock.now().toJSON() });
+  socket.sendFrame(account.driver.id, 'notification.new', account.notifications[0]);
 }
 
-function offerBookedTrip(context, driver, now) {
-  const trip = context.bookedTrips.find(
-    ({ status, offers }) => status === 'requested' && offers.length === 0,
-  );
-  const position = driver.pings.at(-1);
-  if (!trip || !position || driver.onlineState !== 'online' || findPendingOffer(driver)) return;
-  const offer = {
-    ...trip,
-    id: randomUUID(),
-    tripId: trip.id,
-    driverId: driver.id,
-    response: 'pending',
-    sentAt: now,
-    expiresAt: addMs(now, OFFER_DURATION_MS).toISOString(),
-    pickupRoute: findRoute(position, getPickup(trip)),
-  };
+function offerTrip(context, account, trip, sentAt) {
+  const ids = { id: randomUUID(), tripId: trip.id, driverId: account.driver.id };
+  const expiresAt = addMs(sentAt, OFFER_DURATION_MS).toISOString();
+  const pickupRoute = findRoute(account.pings.at(-1), getPickup(trip));
+  const offer = { ...trip, ...ids, trip, response: 'pending', sentAt, expiresAt, pickupRoute };
   trip.offers.push(offer);
-  driver.offers.push(offer);
-  context.socket.sendFrame(driver.id, 'offer.new', offer);
-  notifyDriver(context, driver, {
-    kind: 'offer',
-    refId: offer.id,
-    read: true,
-    title: 'Ride offer',
-    body: trip.pickupAddress,
-    createdAt: now,
-  });
-}
-
-function expireOffer(context, driver, now) {
-  const offer = findPendingOffer(driver);
-  if (offer && offer.expiresAt <= now) closeOffer(context, offer, 'expired');
-}
-
-function settlePayout(context, driver, now) {
-  const payout = findPendingPayout(driver);
-  if (!payout || addMs(payout.requestedAt, PAYOUT_DURATION_MS) > new Date(now)) return;
-  payout.state = 'paid';
-  const body = `${formatMoney(payout.amount, FAKE_CITY)} to ${payout.accountRef}`;
-  notifyDriver(context, driver, {
-    kind: 'payout',
-    refId: payout.id,
-    title: 'Payout sent',
-    body,
-    createdAt: now,
-  });
+  account.offers.push(offer);
+  context.socket.sendFrame(offer.driverId, 'offer.new', offer);
+  const text = { title: 'Ride offer', body: trip.pickupAddress };
+  notifyDriver(context, account, { ...text, kind: 'offer', refId: offer.id, read: true });
 }
 
 /** Emits the socket's timed events that are due. The simulated dispatcher times the bookings. */
 export async function runScriptStep(context) {
   const now = context.clock.now().toISOString();
-  for (const driver of context.drivers) {
-    expireOffer(context, driver, now);
-    offerBookedTrip(context, driver, now);
-    settlePayout(context, driver, now);
+  const onlineAccount = context.accounts.find(({ shift, pings }) => shift && pings.length > 0);
+  for (const trip of context.bookedTrips.filter(({ status }) => status === 'requested')) {
+    if (trip.offers[0]?.expiresAt <= now) closeOffer(context, trip, 'expired');
+    if (trip.offers.length === 0 && onlineAccount) offerTrip(context, onlineAccount, trip, now);
+  }
+  for (const account of context.accounts) {
+    const payout = account.payouts.find(({ state }) => state === 'requested');
+    if (!payout || addMs(payout.requestedAt, PAYOUT_DURATION_MS) > new Date(now)) continue;
+    const { id: refId, accountRef: body } = Object.assign(payout, { state: 'paid' });
+    notifyDriver(context, account, { kind: 'payout', refId, title: 'Payout sent', body });
   }
 }
