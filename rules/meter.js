@@ -1,6 +1,6 @@
 import { getDropOff, toRoundedKm } from './geo.js';
-import { parsePing } from './pings.js';
-import { MINUTE_MS, toEpochMs } from './time.js';
+import { isGoodFix, MAX_FIX_AGE_MS, parsePing } from './pings.js';
+import { MINUTE_MS, toEpochMs, toIsoString } from './time.js';
 import { collapseStationaryDrift } from './track/drift.js';
 import { dropDisplacedEndpoints, replaceDroppedEndpoints } from './track/endpoints.js';
 import { dropDisplacedRuns, dropSpikes } from './track/excursions.js';
@@ -94,4 +94,22 @@ export function measureTrip(trip, pings, endedAt) {
     isEstimated,
     path,
   };
+}
+
+/** Returns the time of the earliest ping that the meter reads: a fix that is still good at Start. */
+export function getTrackStartTime({ acceptedAt, startedAt }) {
+  const oldestMs = toEpochMs(startedAt) - MAX_FIX_AGE_MS;
+  // The phone keeps a trip's pings only from its acceptance.
+  return toIsoString(Math.max(oldestMs, toEpochMs(acceptedAt ?? oldestMs)));
+}
+
+/** Returns whether Complete at `time` must ask the driver if the car is at the drop-off. */
+export function needsDropOffAnswer(trip, pings, time) {
+  return trip.dropLat !== null && !isGoodFix(measureTrack(pings).validFixes.at(-1), time);
+}
+
+/** Returns whether the estimated part of the trip is worth over a tenth of `fare`. */
+export function needsEstimateReview(trip, pings, endedAt, fare) {
+  const estimatedKm = measureTrip(trip, pings, endedAt).distanceKm - measureTrack(pings).distanceKm;
+  return estimatedKm * trip.rates.perKm > fare / 10;
 }

@@ -1,12 +1,14 @@
-import { SECOND_MS } from './time.js';
+import { SECOND_MS, toEpochMs } from './time.js';
 
 export const TRIP_PING_INTERVAL_MS = 5 * SECOND_MS;
 export const IDLE_PING_INTERVAL_MS = 15 * SECOND_MS;
 export const MAX_FIX_AGE_MS = 60 * SECOND_MS;
+export const MAX_FIX_ACCURACY_M = 100;
 export const MAX_PINGS_PER_REQUEST = 1000;
 
 const MAX_SPEED_KMH = 500;
-const MAX_ACCURACY_M = 1_000_000;
+const MAX_STORED_ACCURACY_M = 1_000_000;
+const INVALID_ACCURACY_M = -1;
 const ISO_TIMESTAMP_PATTERN = /^2\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
 
 function isInRange(value, min, max) {
@@ -16,6 +18,12 @@ function isInRange(value, min, max) {
 // iOS reports an unknown speed or heading as a negative number.
 function parseMeasurement(value, max) {
   return isInRange(value, 0, max) ? value : null;
+}
+
+// iOS marks an invalid position with a negative accuracy, which must not become a missing one.
+function parseAccuracy(value) {
+  if (!isInRange(value, -Infinity, Infinity)) return null;
+  return value < 0 ? INVALID_ACCURACY_M : Math.min(value, MAX_STORED_ACCURACY_M);
 }
 
 /**
@@ -36,6 +44,17 @@ export function parsePing(ping) {
     timeMs,
     heading: parseMeasurement(ping.heading, 360),
     speedKmh: parseMeasurement(ping.speedKmh, MAX_SPEED_KMH),
-    accuracyM: parseMeasurement(ping.accuracyM, MAX_ACCURACY_M),
+    accuracyM: parseAccuracy(ping.accuracyM),
+    isMocked: ping.isMocked === true,
   };
+}
+
+/** A missing accuracy counts as accurate, because some receivers report none. */
+export function isAccurateFix({ accuracyM }) {
+  return isInRange(accuracyM ?? 0, 0, MAX_FIX_ACCURACY_M);
+}
+
+/** Returns whether `fix`, a result of `parsePing`, is valid, accurate and still fresh at `time`. */
+export function isGoodFix(fix, time) {
+  return Boolean(fix) && isAccurateFix(fix) && toEpochMs(time) - fix.timeMs <= MAX_FIX_AGE_MS;
 }

@@ -1,6 +1,6 @@
+import { isAccurateFix } from '../pings.js';
 import { isSamePosition } from './hops.js';
 
-const MAX_ACCURACY_M = 100;
 const MIN_MOVING_SPEED_KMH = 10;
 
 /** Keeps the first fix of each timestamp, as the server's storage does. */
@@ -9,7 +9,7 @@ export function dropDuplicateFixes(fixes) {
 }
 
 export function dropInaccurateFixes(fixes) {
-  return fixes.filter((fix) => (fix.accuracyM ?? 0) <= MAX_ACCURACY_M);
+  return fixes.filter(isAccurateFix);
 }
 
 function isFrozen(fix, previousFix) {
