@@ -11,7 +11,7 @@ function getConfiguredDatabaseUrl() {
 }
 
 /** Returns the URL of the database `name` on the configured PostgreSQL server. */
-function getDatabaseUrl(name) {
+export function getDatabaseUrl(name) {
   const url = new URL(getConfiguredDatabaseUrl());
   url.pathname = `/${name}`;
   return url.href;
@@ -47,12 +47,14 @@ async function queryOnce(databaseUrl, text) {
   }
 }
 
+/** Runs a statement about whole databases, from the server's maintenance database. */
+export function runAdminQuery(text) {
+  return queryOnce(getDatabaseUrl('postgres'), text);
+}
+
 export async function createDatabase(name, templateName = 'template0') {
   const [target, template] = [name, templateName].map(pg.escapeIdentifier);
-  await queryOnce(
-    getDatabaseUrl('postgres'),
-    `create database ${target} template ${template} encoding 'UTF8'`,
-  );
+  await runAdminQuery(`create database ${target} template ${template} encoding 'UTF8'`);
   return getDatabaseUrl(name);
 }
 
@@ -60,9 +62,9 @@ export async function dropDatabase(name) {
   const statement = `drop database if exists ${pg.escapeIdentifier(name)}`;
   // A plain drop waits for closing connections and cancels autovacuum. Forcing out an autovacuum
   // worker needs a superuser.
-  await queryOnce(getDatabaseUrl('postgres'), statement).catch((error) => {
+  await runAdminQuery(statement).catch((error) => {
     if (error.cause.code !== OBJECT_IN_USE_SQLSTATE) throw error;
-    return queryOnce(getDatabaseUrl('postgres'), `${statement} with (force)`);
+    return runAdminQuery(`${statement} with (force)`);
   });
 }
 

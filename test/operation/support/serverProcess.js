@@ -8,7 +8,7 @@ import { fileURLToPath } from 'node:url';
 import { createTokenClient } from '@flagfall/dev/apiClient.js';
 import { LOOPBACK_HOST } from '@flagfall/dev/settings.js';
 import { startInbox } from '@flagfall/dev/simulation/inbox.js';
-import { createTestDatabase } from '../../support/database.js';
+import { createTestDatabase, EMPTY_TEMPLATE } from '../../support/database.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 const ENTRY_PATH = fileURLToPath(import.meta.resolve('@flagfall/server/main.js'));
@@ -40,7 +40,7 @@ function spawnProcess(environment) {
 
 /** Creates an empty database on which a test runs real `npm start` processes, on the real clock. */
 export async function createCluster() {
-  const [database, inbox] = await Promise.all([createTestDatabase(), startInbox()]);
+  const [database, inbox] = await Promise.all([createTestDatabase(EMPTY_TEMPLATE), startInbox()]);
   const environment = {
     DATABASE_URL: database.url,
     DISPATCH_API_KEY: randomBytes(32).toString('hex'),
