@@ -1,21 +1,95 @@
-import { COMMISSION_PERCENT } from './fare.js';
+import { sumAmounts } from './money.js';
+import { isTripEnded } from './stages.js';
 
+// By type, and then by the entry's cause. An entry has a cause if it changes a trip that had ended.
 const ENTRY_DESCRIPTIONS = {
-  fare: 'Trip fare',
-  commission: `Commission, ${COMMISSION_PERCENT}%`,
-  cash_kept: 'Cash you kept',
-  bonus: 'Bonus',
-  adjustment: 'Adjustment by dispatch',
-  payout: 'Payout',
+  fare: {
+    default: 'Trip fare',
+    unpaid: 'Fare not paid',
+    payment: 'Fare paid late',
+    correction: 'Fare corrected',
+  },
+  waiting_fee: {
+    default: 'Waiting fee',
+    unpaid: 'Waiting fee not paid',
+    correction: 'Waiting fee corrected',
+  },
+  extras: {
+    default: 'Tolls and other costs',
+    unpaid: 'Tolls and other costs not paid',
+    correction: 'Tolls and other costs corrected',
+  },
+  cancellation_fee: { default: 'Cancellation fee', correction: 'Cancellation fee corrected' },
+  tip: { default: 'Tip' },
+  commission: { default: 'Commission', correction: 'Commission corrected' },
+  cash_kept: {
+    default: 'Cash you kept',
+    unpaid: 'Cash you didn’t get',
+    correction: 'Cash corrected',
+  },
+  bonus: { default: 'Bonus' },
+  adjustment: { default: 'Adjustment by dispatch' },
+  payout: { default: 'Payout' },
 };
 
 export const ENTRY_TYPES = Object.keys(ENTRY_DESCRIPTIONS);
+export const ENTRY_CAUSES = ['unpaid', 'payment', 'correction'];
+
+/** Returns what the entries of `trip` must total, by type, as the trip now stands. */
+export function getEntryTotals(trip) {
+  if (!isTripEnded(trip)) return {};
+  const creditIfPaid = (amount) => (trip.isReportedUnpaid ? 0 : amount);
+  return {
+    fare: creditIfPaid(trip.finalFare ?? 0),
+    waiting_fee: creditIfPaid(trip.waitingFee),
+    extras: creditIfPaid(sumAmounts(trip.extras)),
+    cancellation_fee: trip.cancellationFee,
+    tip: trip.tip,
+    // Subtraction, because negating 0 gives -0.
+    commission: 0 - trip.commission,
+    cash_kept: 0 - trip.cashKept,
+  };
+}
+
+/** Returns the {type, amount} entries that bring the `postedEntries` of `trip` up to its bill. */
+export function listMissingEntries(trip, postedEntries = []) {
+  return Object.entries(getEntryTotals(trip))
+    .map(([type, total]) => ({ type, amount: total - sumEntries(postedEntries, type) }))
+    .filter(({ amount }) => amount !== 0);
+}
+
+function sumEntries(entries, ...types) {
+  return sumAmounts(entries.filter(({ type }) => types.includes(type)));
+}
+
+/** Sums the earnings among {type, amount} `entries`. The other types move only the balance. */
+export function sumEarnings(entries) {
+  const fares = sumEntries(entries, 'fare');
+  const commission = 0 - sumEntries(entries, 'commission');
+  const fees = sumEntries(entries, 'waiting_fee', 'cancellation_fee');
+  const tips = sumEntries(entries, 'tip');
+  const bonuses = sumEntries(entries, 'bonus');
+  const earnings = fares - commission + fees + tips + bonuses;
+  return { fares, commission, fees, tips, bonuses, earnings };
+}
+
+/** Returns what `trip` adds to its driver's earnings and balance. */
+export function getTripProceeds(trip) {
+  const entries = listMissingEntries(trip);
+  return { earnings: sumEarnings(entries).earnings, balance: sumAmounts(entries) };
+}
 
 /** Names a ledger entry in the driver's words, for the app and the statement. */
-export function describeEntry({ type, amount, paymentState }) {
+export function describeEntry({ type, amount, cause, paymentState, commissionPercent }) {
   if (type === 'payout' && amount > 0) return 'Failed payout returned';
-  if (type === 'cash_kept' && paymentState === 'pending') return 'Cash not collected';
-  return ENTRY_DESCRIPTIONS[type];
+  if (type === 'bonus' && amount < 0) return 'Bonus taken back';
+  if (type === 'tip' && amount < 0) return 'Tip taken back';
+  if (type === 'commission' && !cause) return `Commission, ${commissionPercent}%`;
+  if (type === 'cash_kept' && !cause && paymentState !== 'cash_collected') {
+    return 'Cash not collected';
+  }
+  if (type === 'cash_kept' && cause === 'payment' && amount > 0) return 'Paid to dispatch instead';
+  return ENTRY_DESCRIPTIONS[type][cause] ?? ENTRY_DESCRIPTIONS[type].default;
 }
 
 export function getStatementFileName({ startsOn, endsOn }) {

@@ -3,8 +3,9 @@ import { divideHalfUp, toMinorUnits } from './money.js';
 
 export const COMMISSION_PERCENT = 20;
 
-export function calculateCommission(fare) {
-  return divideHalfUp(fare * COMMISSION_PERCENT, 100);
+export function calculateCommission(fare, percent = COMMISSION_PERCENT) {
+  const basisPoints = Math.round(percent * 100);
+  return divideHalfUp(fare * basisPoints, 10_000);
 }
 
 export function calculateNetFare(fare) {

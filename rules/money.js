@@ -12,6 +12,10 @@ export function divideHalfUp(dividend, divisor) {
   return Math.floor((2 * dividend + divisor) / (2 * divisor));
 }
 
+export function sumAmounts(lines) {
+  return lines.reduce((sum, { amount }) => sum + amount, 0);
+}
+
 export function roundToMajorUnit(amount, city) {
   const majorUnit = toMinorUnits(1, city);
   return Math.round(amount / majorUnit) * majorUnit;

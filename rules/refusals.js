@@ -44,6 +44,7 @@ const REFUSALS = {
   chat_closed: [409, 'Chat is closed because the trip has ended.'],
 
   balance_below_minimum: [409, 'Your balance is below the minimum payout.'],
+  balance_changed: [409, 'Your balance has changed. Check the new amount and confirm again.'],
   payout_method_missing: [409, 'Add a payout method first.'],
   payout_pending: [409, 'Your last payout is still on its way.'],
   payout_settled: [409, 'The payout is already settled with another outcome.'],

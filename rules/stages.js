@@ -20,14 +20,28 @@ export function isBeforeStart(trip) {
   return trip.status === 'assigned' || trip.status === 'arrived';
 }
 
+export function isTripEnded(trip) {
+  return trip.status === 'completed' || trip.status === 'cancelled';
+}
+
+/** The trip was driven although it ended as cancelled. Nothing is booked until dispatch completes it. */
+export function isDrivenCancellation(trip) {
+  return trip.status === 'cancelled' && Number.isInteger(trip.meteredFare);
+}
+
 export function isAwaitingCash(trip) {
-  return (
-    trip.status === 'completed' && trip.paymentMethod === 'cash' && trip.paymentState === 'pending'
-  );
+  const wasDriven = trip.status === 'completed' || isDrivenCancellation(trip);
+  return wasDriven && trip.paymentMethod === 'cash' && trip.paymentState === 'pending';
+}
+
+/** Returns the cash that the driver has yet to collect for `trip`. */
+export function getCashDue(trip) {
+  if (!isAwaitingCash(trip)) return 0;
+  return isDrivenCancellation(trip) ? trip.meteredFare : trip.amountDue;
 }
 
 export function needsCashConfirmation(trip) {
-  return isAwaitingCash(trip) && !trip.isReportedUnpaid;
+  return getCashDue(trip) > 0 && !trip.isReportedUnpaid;
 }
 
 export function isAtPickup(trip, position) {

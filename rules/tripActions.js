@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { billFare, totalBill } from './bill.js';
 import { priceTrip } from './fare.js';
 import {
   createDigitsSchema,
@@ -46,7 +47,6 @@ export const TRIP_ACTIONS = {
     isAllowed: (trip) => trip.status === 'assigned',
     findRefusalCode: (trip, action) => (isAtPickup(trip, action) ? null : 'too_far_from_pickup'),
     getChanges: (trip, { at }) => ({ status: 'arrived', arrivedAt: at }),
-    recordsWork: true,
   },
 
   start: {
@@ -64,7 +64,8 @@ export const TRIP_ACTIONS = {
     isAllowed: (trip) => trip.status === 'in_progress',
     getChanges(trip, { at }, pings) {
       const { fare, ...measurement } = priceTrip(trip, pings, at);
-      return { ...measurement, status: 'completed', completedAt: at, finalFare: fare };
+      const bill = billFare({ ...trip, ...measurement }, fare);
+      return { ...measurement, ...bill, status: 'completed', completedAt: at };
     },
     stopsMeter: true,
     endsTrip: true,
@@ -107,7 +108,11 @@ export const TRIP_ACTIONS = {
     summary: 'Confirm that the cash was collected',
     bodySchema: actionSchema,
     isAllowed: isAwaitingCash,
-    getChanges: () => ({ paymentState: 'cash_collected', isReportedUnpaid: false }),
+    getChanges: (trip) => ({
+      paymentState: 'cash_collected',
+      isReportedUnpaid: false,
+      cashKept: trip.status === 'completed' ? trip.amountDue : trip.cashKept,
+    }),
     paymentReport: 'collected',
     recordsWork: true,
   },
@@ -119,6 +124,7 @@ export const TRIP_ACTIONS = {
     getChanges: () => ({ isReportedUnpaid: true }),
     flagReason: 'unpaid',
     paymentReport: 'unpaid',
+    recordsWork: true,
   },
 
   'report-problem': {
@@ -159,5 +165,6 @@ export function findRefusalCode(trip, action) {
  */
 export function applyTripAction(trip, action, pings) {
   const at = clampToPreviousStage(trip, action.at);
-  return { ...trip, ...describeAction(action).getChanges(trip, { ...action, at }, pings) };
+  const changes = describeAction(action).getChanges(trip, { ...action, at }, pings);
+  return totalBill({ ...trip, ...changes });
 }

@@ -6,7 +6,7 @@ const CACHE_LIFETIME_MS = 7 * DAY_MS;
 // The cache shares Android's 6 MB of AsyncStorage with the outbox.
 const MAX_PERSISTED_QUERIES = 30;
 // Change it when a response changes shape, to discard the persisted cache.
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 
 function keepFirstPage(query) {
   const { data } = query.state;

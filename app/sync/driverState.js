@@ -2,6 +2,7 @@ import { isTripActive } from '@flagfall/rules/stages.js';
 import { describeAction } from '@flagfall/rules/tripActions.js';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { projectQueuedActions } from './projection.js';
+import { parseStoredSnapshot } from './storedSnapshot.js';
 
 const STORAGE_KEY = 'cache/snapshot';
 
@@ -16,7 +17,7 @@ function pickNewerTrip(knownTrip, trip) {
  * dismissed it, so that a late event cannot bring the trip back.
  */
 export async function loadDriverState({ storage, store, events, signal }, { outbox }) {
-  let snapshot = (await storage.readValue(STORAGE_KEY)) ?? { trip: null, shift: null };
+  let snapshot = parseStoredSnapshot(await storage.readValue(STORAGE_KEY));
   let revision = 0;
 
   function publishState() {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { billFare } from '@flagfall/rules/bill.js';
 import { ALERT_KINDS } from '@flagfall/rules/schemas/accounts.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIsoString } from '@flagfall/rules/time.js';
 import seedrandom from 'seedrandom';
@@ -36,7 +37,9 @@ function createPastTrip(driverId, index) {
     startedAt: getTime(0),
     completedAt: getTime(trip.route.durationMin),
     track: trip.route.coordinates,
-    finalFare: trip.estFare,
+    ...billFare({ ...trip, ...trip.route }, trip.estFare),
+    amountDue: trip.estFare,
+    cashKept: trip.paymentMethod === 'cash' ? trip.estFare : 0,
     paymentState: trip.paymentMethod === 'cash' ? 'cash_collected' : 'paid',
     ratingByPassenger: index % 5 === 2 ? 4 : 5,
     messages: [createRecord({ ...message, tripId: trip.id })],

@@ -1,4 +1,5 @@
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
+import { sumAmounts } from '@flagfall/rules/money.js';
 import { maskAccountRef } from '@flagfall/rules/payouts.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { isTripActive, needsCashConfirmation } from '@flagfall/rules/stages.js';
@@ -15,7 +16,7 @@ export function describeAccount(account) {
   const shiftState = account.shift ? 'online' : 'offline';
   const onlineState = isTripActive(trip) ? 'on_trip' : shiftState;
   const entries = reports.listEntries(account);
-  const state = { trip, entries, onlineState, balance: reports.sumAmounts(entries) };
+  const state = { trip, entries, onlineState, balance: sumAmounts(entries) };
   return {
     ...account,
     ...state,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { calculateCommission } from '@flagfall/rules/fare.js';
+import { listMissingEntries, sumEarnings } from '@flagfall/rules/entries.js';
 import { HOUR_MS } from '@flagfall/rules/time.js';
 import { toLocalDate } from '@flagfall/server/features/cities/calendar.js';
 import { getPeriod } from '@flagfall/server/features/earnings/periods.js';
@@ -18,13 +18,8 @@ export const CANNED_PERFORMANCE = {
 };
 
 function listTripEntries(trip) {
-  const amountsByType = {
-    fare: trip.finalFare,
-    commission: -calculateCommission(trip.finalFare),
-    cash_kept: trip.paymentMethod === 'cash' ? -trip.finalFare : 0,
-  };
   const fields = { ...trip, tripId: trip.id, createdAt: trip.completedAt };
-  return Object.entries(amountsByType).map(([type, amount]) => ({ ...fields, type, amount }));
+  return listMissingEntries(trip).map((entry) => ({ ...fields, ...entry }));
 }
 
 export function listEntries({ trips, payouts, bonuses }) {
@@ -38,8 +33,6 @@ export function listEntries({ trips, payouts, bonuses }) {
     .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
 }
 
-export const sumAmounts = (entries) => entries.reduce((sum, { amount }) => sum + amount, 0);
-
 export function getEarnings(account, query, now) {
   const period = getPeriod(query, new Date(now), FAKE_CITY);
   const entries = listEntries(account);
@@ -47,11 +40,10 @@ export function getEarnings(account, query, now) {
     const dated = entries.filter((entry) =>
       dates.includes(toLocalDate(entry.createdAt, FAKE_CITY)),
     );
-    const listByType = (type) => dated.filter((entry) => entry.type === type);
-    const [fare, commission, bonus] = ['fare', 'commission', 'bonus'].map(listByType);
-    const earnings = sumAmounts([...fare, ...commission, ...bonus]);
-    const sums = { fares: sumAmounts(fare), bonuses: sumAmounts(bonus), earnings };
-    return { ...sums, commission: -sumAmounts(commission), tripCount: fare.length };
+    return {
+      ...sumEarnings(dated),
+      tripCount: dated.filter(({ type }) => type === 'commission').length,
+    };
   }
   const days = period.dates.map((date) => ({ date, ...sumDates([date]) }));
   return { period: { ...period, hasEarlier: true }, totals: sumDates(period.dates), days };

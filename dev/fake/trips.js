@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EMPTY_BILL } from '@flagfall/rules/bill.js';
 import { calculateFare } from '@flagfall/rules/fare.js';
 import { getDropOff, getPickup, toCoordinate } from '@flagfall/rules/geo.js';
 import { findPinFailure } from '@flagfall/rules/pin.js';
@@ -20,7 +21,7 @@ export function findRoute(from, to) {
 export function createTrip(booking, requestedAt) {
   const route = findRoute(getPickup(booking), getDropOff(booking));
   const trip = { ...FAKE_CITY, ...booking, id: randomUUID(), route, requestedAt, version: 1 };
-  return Object.assign(trip, {
+  return Object.assign(trip, EMPTY_BILL, {
     estFare: calculateFare({ ...trip, ...route }).total,
     status: 'requested',
     paymentState: 'pending',

@@ -12,12 +12,9 @@ import { getPendingOffer } from '@flagfall/server/features/matching/pendingOffer
 import { acceptOffer, declineOffer } from '@flagfall/server/features/matching/responses.js';
 import { expireOffers } from '@flagfall/server/features/offers/closing.js';
 import { recordPings } from '@flagfall/server/features/pings/pings.js';
-import {
-  cancelBooking,
-  recordPayment,
-  recordRating,
-} from '@flagfall/server/features/trips/dispatchActions.js';
+import { cancelBooking, recordRating } from '@flagfall/server/features/trips/dispatchActions.js';
 import { performTripAction } from '@flagfall/server/features/trips/driverActions.js';
+import { recordPayment } from '@flagfall/server/features/trips/payments.js';
 import { pickRandom } from '../simulation/bookings.js';
 
 const PING_INTERVAL_MS = 15 * SECOND_MS;

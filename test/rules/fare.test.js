@@ -84,7 +84,10 @@ test('any rounding line is at most half a currency unit', () => {
 });
 
 test('commission is rounded to the nearest minor unit', () => {
-  assert.deepEqual([0, 211, 212, 213, 214].map(calculateCommission), [0, 42, 42, 43, 43]);
+  assert.deepEqual(
+    [0, 211, 212, 213, 214].map((fare) => calculateCommission(fare)),
+    [0, 42, 42, 43, 43],
+  );
 });
 
 test('hourly pay is net of commission, and counts the way to the pickup', () => {

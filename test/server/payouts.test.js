@@ -132,3 +132,13 @@ test('a driver’s list holds no payout of another driver', async () => {
 
   assert.deepEqual((await driver.api.get('/payouts')).payouts, []);
 });
+
+test('a payout is refused when the balance is no longer the amount that was confirmed', async () => {
+  const driver = await createPayableDriver(server, 70_000);
+
+  await assert.rejects(driver.api.post('/payouts', { actionId: randomUUID(), amount: 60_000 }), {
+    code: 'balance_changed',
+  });
+
+  assert.equal(await getBalance(driver), 70_000);
+});

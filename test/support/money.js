@@ -60,3 +60,15 @@ export async function listPages(api, path, params) {
   } while (cursor);
   return pages;
 }
+
+export async function listEntries(driver) {
+  return (await listPages(driver.api, '/earnings/entries')).flatMap((page) => page.entries);
+}
+
+export async function correctBill(server, { trip }, correction) {
+  return (await server.dispatchApi.patch(`/dispatch/trips/${trip.id}/bill`, correction)).trip;
+}
+
+export async function recordPayment(server, { trip }, payment) {
+  return (await server.dispatchApi.post(`/dispatch/trips/${trip.id}/payment`, payment)).trip;
+}

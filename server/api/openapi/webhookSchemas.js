@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { documentTypeSchema } from '../../features/documents/schemas.js';
 import { flagSchema } from '../../features/flags/schemas.js';
 import { notificationSchema } from '../../features/notifications/schemas.js';
-import { tripSchema } from '../../features/trips/schemas.js';
+import { billChangeSchema, tripSchema } from '../../features/trips/schemas.js';
 
 const driverId = z.guid();
 const tripFields = { tripId: z.guid(), reference: z.string() };
@@ -30,8 +30,15 @@ export const webhooks = [
   }),
   defineWebhook('trip.updated', 'A trip’s status has changed', {
     ...tripFields,
-    ...tripSchema.pick({ status: true, driverId: true, finalFare: true, cancelledBy: true }).shape,
+    ...tripSchema.pick({
+      status: true,
+      driverId: true,
+      finalFare: true,
+      amountDue: true,
+      cancelledBy: true,
+    }).shape,
   }),
+  defineWebhook('trip.bill_changed', 'Dispatch has corrected a bill', billChangeSchema.shape),
   defineWebhook('trip.unmatched', 'No driver was found, and the trip is cancelled', tripFields),
   defineWebhook('message.created', 'The driver has written to the passenger', {
     ...tripFields,

@@ -1,4 +1,4 @@
-import { ENTRY_TYPES } from '@flagfall/rules/entries.js';
+import { ENTRY_CAUSES, ENTRY_TYPES } from '@flagfall/rules/entries.js';
 import {
   amountSchema,
   createIntegerSchema,
@@ -21,8 +21,10 @@ const sumsSchema = z.object({
   tripCount: z.int(),
   fares: z.int(),
   commission: z.int(),
+  fees: z.int().describe('Waiting and cancellation fees'),
+  tips: z.int(),
   bonuses: z.int(),
-  earnings: z.int().describe('Fares less commission, plus bonuses'),
+  earnings: z.int().describe('Fares less commission, plus fees, tips and bonuses'),
 });
 
 export const earningsSummarySchema = z.object({
@@ -47,21 +49,18 @@ export const entrySchema = z.object({
   payoutId: z.guid().nullable(),
   type: z.enum(ENTRY_TYPES),
   amount: z.int(),
+  cause: z.enum(ENTRY_CAUSES).nullable().describe('Why it changes a trip that had already ended'),
   note: z.string().nullable(),
   pickupAddress: z.string().nullable(),
   dropAddress: z.string().nullable(),
   paymentState: paymentStateSchema.nullable(),
+  commissionPercent: z.number().nullable(),
   createdAt: timestampSchema,
 });
 
-export const entryInputSchema = z
-  .object({
-    reference: createLineSchema(200),
-    type: z.enum(['bonus', 'adjustment']),
-    amount: amountSchema,
-    note: createLineSchema(300).nullish(),
-  })
-  .refine(({ type, amount }) => (type === 'bonus' ? amount > 0 : amount !== 0), {
-    path: ['amount'],
-    message: 'A bonus must be positive, and an adjustment must not be zero.',
-  });
+export const entryInputSchema = z.object({
+  reference: createLineSchema(200),
+  type: z.enum(['bonus', 'adjustment']),
+  amount: amountSchema.refine((amount) => amount !== 0, 'The amount must not be zero.'),
+  note: createLineSchema(300).nullish(),
+});

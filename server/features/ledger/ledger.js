@@ -1,4 +1,3 @@
-import { calculateCommission } from '@flagfall/rules/fare.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { createFieldRefusal, requireFound } from '@flagfall/rules/refusals.js';
 import { findCity } from '../cities/queries.js';
@@ -6,23 +5,17 @@ import { lockDriver } from '../drivers/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { findEntryByReference, insertEntries } from './queries.js';
 
-export function postTripEntries({ db }, trip) {
-  const { id: tripId, driverId, finalFare, paymentMethod, completedAt } = trip;
-  const lines = [
-    { type: 'fare', amount: finalFare },
-    { type: 'commission', amount: -calculateCommission(finalFare) },
-  ];
-  // The driver already holds a cash fare, so only its commission moves the balance.
-  if (paymentMethod === 'cash') lines.push({ type: 'cash_kept', amount: -finalFare });
-  return insertEntries(db, { driverId, tripId, createdAt: completedAt }, lines);
+function getEntryTitle({ type, amount }, city) {
+  if (type === 'adjustment') return `Balance adjusted by ${formatMoney(amount, city)}`;
+  const bonus = formatMoney(Math.abs(amount), city);
+  return amount > 0 ? `${bonus} bonus` : `${bonus} bonus taken back`;
 }
 
-async function notifyOfEntry(tx, driver, { type, amount, note }) {
-  const formattedAmount = formatMoney(amount, await findCity(tx.db, driver.city));
+async function notifyOfEntry(tx, driver, entry) {
   await notifyDriver(tx, driver.id, {
     kind: 'payout',
-    title: type === 'bonus' ? `${formattedAmount} bonus` : `Balance adjusted by ${formattedAmount}`,
-    body: note ?? 'See your balance for the details.',
+    title: getEntryTitle(entry, await findCity(tx.db, driver.city)),
+    body: entry.note ?? 'See your balance for the details.',
   });
 }
 

@@ -3,20 +3,27 @@ import { queryPage } from '../../infrastructure/database/pagination.js';
 
 const ENTRIES_WITH_TRIPS = sql`
   earning_entries
-  left join (select id as trip_id, pickup_address, drop_address, payment_state from trips) as trip
-    using (trip_id)`;
+  left join (
+    select id as trip_id, pickup_address, drop_address, payment_state, commission_percent from trips
+  ) as trip using (trip_id)`;
 const SELECT_ENTRIES = sql`select * from ${ENTRIES_WITH_TRIPS}`;
 
 /** Inserts {type, amount} `lines` that share the other columns. A trigger updates the balance. */
 export function insertEntries(
   db,
-  { driverId, tripId, payoutId, reference, note, createdAt },
+  { driverId, tripId, payoutId, reference, cause, note, createdAt },
   lines,
 ) {
   return db.execute(sql`
-    insert into earning_entries (driver_id, trip_id, payout_id, reference, note, created_at, type, amount)
-    select ${driverId}, ${tripId}, ${payoutId}, ${reference}, ${note}, ${createdAt}, type, amount
+    insert into earning_entries
+      (driver_id, trip_id, payout_id, reference, cause, note, created_at, type, amount)
+    select ${driverId}, ${tripId}, ${payoutId}, ${reference}, ${cause}, ${note}, ${createdAt},
+      type, amount
     from jsonb_to_recordset(${JSON.stringify(lines)}) as line (type text, amount bigint)`);
+}
+
+export function listTripEntries(db, tripId) {
+  return db.queryRows(sql`select type, amount from earning_entries where trip_id = ${tripId}`);
 }
 
 export function findEntryByReference(db, driverId, reference) {
@@ -38,7 +45,7 @@ export function listEntries(db, driverId, page) {
 export function listEntriesInRange(db, driverId, { start, end }, timeZone) {
   return db.queryRows(sql`
     select to_char(created_at at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI') as local_time,
-      type, amount, note, pickup_address, drop_address, payment_state
+      type, amount, cause, note, pickup_address, drop_address, payment_state, commission_percent
     from ${ENTRIES_WITH_TRIPS}
     where driver_id = ${driverId} and created_at >= ${start} and created_at < ${end}
     order by created_at, sequence`);

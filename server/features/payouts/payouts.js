@@ -33,8 +33,8 @@ function bookPayoutEntry(tx, driverId, payoutId, amount) {
   ]);
 }
 
-/** Pays out the whole balance, once per `actionId`. */
-export function requestPayout(context, driverId, actionId) {
+/** Pays out the whole balance, once per `actionId`, unless it differs from a `confirmedAmount`. */
+export function requestPayout(context, driverId, actionId, confirmedAmount) {
   return context.runTransaction(async (tx) => {
     const { db, now } = tx;
     const { balance, city } = await lockDriver(db, driverId);
@@ -48,6 +48,9 @@ export function requestPayout(context, driverId, actionId) {
       await findCity(db, city),
     );
     if (refusal) throw refusal;
+    if (confirmedAmount !== undefined && confirmedAmount !== balance) {
+      throw new Refusal('balance_changed');
+    }
 
     const payoutId = await insertPayout(db, {
       driverId,

@@ -1,4 +1,4 @@
-import { createLineSchema, idSchema } from '@flagfall/rules/schemas/fields.js';
+import { amountSchema, createLineSchema, idSchema } from '@flagfall/rules/schemas/fields.js';
 import { payoutMethodInputSchema } from '@flagfall/rules/schemas/payouts.js';
 import * as z from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/database/pagination.js';
@@ -28,11 +28,14 @@ export const payoutRoutes = [
     path: '/payouts',
     summary: 'Request a payout of the whole balance',
     access: 'driver',
-    body: z.object({ actionId: idSchema }),
+    body: z.object({
+      actionId: idSchema,
+      amount: amountSchema.optional().describe('The balance that the driver confirmed'),
+    }),
     status: 201,
     response: payoutResponseSchema,
     handle: async (context, { driver, body }) => ({
-      payout: await requestPayout(context, driver.id, body.actionId),
+      payout: await requestPayout(context, driver.id, body.actionId, body.amount),
     }),
   },
   {

@@ -14,11 +14,19 @@ export function findTripAction(db, tripId, actionId) {
   );
 }
 
-export function findLatestMeterStart(db, tripId) {
+function findLatestAction(db, tripId, property) {
   return db.queryRow(sql`
     select * from trip_actions
-    where trip_id = ${tripId} and type = any(${listActionTypes('startsMeter')})
+    where trip_id = ${tripId} and type = any(${listActionTypes(property)})
     order by performed_at desc limit 1`);
+}
+
+export function findLatestMeterStart(db, tripId) {
+  return findLatestAction(db, tripId, 'startsMeter');
+}
+
+export function findLatestMeterStop(db, tripId) {
+  return findLatestAction(db, tripId, 'stopsMeter');
 }
 
 export function insertTripAction(db, tripId, { actionId, type, at }, refusal) {

@@ -1,6 +1,6 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
 import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
-import { isTripActive } from '@flagfall/rules/stages.js';
+import { isDrivenCancellation, isTripActive } from '@flagfall/rules/stages.js';
 import { min } from 'date-fns/min';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { addToRatingTotals } from '../drivers/queries.js';
@@ -9,23 +9,13 @@ import { listTripFlags } from '../flags/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { listTripOffers } from '../offers/queries.js';
 import { findDriverPosition } from '../pings/queries.js';
+import { completeDrivenCancellation } from './corrections.js';
+import { changeTrip, requireStatus } from './dispatchChanges.js';
 import { applyMeteredAction } from './metering.js';
-import { findTrip, lockTrip } from './queries.js';
+import { findTrip } from './queries.js';
 import { cancelTrip, saveTransition } from './transitions.js';
 
 // Each action returns the trip unchanged when it is repeated.
-
-function changeTrip(context, tripId, change) {
-  return context.runTransaction(async (tx) =>
-    change(tx, requireFound(await lockTrip(tx.db, tripId))),
-  );
-}
-
-function requireStatus(trip, allowedStatuses) {
-  if (allowedStatuses.includes(trip.status)) return;
-  const message = `The trip is ${trip.status}; expected ${allowedStatuses.join(' or ')}.`;
-  throw new Refusal('wrong_stage', { message });
-}
 
 async function completeTrip(tx, trip, at) {
   const meteredTrip = await applyMeteredAction(tx.db, trip, { type: 'complete', at });
@@ -66,6 +56,7 @@ async function getLastPingTime(tx, trip) {
 export function completeTripForDispatch(context, tripId, { at }) {
   return changeTrip(context, tripId, async (tx, trip) => {
     if (trip.status === 'completed') return trip;
+    if (isDrivenCancellation(trip)) return completeDrivenCancellation(tx, trip);
     requireStatus(trip, ['in_progress']);
     return completeTrip(tx, trip, min([tx.now, at ?? (await getLastPingTime(tx, trip))]));
   });
@@ -79,16 +70,6 @@ export async function endTripForRestrictedDriver(tx, trip) {
   await completeTrip(tx, trip, min([tx.now, await getLastPingTime(tx, trip)]));
   // A restricted driver never sees the summary, so the cash may go uncollected.
   if (trip.paymentMethod === 'cash') await flagTrip(tx, trip, 'unpaid');
-}
-
-export function recordPayment(context, tripId) {
-  return changeTrip(context, tripId, (tx, trip) => {
-    if (trip.paymentState !== 'pending') return trip;
-    const isCash = trip.paymentMethod === 'cash';
-    if (isCash) requireStatus(trip, ['completed']);
-    const paymentState = isCash ? 'cash_collected' : 'paid';
-    return saveTransition(tx, trip, { ...trip, paymentState, isReportedUnpaid: false });
-  });
 }
 
 export function recordRating(context, tripId, rating) {

@@ -5,23 +5,25 @@ import { idParamsSchema } from '../../infrastructure/routeSchemas.js';
 import { flagSchema } from '../flags/schemas.js';
 import { offerRecordSchema } from '../offers/schemas.js';
 import { driverPositionSchema } from '../pings/schemas.js';
+import { correctionInputSchema, receivedBySchema } from './billSchemas.js';
+import { correctBill } from './corrections.js';
 import {
   cancelBooking,
   completeTripForDispatch,
   getTripForDispatch,
-  recordPayment,
   recordRating,
 } from './dispatchActions.js';
 import { listTripsForDispatch } from './listQueries.js';
+import { recordPayment } from './payments.js';
 import {
   dispatchTripResponseSchema,
   dispatchTripSummarySchema,
   tripStatusSchema,
 } from './schemas.js';
 
-function defineActionRoute({ action, summary, body, perform }) {
+function defineActionRoute({ method = 'post', action, summary, body, perform }) {
   return {
-    method: 'post',
+    method,
     path: `/dispatch/trips/:id/${action}`,
     summary,
     access: 'dispatch',
@@ -72,14 +74,23 @@ export const tripDispatchRoutes = [
   }),
   defineActionRoute({
     action: 'complete',
-    summary: 'Complete a trip in progress as of `at`, by default the driver’s last ping',
+    summary:
+      'Complete a trip in progress as of `at`, by default the driver’s last ping, or book a cancelled trip at its `meteredFare`',
     body: z.object({ at: timestampSchema.optional() }),
     perform: completeTripForDispatch,
   }),
   defineActionRoute({
     action: 'payment',
-    summary: 'Record that the passenger has paid',
+    summary: 'Record that the passenger has paid; a trip reported unpaid requires `receivedBy`',
+    body: z.strictObject({ receivedBy: receivedBySchema.optional() }),
     perform: recordPayment,
+  }),
+  defineActionRoute({
+    method: 'patch',
+    action: 'bill',
+    summary: 'Set the amounts of an ended trip, and tell the driver; `finalFare: 0` writes it off',
+    body: correctionInputSchema,
+    perform: correctBill,
   }),
   defineActionRoute({
     action: 'rating',

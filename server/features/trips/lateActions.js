@@ -1,29 +1,41 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
-import { PIN_UNAVAILABLE_REASON } from '@flagfall/rules/stages.js';
+import { isAwaitingCash, PIN_UNAVAILABLE_REASON } from '@flagfall/rules/stages.js';
 import { describeAction } from '@flagfall/rules/tripActions.js';
 import { flagTrip } from '../flags/flags.js';
 import { findAcceptedMeterStop } from './actionQueries.js';
 import { applyMeteredAction, meterUnstartedTrip } from './metering.js';
 import { saveTransition } from './transitions.js';
 
-/** To settle a metered fare, dispatch must know whether the driver holds it. */
-async function recordLateCash(tx, trip) {
+/** To book a metered fare, dispatch must know whether the driver holds it. */
+function flagLatePaymentReport(tx, trip) {
   const wasAbandoned = trip.cancelReason === PIN_UNAVAILABLE_REASON;
-  await flagTrip(tx, trip, wasAbandoned ? 'pin_unavailable' : 'late_stage');
-  return { trip: await saveTransition(tx, trip, { ...trip, paymentState: 'cash_collected' }) };
+  return flagTrip(tx, trip, wasAbandoned ? 'pin_unavailable' : 'late_stage');
 }
 
 async function settleAfterCancellation(tx, trip, action) {
   const { paymentReport, stopsMeter } = describeAction(action);
-  if (paymentReport === 'collected' && trip.paymentMethod === 'cash' && trip.meteredFare !== null) {
-    return recordLateCash(tx, trip);
+  if (paymentReport && isAwaitingCash(trip)) {
+    await flagLatePaymentReport(tx, trip);
+    return null;
   }
   if (stopsMeter) {
     await saveTransition(tx, trip, await meterUnstartedTrip(tx.db, trip, action.at));
   }
   await flagTrip(tx, trip, 'late_stage');
-  const message = 'This trip was cancelled while you had no signal. Dispatch will review it.';
+  const message = 'This trip had already been cancelled. Dispatch will review it.';
   return { refusal: new Refusal('trip_cancelled', { message }) };
+}
+
+function contradictsPayment({ paymentMethod, paymentState }, { paymentReport }) {
+  if (paymentReport === 'collected') return paymentMethod === 'cash' && paymentState === 'paid';
+  return paymentReport === 'unpaid' && paymentState === 'cash_collected';
+}
+
+/** The passenger may have paid twice, or not at all. */
+async function settleAfterPayment(tx, trip, action) {
+  await flagTrip(tx, trip, describeAction(action).flagReason ?? 'late_stage');
+  const message = 'This fare was already recorded as paid. Dispatch will review it.';
+  return { refusal: new Refusal('wrong_stage', { message }) };
 }
 
 async function settleAfterCompletion(tx, trip, action) {
@@ -31,16 +43,18 @@ async function settleAfterCompletion(tx, trip, action) {
   if (meteredFare === trip.finalFare) return { trip };
   await saveTransition(tx, trip, { ...trip, meteredFare, track });
   await flagTrip(tx, trip, 'late_stage');
-  const message = 'Dispatch ended this trip while you had no signal, and will review its fare.';
+  const message = 'Dispatch had already ended this trip, and will review its fare.';
   return { refusal: new Refusal('wrong_stage', { message }) };
 }
 
 /**
  * Handles an action of a driver who worked on without signal after someone else ended the trip.
- * The trip stays as it ended, and goes to dispatch for review. Returns null for any other action.
+ * The trip stays as it ended, and goes to dispatch for review. Returns null for an action
+ * that is to be applied as usual.
  */
 export async function settleLateAction(tx, trip, action) {
   const { recordsWork, stopsMeter, requiresRefusedPin } = describeAction(action);
+  if (contradictsPayment(trip, describeAction(action))) return settleAfterPayment(tx, trip, action);
   const isCancelledByOthers = trip.status === 'cancelled' && trip.cancelledBy !== 'driver';
   if (isCancelledByOthers && recordsWork) {
     return settleAfterCancellation(tx, trip, action);

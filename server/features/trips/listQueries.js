@@ -5,7 +5,7 @@ import { filterIfDefined, queryPage } from '../../infrastructure/database/pagina
 const SUMMARY_COLUMNS = sql`
   id, reference, city, pin, driver_id, status, passenger_name, pickup_address, drop_address,
   est_fare, final_fare, distance_km, duration_min, payment_method, payment_state,
-  is_reported_unpaid, cancelled_by,
+  amount_due, metered_fare, is_reported_unpaid, cancelled_by,
   cancel_reason, rating_by_passenger, requested_at, accepted_at, arrived_at, started_at,
   completed_at, cancelled_at, ended_at`;
 

@@ -23,7 +23,7 @@ export function findCurrentTrip(db, driverId) {
     union all
     (select * from trips
      where driver_id = ${driverId} and status = 'completed' and payment_method = 'cash'
-       and payment_state = 'pending' and not is_reported_unpaid
+       and payment_state = 'pending' and not is_reported_unpaid and amount_due > 0
      order by ended_at desc limit 1)
     order by ended_at nulls first limit 1`);
 }

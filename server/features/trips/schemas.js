@@ -1,6 +1,7 @@
 import { timestampSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 import { ratesSchema } from '../cities/schemas.js';
+import { amountDueSchema, billFields } from './billSchemas.js';
 
 const coordinatesSchema = z.array(z.array(z.number())).describe('[lng, lat] pairs');
 const optionalTimestampSchema = timestampSchema.nullable();
@@ -33,6 +34,13 @@ export const tripSummarySchema = z.object({
   dropAddress: z.string().nullable(),
   estFare: z.int(),
   finalFare: z.int().nullable(),
+  amountDue: amountDueSchema,
+  meteredFare: z
+    .int()
+    .nullable()
+    .describe(
+      'The unbilled fare of a trip driven on after it was cancelled, or completed by dispatch',
+    ),
   distanceKm: z.number().nullable(),
   durationMin: z.int().nullable(),
   paymentMethod: paymentMethodSchema,
@@ -61,12 +69,7 @@ export const tripSchema = tripSummarySchema.extend({
   track: coordinatesSchema.nullable(),
   rates: ratesSchema,
   currencyDecimals: z.int(),
-  meteredFare: z
-    .int()
-    .nullable()
-    .describe(
-      'The unbilled fare of a trip driven on after it was cancelled, or completed by dispatch',
-    ),
+  ...billFields,
   isEstimated: z.boolean(),
   wrongPinCount: z.int(),
   pinLockedUntil: optionalTimestampSchema,
@@ -76,3 +79,18 @@ const dispatchOnlyFields = { reference: z.string(), city: z.string(), pin: z.str
 export const dispatchTripSchema = tripSchema.extend(dispatchOnlyFields);
 export const dispatchTripSummarySchema = tripSummarySchema.extend(dispatchOnlyFields);
 export const dispatchTripResponseSchema = z.object({ trip: dispatchTripSchema });
+
+/** The data of the `trip.bill_changed` webhook. */
+export const billChangeSchema = dispatchTripSchema
+  .pick({
+    reference: true,
+    driverId: true,
+    finalFare: true,
+    waitingFee: true,
+    extras: true,
+    cancellationFee: true,
+    tip: true,
+    cashKept: true,
+    amountDue: true,
+  })
+  .extend({ tripId: z.guid(), previousAmountDue: z.int() });

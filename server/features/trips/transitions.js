@@ -1,8 +1,9 @@
+import { totalBill } from '@flagfall/rules/bill.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
 import { flagTrip } from '../flags/flags.js';
-import { postTripEntries } from '../ledger/ledger.js';
+import { postTripEntries } from '../ledger/tripEntries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { withdrawTripOffers } from '../offers/closing.js';
 import { releaseDriver } from '../shifts/shifts.js';
@@ -13,17 +14,15 @@ async function applyStatusEffects(tx, previousTrip, trip, options) {
   if (isTripActive(previousTrip) && !isTripActive(trip)) {
     await releaseDriver(tx, trip, options);
   }
-  if (trip.status === 'completed') {
-    await postTripEntries(tx, trip);
-    if (trip.isEstimated) await flagTrip(tx, trip, 'estimated_fare');
-  }
-  const { id: tripId, reference, status, driverId, finalFare, cancelledBy } = trip;
+  if (trip.status === 'completed' && trip.isEstimated) await flagTrip(tx, trip, 'estimated_fare');
+  const { id: tripId, reference, status, driverId, finalFare, amountDue, cancelledBy } = trip;
   await queueWebhook(tx, 'trip.updated', {
     tripId,
     reference,
     status,
     driverId,
     finalFare,
+    amountDue,
     cancelledBy,
   });
 }
@@ -31,13 +30,15 @@ async function applyStatusEffects(tx, previousTrip, trip, options) {
 /**
  * Stores a change to a locked trip. Every change goes through here, with all of its effects.
  * `options.isDriverAction` says that the phone made the change, and so has sent its pings.
+ * `options.note` goes on the ledger entries that the change causes.
  */
 export async function saveTransition(tx, previousTrip, changedTrip, options = {}) {
-  const trip = await updateTrip(tx.db, previousTrip, changedTrip);
+  const trip = await updateTrip(tx.db, previousTrip, totalBill(changedTrip));
   if (trip.driverId) await publishEvent(tx, trip.driverId, 'trip.updated', trip.id);
   if (trip.status !== previousTrip.status) {
     await applyStatusEffects(tx, previousTrip, trip, options);
   }
+  await postTripEntries(tx, previousTrip, trip, options.note);
   return trip;
 }
 

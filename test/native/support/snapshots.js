@@ -1,3 +1,4 @@
+import { EMPTY_BILL } from '@flagfall/rules/bill.js';
 import { DOCUMENT_TYPES } from '@flagfall/rules/documents.js';
 import { buildStraightRoute } from '@flagfall/rules/routes.js';
 import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
@@ -36,6 +37,7 @@ export function createOffer() {
 export function createAssignedTrip() {
   return {
     ...RIDE,
+    ...EMPTY_BILL,
     id: 'trip-1',
     version: 1,
     status: 'assigned',

@@ -1,0 +1,65 @@
+// A trip's bill is a set of properties stored on the trip. docs/money.md describes them.
+import { calculateCommission, calculateFare, COMMISSION_PERCENT } from './fare.js';
+import { sumAmounts } from './money.js';
+import { isAwaitingCash, isTripEnded } from './stages.js';
+
+export const EXTRA_KINDS = ['toll', 'parking', 'other'];
+
+/** The bill of a trip that has just been booked. */
+export const EMPTY_BILL = {
+  finalFare: null,
+  fareLines: [],
+  commissionPercent: COMMISSION_PERCENT,
+  commission: 0,
+  waitingFee: 0,
+  extras: [],
+  cancellationFee: 0,
+  tip: 0,
+  amountDue: null,
+  cashKept: 0,
+  corrections: [],
+};
+
+/** Returns the lines of the fare formula for the distance and duration of `trip`. */
+function listMeteredLines(trip) {
+  const { base, distance, time, adjustment, isMinimum } = calculateFare(trip);
+  const lines = [
+    { kind: 'base', amount: base },
+    { kind: 'distance', amount: distance },
+    { kind: 'time', amount: time },
+  ];
+  if (adjustment !== 0)
+    lines.push({ kind: isMinimum ? 'minimum' : 'rounding', amount: adjustment });
+  return lines;
+}
+
+/**
+ * Returns `finalFare` with its lines and its commission. A trip keeps the lines that it was first
+ * billed with, and one correction line makes up any difference.
+ */
+export function billFare(trip, finalFare) {
+  const originalLines = trip.fareLines.filter(({ kind }) => kind !== 'correction');
+  const fareLines = originalLines.length > 0 ? originalLines : listMeteredLines(trip);
+  const difference = finalFare - sumAmounts(fareLines);
+  if (difference !== 0) fareLines.push({ kind: 'correction', amount: difference });
+  const commission = calculateCommission(finalFare, trip.commissionPercent);
+  return { finalFare, fareLines, commission };
+}
+
+/** Cash follows the bill until it is confirmed, and is frozen from then on. */
+function getCashKept(trip, amountDue) {
+  if (trip.status !== 'completed' || !isAwaitingCash(trip)) return trip.cashKept;
+  return trip.isReportedUnpaid ? 0 : amountDue;
+}
+
+/** Returns `trip` with the `amountDue` and `cashKept` that follow from the rest of its bill. */
+export function totalBill(trip) {
+  if (!isTripEnded(trip)) return trip;
+  const { finalFare, waitingFee, extras, cancellationFee } = trip;
+  const amountDue = (finalFare ?? 0) + waitingFee + sumAmounts(extras) + cancellationFee;
+  return { ...trip, amountDue, cashKept: getCashKept(trip, amountDue) };
+}
+
+export function isWrittenOff({ status, amountDue }) {
+  return status === 'completed' && amountDue === 0;
+}

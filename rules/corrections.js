@@ -1,0 +1,47 @@
+import { billFare, totalBill } from './bill.js';
+import { formatMoney, sumAmounts } from './money.js';
+import { isAwaitingCash } from './stages.js';
+
+const FIELD_NAMES = {
+  finalFare: 'Fare',
+  waitingFee: 'Waiting fee',
+  extras: 'Tolls and other costs',
+  cancellationFee: 'Cancellation fee',
+  tip: 'Tip',
+  cashKept: 'Cash you kept',
+};
+
+export const CORRECTABLE_FIELDS = Object.keys(FIELD_NAMES);
+
+function getAmount(trip, field) {
+  return field === 'extras' ? sumAmounts(trip.extras) : (trip[field] ?? 0);
+}
+
+/** Returns {field, from, to} for each of `fields` whose amount differs between the two trips. */
+export function listBillChanges(trip, changedTrip, fields) {
+  return fields
+    .map((field) => ({ field, from: getAmount(trip, field), to: getAmount(changedTrip, field) }))
+    .filter(({ from, to }) => from !== to);
+}
+
+/** Stating another amount than the bill's confirms the cash, so that it stops following the bill. */
+function setCashKept(trip, cashKept) {
+  if (cashKept === undefined || cashKept === trip.cashKept) return trip;
+  const isUnconfirmed = trip.status === 'completed' && isAwaitingCash(trip);
+  return { ...trip, cashKept, paymentState: isUnconfirmed ? 'cash_collected' : trip.paymentState };
+}
+
+/** Returns an ended `trip` with the amounts that dispatch has set. A fare of 0 writes it off. */
+export function applyCorrection(trip, { finalFare, cashKept, ...amounts }) {
+  const correctedTrip = totalBill({
+    ...trip,
+    ...(finalFare !== undefined && billFare(trip, finalFare)),
+    ...(finalFare === 0 && { waitingFee: 0, extras: [] }),
+    ...amounts,
+  });
+  return setCashKept(correctedTrip, cashKept);
+}
+
+export function describeBillChange({ field, from, to }, city) {
+  return `${FIELD_NAMES[field]}: from ${formatMoney(from, city)} to ${formatMoney(to, city)}`;
+}

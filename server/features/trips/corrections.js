@@ -1,0 +1,105 @@
+import { isDeepStrictEqual } from 'node:util';
+import { billFare, isWrittenOff, totalBill } from '@flagfall/rules/bill.js';
+import {
+  applyCorrection,
+  CORRECTABLE_FIELDS,
+  describeBillChange,
+  listBillChanges,
+} from '@flagfall/rules/corrections.js';
+import { createFieldRefusal, Refusal } from '@flagfall/rules/refusals.js';
+import { max } from 'date-fns/max';
+import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
+import { findCity } from '../cities/queries.js';
+import { notifyDriver } from '../notifications/notifications.js';
+import { findLatestMeterStart, findLatestMeterStop } from './actionQueries.js';
+import { changeTrip, requireStatus } from './dispatchChanges.js';
+import { billChangeSchema } from './schemas.js';
+import { saveTransition } from './transitions.js';
+
+function requireDriverAccount(trip) {
+  if (!trip.driverId) {
+    throw new Refusal('wrong_stage', {
+      message: 'No driver accepted the trip, so it has no bill.',
+    });
+  }
+  if (!trip.passengerName) throw new Refusal('account_deleted');
+}
+
+function checkAmounts(trip, { finalFare, waitingFee, cancellationFee, cashKept }) {
+  const refuseField = (field, message) => {
+    throw createFieldRefusal('invalid_input', field, message);
+  };
+  if (trip.status === 'cancelled' && finalFare !== undefined) {
+    refuseField('finalFare', 'A cancelled trip has no finalFare. Complete it if it was driven.');
+  }
+  if (trip.status === 'cancelled' && waitingFee > 0) {
+    refuseField('waitingFee', 'A cancelled trip has no waitingFee. Set its cancellationFee.');
+  }
+  if (trip.status === 'completed' && cancellationFee > 0) {
+    refuseField('cancellationFee', 'A completed trip has no cancellationFee.');
+  }
+  if (trip.isReportedUnpaid && cashKept > 0) {
+    refuseField('cashKept', 'The trip is reported unpaid. Record its payment before cashKept.');
+  }
+}
+
+/** Stores `correctedTrip` with a record of `changes`, and tells the driver. */
+async function saveCorrection(tx, trip, correctedTrip, { title, changes, note = null }) {
+  const corrections = [...trip.corrections, { correctedAt: tx.now, note, changes }];
+  const savedTrip = await saveTransition(tx, trip, { ...correctedTrip, corrections }, { note });
+  const city = await findCity(tx.db, trip.city);
+  const lines = [...changes.map((change) => describeBillChange(change, city)), note];
+  const body = lines.filter(Boolean).join('\n') || 'The total is the same.';
+  await notifyDriver(tx, trip.driverId, { kind: 'trip_update', refId: trip.id, title, body });
+  return savedTrip;
+}
+
+export function correctBill(context, tripId, { note, ...amounts }) {
+  return changeTrip(context, tripId, async (tx, trip) => {
+    requireStatus(trip, ['completed', 'cancelled']);
+    requireDriverAccount(trip);
+    checkAmounts(trip, amounts);
+    const correctedTrip = applyCorrection(trip, amounts);
+    if (isDeepStrictEqual(correctedTrip, trip)) return trip;
+
+    // Unconfirmed cash follows the bill, which is no change of its own.
+    const fields = CORRECTABLE_FIELDS.filter((field) => field !== 'cashKept' || field in amounts);
+    const isWriteOff = isWrittenOff(correctedTrip) && !isWrittenOff(trip);
+    const savedTrip = await saveCorrection(tx, trip, correctedTrip, {
+      title: isWriteOff ? 'Dispatch wrote off a trip' : 'Dispatch changed a trip’s bill',
+      changes: listBillChanges(trip, correctedTrip, fields),
+      note,
+    });
+    const event = { ...savedTrip, tripId, previousAmountDue: trip.amountDue };
+    await queueWebhook(tx, 'trip.bill_changed', billChangeSchema.parse(event));
+    return savedTrip;
+  });
+}
+
+async function findDrivenTimes(db, trip) {
+  const { performedAt: startedAt } = await findLatestMeterStart(db, trip.id);
+  const { performedAt: stoppedAt } = await findLatestMeterStop(db, trip.id);
+  const arrivedAt = trip.arrivedAt ?? startedAt;
+  return { arrivedAt, startedAt, completedAt: max([startedAt, stoppedAt]) };
+}
+
+/** Completes a locked trip that was driven but ended as cancelled, at its `meteredFare`. */
+export async function completeDrivenCancellation(tx, trip) {
+  requireDriverAccount(trip);
+  const completedTrip = totalBill({
+    ...trip,
+    ...(await findDrivenTimes(tx.db, trip)),
+    ...billFare(trip, trip.meteredFare),
+    status: 'completed',
+    meteredFare: null,
+    cancellationFee: 0,
+    cancelledAt: null,
+    cancelledBy: null,
+    cancelReason: null,
+  });
+  if (trip.paymentState === 'cash_collected') completedTrip.cashKept = completedTrip.amountDue;
+  return saveCorrection(tx, trip, completedTrip, {
+    title: 'Dispatch booked the trip that you drove',
+    changes: listBillChanges(trip, completedTrip, ['finalFare', 'cancellationFee']),
+  });
+}

@@ -1,0 +1,15 @@
+import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
+import { lockTrip } from './queries.js';
+
+/** Runs `change(tx, trip)` in a transaction that has locked the trip. */
+export function changeTrip(context, tripId, change) {
+  return context.runTransaction(async (tx) =>
+    change(tx, requireFound(await lockTrip(tx.db, tripId))),
+  );
+}
+
+export function requireStatus(trip, allowedStatuses) {
+  if (allowedStatuses.includes(trip.status)) return;
+  const message = `The trip is ${trip.status}; expected ${allowedStatuses.join(' or ')}.`;
+  throw new Refusal('wrong_stage', { message });
+}
