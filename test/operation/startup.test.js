@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import pg from 'pg';
 import { createApprovedDriver } from '../support/drivers.js';
 import { savePayoutMethod } from '../support/money.js';
 import { createCluster } from './support/serverProcess.js';
@@ -56,3 +57,20 @@ test('a DATA_KEY that cannot decrypt the stored payout accounts is refused', asy
     /DATA_KEY is not the key/,
   );
 });
+
+for (const [description, getObjectName] of [
+  ['tables', () => 'schema public from pg_database_owner'],
+  ['a schema', ({ database }) => `database ${database} from current_user`],
+]) {
+  test(`a role that cannot create ${description} is told what to do`, async (context) => {
+    const restrictedCluster = await createCluster();
+    context.after(restrictedCluster.stop);
+    const client = await new pg.Client(restrictedCluster.databaseUrl).connect();
+    await client.query(`revoke create on ${getObjectName(client)}`);
+    await client.end();
+
+    const { stderr } = await restrictedCluster.spawnServer().exit;
+
+    assert.match(stderr, /permission denied.*\nThe role must own its database\. .*\n$/);
+  });
+}

@@ -1,5 +1,5 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
-import { DatabaseUnavailableError } from '../../infrastructure/database/database.js';
+import { DatabaseUnavailableError } from '../../infrastructure/database/connectionPool.js';
 
 /** Converts any thrown value to the refusal that the caller receives, and logs server faults. */
 export function toRefusal(error, logger) {

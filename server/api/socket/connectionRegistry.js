@@ -1,5 +1,6 @@
 import { listOfferedDriverIds } from '../../features/offers/queries.js';
 import { listSessionIds } from '../../features/sessions/queries.js';
+import { EVENTS_LOST_TYPE } from '../../infrastructure/events/events.js';
 
 // A reconnecting phone can leave a half-open socket behind.
 const MAX_CONNECTIONS_PER_DRIVER = 3;
@@ -11,12 +12,30 @@ export function createConnectionRegistry({ db }) {
   const connectionsByDriverId = new Map();
   const getConnections = (driverId) => connectionsByDriverId.get(driverId) ?? [];
 
-  function deliverEvent(event) {
-    for (const connection of getConnections(event.driverId)) connection.deliverEvent(event);
+  async function resynchronizeConnections(connections) {
+    const driverIds = connections.map((connection) => connection.driverId);
+    const sessionIds = new Set(await listSessionIds(db, driverIds));
+    const offeredDriverIds = new Set(await listOfferedDriverIds(db));
+    for (const [index, connection] of connections.entries()) {
+      if (!sessionIds.has(connection.sessionId)) {
+        connection.closeAsSignedOut();
+        continue;
+      }
+      if (offeredDriverIds.has(connection.driverId)) connection.deliverEvent({ type: 'offer.new' });
+      connection.scheduleRefresh(index * REFRESH_SPACING_MS);
+    }
   }
 
   return {
-    deliverEvent,
+    deliverEvent(event) {
+      for (const connection of getConnections(event.driverId)) {
+        if (event.type === EVENTS_LOST_TYPE) {
+          resynchronizeConnections([connection]).catch((error) =>
+            connection.closeAfterError(error),
+          );
+        } else connection.deliverEvent(event);
+      }
+    },
 
     addConnection(connection) {
       const connections = [...getConnections(connection.driverId), connection];
@@ -31,16 +50,6 @@ export function createConnectionRegistry({ db }) {
     },
 
     /** Recovers from events that were published while this process was not listening. */
-    async replayMissedEvents() {
-      const connections = [...connectionsByDriverId.values()].flat();
-      const sessionIds = new Set(await listSessionIds(db, [...connectionsByDriverId.keys()]));
-      for (const driverId of await listOfferedDriverIds(db)) {
-        deliverEvent({ driverId, type: 'offer.new' });
-      }
-      connections.forEach((connection, index) => {
-        if (!sessionIds.has(connection.sessionId)) connection.closeAsSignedOut();
-        else connection.scheduleRefresh(index * REFRESH_SPACING_MS);
-      });
-    },
+    replayMissedEvents: () => resynchronizeConnections([...connectionsByDriverId.values()].flat()),
   };
 }

@@ -1,8 +1,27 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
-import { CONNECT_TIMEOUT_MS } from './database.js';
+import { CONNECT_TIMEOUT_MS } from './connectionPool.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+function getAdvice(reason) {
+  if (/certificate/.test(reason)) {
+    return 'If the provider has its own CA, add sslmode=verify-full&sslrootcert=/path/to/ca.pem to the URL’s query.';
+  }
+  if (/permission denied|must be owner/.test(reason)) {
+    return 'The role must own its database. As a superuser, run: alter database <name> owner to <role>';
+  }
+  return null;
+}
+
+/** Converts a failure to connect or to create tables into an error that says what to do. */
+export function explainSetupFailure(cause) {
+  // A refused connection to a host with several addresses has a code and no message, and
+  // node-pg-migrate appends a stack trace to some messages.
+  const [reason] = (cause.message || cause.code).split('\n');
+  const lines = [`DATABASE_URL cannot be reached or migrated: ${reason}`, getAdvice(reason)];
+  return new Error(lines.filter(Boolean).join('\n'), { cause });
+}
 
 export async function migrateDatabase(databaseUrl, logger) {
   await runner({
@@ -15,8 +34,6 @@ export async function migrateDatabase(databaseUrl, logger) {
     singleTransaction: true,
     log: (message) => logger.debug(message),
   }).catch((cause) => {
-    // A refused connection to a host with several addresses has a code and no message.
-    const reason = cause.message || cause.code;
-    throw new Error(`DATABASE_URL cannot be reached or migrated: ${reason}`, { cause });
+    throw explainSetupFailure(cause);
   });
 }

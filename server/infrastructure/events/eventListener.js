@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
-import { CONNECT_TIMEOUT_MS } from '../database/database.js';
+import { CONNECT_TIMEOUT_MS } from '../database/connectionPool.js';
 import { EVENT_CHANNEL } from './events.js';
 
 const PROBE_INTERVAL_MS = 500;

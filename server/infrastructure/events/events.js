@@ -1,9 +1,15 @@
 export const EVENT_CHANNEL = 'driver_events';
+/** Replaces the events of a transaction whose outcome is unknown. */
+export const EVENTS_LOST_TYPE = 'events.lost';
 
 /**
  * After the commit, notifies the process that holds the driver's socket. The payload carries only
  * `id`, because NOTIFY is limited to 8,000 bytes; eventFrames.js loads the rest.
  */
 export async function publishEvent(tx, driverId, type, id = null) {
-  tx.db.notifyAfterCommit(EVENT_CHANNEL, JSON.stringify({ driverId, type, id }));
+  tx.db.notifyAfterCommit({
+    channel: EVENT_CHANNEL,
+    payload: JSON.stringify({ driverId, type, id }),
+    fallbackPayload: JSON.stringify({ driverId, type: EVENTS_LOST_TYPE }),
+  });
 }

@@ -1,5 +1,6 @@
 import PgBoss from 'pg-boss';
 import sql from 'sql-template-tag';
+import { explainSetupFailure } from '../database/migrate.js';
 import { deliverWebhook } from './delivery.js';
 
 const QUEUE_NAME = 'webhooks';
@@ -8,10 +9,23 @@ const MAX_CONCURRENT_DELIVERIES = 100;
 const RETRY_OPTIONS = { retryLimit: 16, retryDelay: 2, retryBackoff: true, expireInSeconds: 30 };
 // Maintenance requeues the expired jobs of a process that died during their delivery.
 const MAINTENANCE_INTERVAL_S = 15;
+const OWNER_ID = sql`data ->> 'personalDataOwnerId'`;
 
 /** For pg-boss's insert, which takes as long to plan as to run. */
 function toPreparingDatabase(db) {
   return { executeSql: async (text, values) => ({ rows: await db.queryRows({ text, values }) }) };
+}
+
+/** With pg-boss's own indexes, each poll sorts the whole backlog, and each erasure reads it. */
+async function createBacklogIndexes(db) {
+  // `if not exists` would first lock out the other processes' writes.
+  const { index } = await db.queryRow(sql`select to_regclass('pgboss.job_by_owner') as index`);
+  if (index) return;
+  await db.execute(sql`
+    create index job_in_fetch_order on pgboss.job (priority desc, created_on, id, start_after)
+    where state < 'active'`);
+  await db.execute(sql`
+    create index job_by_owner on pgboss.job ((${OWNER_ID})) where ${OWNER_ID} is not null`);
 }
 
 /** pg-boss's schema and queue creation fail when two processes run them at once. */
@@ -20,6 +34,7 @@ function installQueue(db, boss) {
     await txDb.execute(sql`select pg_advisory_xact_lock(hashtext(${QUEUE_NAME}))`);
     await boss.start();
     await boss.createQueue(QUEUE_NAME);
+    await createBacklogIndexes(txDb);
   });
 }
 
@@ -33,7 +48,9 @@ export async function startWebhookQueue({ db, settings, logger }) {
     maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_S,
   });
   boss.on('error', logQueueError);
-  await installQueue(db, boss);
+  await installQueue(db, boss).catch((cause) => {
+    throw explainSetupFailure(cause);
+  });
 
   async function processJob({ id, data: { event }, retryCount, retryLimit }) {
     try {
@@ -95,7 +112,7 @@ export function queueWebhook(tx, type, data, { personalDataOwnerId } = {}) {
 }
 
 export async function deletePersonalWebhooks(db, driverId) {
-  const isOwned = sql`name = ${QUEUE_NAME} and data ->> 'personalDataOwnerId' = ${driverId}`;
+  const isOwned = sql`name = ${QUEUE_NAME} and ${OWNER_ID} = ${driverId}`;
   await db.execute(sql`delete from pgboss.job where ${isOwned}`);
   await db.execute(sql`delete from pgboss.archive where ${isOwned}`);
 }
