@@ -1,8 +1,15 @@
 import { createRuler } from '@flagfall/rules/geo.js';
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { hasValidDocuments } from '../documents/validity.js';
 
-/** Selects the fresh positions within `radiusM` of the pickup, nearest first. */
+/** Returns the pickup's longitude, and its equivalent across the 180th meridian if that is in range. */
+function listSearchLongitudes({ pickupLat, pickupLng }, radiusM) {
+  const [radiusDegrees] = createRuler(pickupLat).offset([0, 0], radiusM, 0);
+  const crossesMeridian = Math.abs(pickupLng) + radiusDegrees > 180;
+  return crossesMeridian ? [pickupLng, pickupLng - 360 * Math.sign(pickupLng)] : [pickupLng];
+}
+
+/** Selects the fresh positions within `radiusM` of the pickup. */
 function selectNearbyPositions({ pickupLat, pickupLng }, radiusM, oldestFixTime) {
   const [lngPerM, latPerM] = createRuler(pickupLat).offset([0, 0], 1, 1);
   const pickup = sql`point(${pickupLng}, ${pickupLat})`;
@@ -12,8 +19,7 @@ function selectNearbyPositions({ pickupLat, pickupLng }, radiusM, oldestFixTime)
   return sql`
     select driver_id, lat, lng, ${distanceM} as distance_m from driver_positions
     where not is_on_trip and cell && box(${pickup} - ${cornerOffset}, ${pickup} + ${cornerOffset})
-      and ${distanceM} <= ${radiusM} and recorded_at > ${oldestFixTime}
-    order by distance_m`;
+      and ${distanceM} <= ${radiusM} and recorded_at > ${oldestFixTime}`;
 }
 
 /**
@@ -23,6 +29,9 @@ function selectNearbyPositions({ pickupLat, pickupLng }, radiusM, oldestFixTime)
  * the planner's statistics, so only that driver is locked.
  */
 export function lockNearestAvailableDriver(db, trip, { radiiM, oldestFixTime, now }) {
+  const nearbySelects = listSearchLongitudes(trip, radiiM.at(-1)).map((pickupLng) =>
+    selectNearbyPositions({ ...trip, pickupLng }, sql`radius_m`, oldestFixTime),
+  );
   const lockDriverIfAvailable = sql`
     select id from drivers
     where id = nearby.driver_id
@@ -34,7 +43,7 @@ export function lockNearestAvailableDriver(db, trip, { radiiM, oldestFixTime, no
     select nearest.*
     from unnest(${radiiM}::float8[]) with ordinality as search (radius_m, attempt), lateral (
       select id, lat, lng
-      from (${selectNearbyPositions(trip, sql`radius_m`, oldestFixTime)}) as nearby,
+      from (${join(nearbySelects, ' union all ')} order by distance_m) as nearby,
         lateral (${lockDriverIfAvailable}) as available
       order by distance_m limit 1
     ) as nearest

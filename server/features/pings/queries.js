@@ -1,3 +1,4 @@
+import { isAccurateFix } from '@flagfall/rules/pings.js';
 import sql from 'sql-template-tag';
 
 // `limit 1` forces an index lookup per token: a join planned on small tables would scan them whole.
@@ -14,21 +15,22 @@ const STORE_PING_REQUESTS = `
     select * from (
       select *, timestamptz 'epoch' + time_ms * interval '1 millisecond' as recorded_at
       from unnest($2::integer[], $3::bigint[], $4::float8[], $5::float8[], $6::float8[],
-                  $7::float8[], $8::float8[])
-        as input (number, time_ms, lat, lng, heading, speed_kmh, accuracy_m)
+                  $7::float8[], $8::float8[], $9::boolean[], $10::boolean[])
+        as input (number, time_ms, lat, lng, heading, speed_kmh, accuracy_m, is_mocked, is_accurate)
     ) as input
     join sender using (number)
     where tracking_ended_at is null or recorded_at <= tracking_ended_at
   ), stored_pings as (
-    insert into location_pings (driver_id, recorded_at, lat, lng, heading, speed_kmh, accuracy_m)
-    select driver_id, recorded_at, lat, lng, heading, speed_kmh, accuracy_m from ping
+    insert into location_pings
+      (driver_id, recorded_at, lat, lng, heading, speed_kmh, accuracy_m, is_mocked)
+    select driver_id, recorded_at, lat, lng, heading, speed_kmh, accuracy_m, is_mocked from ping
     order by driver_id, recorded_at
     on conflict do nothing
   ), stored_positions as (
     insert into driver_positions (driver_id, lat, lng, heading, speed_kmh, recorded_at, received_at)
     select distinct on (driver_id)
-      driver_id, lat, lng, heading, speed_kmh, least(recorded_at, $9), $9
-    from ping where online_state <> 'offline'
+      driver_id, lat, lng, heading, speed_kmh, least(recorded_at, $11), $11
+    from ping where is_accurate and online_state <> 'offline'
     order by driver_id, recorded_at desc
     on conflict (driver_id) do update set
       lat = excluded.lat, lng = excluded.lng, heading = excluded.heading,
@@ -38,7 +40,7 @@ const STORE_PING_REQUESTS = `
   )
   select number, online_state, tracking_ended_at from sender`;
 
-const PING_PROPERTIES = ['timeMs', 'lat', 'lng', 'heading', 'speedKmh', 'accuracyM'];
+const PING_PROPERTIES = ['timeMs', 'lat', 'lng', 'heading', 'speedKmh', 'accuracyM', 'isMocked'];
 
 /**
  * Authenticates and stores many {tokenHash, pings} requests in one statement. Returns, for each,
@@ -52,6 +54,7 @@ export async function storePingRequests(db, requests, now) {
       requests.map((request) => request.tokenHash),
       requests.flatMap((request, index) => request.pings.map(() => index + 1)),
       ...PING_PROPERTIES.map((property) => pings.map((ping) => ping[property])),
+      pings.map(isAccurateFix),
       now,
     ],
   });
@@ -63,13 +66,14 @@ export async function storePingRequests(db, requests, now) {
 // A long trip has thousands of timestamps, and converting each through a Date is slow.
 export function listPings(db, driverId, from, to) {
   return db.queryRows(sql`
-    select lat, lng, heading, speed_kmh, accuracy_m,
+    select lat, lng, heading, speed_kmh, accuracy_m, is_mocked,
       to_char(recorded_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as recorded_at
     from location_pings
     where driver_id = ${driverId} and recorded_at between ${from} and ${to}
     order by location_pings.recorded_at`);
 }
 
+/** Returns the driver's newest accurate ping. */
 export function findDriverPosition(db, driverId) {
   return db.queryRow(sql`select * from driver_positions where driver_id = ${driverId}`);
 }

@@ -5,7 +5,9 @@ import { recordPings } from './pings.js';
 
 const rawPingSchema = z
   .unknown()
-  .describe('{lat, lng, heading, speedKmh, accuracyM, recordedAt}. An invalid ping is skipped.');
+  .describe(
+    '{lat, lng, heading, speedKmh, accuracyM, isMocked, recordedAt}. An invalid ping is skipped.',
+  );
 
 export const pingRoutes = [
   {

@@ -9,4 +9,7 @@ export const driverPositionSchema = z.object({
   recordedAt: timestampSchema,
 });
 
-export const pingSchema = driverPositionSchema.extend({ accuracyM: z.number().nullable() });
+export const pingSchema = driverPositionSchema.extend({
+  accuracyM: z.number().nullable(),
+  isMocked: z.boolean(),
+});

@@ -39,13 +39,17 @@ export async function sumOnlineMs(db, driverId, { start, end }, now) {
 
 /** Locks a batch of idle drivers with no shift start, ping or trip end since `cutoff`. */
 export function lockSilentDrivers(db, cutoff) {
+  // An inaccurate ping is contact too, although it does not update the position.
+  const lastPingAt = sql`(
+    select max(recorded_at) from location_pings where location_pings.driver_id = drivers.id)`;
   return db.queryRows(sql`
-    select drivers.id, greatest(started_at, received_at) as last_contact_at
+    select drivers.id, greatest(started_at, received_at, ${lastPingAt}) as last_contact_at
     from shifts
     join drivers on drivers.id = shifts.driver_id
     left join driver_positions on driver_positions.driver_id = drivers.id
     where shifts.ended_at is null and online_state = 'online'
       and greatest(started_at, received_at) <= ${cutoff}
+      and coalesce(${lastPingAt}, received_at, started_at) <= ${cutoff}
       and not exists (
         select from trips where trips.driver_id = drivers.id and trips.ended_at > ${cutoff})
     limit ${LOCK_BATCH_SIZE} for no key update of drivers skip locked`);
