@@ -1,5 +1,7 @@
+import { isAlertEnabled } from '@flagfall/rules/alerts.js';
 import { getFirstName } from '@flagfall/rules/contacts.js';
 import { formatMoney } from '@flagfall/rules/money.js';
+import { isTripActive } from '@flagfall/rules/stages.js';
 import { toEpochMs } from '@flagfall/rules/time.js';
 
 /**
@@ -9,19 +11,40 @@ import { toEpochMs } from '@flagfall/rules/time.js';
 export function startAlerts({ store, clock, events, platform, showNotice, signal }) {
   const { alerts, appState } = platform;
   const alertedIds = new Set();
+  // System notifications that would read as news of the next trip.
+  const tripNotificationIds = [];
   let ringingOffer = null;
 
-  function claimAlert({ id, kind }) {
-    const isFirst = !alertedIds.has(id);
-    alertedIds.add(id);
-    return isFirst && Boolean(store.getState().driver?.alertSettings[kind]);
+  function claimAlert(alert) {
+    const { driver } = store.getState();
+    const isFirst = !alertedIds.has(alert.id);
+    alertedIds.add(alert.id);
+    return isFirst && Boolean(driver) && isAlertEnabled(driver.alertSettings, alert);
   }
 
   function raiseAlert(alert) {
     if (!claimAlert(alert)) return;
-    if (!appState.isActive()) return alerts.showNotification(alert);
-    alerts.vibrate();
-    if (alert.kind !== 'message') showNotice(`${alert.title}. ${alert.body}`, 'neutral');
+    const isAboutCurrentTrip = alert.refId === store.getState().trip?.id;
+    const isOnTripScreen =
+      isAboutCurrentTrip && (alert.kind === 'message' || alert.topic === 'cancellation');
+    if (appState.isActive()) {
+      alerts.vibrate();
+      if (!isOnTripScreen) showNotice(`${alert.title}. ${alert.body}`, 'neutral');
+    } else {
+      alerts.showNotification(alert);
+      if (isAboutCurrentTrip) tripNotificationIds.push(alert.id);
+    }
+  }
+
+  function handleNotification(notification) {
+    const { kind, topic, refId } = notification;
+    const { trip } = store.getState();
+    const isOutdated = topic === 'cancellation' && isTripActive(trip) && trip.id !== refId;
+    if (kind !== 'offer' && !isOutdated) raiseAlert(notification);
+  }
+
+  function cancelTripNotifications() {
+    for (const id of tripNotificationIds.splice(0)) alerts.cancelNotification(id);
   }
 
   function showOfferNotification(offer) {
@@ -57,9 +80,9 @@ export function startAlerts({ store, clock, events, platform, showNotice, signal
 
   // The alert settings arrive with the driver, which can be after the first offer.
   store.subscribe((state) => state.driver && state.offer, handleOfferChange);
-  for (const type of ['notification.new', 'missedNotification']) {
-    events.on(type, (notification) => notification.kind !== 'offer' && raiseAlert(notification));
-  }
+  store.subscribe((state) => state.trip?.id, cancelTripNotifications);
+  events.on('notification.new', handleNotification);
+  events.on('missedNotification', handleNotification);
   events.on('passengerMessage', ({ id, tripId, body }) => {
     const { trip } = store.getState();
     if (trip?.id !== tripId) return;

@@ -33,12 +33,19 @@ export function createRefresher(environment, { outbox, driverState, chat, offers
     mergedTrackTripId = trip.id;
   }
 
-  /** The socket does not replay notifications, and a driver in another app sees no screen change. */
-  async function fetchMissedNotifications(driver) {
-    const { refreshedAt } = driverState.getSnapshot();
-    if (platform.appState.isActive() || !refreshedAt || isDriverRestricted(driver)) return [];
+  /**
+   * The socket does not replay notifications. They matter to a driver in another app, and to one
+   * whose shift or status has changed. Returns the oldest first.
+   */
+  async function fetchMissedNotifications({ driver, shift }) {
+    const { refreshedAt, driver: knownDriver, shift: knownShift } = driverState.getSnapshot();
+    if (!refreshedAt) return [];
+    const hasStatusChanged = driver.status !== knownDriver.status || (knownShift && !shift);
+    if (platform.appState.isActive() && !hasStatusChanged) return [];
     const { notifications } = await api.get('/notifications');
-    return notifications.filter(({ read, createdAt }) => !read && createdAt > refreshedAt);
+    return notifications
+      .filter(({ read, createdAt }) => !read && createdAt > refreshedAt)
+      .reverse();
   }
 
   async function fetchSnapshot() {
@@ -51,7 +58,7 @@ export function createRefresher(environment, { outbox, driverState, chat, offers
     const trip = await resolveCurrentTrip(snapshot.trip, snapshot.driver);
     // The track comes first, so that the trip cannot be completed on part of it.
     await mergeServerTrack(trip);
-    const missedNotifications = await fetchMissedNotifications(snapshot.driver);
+    const missedNotifications = await fetchMissedNotifications(snapshot);
 
     // An event that arrived during the request may be newer than the response.
     if (driverState.getRevision() !== revision || offers.getOffer() !== offerBeforeRequest) {

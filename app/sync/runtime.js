@@ -30,6 +30,10 @@ export function createRuntime(platform) {
     store.setState({ notice: { message, tone } });
   }
 
+  function dismissNotice() {
+    store.setState({ notice: null });
+  }
+
   /** `keepsOutbox` preserves unsent work for this driver's next sign-in. */
   function endSession(session, { signOutReason = null, keepsOutbox = false }) {
     if (!session.signal.aborted) {
@@ -55,6 +59,7 @@ export function createRuntime(platform) {
       platform,
       clock,
       showNotice,
+      dismissNotice,
       // Reading fails while an iPhone is locked; the request then fails as retryable.
       getToken: async () => (token ??= await tokenStore.readToken()),
       onUnauthorized({ message }) {
@@ -94,7 +99,7 @@ export function createRuntime(platform) {
     storage,
     ready,
     showNotice,
-    dismissNotice: () => store.setState({ notice: null }),
+    dismissNotice,
     publicApi: createApiClient({ apiUrl: platform.apiUrl }),
 
     /** Takes the {token, driver} that a sign-in or a registration returns. */

@@ -5,6 +5,7 @@ import { startAlerts } from './alerts.js';
 import { loadChat } from './chat.js';
 import { loadDriverState } from './driverState.js';
 import { createJsonStorage } from './jsonStorage.js';
+import { startNotices } from './notices.js';
 import { createOffers } from './offers.js';
 import { loadOutbox } from './outbox.js';
 import { connectPushChannel } from './pushChannel.js';
@@ -30,6 +31,7 @@ export async function startSession({
   platform,
   clock,
   showNotice,
+  dismissNotice,
   getToken,
   onUnauthorized,
 }) {
@@ -39,6 +41,7 @@ export async function startSession({
     platform,
     clock,
     showNotice,
+    dismissNotice,
     signal: stopController.signal,
     events: mitt(),
     store: createSessionStore(),
@@ -66,6 +69,7 @@ export async function startSession({
     tracking,
   });
   const shiftActions = createShiftActions(environment, { driverState, refreshState, actionQueue });
+  startNotices(environment);
   startAlerts(environment);
   connectPushChannel(environment);
 

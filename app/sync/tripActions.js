@@ -1,4 +1,5 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
+import { NO_SHOW_REASON } from '@flagfall/rules/stages.js';
 import { describeAction, findRefusalCode, isActionAllowed } from '@flagfall/rules/tripActions.js';
 
 const PIN_RESPONSE_TIMEOUT_MS = 4000;
@@ -123,7 +124,13 @@ export function createTripActions(
     completeTrip: () => queueTripAction('complete'),
 
     async cancelTrip(reason) {
-      if (await queueTripAction('cancel', { reason })) await dismissTrip();
+      if (!(await queueTripAction('cancel', { reason }))) return;
+      const isNoShow = reason === NO_SHOW_REASON;
+      showNotice(
+        isNoShow ? 'No-show recorded. It doesn’t count against you.' : 'You cancelled the trip.',
+        'neutral',
+      );
+      await dismissTrip();
     },
 
     confirmCash: () => queueTripAction('collect-cash'),

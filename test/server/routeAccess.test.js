@@ -28,6 +28,7 @@ const RESTRICTED_DRIVER_ROUTES = [
   'DELETE /sessions/current',
   'PUT /me/documents/:type',
   'GET /documents/:id/file',
+  'GET /notifications',
   'POST /pings',
   'POST /shifts/end',
   'POST /shifts/last-ride',

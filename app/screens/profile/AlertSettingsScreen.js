@@ -24,7 +24,7 @@ const ALERT_ROWS = {
     subtitle: 'Cancellations and ratings',
   },
   document: { icon: 'document-text-outline', title: 'Documents', subtitle: 'Reviews and expiry' },
-  payout: { icon: 'wallet-outline', title: 'Money', subtitle: 'Payouts and bonuses' },
+  payout: { icon: 'wallet-outline', title: 'Money', subtitle: 'Payouts and balance changes' },
 };
 
 const PERMISSION_WARNINGS = {
@@ -75,7 +75,8 @@ export function AlertSettingsScreen() {
         ))}
       </RowGroup>
       <Text variant="caption" color="muted">
-        Whatever you turn off still shows in the app, silently.
+        Whatever you turn off still shows in the app, silently. You’re always alerted when dispatch
+        answers you or changes a trip, and when you’re taken offline, suspended or approved.
       </Text>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { isAlertEnabled } from '@flagfall/rules/alerts.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
 import { insertNotification } from './queries.js';
@@ -8,9 +9,9 @@ import { insertNotification } from './queries.js';
  */
 export async function notifyDriver(tx, driverId, { refId = null, read = false, ...content }) {
   const input = { ...content, driverId, refId, read, createdAt: tx.now };
-  const notification = await insertNotification(tx.db, input);
+  const { alertSettings, ...notification } = await insertNotification(tx.db, input);
   if (!read) await publishEvent(tx, driverId, 'notification.new', notification.id);
-  if (notification.pushToken) {
+  if (notification.pushToken && isAlertEnabled(alertSettings, notification)) {
     await queueWebhook(tx, 'notification.created', notification, { personalDataOwnerId: driverId });
   }
 }

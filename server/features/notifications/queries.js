@@ -3,16 +3,16 @@ import { filterIfDefined, queryPage } from '../../infrastructure/database/pagina
 
 const MAX_UNREAD_COUNT = 100;
 
-/** Returns the row, with the driver's `pushToken` if alerts of its kind are on. */
+/** Returns the row, with the driver's `pushToken` and `alertSettings`. */
 export function insertNotification(db, notification) {
   const { driverId, kind, topic, title, body, refId, read, createdAt } = notification;
   return db.queryRow(sql`
-    insert into notifications (driver_id, kind, topic, title, body, ref_id, read, created_at)
-    values (${driverId}, ${kind}, ${topic}, ${title}, ${body}, ${refId}, ${read}, ${createdAt})
-    returning *, (
-      select push_token from drivers
-      where drivers.id = driver_id and (alert_settings -> kind)::boolean
-    ) as push_token`);
+    with inserted as (
+      insert into notifications (driver_id, kind, topic, title, body, ref_id, read, created_at)
+      values (${driverId}, ${kind}, ${topic}, ${title}, ${body}, ${refId}, ${read}, ${createdAt})
+      returning *)
+    select inserted.*, push_token, alert_settings
+    from inserted join drivers on drivers.id = inserted.driver_id`);
 }
 
 export function findNotification(db, notificationId) {

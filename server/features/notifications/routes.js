@@ -10,7 +10,7 @@ export const notificationRoutes = [
     method: 'get',
     path: '/notifications',
     summary: 'List the inbox',
-    access: 'driver',
+    access: 'account',
     query: pageQuerySchema,
     response: createPageSchema('notifications', notificationSchema),
     handle: ({ db }, { driver, query }) => listNotifications(db, driver.id, query),

@@ -28,6 +28,7 @@ export async function startAppSession(apiUrl, driver) {
     clock: await loadServerClock(createJsonStorage(platform.storage, ''), systemClock),
     getToken: async () => driver.token,
     showNotice: () => {},
+    dismissNotice: () => {},
     onUnauthorized: () => session.stop(),
   });
   await waitUntil(() => session.store.getState().connection === 'connected');

@@ -1,0 +1,28 @@
+import { isTripActive } from '@flagfall/rules/stages.js';
+
+/** Ends a notice that would read as news of the next ride, and announces the end of a last ride. */
+export function startNotices({ store, showNotice, dismissNotice }) {
+  let lastActiveTripId = store.getState().trip?.id;
+  let wasLastRide = false;
+
+  // A trip that returns after a refused action is not new, and keeps the refusal's notice.
+  function handleTripChange(trip) {
+    if (!isTripActive(trip) || trip.id === lastActiveTripId) return;
+    lastActiveTripId = trip.id;
+    dismissNotice();
+  }
+
+  function announceLastRide({ trip, shift }, previousState) {
+    if (previousState.shift) wasLastRide = previousState.shift.isLastRide;
+    if (!wasLastRide || shift || trip) return;
+    wasLastRide = false;
+    showNotice('That was your last ride. You’re offline now.', 'neutral');
+  }
+
+  store.subscribe(
+    (state) => state.offer,
+    (offer) => offer && dismissNotice(),
+  );
+  store.subscribe((state) => state.trip, handleTripChange);
+  store.subscribe(announceLastRide);
+}
