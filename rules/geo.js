@@ -22,6 +22,11 @@ export function getPathLengthM(coordinates) {
   return createRuler(coordinates[0][1]).lineDistance(coordinates);
 }
 
+/** Returns the angle from one heading to another in [-180, 180), positive to the right. */
+export function getTurnAngle(fromHeading, toHeading) {
+  return ((toHeading - fromHeading + 900) % 360) - 180;
+}
+
 /** Converts metres to kilometres, rounded to the billing precision of 0.01 km. */
 export function toRoundedKm(distanceM) {
   return Math.round(distanceM / 10) / 100;

@@ -5,10 +5,18 @@ import {
   toCoordinate,
   toPosition,
 } from '@flagfall/rules/geo.js';
+import { listDetours } from '../streets/detours.js';
 import { streetRouter } from '../streets/streetRouter.js';
 
 // The meter discards hops above 198 km/h.
 const CAR_SPEEDS_KMH = { paused: 0, normal: 50, fast: 130 };
+
+/** Continues `firstCoordinates` to `destination`, in a straight line if no street leads there. */
+function planDrive(firstCoordinates, destination, heading) {
+  const start = toPosition(firstCoordinates.at(-1));
+  const road = streetRouter.findRoute(start, destination, { heading })?.coordinates ?? [];
+  return { coordinates: [...firstCoordinates, ...road, toCoordinate(destination)], travelledM: 0 };
+}
 
 /** A car that drives itself along the streets, in real time. */
 export function createCar(startPosition) {
@@ -48,12 +56,17 @@ export function createCar(startPosition) {
     /** Drives to `destination`, or parks where it is if that is null. */
     driveTo(destination) {
       updatePosition();
-      drive = destination && {
-        coordinates:
-          streetRouter.findRoute(position, destination)?.coordinates ??
-          [position, destination].map(toCoordinate),
-        travelledM: 0,
-      };
+      drive = destination && planDrive([toCoordinate(position)], destination);
+    },
+
+    /** Leaves the route at the next junction that allows it, and then drives on to the destination. */
+    takeWrongTurn() {
+      updatePosition();
+      if (!drive) return;
+      const { coordinates, travelledM } = drive;
+      const ahead = createRuler(position.lat).lineSliceAlong(travelledM, Infinity, coordinates);
+      const [detour] = listDetours(ahead);
+      if (detour) drive = planDrive(detour.coordinates, toPosition(ahead.at(-1)), detour.heading);
     },
 
     setPosition({ lat, lng }) {

@@ -24,14 +24,26 @@ function roundCoordinate(coordinate) {
 
 function getLayerName({ type, properties }) {
   const [isPoint, isLine, isPolygon] = [1, 2, 3].map((geometryType) => type === geometryType);
-  if (isLine && AVENUE_PATTERN.test(properties.highway)) return 'avenues';
-  if (isLine && STREET_PATTERN.test(properties.highway)) return 'streets';
+  const isRoad = AVENUE_PATTERN.test(properties.highway) || STREET_PATTERN.test(properties.highway);
+  if (isLine && isRoad) return 'streets';
   if (isPolygon && ['park', 'golf_course'].includes(properties.leisure)) return 'parks';
   if (isPoint && properties.place === 'suburb') return 'districts';
   if (isPoint && properties['addr:street'] && /^\d+$/.test(properties['addr:housenumber'])) {
     return 'addresses';
   }
   return null;
+}
+
+function toStreet(coordinates, { name = '', highway, oneway, junction }) {
+  const isRoundabout = junction === 'roundabout';
+  return {
+    name,
+    coordinates: oneway === '-1' ? coordinates.toReversed() : coordinates,
+    isAvenue: AVENUE_PATTERN.test(highway),
+    isDrivable: highway !== 'pedestrian',
+    isOneWay: isRoundabout || oneway === 'yes' || oneway === '-1',
+    isRoundabout,
+  };
 }
 
 function toLayerItems({ geometry: { type, coordinates }, properties }) {
@@ -43,11 +55,14 @@ function toLayerItems({ geometry: { type, coordinates }, properties }) {
   }
   const lines =
     { LineString: [coordinates], MultiPolygon: coordinates.flat() }[type] ?? coordinates;
-  return lines.filter((line) => line.some(isInCentre)).map((line) => line.map(roundCoordinate));
+  return lines
+    .filter((line) => line.some(isInCentre))
+    .map((line) => line.map(roundCoordinate))
+    .map((line) => (type.endsWith('Polygon') ? line : toStreet(line, properties)));
 }
 
 function decodeTiles() {
-  const layers = { avenues: [], streets: [], parks: [], districts: [], addresses: [] };
+  const layers = { streets: [], parks: [], districts: [], addresses: [] };
   for (const fileName of readdirSync(TILE_DIRECTORY)) {
     const [zoom, x, y] = path.parse(fileName).name.split('-').map(Number);
     const { osm } = new VectorTile(new Pbf(readFileSync(path.join(TILE_DIRECTORY, fileName))))
@@ -62,7 +77,7 @@ function decodeTiles() {
 
 let streetData;
 
-/** Returns central Montevideo: lines in `avenues`, `streets` and `parks`, named points in the rest. */
+/** Returns central Montevideo: `streets`, the rings of `parks`, and named points in the rest. */
 export function getStreetData() {
   return (streetData ??= decodeTiles());
 }

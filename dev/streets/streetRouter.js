@@ -1,34 +1,15 @@
-import { createRuler, getPathLengthM, toCoordinate, toPosition } from '@flagfall/rules/geo.js';
-import pathFinderModule from 'geojson-path-finder';
-import { getStreetData } from './streetData.js';
+import { getPathLengthM, getTurnAngle, toCoordinate, toPosition } from '@flagfall/rules/geo.js';
+import pathFinders from 'ngraph.path';
+import { getStreetGraph, ruler, toNodeId } from './streetGraph.js';
+import { listSteps } from './streetSteps.js';
 
-const PathFinder = pathFinderModule.default;
 const AVERAGE_SPEED_MPS = 6;
 const MAX_SNAP_DISTANCE_M = 300;
-const AVENUE_COST_FACTOR = 0.7;
-const ruler = createRuler(-34.9);
+const EPSILON_M = 0.1;
+const HEADING_TOLERANCE = 60;
+const SIDE_STREET_COST_FACTOR = 1.4;
 
-let pathFinder;
-
-function getPathFinder() {
-  const { avenues, streets } = getStreetData();
-  const toFeatures = (lines, costFactor) =>
-    lines.map((coordinates) => ({
-      type: 'Feature',
-      properties: { costFactor },
-      geometry: { type: 'LineString', coordinates },
-    }));
-  pathFinder ??= new PathFinder(
-    {
-      type: 'FeatureCollection',
-      features: [...toFeatures(avenues, AVENUE_COST_FACTOR), ...toFeatures(streets, 1)],
-    },
-    { weight: (from, to, { costFactor }) => ruler.distance(from, to) * costFactor },
-  );
-  return pathFinder;
-}
-
-export function findNearest(items, coordinate, getCoordinate = (item) => item) {
+export function findNearest(items, coordinate, getCoordinate) {
   let nearest = { item: null, distanceM: Infinity };
   for (const item of items) {
     const distanceM = ruler.distance(coordinate, getCoordinate(item));
@@ -37,27 +18,83 @@ export function findNearest(items, coordinate, getCoordinate = (item) => item) {
   return nearest;
 }
 
-let vertices;
+/** Returns the nearest `point` of a street and the `edges` through it, or null if it is far away. */
+function snapToEdges(position, heading = null) {
+  const { edges } = getStreetGraph();
+  const coordinate = toCoordinate(position);
+  const searchBox = ruler.bufferPoint(coordinate, 2 * MAX_SNAP_DISTANCE_M);
+  const isUsable = (edge) =>
+    heading === null || Math.abs(getTurnAngle(heading, edge.heading)) <= HEADING_TOLERANCE;
+  const getNearestPoint = ({ from, to }) => ruler.pointOnLine([from, to], coordinate).point;
+
+  const candidates = edges.filter(
+    (edge) => ruler.insideBBox(edge.from, searchBox) && isUsable(edge),
+  );
+  const { item, distanceM } = findNearest(candidates, coordinate, getNearestPoint);
+  if (distanceM > MAX_SNAP_DISTANCE_M) return null;
+  const point = getNearestPoint(item);
+  const isThroughPoint = ({ from, to }) =>
+    ruler.pointToSegmentDistance(point, from, to) < EPSILON_M;
+  return { point, edges: candidates.filter(isThroughPoint) };
+}
 
 /** Returns the nearest point of the street network, or null if it is far away. */
 export function snapToStreet(position) {
-  vertices ??= [...getStreetData().avenues, ...getStreetData().streets].flat();
-  const { item, distanceM } = findNearest(vertices, toCoordinate(position));
-  return distanceM <= MAX_SNAP_DISTANCE_M ? toPosition(item) : null;
+  const snap = snapToEdges(position);
+  return snap && toPosition(snap.point);
 }
 
-/** A stand-in for the OSRM router. */
+function getCost({ lengthM, street }) {
+  return street.isAvenue ? lengthM : lengthM * SIDE_STREET_COST_FACTOR;
+}
+
+function cutEdge(edge, from, to) {
+  return { ...edge, from, to, lengthM: ruler.distance(from, to) };
+}
+
+/** Returns the edges from `start`, a point on `firstEdge`, to `end`, a point on `lastEdge`. */
+function findPath(firstEdge, start, lastEdge, end) {
+  const isEndAhead = ruler.distance(start, firstEdge.to) >= ruler.distance(end, firstEdge.to) - 1;
+  if (firstEdge === lastEdge && isEndAhead) return [cutEdge(firstEdge, start, end)];
+
+  const { graph } = getStreetGraph();
+  const options = {
+    oriented: true,
+    distance: (fromNode, toNode, link) => getCost(link.data),
+    heuristic: (fromNode, toNode) => ruler.distance(fromNode.data, toNode.data),
+  };
+  const nodes = pathFinders
+    .aStar(graph, options)
+    .find(toNodeId(firstEdge.to), toNodeId(lastEdge.from))
+    .reverse();
+  return [
+    cutEdge(firstEdge, start, firstEdge.to),
+    ...nodes.slice(1).map((node, index) => graph.getLink(nodes[index].id, node.id).data),
+    cutEdge(lastEdge, lastEdge.from, end),
+  ];
+}
+
+function findCheapestPath(start, end) {
+  const getPathCost = (path) => path.reduce((total, edge) => total + getCost(edge), 0);
+  const paths = start.edges.flatMap((firstEdge) =>
+    end.edges.map((lastEdge) => findPath(firstEdge, start.point, lastEdge, end.point)),
+  );
+  const [path] = paths.sort((first, second) => getPathCost(first) - getPathCost(second));
+  // From or to a junction, nothing of the first or last edge may be driven.
+  const drivenEdges = path.filter((edge) => edge.lengthM > EPSILON_M);
+  return drivenEdges.length > 0 ? drivenEdges : path.slice(0, 1);
+}
+
+/** A stand-in for the OSRM router. It knows one-way streets, but no turn restrictions. */
 export const streetRouter = {
-  findRoute(from, to) {
-    const ends = [from, to].map(snapToStreet);
-    if (ends.includes(null)) return null;
-    const [start, end] = ends.map((position) => ({
-      geometry: { coordinates: toCoordinate(position) },
-    }));
-    const path = getPathFinder().findPath(start, end)?.path;
-    if (!path) return null;
-    const coordinates = [toCoordinate(from), ...path, toCoordinate(to)];
+  findRoute(from, to, { includesSteps, heading } = {}) {
+    const start = snapToEdges(from, heading);
+    const end = snapToEdges(to);
+    if (!start || !end) return null;
+    const edges = findCheapestPath(start, end);
+    const coordinates = [start.point, ...edges.map((edge) => edge.to)];
     const distanceM = getPathLengthM(coordinates);
-    return { coordinates, distanceM, durationS: distanceM / AVERAGE_SPEED_MPS };
+    const steps = includesSteps ? listSteps(edges) : [];
+    return { coordinates, distanceM, durationS: distanceM / AVERAGE_SPEED_MPS, steps };
   },
 };

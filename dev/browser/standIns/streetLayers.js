@@ -19,6 +19,8 @@ export async function drawStreets(map, signal) {
   const data = await streetDataRequest;
   if (signal.aborted) return;
 
+  const listLines = (isListed) =>
+    data.streets.filter(isListed).map((street) => toLatLngs(street.coordinates));
   const base = { renderer: leaflet.canvas({ pane: 'tilePane', padding: 0.3 }), interactive: false };
   leaflet
     .polygon(
@@ -27,10 +29,16 @@ export async function drawStreets(map, signal) {
     )
     .addTo(map);
   const streets = leaflet
-    .polyline(data.streets.map(toLatLngs), { ...base, color: colors.mapStreet })
+    .polyline(
+      listLines((street) => !street.isAvenue),
+      { ...base, color: colors.mapStreet },
+    )
     .addTo(map);
   const avenues = leaflet
-    .polyline(data.avenues.map(toLatLngs), { ...base, color: colors.mapAvenue })
+    .polyline(
+      listLines((street) => street.isAvenue),
+      { ...base, color: colors.mapAvenue },
+    )
     .addTo(map);
 
   function scaleStreets() {

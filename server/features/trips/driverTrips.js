@@ -4,7 +4,7 @@ import { isTripActive } from '@flagfall/rules/stages.js';
 import { findPendingOfferWithTrip } from '../offers/queries.js';
 import { listPings } from '../pings/queries.js';
 import { findTrip } from './queries.js';
-import { getRoute } from './routing.js';
+import { getGuidedRoute } from './routing.js';
 
 /** Another driver's trip is reported as missing, so that ids reveal nothing. */
 export function requireOwnTrip(trip, driverId) {
@@ -32,5 +32,7 @@ export async function getTripPings(context, driverId, tripId) {
 export async function getRouteToNextStop(context, driverId, tripId, { stop, ...position }) {
   const offer = await findPendingOfferWithTrip(context.db, driverId, context.clock.now());
   const trip = offer?.tripId === tripId ? offer : await getDriverTrip(context, driverId, tripId);
-  return getRoute(context, position, stop === 'pickup' ? getPickup(trip) : getDropOff(trip));
+  const destination = stop === 'pickup' ? getPickup(trip) : getDropOff(trip);
+  if (typeof destination?.lat !== 'number') throw new Refusal('not_found');
+  return getGuidedRoute(context, position, destination);
 }

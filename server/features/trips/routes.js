@@ -1,4 +1,4 @@
-import { dateSchema, positionSchema } from '@flagfall/rules/schemas/fields.js';
+import { dateSchema } from '@flagfall/rules/schemas/fields.js';
 import { TRIP_ACTIONS } from '@flagfall/rules/tripActions.js';
 import * as z from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/database/pagination.js';
@@ -7,9 +7,10 @@ import { listTripFlags } from '../flags/queries.js';
 import { flagSchema } from '../flags/schemas.js';
 import { pingSchema } from '../pings/schemas.js';
 import { performTripAction } from './driverActions.js';
-import { getDriverTrip, getRouteToNextStop, getTripPings } from './driverTrips.js';
+import { getDriverTrip, getTripPings } from './driverTrips.js';
+import { guidanceRoutes } from './guidanceRoutes.js';
 import { getTripHistory } from './history.js';
-import { routeSchema, tripSchema, tripSummarySchema } from './schemas.js';
+import { tripSchema, tripSummarySchema } from './schemas.js';
 
 const actionRoutes = Object.entries(TRIP_ACTIONS).map(([type, { summary, bodySchema }]) => ({
   method: 'post',
@@ -27,6 +28,7 @@ const actionRoutes = Object.entries(TRIP_ACTIONS).map(([type, { summary, bodySch
 
 export const tripRoutes = [
   ...actionRoutes,
+  ...guidanceRoutes,
   {
     method: 'get',
     path: '/trips',
@@ -63,19 +65,6 @@ export const tripRoutes = [
     response: z.object({ pings: z.array(pingSchema) }),
     handle: async (context, { driver, params }) => ({
       pings: await getTripPings(context, driver.id, params.id),
-    }),
-  },
-  {
-    // POST keeps the driver's position out of URLs, and so out of proxy logs.
-    method: 'post',
-    path: '/trips/:id/route',
-    summary: 'Route from a position to a stop of an offered or assigned trip',
-    access: 'driver',
-    params: idParamsSchema,
-    body: positionSchema.extend({ stop: z.enum(['pickup', 'drop']) }),
-    response: z.object({ route: routeSchema }),
-    handle: async (context, { driver, params, body }) => ({
-      route: await getRouteToNextStop(context, driver.id, params.id, body),
     }),
   },
 ];
