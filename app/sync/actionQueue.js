@@ -1,9 +1,11 @@
+import { measureTrack } from '@flagfall/rules/meter.js';
 import { isBeforeStart, isTripActive } from '@flagfall/rules/stages.js';
 import { toIsoString } from '@flagfall/rules/time.js';
 import { describeAction } from '@flagfall/rules/tripActions.js';
 import { createOutboxSender } from './outboxSender.js';
 
 const PIN_REFUSAL_CODES = ['wrong_pin', 'pin_locked'];
+const MIN_UNBILLED_DISTANCE_KM = 0.15;
 
 /** Queues actions, and applies the server's answers to the outbox and the driver's state. */
 export function createActionQueue(environment, { outbox, driverState, refreshState }) {
@@ -20,12 +22,27 @@ export function createActionQueue(environment, { outbox, driverState, refreshSta
     if (driver) await outbox.removeSentPings({ exceptTripId: isTripActive(trip) ? trip.id : null });
   }
 
-  /** The server stores the track of a cancelled trip only once it knows when the driving ended. */
-  async function stopMeterOfCancelledTrip(tripId) {
-    const isStopQueued = outbox
+  function isMeterStopQueued(tripId) {
+    return outbox
       .listActionEntries()
       .some(({ action }) => action.tripId === tripId && describeAction(action).stopsMeter);
-    if (!isStopQueued) await outbox.addAction(createTripAction('abandon', tripId));
+  }
+
+  /** The server stores the track of a cancelled trip only once it knows when the driving ended. */
+  async function stopMeterOfCancelledTrip(tripId) {
+    if (!isMeterStopQueued(tripId)) await outbox.addAction(createTripAction('abandon', tripId));
+  }
+
+  /** Dispatch completed the trip while the phone had no signal, and may have missed some driving. */
+  async function stopMeterOfCompletedTrip({ id: tripId, completedAt }) {
+    const { trip: knownTrip } = driverState.getSnapshot();
+    const isMeterRunning = knownTrip?.id === tripId && knownTrip.status === 'in_progress';
+    if (!isMeterRunning || isMeterStopQueued(tripId)) return;
+    const laterPings = outbox.getTrack(tripId).filter(({ recordedAt }) => recordedAt > completedAt);
+    if (measureTrack(laterPings).distanceKm < MIN_UNBILLED_DISTANCE_KM) return;
+    const at = laterPings.at(-1).recordedAt;
+    await outbox.addAction(createTripAction('complete', tripId, { at }));
+    flushOutbox();
   }
 
   async function applyResponse(entry, { trip, shift }) {
@@ -97,6 +114,7 @@ export function createActionQueue(environment, { outbox, driverState, refreshSta
   }
 
   events.on('connected', flushOutbox);
+  events.on('completedTripFetched', stopMeterOfCompletedTrip);
   events.on('refreshed', releaseHeldActions);
 
   return {

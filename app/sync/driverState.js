@@ -33,6 +33,7 @@ export async function loadDriverState({ storage, store, events, signal }, { outb
       shift,
       trip: isDismissed ? null : trip,
       track: isTripActive(trip) ? outbox.getTrack(trip.id) : [],
+      queuedActions: actions,
       queuedActionCount: entries.length,
       hasUnsentTrip: actions.some((action) => describeAction(action).stopsMeter),
       pinState,

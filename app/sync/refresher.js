@@ -21,8 +21,8 @@ export function createRefresher(environment, { outbox, driverState, chat, offers
       return serverTrip;
     }
     if (isDriverRestricted(driver)) return null;
-    if (isTripActive(knownTrip)) return (await api.get(`/trips/${knownTrip.id}`)).trip;
-    return knownTrip.id === dismissedTripId ? (serverTrip ?? knownTrip) : knownTrip;
+    const isDismissed = knownTrip.id === dismissedTripId && !isTripActive(knownTrip);
+    return isDismissed ? (serverTrip ?? knownTrip) : (await api.get(`/trips/${knownTrip.id}`)).trip;
   }
 
   /** Adds the pings that only the server has: another phone's, or those a full disk lost. */
@@ -65,6 +65,7 @@ export function createRefresher(environment, { outbox, driverState, chat, offers
       return fetchSnapshot();
     }
     for (const notification of missedNotifications) events.emit('missedNotification', notification);
+    if (trip?.status === 'completed') events.emit('completedTripFetched', trip);
     offers.reconcileOffer(offer, trip);
     await driverState.updateSnapshot({ ...snapshot, trip, refreshedAt: serverTime });
     await chat.fetchMessages();

@@ -23,6 +23,7 @@ import { createTripActions } from './tripActions.js';
  * `events` carries every socket frame under its type, and:
  * - `connected`, `disconnected`: the socket's state has changed;
  * - `refreshed`: a `GET /me` has been applied;
+ * - `completedTripFetched`: a refresh is about to apply this completed trip;
  * - `dataChanged`: earnings or history have changed on the server;
  * - `actionSettled`, `passengerMessage`, `missedNotification`.
  */

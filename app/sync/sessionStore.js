@@ -14,6 +14,7 @@ const INITIAL_STATE = {
   // The server's trip and shift, with the queued actions applied.
   trip: null,
   shift: null,
+  queuedActions: [],
   queuedActionCount: 0,
   hasUnsentTrip: false,
   // outbox.js lists the values.

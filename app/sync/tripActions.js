@@ -5,8 +5,8 @@ import { describeAction, findRefusalCode, isActionAllowed } from '@flagfall/rule
 const PIN_RESPONSE_TIMEOUT_MS = 4000;
 
 function isReplacedByAbandon(action) {
-  const { startsMeter, stopsMeter, paymentReport } = describeAction(action);
-  return startsMeter || stopsMeter || paymentReport === 'unpaid';
+  const { startsMeter, stopsMeter } = describeAction(action);
+  return startsMeter || stopsMeter;
 }
 
 export function createTripActions(
@@ -134,6 +134,10 @@ export function createTripActions(
     },
 
     confirmCash: () => queueTripAction('collect-cash'),
+
+    confirmLatePayment(tripId) {
+      return actionQueue.queueAction(actionQueue.createTripAction('collect-cash', tripId));
+    },
 
     async reportUnpaid() {
       if (!(await queueTripAction('report-unpaid'))) return;
