@@ -1,4 +1,4 @@
-import { ratesSchema } from '../features/cities/schemas.js';
+import { cityInputSchema, ratesSchema } from '../features/cities/schemas.js';
 import { callApi, fetchCitiesById } from './api.js';
 import { createUsageError } from './errors.js';
 import { parseAmount } from './input.js';
@@ -43,7 +43,8 @@ async function setCity(cityId, options, command) {
   }
   for (const name of OPTIONAL_FIELDS) city[name] ||= null;
   const path = `/dispatch/cities/${encodeURIComponent(cityId)}`;
-  return callApi('put', path, { data: { ...city, rates } });
+  const fields = Object.entries(city).filter(([name]) => name in cityInputSchema.shape);
+  return callApi('put', path, { data: { ...Object.fromEntries(fields), rates } });
 }
 
 export function addCityCommands(group) {

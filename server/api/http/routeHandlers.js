@@ -2,6 +2,7 @@ import { parseInput } from '@flagfall/rules/refusals.js';
 import express from 'express';
 import { ACCESS_CHECKS } from './access.js';
 import { createMultipartParser } from './multipart.js';
+import { createUnknownFieldCheck } from './unknownFields.js';
 
 // A body with another Content-Type would be ignored, and its fields would take their defaults.
 const parseJson = express.json({ limit: '256kb', type: () => true });
@@ -44,5 +45,8 @@ export function createRouteHandlers(context, route) {
   }
 
   const parseBody = route.multipart ? createMultipartParser(route.multipart) : parseJson;
-  return [checkAccess, parseBody, handleRequest];
+  // A newer app may send fields that this server does not know, so only dispatch is held to them.
+  const isDispatchRoute = ['dispatch', 'accountOrDispatch'].includes(route.access);
+  const inputChecks = isDispatchRoute ? [createUnknownFieldCheck(route)] : [];
+  return [checkAccess, parseBody, ...inputChecks, handleRequest];
 }

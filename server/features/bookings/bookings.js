@@ -1,28 +1,23 @@
+import { normalizePhone } from '@flagfall/rules/contacts.js';
 import { calculateFare } from '@flagfall/rules/fare.js';
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
-import { parseInput } from '@flagfall/rules/refusals.js';
 import { buildRoute } from '@flagfall/rules/routes.js';
-import { createPhoneSchema } from '@flagfall/rules/schemas/accounts.js';
 import { PIN_LENGTH } from '@flagfall/rules/stages.js';
 import { addMs } from '@flagfall/rules/time.js';
-import * as z from 'zod';
 import { generateDigits } from '../../infrastructure/randomDigits.js';
 import { requireCity } from '../cities/cities.js';
 import { matchTrip, NEXT_DRIVER_DELAY_MS } from '../matching/matching.js';
 import { getRoute } from '../trips/routing.js';
 import { findTripByReference, insertTrip } from './queries.js';
+import { requireSameBooking, toStoredBooking } from './repeats.js';
 
-function parsePassengerPhone({ passengerPhone }, city) {
-  if (!passengerPhone?.trim()) return null;
-  const schema = z.object({ passengerPhone: createPhoneSchema(city.country) });
-  return parseInput(schema, { passengerPhone }).passengerPhone;
-}
-
-/** Creates a trip and makes its first offer. A repeated `reference` returns the existing trip. */
-export async function bookTrip(context, booking) {
-  const city = await requireCity(context.db, booking.city);
+/** Creates a trip and makes its first offer. A repeated booking returns the existing trip. */
+export async function bookTrip(context, input) {
+  const city = await requireCity(context.db, input.city);
   const { rates, currencyDecimals } = city;
-  const passengerPhone = parsePassengerPhone(booking, city);
+  // An unreadable number becomes null, because the ride matters more than the call button.
+  const passengerPhone = normalizePhone(input.passengerPhone ?? '', city.country);
+  const booking = { ...input, passengerPhone };
   const route = booking.route
     ? buildRoute({ coordinates: booking.route })
     : await getRoute(context, getPickup(booking), getDropOff(booking));
@@ -30,7 +25,7 @@ export async function bookTrip(context, booking) {
   return context.runTransaction(async (tx) => {
     const trip = await insertTrip(tx.db, {
       ...booking,
-      passengerPhone,
+      booking: toStoredBooking(booking),
       route,
       rates,
       currencyDecimals,
@@ -40,7 +35,9 @@ export async function bookTrip(context, booking) {
       // The first offer usually succeeds, and matchTrip then has no need to rewrite the row.
       nextMatchAt: addMs(tx.now, NEXT_DRIVER_DELAY_MS),
     });
-    if (!trip) return findTripByReference(tx.db, booking.reference);
+    if (!trip) {
+      return requireSameBooking(await findTripByReference(tx.db, booking.reference), booking);
+    }
     await matchTrip(tx, trip);
     return trip;
   });

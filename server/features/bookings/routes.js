@@ -6,7 +6,7 @@ export const bookingRoutes = [
   {
     method: 'post',
     path: '/dispatch/trips',
-    summary: 'Book a ride; a repeated `reference` returns the same trip',
+    summary: 'Book a ride; a repeat with the same `reference` and values returns the same trip',
     access: 'dispatch',
     body: bookingSchema,
     status: 201,

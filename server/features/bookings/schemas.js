@@ -18,6 +18,8 @@ import { paymentMethodSchema } from '../trips/schemas.js';
 const MAX_ROUTE_POINTS = 5000;
 const MAX_ROUTE_END_OFFSET_M = 2000;
 const MAX_TRIP_DISTANCE_M = 1_000_000;
+const ZERO_POSITION_MESSAGE =
+  'This position is at sea beside (0, 0), which a failed address lookup returns.';
 
 const coordinateSchema = z.union([
   z.tuple([longitudeSchema, latitudeSchema]),
@@ -32,6 +34,11 @@ function isRouteBetweenStops({ route, ...booking }) {
   );
 }
 
+/** There is no land within several degrees of (0, 0). */
+function isNearZeroPosition({ lat, lng }) {
+  return Math.abs(lat) <= 1 && Math.abs(lng) <= 1;
+}
+
 function isDistancePlausible(booking) {
   return getDistanceM(getPickup(booking), getDropOff(booking)) <= MAX_TRIP_DISTANCE_M;
 }
@@ -43,7 +50,7 @@ export const bookingSchema = z
     reference: createLineSchema(200),
     city: cityIdSchema,
     passengerName: createLineSchema(100),
-    passengerPhone: z.string().nullish(),
+    passengerPhone: z.string().max(60).nullish().catch(null).describe('Dropped if it is unreadable'),
     pickupAddress: createLineSchema(300),
     pickupLat: latitudeSchema,
     pickupLng: longitudeSchema,
@@ -52,6 +59,14 @@ export const bookingSchema = z
     dropLng: longitudeSchema,
     paymentMethod: paymentMethodSchema,
     route: z.array(coordinateSchema).min(2).max(MAX_ROUTE_POINTS).nullish(),
+  })
+  .refine((booking) => !isNearZeroPosition(getPickup(booking)), {
+    path: ['pickupLat'],
+    message: ZERO_POSITION_MESSAGE,
+  })
+  .refine((booking) => !isNearZeroPosition(getDropOff(booking)), {
+    path: ['dropLat'],
+    message: ZERO_POSITION_MESSAGE,
   })
   .refine(isDistancePlausible, {
     ...whenFieldsAreValid,
