@@ -33,7 +33,11 @@ for (const passengerPhone of ['withheld', '12', '099 000 111 ext. 4', 99_000_111
 
 test('a repeated booking returns the first trip, however its values are spelt', async () => {
   const { booking, trip } = await createBookedTrip();
-  const spelling = { passengerPhone: '+598 99 000 111', passengerName: ' Martín  Sosa', route: null };
+  const spelling = {
+    passengerPhone: '+598 99 000 111',
+    passengerName: ' Martín  Sosa',
+    route: null,
+  };
 
   assert.equal((await bookTrip(server, { ...booking, ...spelling })).id, trip.id);
 });

@@ -50,7 +50,12 @@ export const bookingSchema = z
     reference: createLineSchema(200),
     city: cityIdSchema,
     passengerName: createLineSchema(100),
-    passengerPhone: z.string().max(60).nullish().catch(null).describe('Dropped if it is unreadable'),
+    passengerPhone: z
+      .string()
+      .max(60)
+      .nullish()
+      .catch(null)
+      .describe('Dropped if it is unreadable'),
     pickupAddress: createLineSchema(300),
     pickupLat: latitudeSchema,
     pickupLng: longitudeSchema,

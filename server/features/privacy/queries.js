@@ -14,7 +14,7 @@ const TABLES_ERASED_BY_DRIVER = [
 const ERASED_TRIP_COLUMNS = sql`
   passenger_name = null, passenger_phone = null, pickup_address = null, pickup_lat = null,
   pickup_lng = null, drop_address = null, drop_lat = null, drop_lng = null, route = null,
-  track = null, cancel_reason = null, corrections = '[]'`;
+  track = null, booking = null, cancel_reason = null, corrections = '[]'`;
 
 export function markDeletionRequested(db, driverId, requestedAt) {
   return db.queryRow(sql`
