@@ -11,7 +11,6 @@ export function createDevSettings(overrides) {
     mailFrom: 'Flagfall <no-reply@example.com>',
     host: LOOPBACK_HOST,
     port: 0,
-    trustedProxyCount: 0,
     minAppVersion: FIRST_APP_VERSION,
     ...overrides,
   };

@@ -20,7 +20,7 @@ const environmentSchema = z
     MAIL_FROM: z.string('is required').includes('@', 'must be an email address'),
     PORT: createIntegerSchema(0, 65535, 'must be a port number').default(DEFAULT_PORT),
     HOST: z.string().default('127.0.0.1'),
-    TRUST_PROXY: createIntegerSchema(0, 10, 'must be the number of proxies, such as 1').default(0),
+    TRUST_PROXY: createIntegerSchema(0, 10, 'must be the number of proxies, such as 1').optional(),
     SMS_GATEWAY_URL: HTTP_URL_SCHEMA.optional(),
     OSRM_URL: HTTP_URL_SCHEMA.optional(),
     DISPATCH_WEBHOOK_URL: HTTP_URL_SCHEMA.optional(),

@@ -44,10 +44,10 @@ test('a webhook URL is refused without its secret', () => {
   });
 });
 
-test('by default the server listens on loopback and trusts no proxy', () => {
+test('by default the server listens on loopback and has no proxy count', () => {
   const settings = parseSettings({ ...ENVIRONMENT, HOST: '', PORT: '' });
 
-  assertProperties(settings, { host: '127.0.0.1', port: 4000, trustedProxyCount: 0 });
+  assertProperties(settings, { host: '127.0.0.1', port: 4000, trustedProxyCount: undefined });
 });
 
 test('whitespace around a pasted key is ignored', () => {

@@ -1,5 +1,6 @@
 import { parseInput } from '@flagfall/rules/refusals.js';
 import express from 'express';
+import { getAddressLimitKey } from '../../infrastructure/ipAddresses.js';
 import { ACCESS_CHECKS } from './access.js';
 import { createMultipartParser } from './multipart.js';
 import { createUnknownFieldCheck } from './unknownFields.js';
@@ -32,7 +33,7 @@ export function createRouteHandlers(context, route) {
   async function checkAccess(request, response, next) {
     request.caller = await ACCESS_CHECKS[route.access](context, request);
     const { consume } = context.attemptLimits;
-    if (route.addressLimit) await consume(route.addressLimit, request.ip);
+    if (route.addressLimit) await consume(route.addressLimit, getAddressLimitKey(request.ip));
     if (route.driverLimit) await consume(route.driverLimit, request.caller.driver.id);
     next();
   }
