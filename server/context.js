@@ -2,6 +2,8 @@ import { createPingBatcher } from './features/pings/pingBatcher.js';
 import { createAttemptLimits } from './infrastructure/attemptLimits.js';
 import { createCipher } from './infrastructure/cipher.js';
 import { openDatabase } from './infrastructure/database/database.js';
+import { createFailedRows } from './infrastructure/tasks/failedRows.js';
+import { createUptime } from './infrastructure/uptime.js';
 import { startWebhookQueue } from './infrastructure/webhooks/webhookQueue.js';
 
 /** Creates the first argument of every feature function: the dependencies and shared resources. */
@@ -17,6 +19,8 @@ export async function createContext(dependencies) {
     cipher,
     webhookQueue,
     attemptLimits: createAttemptLimits(db, cipher),
+    failedRows: createFailedRows(dependencies),
+    uptime: createUptime(clock),
     pingBatcher: createPingBatcher(db, clock),
 
     /** Calls `work` with `tx`: a context whose `db` is one transaction and whose `now` is fixed. */

@@ -28,6 +28,8 @@ export function createSocketRelay(apiUrl, device) {
       device.isOfferExpiryDelayed = false;
       if (isPassing()) apiSocket.send(buffer.toString());
     });
+    apiSocket.on('ping', (payload) => isPassing() && browserSocket.ping(payload));
+    browserSocket.on('pong', (payload) => isPassing() && apiSocket.pong(payload));
     apiSocket.on('close', () => browserSocket.close());
     browserSocket.on('error', () => browserSocket.terminate());
   }
@@ -35,7 +37,7 @@ export function createSocketRelay(apiUrl, device) {
   return {
     handleUpgrade(request, tcpSocket, head) {
       const headers = { Authorization: `Bearer ${request.headers['sec-websocket-protocol']}` };
-      const apiSocket = new WebSocket(apiUrl + SOCKET_PATH, { headers });
+      const apiSocket = new WebSocket(apiUrl + SOCKET_PATH, { headers, autoPong: false });
       apiSocket.on('error', () => tcpSocket.destroy());
       tcpSocket.on('close', () => apiSocket.terminate());
       apiSocket.on('open', () => {

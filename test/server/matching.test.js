@@ -169,5 +169,5 @@ test('a matching run ends although the clock is set back during it', async (t) =
   runTransaction.mock.mockImplementationOnce(() => Promise.reject(new Error('No end')), 100);
 
   // The run starts on the later `clock`, and its transactions read the server's.
-  await assert.doesNotReject(matchDueTrips({ clock, runTransaction }));
+  await assert.doesNotReject(matchDueTrips({ ...server.context, clock, runTransaction }));
 });

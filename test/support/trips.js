@@ -3,6 +3,7 @@ import { getPickup } from '@flagfall/rules/geo.js';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { createOnlineDriver, sendPosition } from './drivers.js';
 import { createStraightTrack, offsetPosition, ORIGIN } from './tracks.js';
+import { waitUntil } from './waitUntil.js';
 
 /** Returns a cash booking from ORIGIN to 10 km east of it. */
 export function createBookingBody(overrides) {
@@ -31,6 +32,14 @@ export function getDispatchView(server, trip) {
   return server.dispatchApi.get(`/dispatch/trips/${trip.id}`);
 }
 
+/** Until the server has recorded the socket's pong, an unanswered offer closes as withdrawn. */
+export function waitForOfferDelivery(server, offer) {
+  return waitUntil(async () => {
+    const { offers } = await getDispatchView(server, { id: offer.tripId });
+    return offers.some(({ id, isDelivered }) => id === offer.id && isDelivered);
+  });
+}
+
 // A ride is {driver, trip, offer}, where `trip` is the trip as booked. Each function below takes
 // {driver, ...booking overrides}, and creates an online driver in a new city if none is given.
 
@@ -44,6 +53,7 @@ export async function createOfferedRide(server, { driver: givenDriver, ...bookin
   await sendPosition(server, driver, ORIGIN);
   const trip = await bookTrip(server, { city: driver.profile.city, ...booking });
   const offer = await driver.socket.takeFrame('offer.new', ({ tripId }) => tripId === trip.id);
+  await waitForOfferDelivery(server, offer);
   return { driver, trip, offer };
 }
 

@@ -1,4 +1,5 @@
 import { HEARTBEAT_INTERVAL_MS, SESSION_ENDED_CLOSE_CODE } from '@flagfall/rules/protocol.js';
+import { markOfferDelivered } from '../../features/offers/queries.js';
 import { toRefusal } from '../http/errors.js';
 import { getCorrelationIds, handleFrame, parseFrame } from './clientFrames.js';
 import { EVENT_DATA_LOADERS } from './eventFrames.js';
@@ -14,6 +15,7 @@ export class DriverConnection {
   #frameQueue = Promise.resolve();
   #eventQueue = Promise.resolve();
   #isAwaitingPong = false;
+  #unconfirmedOfferId = null;
   #refreshTimer = null;
 
   constructor(context, socket, { driverId, sessionId }) {
@@ -30,7 +32,7 @@ export class DriverConnection {
       clearInterval(livenessTimer);
       clearTimeout(this.#refreshTimer);
     });
-    socket.on('pong', () => (this.#isAwaitingPong = false));
+    socket.on('pong', (payload) => this.#receivePong(payload));
     socket.on('error', (error) => context.logger.debug({ error }, 'socket failed'));
     socket.on('message', (buffer) => this.#receiveFrame(buffer));
   }
@@ -81,10 +83,26 @@ export class DriverConnection {
     this.#socket.ping();
   }
 
+  /** A WebSocket client echoes a ping's payload by itself, after reading the frames before it. */
+  #requestDeliveryProof(offerId) {
+    this.#unconfirmedOfferId = offerId;
+    this.#socket.ping(offerId);
+  }
+
+  #receivePong(payload) {
+    const offerId = this.#unconfirmedOfferId;
+    this.#isAwaitingPong = false;
+    if (payload.toString() !== offerId) return;
+    this.#unconfirmedOfferId = null;
+    markOfferDelivered(this.#context.db, offerId).catch((error) => this.closeAfterError(error));
+  }
+
   async #sendEvent({ type, id }) {
     try {
       const data = await EVENT_DATA_LOADERS[type](this.#context, { driverId: this.driverId, id });
-      if (data) this.#sendFrame({ type, data });
+      if (!data) return;
+      this.#sendFrame({ type, data });
+      if (type === 'offer.new') this.#requestDeliveryProof(data.id);
     } catch (error) {
       this.closeAfterError(error);
     }

@@ -80,20 +80,24 @@ export function updateDocumentReview(
     where id = ${documentId}`);
 }
 
-/** Records the warning at `thresholdDays`, and returns the documents that had not had it. */
-export function claimExpiryWarnings(db, thresholdDays, now) {
+/** Locks a batch of documents that are due the warning at `thresholdDays`. */
+export function lockDocumentsToWarnOf(db, { thresholdDays, now, excludedIds }) {
   return db.queryRows(sql`
-    update documents set warned_days = ${thresholdDays}
-    from (
-      ${selectDocuments(now)}
-      where state = 'approved' and status <> 'deletion_requested'
-        and expires_on <= ${now}::timestamptz::date + ${thresholdDays + 2}::integer
-    ) as expiring
-    where documents.id = expiring.id and days_until_expiry <= ${thresholdDays}
-      and (documents.warned_days is null or documents.warned_days > ${thresholdDays})
-    returning expiring.*, exists (
+    select expiring.*, exists (
       select from documents as renewal
       where renewal.driver_id = expiring.driver_id and renewal.type = expiring.type
         and renewal.state = 'submitted'
-    ) as has_renewal`);
+    ) as has_renewal
+    from documents join (
+      ${selectDocuments(now)}
+      where state = 'approved' and status <> 'deletion_requested'
+        and expires_on <= ${now}::timestamptz::date + ${thresholdDays + 2}::integer
+    ) as expiring using (id)
+    where days_until_expiry <= ${thresholdDays} and id <> all (${excludedIds})
+      and (documents.warned_days is null or documents.warned_days > ${thresholdDays})
+    order by id limit 50 for no key update of documents`);
+}
+
+export function updateWarnedDays(db, documentId, warnedDays) {
+  return db.execute(sql`update documents set warned_days = ${warnedDays} where id = ${documentId}`);
 }

@@ -61,6 +61,7 @@ export async function matchTrip(tx, trip) {
 export function matchDueTrips(context) {
   // The run must end when retries fall due faster than they are processed, or the clock is set back.
   const startTime = context.clock.now();
-  const lockBatch = (tx) => lockTripsDueForMatching(tx.db, min([startTime, tx.now]));
+  const lockBatch = (tx, excludedIds) =>
+    lockTripsDueForMatching(tx.db, min([startTime, tx.now]), excludedIds);
   return runInBatches(context, lockBatch, matchTrip);
 }

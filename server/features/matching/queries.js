@@ -17,7 +17,7 @@ function selectNearbyPositions({ pickupLat, pickupLng }, radiusM, oldestFixTime)
   const offsetM = sql`point((lng - ${pickupLng}) / ${lngPerM}, (lat - ${pickupLat}) / ${latPerM})`;
   const distanceM = sql`(${offsetM} <-> point(0, 0))`;
   return sql`
-    select driver_id, lat, lng, ${distanceM} as distance_m from driver_positions
+    select driver_id, lat, lng, received_at, ${distanceM} as distance_m from driver_positions
     where not is_on_trip and cell && box(${pickup} - ${cornerOffset}, ${pickup} + ${cornerOffset})
       and ${distanceM} <= ${radiusM} and recorded_at > ${oldestFixTime}`;
 }
@@ -32,11 +32,15 @@ export function lockNearestAvailableDriver(db, trip, { radiiM, oldestFixTime, no
   const nearbySelects = listSearchLongitudes(trip, radiiM.at(-1)).map((pickupLng) =>
     selectNearbyPositions({ ...trip, pickupLng }, sql`radius_m`, oldestFixTime),
   );
+  // An offer that never arrived may be made again, once the phone has been heard from.
+  const isRepeatable = sql`not is_delivered and sent_at < nearby.received_at`;
   const lockDriverIfAvailable = sql`
     select id from drivers
     where id = nearby.driver_id
       and city = ${trip.city} and online_state = 'online' and not has_pending_offer
-      and id <> all (array(select driver_id from ride_offers where trip_id = ${trip.id}))
+      and not exists (
+        select from ride_offers
+        where trip_id = ${trip.id} and driver_id = nearby.driver_id and not (${isRepeatable}))
       and ${hasValidDocuments(now)}
     for no key update skip locked`;
   return db.queryRow(sql`
@@ -51,9 +55,10 @@ export function lockNearestAvailableDriver(db, trip, { radiiM, oldestFixTime, no
 }
 
 // One trip per transaction, so that an offer is published as soon as it is made.
-export function lockTripsDueForMatching(db, cutoff) {
+export function lockTripsDueForMatching(db, cutoff, excludedIds) {
   return db.queryRows(sql`
-    select * from trips where status = 'requested' and next_match_at <= ${cutoff}
+    select * from trips
+    where status = 'requested' and next_match_at <= ${cutoff} and id <> all (${excludedIds})
     order by next_match_at limit 1 for no key update skip locked`);
 }
 

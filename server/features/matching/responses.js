@@ -22,7 +22,10 @@ export function acceptOffer(context, driverId, offerId) {
       await publishEvent(tx, driverId, 'trip.updated', trip.id);
       return;
     }
-    if (isOverdue || !(await closeDriverOffer(tx, driverId, 'accepted', { offerId }))) {
+    if (
+      isOverdue ||
+      !(await closeDriverOffer(tx, driverId, 'accepted', { offerId, isAnswered: true }))
+    ) {
       throw new Refusal('ride_unavailable');
     }
     await updateOnlineState(tx.db, driverId, 'on_trip');
@@ -34,6 +37,7 @@ export function declineOffer(context, driverId, offerId) {
   return context.runTransaction(async (tx) => {
     const { trip, isOverdue } = await lockOfferedTrip(tx, driverId, offerId);
     const response = isOverdue ? 'expired' : 'declined';
-    if (await closeDriverOffer(tx, driverId, response, { offerId })) await matchTrip(tx, trip);
+    if (await closeDriverOffer(tx, driverId, response, { offerId, isAnswered: true }))
+      await matchTrip(tx, trip);
   });
 }

@@ -12,11 +12,11 @@ export function isOfferOverdue(offer, now) {
   return now >= new Date(offer.expiresAt);
 }
 
-/** Closes the driver's pending offer and returns it, or returns null if none passes `filters`. */
-export async function closeDriverOffer(tx, driverId, response, filters = {}) {
+/** Closes the driver's pending offer and returns it, or null. `options` are updatePendingOffer's. */
+export async function closeDriverOffer(tx, driverId, response, options = {}) {
   await lockDriver(tx.db, driverId);
-  const offer = await updatePendingOffer(tx.db, driverId, response, filters);
-  if (offer && (response === 'expired' || response === 'withdrawn')) {
+  const offer = await updatePendingOffer(tx.db, driverId, response, options);
+  if (offer?.response === 'expired' || offer?.response === 'withdrawn') {
     await publishEvent(tx, driverId, 'offer.expired', offer.id);
   }
   return offer;
@@ -35,10 +35,11 @@ export async function withdrawTripOffers(tx, tripId) {
   }
 }
 
+function expireOffer(tx, offer) {
+  return closeDriverOffer(tx, offer.driverId, 'expired', { offerId: offer.id });
+}
+
 export function expireOffers(context) {
-  return runInBatches(
-    context,
-    (tx) => lockOverdueOffers(tx.db, tx.now),
-    (tx, offer) => closeDriverOffer(tx, offer.driverId, 'expired', { offerId: offer.id }),
-  );
+  const lockBatch = (tx, excludedIds) => lockOverdueOffers(tx.db, tx.now, excludedIds);
+  return runInBatches(context, lockBatch, expireOffer);
 }

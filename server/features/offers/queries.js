@@ -9,11 +9,18 @@ export function insertOffer(db, { tripId, driver, sentAt, expiresAt }) {
     returning *`);
 }
 
-/** Gives `response` to the driver's pending offer, if it passes the optional filters. */
-export function updatePendingOffer(db, driverId, response, { offerId, sentBefore }) {
+/**
+ * Gives `response` to the driver's pending offer, if it passes the optional filters. An offer that
+ * the phone has neither answered nor been seen to receive is withdrawn instead.
+ */
+export function updatePendingOffer(db, driverId, response, options) {
+  const { offerId, sentBefore, isAnswered = false } = options;
+  const isDelivered = sql`is_delivered or ${isAnswered}`;
   return db.queryRow(sql`
     with closed as (
-      update ride_offers set response = ${response}, origin_lat = null, origin_lng = null
+      update ride_offers set
+        response = case when ${isDelivered} then ${response} else 'withdrawn' end,
+        is_delivered = ${isDelivered}, origin_lat = null, origin_lng = null
       where driver_id = ${driverId} and response = 'pending'
         ${filterIfDefined(offerId, sql`id = ${offerId}`)}
         ${filterIfDefined(sentBefore, sql`sent_at <= ${new Date(sentBefore)}`)}
@@ -22,6 +29,11 @@ export function updatePendingOffer(db, driverId, response, { offerId, sentBefore
       update drivers set has_pending_offer = false where id in (select driver_id from closed)
     )
     select * from closed`);
+}
+
+export function markOfferDelivered(db, offerId) {
+  return db.execute(sql`
+    update ride_offers set is_delivered = is_delivered or response = 'pending' where id = ${offerId}`);
 }
 
 export function findOffer(db, driverId, offerId) {
@@ -57,10 +69,10 @@ export async function listOfferedDriverIds(db) {
 }
 
 /** Returns a batch of pending offers past their deadline, with their drivers locked. */
-export function lockOverdueOffers(db, now) {
+export function lockOverdueOffers(db, now, excludedIds) {
   return db.queryRows(sql`
     select ride_offers.* from ride_offers join drivers on drivers.id = driver_id
-    where response = 'pending' and expires_at <= ${now}
+    where response = 'pending' and expires_at <= ${now} and ride_offers.id <> all (${excludedIds})
     limit 50 for no key update of drivers skip locked`);
 }
 

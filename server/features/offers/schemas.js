@@ -9,3 +9,7 @@ export const offerRecordSchema = z.object({
   expiresAt: timestampSchema,
   response: z.enum(['pending', 'accepted', 'declined', 'expired', 'withdrawn']),
 });
+
+export const dispatchOfferSchema = offerRecordSchema.extend({
+  isDelivered: z.boolean().describe('The offer reached the phone while it was pending'),
+});

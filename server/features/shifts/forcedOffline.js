@@ -6,26 +6,37 @@ import { closeShift } from './shifts.js';
 
 const MAX_SILENCE_MS = 10 * MINUTE_MS;
 
+async function lockSilentBatch({ db, now, uptime }, excludedIds) {
+  const drivers = await lockSilentDrivers(db, addMs(now, -MAX_SILENCE_MS), excludedIds);
+  uptime.recordCheck();
+  // No phone could be heard during an outage of the server or its database.
+  return uptime.getDurationMs() < MAX_SILENCE_MS ? [] : drivers;
+}
+
+async function endSilentShift(tx, { id, lastContactAt }) {
+  await closeShift(tx, id, { endedAt: lastContactAt, keepsAcceptingPings: true });
+  await notifyDriver(tx, id, {
+    kind: 'trip_update',
+    title: 'You’re offline',
+    body: 'We didn’t hear from your phone for 10 minutes. Go online when you’re ready.',
+  });
+}
+
 export function endSilentShifts(context) {
-  const lockBatch = (tx) => lockSilentDrivers(tx.db, addMs(tx.now, -MAX_SILENCE_MS));
-  return runInBatches(context, lockBatch, async (tx, { id, lastContactAt }) => {
-    await closeShift(tx, id, { endedAt: lastContactAt, keepsAcceptingPings: true });
-    await notifyDriver(tx, id, {
-      kind: 'trip_update',
-      title: 'You’re offline',
-      body: 'We didn’t hear from your phone for 10 minutes. Go online when you’re ready.',
-    });
+  return runInBatches(context, lockSilentBatch, endSilentShift);
+}
+
+async function endUnlicensedShift(tx, { id }) {
+  await closeShift(tx, id);
+  await notifyDriver(tx, id, {
+    kind: 'document',
+    title: 'You’re offline',
+    body: 'One of your documents is no longer valid. Upload a new one to keep driving.',
   });
 }
 
 export function endUnlicensedShifts(context) {
-  const lockBatch = (tx) => lockIdleDriversWithInvalidDocuments(tx.db, tx.now);
-  return runInBatches(context, lockBatch, async (tx, { id }) => {
-    await closeShift(tx, id);
-    await notifyDriver(tx, id, {
-      kind: 'document',
-      title: 'You’re offline',
-      body: 'One of your documents is no longer valid. Upload a new one to keep driving.',
-    });
-  });
+  const lockBatch = (tx, excludedIds) =>
+    lockIdleDriversWithInvalidDocuments(tx.db, tx.now, excludedIds);
+  return runInBatches(context, lockBatch, endUnlicensedShift);
 }

@@ -38,7 +38,7 @@ export async function sumOnlineMs(db, driverId, { start, end }, now) {
 }
 
 /** Locks a batch of idle drivers with no shift start, ping or trip end since `cutoff`. */
-export function lockSilentDrivers(db, cutoff) {
+export function lockSilentDrivers(db, cutoff, excludedIds) {
   // An inaccurate ping is contact too, although it does not update the position.
   const lastPingAt = sql`(
     select max(recorded_at) from location_pings where location_pings.driver_id = drivers.id)`;
@@ -47,7 +47,7 @@ export function lockSilentDrivers(db, cutoff) {
     from shifts
     join drivers on drivers.id = shifts.driver_id
     left join driver_positions on driver_positions.driver_id = drivers.id
-    where shifts.ended_at is null and online_state = 'online'
+    where shifts.ended_at is null and online_state = 'online' and drivers.id <> all (${excludedIds})
       and greatest(started_at, received_at) <= ${cutoff}
       and coalesce(${lastPingAt}, received_at, started_at) <= ${cutoff}
       and not exists (
@@ -55,8 +55,9 @@ export function lockSilentDrivers(db, cutoff) {
     limit ${LOCK_BATCH_SIZE} for no key update of drivers skip locked`);
 }
 
-export function lockIdleDriversWithInvalidDocuments(db, now) {
+export function lockIdleDriversWithInvalidDocuments(db, now, excludedIds) {
   return db.queryRows(sql`
-    select id from drivers where online_state = 'online' and not ${hasValidDocuments(now)}
+    select id from drivers
+    where online_state = 'online' and id <> all (${excludedIds}) and not ${hasValidDocuments(now)}
     limit ${LOCK_BATCH_SIZE} for no key update skip locked`);
 }

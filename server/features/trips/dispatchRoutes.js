@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/database/pagination.js';
 import { idParamsSchema } from '../../infrastructure/routeSchemas.js';
 import { flagSchema } from '../flags/schemas.js';
-import { offerRecordSchema } from '../offers/schemas.js';
+import { dispatchOfferSchema } from '../offers/schemas.js';
 import { driverPositionSchema } from '../pings/schemas.js';
 import { correctionInputSchema, receivedBySchema } from './billSchemas.js';
 import { correctBill } from './corrections.js';
@@ -57,7 +57,7 @@ export const tripDispatchRoutes = [
     access: 'dispatch',
     params: idParamsSchema,
     response: dispatchTripResponseSchema.extend({
-      offers: z.array(offerRecordSchema),
+      offers: z.array(dispatchOfferSchema),
       flags: z.array(flagSchema),
       driverPosition: driverPositionSchema.nullable(),
     }),
