@@ -88,6 +88,10 @@ export function addDriverCommands(group) {
       .action(createAction(setStatus, formatDriver));
   }
 
+  addDriverCommand('delete', 'record a deletion request, which cannot be undone').action(
+    createAction((id) => callApi('delete', `/dispatch/drivers/${id}`), formatDriver),
+  );
+
   addDriverCommand('confirm', 'confirm a contact that you have verified, so that it receives codes')
     .addArgument(new Argument('<channel>', 'the contact').choices(['phone', 'email']))
     .action(

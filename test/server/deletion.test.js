@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { createOnlineDriver, registerDriver, sendPosition } from '../support/drivers.js';
 import { createPayableDriver, postEntry, requestPayout, setPayoutState } from '../support/money.js';
 import { ORIGIN } from '../support/tracks.js';
-import { createAssignedRide } from '../support/trips.js';
+import { createAssignedRide, getDispatchView, performAction } from '../support/trips.js';
 import {
   deleteAndAnonymize,
   runAnonymization,
@@ -84,4 +84,54 @@ test('the phone number and email are free after anonymisation', async () => {
   await deleteAndAnonymize(server, driver);
 
   assert.notEqual((await registerDriver(server, driver.profile)).id, driver.id);
+});
+
+function recordDeletionRequest(driver) {
+  return server.dispatchApi.delete(`/dispatch/drivers/${driver.id}`);
+}
+
+test('a deletion request that dispatch records is carried out', async () => {
+  const driver = await createOnlineDriver(server);
+
+  const { status, onlineState } = (await recordDeletionRequest(driver)).driver;
+
+  assert.deepEqual([status, onlineState], ['deletion_requested', 'offline']);
+  await waitUntilAnonymized(server, driver);
+});
+
+test('a repeated deletion request does not restart the 30 days', async () => {
+  const driver = await createPayableDriver(server);
+  await recordDeletionRequest(driver);
+  server.clock.advance(29 * DAY_MS);
+
+  await recordDeletionRequest(driver);
+  server.clock.advance(DAY_MS);
+
+  await waitUntilAnonymized(server, driver);
+});
+
+async function deleteDriverWithOpenFlag() {
+  const ride = await createAssignedRide(server);
+  await performAction(server, ride, 'cancel', { reason: 'Flat tyre' });
+  await performAction(server, ride, 'report-problem', { note: 'The passenger broke a mirror' });
+  await ride.driver.api.delete('/me');
+  return ride;
+}
+
+test('an open flag delays anonymisation until it is answered', async () => {
+  const { driver, trip } = await deleteDriverWithOpenFlag();
+  assert.equal(await runAnonymization(server, driver), false);
+
+  const [flag] = (await getDispatchView(server, trip)).flags;
+  await server.dispatchApi.patch(`/dispatch/flags/${flag.id}`, { answer: 'We will pay for it.' });
+
+  await waitUntilAnonymized(server, driver);
+});
+
+test('an open flag delays anonymisation for 30 days at most', async () => {
+  const { driver } = await deleteDriverWithOpenFlag();
+
+  server.clock.advance(30 * DAY_MS);
+
+  await waitUntilAnonymized(server, driver);
 });

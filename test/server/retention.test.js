@@ -51,3 +51,18 @@ test('a booking that nobody accepted loses its passenger and addresses after 30 
   const { passengerName, pickupAddress } = (await getDispatchView(server, trip)).trip;
   assert.deepEqual([passengerName, pickupAddress], [null, null]);
 });
+
+test('a passenger’s phone number is dropped 30 days after the trip', async () => {
+  const { trip } = await createCompletedRide(server, { passengerPhone: '+59899123456' });
+  async function isPhoneStored() {
+    await deleteExpiredData(server.context);
+    const row = await server.db.queryRow(sql`select * from trips where id = ${trip.id}`);
+    return JSON.stringify(row).includes('+59899123456');
+  }
+  server.clock.advance(30 * DAY_MS);
+  assert.equal(await isPhoneStored(), true);
+
+  server.clock.advance(1);
+
+  await waitUntil(async () => !(await isPhoneStored()));
+});

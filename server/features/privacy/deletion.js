@@ -1,17 +1,22 @@
+import { requireFound } from '@flagfall/rules/refusals.js';
 import { addMs, DAY_MS } from '@flagfall/rules/time.js';
 import { runInBatches } from '../../infrastructure/tasks/batches.js';
 import {
   deletePersonalWebhooks,
   queueWebhook,
 } from '../../infrastructure/webhooks/webhookQueue.js';
+import { lockDriver } from '../drivers/queries.js';
 import { endSession } from '../sessions/sessions.js';
 import { closeShift } from '../shifts/shifts.js';
 import { erasePersonalData, lockDriversToAnonymize, markDeletionRequested } from './queries.js';
 
-const BALANCE_GRACE_PERIOD_MS = 30 * DAY_MS;
+const GRACE_PERIOD_MS = 30 * DAY_MS;
 
+/** A repeated request changes nothing, so the grace period runs from the first. */
 export function requestDeletion(context, driverId) {
   return context.runTransaction(async (tx) => {
+    const storedDriver = requireFound(await lockDriver(tx.db, driverId));
+    if (storedDriver.status === 'deletion_requested') return storedDriver;
     await closeShift(tx, driverId);
     await endSession(tx, driverId);
     const driver = await markDeletionRequested(tx.db, driverId, tx.now);
@@ -21,7 +26,7 @@ export function requestDeletion(context, driverId) {
 }
 
 export function anonymizeDeletedDrivers(context) {
-  const lockBatch = (tx) => lockDriversToAnonymize(tx.db, addMs(tx.now, -BALANCE_GRACE_PERIOD_MS));
+  const lockBatch = (tx) => lockDriversToAnonymize(tx.db, addMs(tx.now, -GRACE_PERIOD_MS));
   return runInBatches(context, lockBatch, async (tx, driver) => {
     await deletePersonalWebhooks(tx.db, driver.id);
     await erasePersonalData(tx.db, driver.id, tx.now);

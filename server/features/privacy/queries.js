@@ -1,6 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
 
 const DELETE_BATCH_SIZE = 20_000;
+const UPDATE_BATCH_SIZE = 1000;
 const TABLES_ERASED_BY_DRIVER = [
   'vehicles',
   'documents',
@@ -23,12 +24,17 @@ export function markDeletionRequested(db, driverId, requestedAt) {
     where id = ${driverId} returning *`);
 }
 
-/** Locks one deleted driver with no pending payout, and a zero balance or an expired grace period. */
+/**
+ * Locks one deleted driver with no pending payout. A balance or an open flag delays that until the
+ * grace period ends.
+ */
 export async function lockDriversToAnonymize(db, graceCutoff) {
   const dueDriverId = sql`
     select id from drivers
     where status = 'deletion_requested' and anonymized_at is null
-      and (balance = 0 or deletion_requested_at <= ${graceCutoff})
+      and (deletion_requested_at <= ${graceCutoff} or (balance = 0 and not exists (
+        select from trip_flags join trips on trips.id = trip_id
+        where answered_at is null and trips.driver_id = drivers.id)))
       and not exists (
         select from payouts where driver_id = drivers.id and state in ('requested', 'processing'))
     order by id limit 1`;
@@ -72,6 +78,17 @@ export function eraseUnassignedTrips(db, cutoff) {
   return db.execute(sql`
     update trips set ${ERASED_TRIP_COLUMNS}
     where driver_id is null and passenger_name is not null and ended_at < ${cutoff}`);
+}
+
+export async function erasePassengerPhones(db, cutoff) {
+  let erasedCount;
+  do {
+    erasedCount = await db.execute(sql`
+      update trips set passenger_phone = null, booking = booking - 'passengerPhone'
+      where id = any (array(
+        select id from trips where passenger_phone is not null and ended_at < ${cutoff}
+        limit ${UPDATE_BATCH_SIZE} for no key update skip locked))`);
+  } while (erasedCount === UPDATE_BATCH_SIZE);
 }
 
 export function listDriversWithPingsBefore(db, cutoff) {

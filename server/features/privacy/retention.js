@@ -1,6 +1,6 @@
 import { addMs, DAY_MS } from '@flagfall/rules/time.js';
 import sql from 'sql-template-tag';
-import { deleteInBatches, eraseUnassignedTrips, listDriversWithPingsBefore } from './queries.js';
+import { deleteInBatches, erasePassengerPhones, eraseUnassignedTrips, listDriversWithPingsBefore } from './queries.js';
 
 const RETENTION_MS = 30 * DAY_MS;
 
@@ -14,6 +14,8 @@ export async function deleteExpiredData({ db, clock }) {
   }
   await deleteInBatches(db, sql`driver_positions`, sql`recorded_at < ${cutoff}`);
   await eraseUnassignedTrips(db, cutoff);
+  await erasePassengerPhones(db, cutoff);
+  await deleteInBatches(db, sql`ended_sessions`, sql`ended_at < ${cutoff}`);
   await deleteInBatches(db, sql`one_time_codes`, sql`expires_at < ${now}`);
   // rate-limiter-flexible writes `expire` from the system clock.
   await deleteInBatches(db, sql`rate_limits`, sql`expire < ${Date.now()}`);
