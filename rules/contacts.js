@@ -10,6 +10,10 @@ const ZERO_CODE_POINTS = [
   0x17e0,
 ];
 
+// Titles in English, Spanish, Portuguese, French and German. Any word with a full stop counts too.
+const TITLE_PATTERN =
+  /\.$|^(mrs?|ms|mx|miss|sir|dra?|doctora?|prof|sra?|srta|señora?|señorita|senhora?|don|do[nñ]a|lic|mme|mlle|herr|frau)$/i;
+
 function foldDigit(character) {
   const codePoint = character.codePointAt(0);
   const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
@@ -29,7 +33,16 @@ export function normalizePhone(text, country) {
     .replace(/^tel:/i, '')
     .replace(/^\(\s*\+/, '+(');
   const phone = parsePhoneNumberFromString(typedNumber, options);
-  return phone?.isPossible() && !phone.ext ? phone.number : null;
+  if (!phone || phone.ext) return null;
+  // Mexico dropped its mobile prefixes in 2019, but address books and WhatsApp still hold them.
+  const mexicanNumber = /^\+52(?:1|04[45])(\d{10})$/.exec(phone.number)?.[1];
+  if (mexicanNumber) return `+52${mexicanNumber}`;
+  return phone.isPossible() ? phone.number : null;
+}
+
+/** Like `normalizePhone`, and adds the 9 that Argentine mobiles have only when dialled from abroad. */
+export function normalizeMobilePhone(text, country) {
+  return normalizePhone(text, country)?.replace(/^\+54(?=[1-3]\d{9}$)/, '+549') ?? null;
 }
 
 /**
@@ -59,6 +72,11 @@ export function getContactChannel(identifier) {
   return normalizeTypedCode(identifier).includes('@') ? 'email' : 'phone';
 }
 
+/** Skips titles. Returns all of a name that may start with the surname: "Mr Silva", "Silva, Ana". */
 export function getFirstName(fullName) {
-  return fullName.split(' ')[0];
+  const words = fullName.replaceAll('.', '. ').split(' ').filter(Boolean);
+  const nameIndex = words.findIndex((word) => !TITLE_PATTERN.test(word));
+  const isOnlyNameAfterTitle = nameIndex > 0 && nameIndex === words.length - 1;
+  const name = words[nameIndex];
+  return !name || isOnlyNameAfterTitle || name.endsWith(',') ? fullName : name;
 }

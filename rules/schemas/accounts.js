@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {
   hasMobileLength,
   normalizeEmail,
-  normalizePhone,
+  normalizeMobilePhone,
   normalizeTypedCode,
 } from '../contacts.js';
 import {
@@ -32,13 +32,13 @@ const newPasswordSchema = createPasswordSchema(8, 'Use 8 characters or more.');
 const identifierSchema = createLineSchema(254, 'Enter your phone number or email.');
 const codeSchema = createDigitsSchema(CODE_LENGTH, 'Enter the 6-digit code.');
 
-export function createPhoneSchema(country) {
+function createPhoneSchema(country) {
   const message = 'Enter a full phone number, with its area code.';
   return z
     .string(message)
     .max(60, message)
-    .refine((text) => normalizePhone(text, country) !== null, message)
-    .transform((text) => normalizePhone(text, country));
+    .refine((text) => normalizeMobilePhone(text, country) !== null, message)
+    .transform((text) => normalizeMobilePhone(text, country));
 }
 
 function createEmailSchema(isRequired) {
@@ -68,7 +68,7 @@ export function createPersonalDetailsSchema({ country, isSmsEnabled }) {
 }
 
 export function createVehicleSchema(currentYear) {
-  const plateMessage = 'Use 4 to 12 letters and digits, from A–Z and 0–9.';
+  const plateMessage = 'Use 4 to 12 letters and digits.';
   const yearMessage = `Enter a year from ${MIN_VEHICLE_YEAR} to ${currentYear}.`;
   return z.object({
     make: createLineSchema(40, 'Enter the make.'),
@@ -77,9 +77,9 @@ export function createVehicleSchema(currentYear) {
     colour: createLineSchema(30, 'Enter the colour.'),
     plate: z
       .string(plateMessage)
-      .overwrite((text) => normalizeTypedCode(text).replace(/[\s.·•\u2010-\u2015\u2212-]/g, ''))
+      .overwrite((text) => normalizeTypedCode(text).replace(/[\s.·•・\u2010-\u2015\u2212-]/g, ''))
       .toUpperCase()
-      .regex(/^[A-Z0-9]{4,12}$/, plateMessage),
+      .regex(/^[\p{L}\p{M}\p{Nd}]{4,12}$/u, plateMessage),
     seats: createIntegerSchema(2, 8, 'Enter 2 to 8 seats.'),
   });
 }

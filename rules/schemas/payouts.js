@@ -5,6 +5,14 @@ import { createLineSchema } from './fields.js';
 
 const ACCOUNT_MESSAGE = 'Enter the full account number or wallet ID.';
 const IBAN_PATTERN = /^(?:IBAN:?)?([A-Z]{2}\d{2}[A-Z\d]{11,30})$/;
+// A slip in the country or the check digits, or a missing part, must not pass as another format.
+const IBAN_LIKE_PATTERNS = [
+  /^IBAN\b/i,
+  /^[A-Z]{2}(\d[A-Z\d]|[A-Z]\d)([ .-]?[A-Z\d]){11,}$/i,
+  /^(?=.?[A-Z])(?=...?\d)([A-Z\d]{4} ){2,}[A-Z\d]{1,4}$/i,
+];
+// An alias such as ana.torres.sol has no digits either, but it has no spaces.
+const NAME_PATTERN = /^[^\d@]+ [^\d@]+$/;
 
 /** A slash or an @ marks a format whose punctuation is part of the account, as in 19-123457/0800. */
 function normalizeBankAccount(accountRef) {
@@ -23,10 +31,20 @@ function normalizeWalletAccount(accountRef) {
 const ACCOUNT_NORMALIZERS = { bank: normalizeBankAccount, wallet: normalizeWalletAccount };
 
 /** The check of ISO 13616: letters count from 10, and the rotated number is 1 modulo 97. */
-function isMistypedIban({ kind, accountRef }) {
-  if (kind !== 'bank' || !IBAN_PATTERN.test(accountRef)) return false;
-  const rotatedRef = accountRef.slice(4) + accountRef.slice(0, 4);
-  return BigInt(rotatedRef.replace(/[A-Z]/g, (letter) => parseInt(letter, 36))) % 97n !== 1n;
+function isValidIban(iban) {
+  const rotatedIban = iban.slice(4) + iban.slice(0, 4);
+  return BigInt(rotatedIban.replace(/[A-Z]/g, (letter) => parseInt(letter, 36))) % 97n === 1n;
+}
+
+function normalizeAccount({ kind, accountRef }) {
+  return ACCOUNT_NORMALIZERS[kind](accountRef.replaceAll(' ', ''));
+}
+
+function isMistypedIban(method) {
+  if (method.kind !== 'bank') return false;
+  const accountRef = normalizeAccount(method);
+  if (IBAN_PATTERN.test(accountRef)) return !isValidIban(accountRef);
+  return IBAN_LIKE_PATTERNS.some((pattern) => pattern.test(method.accountRef));
 }
 
 export const payoutMethodInputSchema = z
@@ -37,19 +55,17 @@ export const payoutMethodInputSchema = z
       .string(ACCOUNT_MESSAGE)
       .overwrite((text) =>
         normalizeTypedCode(text)
-          .replace(/\s/g, '')
+          .replace(/\s+/g, ' ')
           .replace(/[\u2010-\u2015]/g, '-'),
       )
-      .regex(/^[\w@.+$/:()-]*$/, 'Use only the letters, digits and signs of the account.')
+      .refine((text) => !NAME_PATTERN.test(text), 'Enter the account’s number or ID, not a name.')
+      .regex(/^[\w @.+$/:()-]*$/, 'Use only the letters, digits and signs of the account.')
       .regex(/^(\W*\w){6}/, ACCOUNT_MESSAGE)
       .max(100, 'Use 100 characters or fewer.'),
     password: passwordSchema,
   })
-  .overwrite((method) => ({
-    ...method,
-    accountRef: ACCOUNT_NORMALIZERS[method.kind](method.accountRef),
-  }))
   .refine((method) => !isMistypedIban(method), {
     path: ['accountRef'],
     message: 'This IBAN has a typing mistake. Check each character.',
-  });
+  })
+  .overwrite((method) => ({ ...method, accountRef: normalizeAccount(method) }));

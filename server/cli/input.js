@@ -1,7 +1,7 @@
 import { toMinorUnits } from '@flagfall/rules/money.js';
 import { idSchema } from '@flagfall/rules/schemas/fields.js';
 import { InvalidArgumentError, Option } from 'commander';
-import currencyCodes from 'currency-codes';
+import { findCurrencyDecimals } from '../features/cities/currencies.js';
 import { createUsageError } from './errors.js';
 
 const DEFAULT_ROW_LIMIT = 100;
@@ -21,7 +21,7 @@ export function parsePosition(text) {
 
 /** Converts `text` in major units of `currency`, such as "12.50", to minor units. */
 export function parseAmount(text, currency) {
-  const currencyDecimals = currencyCodes.code(currency)?.digits;
+  const currencyDecimals = findCurrencyDecimals(currency);
   if (currencyDecimals === undefined) {
     throw createUsageError(`"${currency}" is not an ISO 4217 currency code such as UYU.`);
   }

@@ -1,4 +1,4 @@
-import currencyCodes from 'currency-codes';
+import { findCurrencyDecimals } from '../features/cities/currencies.js';
 
 const COLUMN_GAP = '  ';
 
@@ -30,7 +30,7 @@ export function formatRecord(record) {
 /** Formats minor units as "1284.50 UYU", with a number that the commands also accept. */
 export function formatAmount(amount, currency) {
   if (amount === null) return null;
-  const { digits } = currencyCodes.code(currency);
+  const digits = findCurrencyDecimals(currency);
   return `${(amount / 10 ** digits).toFixed(digits)} ${currency}`;
 }
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatPhone, getContactChannel } from '@flagfall/rules/contacts.js';
+import { formatPhone, getContactChannel, getFirstName } from '@flagfall/rules/contacts.js';
 import {
   contactConfirmationSchema,
   createPersonalDetailsSchema,
@@ -37,6 +37,15 @@ const ACCEPTED_INPUTS = [
     ],
   },
   { field: 'phone', expected: '+59894231234', inputs: ['+598 94 231 234', '+598 094 231 234'] },
+  {
+    field: 'phone',
+    expected: '+525555550142',
+    inputs: ['+52 55 5555 0142', '+52 1 55 5555 0142', '0052 1 55 5555 0142'],
+  },
+  { field: 'plate', expected: 'GÖTX482', inputs: ['GÖ-TX 482', 'gö-tx 482'.normalize('NFD')] },
+  { field: 'plate', expected: 'А123ВС77', inputs: ['а 123 вс 77'] },
+  { field: 'plate', expected: '品川500さ12', inputs: ['品川 500 さ ・・12'] },
+  { field: 'plate', expected: 'ঢাকাগ123456', inputs: ['ঢাকা গ ১২-৩৪৫৬'] },
   { field: 'phone', expected: '+447700900123', inputs: ['+44 (0)7700 900123'] },
   { field: 'phone', expected: '+15555550100', inputs: ['+1 (555) 555-0100'] },
   {
@@ -108,7 +117,7 @@ const REFUSED_INPUTS = [
   {
     field: 'plate',
     expectedMessage: /4 to 12 letters and digits/,
-    inputs: ['', 'A-B 1', 'ABCDEFG123456', 'AB#1234', 'MÜ AB 123'],
+    inputs: ['', 'A-B 1', 'ABCDEFG123456', 'AB#1234', 'AB🚕1234'],
   },
   {
     field: 'year',
@@ -153,3 +162,29 @@ test('email is required where SMS is not set up', () => {
 test('an identifier with a full-width @ is an email', () => {
   assert.equal(getContactChannel('ana＠example.com'), 'email');
 });
+
+test('Mexico’s former mobile prefixes are dropped from a national number', () => {
+  const { phone } = createPersonalDetailsSchema({ country: 'MX' }).shape;
+
+  for (const input of ['044 55 5555 0142', '045 55 5555 0142', '1 55 5555 0142']) {
+    assert.equal(phone.safeParse(input).data, '+525555550142', input);
+  }
+});
+
+const SHORT_NAMES = {
+  'Rosa Pérez': 'Rosa',
+  'Sra. Rosa Pérez': 'Rosa',
+  'Sra.Rosa Pérez': 'Rosa',
+  'MRS ROSA PEREZ': 'ROSA',
+  'Prof. Dr. Rosa Pérez': 'Rosa',
+  'Doña Rosa Pérez': 'Rosa',
+  'Sra. Pérez': 'Sra. Pérez',
+  'Pérez, Rosa': 'Pérez, Rosa',
+  'Dr.': 'Dr.',
+};
+
+for (const [fullName, expected] of Object.entries(SHORT_NAMES)) {
+  test(`"${fullName}" is addressed as "${expected}"`, () => {
+    assert.equal(getFirstName(fullName), expected);
+  });
+}

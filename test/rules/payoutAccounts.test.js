@@ -16,6 +16,7 @@ const TYPED_ACCOUNTS = [
   ['bank', 'gb82 west 1234 5698 7654 32', 'GB82WEST12345698765432'],
   ['bank', 'IBAN: GB82-WEST-1234-5698-7654-32', 'GB82WEST12345698765432'],
   ['bank', '19-2000145399/0800', '19-2000145399/0800'],
+  ['bank', 'SBIN0001234 30012345678', 'SBIN000123430012345678'],
   ['bank', 'ana.torres.sol', 'ana.torres.sol'],
   ['wallet', '+598 (94) 231-234', '+59894231234'],
   ['wallet', 'Ana.Torres-1@okbank ', 'Ana.Torres-1@okbank'],
@@ -33,6 +34,11 @@ const REFUSED_ACCOUNTS = [
   ['1-2-3-4', /full account number/],
   ['•••• 4821', /only the letters, digits and signs/],
   ['GB82 WEST 1234 5698 7654 23', /IBAN has a typing mistake/],
+  ['GBB2 WEST 1234 5698 7654 32', /IBAN has a typing mistake/],
+  ['G882 WEST 1234 5698 7654 32', /IBAN has a typing mistake/],
+  ['GB82 WEST 1234 56', /IBAN has a typing mistake/],
+  ['Mateo Silva', /not a name/],
+  ['Lucía O’Neil', /not a name/],
 ];
 
 for (const [text, expectedMessage] of REFUSED_ACCOUNTS) {

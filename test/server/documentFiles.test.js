@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { SAMPLE_DOCUMENTS } from '@flagfall/dev/seed/sampleDocuments.js';
 import { MAX_DOCUMENT_BYTES } from '@flagfall/rules/documents.js';
@@ -25,7 +26,21 @@ const ACCEPTED_IMAGES = {
 };
 const HEIC_HEADER = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
 const samplePng = await sharp(SAMPLE_DOCUMENTS.photo).png().toBuffer();
+const readFixture = (name) => readFile(new URL(`fixtures/${name}`, import.meta.url));
+const ACCEPTED_PDFS = {
+  'padded with NULs': Buffer.concat([createPdf(), Buffer.alloc(4845)]),
+  'padded with blank lines': Buffer.concat([createPdf(), Buffer.alloc(4096, ' \r\n')]),
+  'after a newline': Buffer.concat([Buffer.from('\n'), createPdf()]),
+  'after a byte order mark': Buffer.concat([Buffer.from('\ufeff'), createPdf()]),
+  'that is only locked against editing': await readFixture('ownerPassword.pdf'),
+};
 const REFUSED_FILES = [
+  ['a PDF that needs a password', { licence: await readFixture('userPassword.pdf') }, /password/],
+  [
+    'a truncated PDF padded with NULs',
+    { licence: Buffer.concat([truncateFile(createPdf()), Buffer.alloc(4845)]) },
+    /cut off/,
+  ],
   ['an empty file', { licence: Buffer.alloc(0) }, /is empty/],
   ['a truncated JPEG', { photo: truncateFile(SAMPLE_DOCUMENTS.photo) }, /cut off/],
   ['a truncated PNG', { photo: truncateFile(samplePng) }, /cut off/],
@@ -57,6 +72,14 @@ for (const [name, image] of Object.entries(ACCEPTED_IMAGES)) {
     const { format, width, height } = await sharp(await storeAndDownload(data)).metadata();
 
     assert.deepEqual([format, width, height], [info.format, info.width, info.height]);
+  });
+}
+
+for (const [name, pdf] of Object.entries(ACCEPTED_PDFS)) {
+  test(`a PDF ${name} reads back unchanged`, async () => {
+    const { api } = await registerDriver(server, { files: { licence: pdf } });
+
+    assert.ok(pdf.equals(await downloadFile(api, (await api.get('/me')).documents[0])));
   });
 }
 

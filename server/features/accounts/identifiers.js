@@ -1,4 +1,8 @@
-import { getContactChannel, normalizeEmail, normalizePhone } from '@flagfall/rules/contacts.js';
+import {
+  getContactChannel,
+  normalizeEmail,
+  normalizeMobilePhone,
+} from '@flagfall/rules/contacts.js';
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { listCities } from '../cities/queries.js';
 import { listDriversByContacts } from './queries.js';
@@ -6,7 +10,9 @@ import { listDriversByContacts } from './queries.js';
 /** A number without a country code may belong to any country that the network operates in. */
 async function listPhoneCandidates(db, identifier) {
   const countries = (await listCities(db)).map((city) => city.country);
-  const phones = [undefined, ...countries].map((country) => normalizePhone(identifier, country));
+  const phones = [undefined, ...countries].map((country) =>
+    normalizeMobilePhone(identifier, country),
+  );
   return [...new Set(phones.filter(Boolean))];
 }
 

@@ -1,5 +1,5 @@
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
-import currencyCodes from 'currency-codes';
+import { findCurrencyDecimals } from './currencies.js';
 import { findCity, isTimeZoneKnown, upsertCity } from './queries.js';
 
 // Resolved here because Hermes does not support narrow symbols on every platform.
@@ -18,7 +18,7 @@ export async function saveCity({ db }, cityId, input) {
   const city = await upsertCity(db, {
     ...input,
     id: cityId,
-    currencyDecimals: currencyCodes.code(input.currency).digits,
+    currencyDecimals: findCurrencyDecimals(input.currency),
     currencySymbol: getCurrencySymbol(input.currency),
   });
   if (!city) throw createFieldRefusal('currency_locked', 'currency');

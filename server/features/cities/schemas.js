@@ -1,6 +1,6 @@
 import { amountSchema, createLineSchema } from '@flagfall/rules/schemas/fields.js';
-import currencyCodes from 'currency-codes';
 import * as z from 'zod';
+import { findCurrencyDecimals } from './currencies.js';
 
 function isTimeZoneName(timeZone) {
   try {
@@ -37,7 +37,10 @@ export const cityInputSchema = z.object({
     .string()
     .trim()
     .toUpperCase()
-    .refine(currencyCodes.code, 'Expected an ISO 4217 code such as UYU.'),
+    .refine(
+      (code) => findCurrencyDecimals(code) !== undefined,
+      'Expected an ISO 4217 code such as UYU.',
+    ),
   rates: ratesSchema,
   supportPhone: diallableNumberSchema.nullable().default(null),
   emergencyPhone: diallableNumberSchema.nullable().default(null),

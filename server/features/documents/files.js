@@ -7,10 +7,10 @@ import {
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
+import { findPdfProblem, hasPdfHeader } from './pdfFiles.js';
 
 const MAX_STORED_SIZE_PX = 3000;
 const THUMBNAIL_SIZE_PX = 240;
-const PDF_TRAILER_SEARCH_BYTES = 2048;
 
 function createFileRefusal(type, message) {
   return createFieldRefusal('invalid_file', type, message);
@@ -43,7 +43,8 @@ export async function prepareDocumentFile(type, buffer) {
   if (!buffer) throw createFileRefusal(type, `Add your ${DOCUMENT_NAMES[type].toLowerCase()}.`);
   if (buffer.length === 0) throw createFileRefusal(type, 'That file is empty.');
 
-  const contentType = (await fileTypeFromBuffer(buffer))?.mime;
+  const fallbackType = hasPdfHeader(buffer) ? 'application/pdf' : null;
+  const contentType = (await fileTypeFromBuffer(buffer))?.mime ?? fallbackType;
   const maxMegapixels = MAX_MEGAPIXELS[contentType];
   if (maxMegapixels) {
     return { type, contentType, ...(await normalizeImage(type, buffer, maxMegapixels)) };
@@ -52,8 +53,7 @@ export async function prepareDocumentFile(type, buffer) {
   if (contentType !== 'application/pdf') {
     throw createFileRefusal(type, 'That file isn’t a JPEG, PNG or PDF.');
   }
-  if (!buffer.subarray(-PDF_TRAILER_SEARCH_BYTES).includes('%%EOF')) {
-    throw createFileRefusal(type, DAMAGED_FILE_MESSAGE);
-  }
+  const pdfProblem = await findPdfProblem(buffer);
+  if (pdfProblem) throw createFileRefusal(type, pdfProblem);
   return { type, contentType, content: buffer, thumbnail: null };
 }

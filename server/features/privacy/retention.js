@@ -1,6 +1,11 @@
 import { addMs, DAY_MS } from '@flagfall/rules/time.js';
 import sql from 'sql-template-tag';
-import { deleteInBatches, erasePassengerPhones, eraseUnassignedTrips, listDriversWithPingsBefore } from './queries.js';
+import {
+  deleteInBatches,
+  erasePassengerPhones,
+  eraseUnassignedTrips,
+  listDriversWithPingsBefore,
+} from './queries.js';
 
 const RETENTION_MS = 30 * DAY_MS;
 
