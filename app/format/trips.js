@@ -1,3 +1,4 @@
+import { isWrittenOff } from '@flagfall/rules/bill.js';
 import { NO_SHOW_REASON, PIN_UNAVAILABLE_REASON } from '@flagfall/rules/stages.js';
 
 export const PAYMENT_METHOD_NAMES = { cash: 'Cash', online: 'Online' };
@@ -27,9 +28,13 @@ export function describeCancellation({ cancelReason, cancelledBy }) {
 }
 
 /** Returns the props of a Badge for a completed trip's payment. */
-export function describePayment({ paymentMethod, paymentState, isReportedUnpaid }) {
+export function describePayment(trip) {
+  const { paymentMethod, paymentState, isReportedUnpaid } = trip;
+  if (isWrittenOff(trip)) return { label: 'Written off', tone: 'neutral' };
   if (paymentState === 'cash_collected') return { label: 'Cash collected', tone: 'good' };
-  if (paymentState === 'paid') return { label: 'Paid online', tone: 'good' };
+  if (paymentState === 'paid') {
+    return { label: paymentMethod === 'cash' ? 'Paid to dispatch' : 'Paid online', tone: 'good' };
+  }
   if (paymentMethod === 'online') return { label: 'Added to your balance', tone: 'good' };
   if (isReportedUnpaid) return { label: 'Reported unpaid', tone: 'bad' };
   return { label: 'Not collected yet', tone: 'warning' };
@@ -42,7 +47,8 @@ const ENDED_TRIP_BADGES = {
 
 /** Returns the props of a Badge for how a trip ended, or undefined while it is active. */
 export function describeOutcome(trip) {
-  return trip.isReportedUnpaid ? describePayment(trip) : ENDED_TRIP_BADGES[trip.status];
+  if (trip.isReportedUnpaid || isWrittenOff(trip)) return describePayment(trip);
+  return ENDED_TRIP_BADGES[trip.status];
 }
 
 export function getTripEndTime(trip) {

@@ -1,6 +1,5 @@
-import { useRef } from 'react';
 import { usePlatform } from '../context/RuntimeContext.js';
-import { useApiMutation, usePagedApiQuery } from './queryHooks.js';
+import { useApiMutation, usePagedApiQuery, useServerDataRefetch } from './queryHooks.js';
 
 export function usePayouts() {
   return usePagedApiQuery('/payouts');
@@ -10,13 +9,20 @@ export function usePayoutMethodUpdate() {
   return useApiMutation((api, method) => api.put('/payout-method', method));
 }
 
-/** A retry after a lost response reuses the action id, so it returns the same payout. */
+/**
+ * Takes the balance that the driver has confirmed. Each confirmation is a new request: after a lost
+ * response the server refuses it as pending, unless the first payout has failed in the meantime.
+ */
 export function usePayoutRequest() {
   const { createId } = usePlatform();
-  const actionIdRef = useRef(null);
-  return useApiMutation(async (api) => {
-    actionIdRef.current ??= createId();
-    await api.post('/payouts', { actionId: actionIdRef.current });
-    actionIdRef.current = null;
+  const refetchServerData = useServerDataRefetch();
+  return useApiMutation(async (api, amount) => {
+    try {
+      await api.post('/payouts', { actionId: createId(), amount });
+    } catch (error) {
+      // A lost response and a refusal both mean that the balance on screen may be outdated.
+      refetchServerData();
+      throw error;
+    }
   });
 }

@@ -1,3 +1,4 @@
+import { BillRow } from './billRow.js';
 import {
   ActionButton,
   Choice,
@@ -51,6 +52,7 @@ function renderRating({ id, passengerName, finalFare, ratingByPassenger }) {
 
 function renderBalance({ id, fullName, balance }) {
   const bonus = { type: 'bonus', amount: BONUS_AMOUNT, note: 'Thank you for driving' };
+  const reversal = { type: 'bonus', amount: -BONUS_AMOUNT, note: 'Posted by mistake' };
   const repayment = { type: 'adjustment', amount: -balance, note: 'Commission repaid' };
   const postEntry = (entry) =>
     sendRequest('POST', `/dispatch/drivers/${id}/entries`, {
@@ -64,6 +66,7 @@ function renderBalance({ id, fullName, balance }) {
       <${ActionButton} action=${() => postEntry(bonus)}
         >Add a ${formatAmount(BONUS_AMOUNT)} bonus<//
       >
+      <${ActionButton} action=${() => postEntry(reversal)}>Take one back<//>
     </div>
   `;
 }
@@ -89,6 +92,13 @@ function FlagRow({ flag }) {
 
 export function MoneyTab() {
   return html`
+    <${ListSection}
+      title="Bills"
+      path="/dispatch/trips?limit=5"
+      listName="trips"
+      emptyText="No trips."
+      renderItem=${(trip) => html`<${BillRow} key=${trip.id} trip=${trip} />`}
+    />
     <${ListSection}
       title="Payouts"
       path="/dispatch/payouts?limit=3"

@@ -46,7 +46,7 @@ export function addEntryCommands(group) {
 
   group
     .command('post')
-    .description('post a bonus or an adjustment')
+    .description('post a bonus or an adjustment; a negative bonus takes one back')
     .argument('<driver>', 'the driver’s id', parseId)
     .requiredOption('--reference <text>', 'your own id; repeating it posts nothing new')
     .addOption(createEnumOption('--type <type>', entryInputSchema.shape.type).makeOptionMandatory())

@@ -1,6 +1,7 @@
 import { Argument, Option } from 'commander';
 import { paymentMethodSchema, tripStatusSchema } from '../features/trips/schemas.js';
 import { callApi, fetchList } from './api.js';
+import { addBillCommands } from './billCommands.js';
 import { createEnumOption, createLimitOption, parseId, parsePosition } from './input.js';
 import { createAction, formatRecord, formatTable } from './output.js';
 import { formatTrip, formatTrips, toMessageRow } from './tripOutput.js';
@@ -64,13 +65,14 @@ export function addTripCommands(group) {
       ),
     );
 
-  addTripCommand('complete', 'complete a trip that its driver has left running')
+  addTripCommand(
+    'complete',
+    'complete a trip left running, or book a cancelled one that was driven',
+  )
     .option('--at <time>', 'ISO 8601 with an offset; the default is the driver’s last ping')
     .action(createAction((id, { at }) => postToTrip(id, 'complete', { at }), formatTrip));
 
-  addTripCommand('record-payment', 'record that the passenger has paid').action(
-    createAction((id) => postToTrip(id, 'payment'), formatTrip),
-  );
+  addBillCommands(addTripCommand);
 
   addTripCommand('rate', 'record the passenger’s rating')
     .addArgument(new Argument('<stars>', 'the rating').choices(['1', '2', '3', '4', '5']))

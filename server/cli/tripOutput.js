@@ -23,6 +23,19 @@ export async function formatTrips({ trips }) {
   return formatTable(rows, 'No trips.');
 }
 
+function toBillRecord(trip, currency) {
+  const formatUnlessZero = (amount) => formatAmount(amount || null, currency);
+  return {
+    'Waiting fee': formatUnlessZero(trip.waitingFee),
+    Extras: trip.extras.map(({ kind, amount }) => `${kind} ${formatUnlessZero(amount)}`).join(', '),
+    'Cancellation fee': formatUnlessZero(trip.cancellationFee),
+    'Amount due': formatAmount(trip.amountDue, currency),
+    Tip: formatUnlessZero(trip.tip),
+    Commission: formatUnlessZero(trip.commission),
+    'Cash kept': formatUnlessZero(trip.cashKept),
+  };
+}
+
 export async function formatTrip({ trip, offers = [], flags = [], driverPosition: position }) {
   const { currency } = (await fetchCitiesById()).get(trip.city);
   const record = {
@@ -37,10 +50,11 @@ export async function formatTrip({ trip, offers = [], flags = [], driverPosition
     Position: position && `${position.lat},${position.lng} at ${position.recordedAt}`,
     Estimate: formatAmount(trip.estFare, currency),
     Fare: formatAmount(trip.finalFare, currency),
+    ...toBillRecord(trip, currency),
     'Unbooked fare': formatAmount(trip.meteredFare, currency),
     Kilometres: trip.distanceKm,
     Minutes: trip.durationMin,
-    Payment: `${trip.paymentMethod}, ${trip.paymentState}`,
+    Payment: `${trip.paymentMethod}, ${trip.isReportedUnpaid ? 'reported unpaid' : trip.paymentState}`,
     Rating: trip.ratingByPassenger,
     Requested: trip.requestedAt,
     Started: trip.startedAt,

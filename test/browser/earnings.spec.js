@@ -52,25 +52,37 @@ test('a first payout goes to the saved account, and its state changes live', asy
   await expect(app.getText(/^Paid$/)).toBeVisible();
 });
 
-test('a payout whose response was lost does not stand in for the next one', async ({
+async function confirmPayoutAndLoseResponse(app) {
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  await app.getButton('Request payout').click();
+  await app.page.route('**/api/payouts', (route) =>
+    route.request().method() === 'POST' ? dropResponse(route) : route.fallback(),
+  );
+  await app.getButton('Confirm payout').click();
+}
+
+test('a payout whose response was lost shows with the new balance', async ({ app }) => {
+  await openSeededEarnings(app);
+
+  await confirmPayoutAndLoseResponse(app);
+
+  await expect(app.getText(/^Requested$/)).toBeVisible();
+  await expect(app.getButton(/^Payout balance/)).toContainText('$0');
+});
+
+test('a failed payout that the phone never heard of does not stand in for the next one', async ({
   app,
   page,
   stack,
 }) => {
   await openSeededEarnings(app);
-  const dropResponse = (route) => route.fetch().then(() => route.abort());
-  await app.getButton('Request payout').click();
-  await page.route('**/api/payouts', (route) =>
-    route.request().method() === 'POST' ? dropResponse(route) : route.fallback(),
-  );
-  await app.getButton('Confirm payout').click();
-  await expect(app.getText('Check your signal')).toBeVisible();
+  await expect(app.getButton('Request payout')).toBeEnabled();
+  await page.route('**/api/earnings?*', (route) => route.abort());
+  await confirmPayoutAndLoseResponse(app);
+  await expect(page.getByRole('dialog').getByText('Check your signal')).toBeVisible();
+  await setPayoutState(stack, await findRequestedPayout(stack), 'failed');
   await page.unrouteAll({ behavior: 'wait' });
-  const lostPayout = await setPayoutState(stack, await findRequestedPayout(stack), 'processing');
-  await expect(app.getButton('Confirm payout')).toBeHidden();
-  await setPayoutState(stack, lostPayout, 'failed');
 
-  await app.getButton('Request payout').click();
   await app.getButton('Confirm payout').click();
 
   await expect(app.getText(/^Requested$/)).toBeVisible();

@@ -11,6 +11,7 @@ import { startSharedTestServer } from '../support/testServer.js';
 import {
   bookTrip,
   createAssignedRide,
+  createCompletedRide,
   createStartedRide,
   getDispatchView,
   performAction,
@@ -137,6 +138,33 @@ test('`flags answer` closes the flag', async () => {
   await runCommand(`flags answer ${id} "Refunded today"`);
 
   assert.equal((await getDispatchView(server, { id: tripId })).flags[0].answer, 'Refunded today');
+});
+
+test('`trips bill` sets amounts that are typed in major units', async () => {
+  const { trip } = await createCompletedRide(server);
+
+  const output = await runCommand(
+    `trips bill ${trip.id} --final-fare 150 --extras toll=42 parking=7.50 --note Detour`,
+  );
+
+  assert.match(output, /^Amount due +199\.50 UYU$/m);
+});
+
+test('`trips write-off` returns the commission', async () => {
+  const { driver, trip } = await createCompletedRide(server);
+
+  await runCommand(`trips write-off ${trip.id}`);
+
+  assert.equal((await driver.api.get('/earnings')).balance, 0);
+});
+
+test('`trips record-payment` credits a late payment that the network received', async () => {
+  const ride = await createCompletedRide(server);
+  await performAction(server, ride, 'report-unpaid');
+
+  await runCommand(`trips record-payment ${ride.trip.id} --received-by network`);
+
+  assert.equal((await ride.driver.api.get('/earnings')).balance, 16_800);
 });
 
 test('`entries post` takes a negative amount in major units', async () => {

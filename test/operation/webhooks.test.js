@@ -11,7 +11,7 @@ import {
   createUploadForm,
   registerDriver,
 } from '../support/drivers.js';
-import { createPayableDriver, postEntry, requestPayout } from '../support/money.js';
+import { correctBill, createPayableDriver, postEntry, requestPayout } from '../support/money.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import {
   bookTrip,
@@ -41,7 +41,12 @@ const CAUSES = {
   },
   async 'trip.updated'() {
     const { trip } = await createCompletedRide(server);
-    return { reference: trip.reference, status: 'completed', finalFare: 21000 };
+    return { reference: trip.reference, status: 'completed', finalFare: 21000, amountDue: 21000 };
+  },
+  async 'trip.bill_changed'() {
+    const ride = await createCompletedRide(server);
+    await correctBill(server, ride, { finalFare: 15000 });
+    return { tripId: ride.trip.id, previousAmountDue: 21000, amountDue: 15000 };
   },
   async 'trip.unmatched'() {
     const trip = await bookTrip(server, { city: await createCity(server) });

@@ -15,6 +15,10 @@ import { useEarnings, useLedgerEntries } from '../../services/earnings.service.j
 
 const ENTRY_ICONS = {
   fare: 'car',
+  waiting_fee: 'time',
+  extras: 'receipt',
+  cancellation_fee: 'close-circle',
+  tip: 'heart',
   commission: 'pie-chart',
   cash_kept: 'cash',
   bonus: 'gift',

@@ -25,12 +25,18 @@ const CHART_THEME = {
   typography: { fontFamily: fonts.medium, axisLabelSize: 13 },
 };
 
+function getBarColor(earnings, isSelected) {
+  if (earnings < 0) return colors.bad;
+  if (isSelected) return colors.amber;
+  return earnings > 0 ? colors.amberMuted : colors.divider;
+}
+
 /** A line joins the selected bar to its amount, which stays clear of taller neighbours. */
 function renderBar({ bar, selected }) {
   const height = Math.max(EMPTY_BAR_HEIGHT, bar.height);
-  const top = bar.baselineY - height;
+  const isLoss = bar.value < 0;
+  const top = isLoss ? bar.baselineY : bar.baselineY - height;
   const centerX = bar.x + bar.width / 2;
-  const unselectedColor = bar.value > 0 ? colors.amberMuted : colors.divider;
   return (
     <G>
       {selected && (
@@ -49,7 +55,7 @@ function renderBar({ bar, selected }) {
         width={bar.width}
         height={height}
         rx={Math.min(6, bar.width / 2, height / 2)}
-        fill={selected ? colors.amber : unselectedColor}
+        fill={getBarColor(bar.value, selected)}
       />
     </G>
   );
@@ -90,14 +96,15 @@ function DayTargets({ days, selectedIndex, onSelect }) {
   );
 }
 
-/** At least one of `days` must have earnings. The last of those is selected until another is tapped. */
+/** At least one of `days` must have earnings or a loss. The last of those is selected until another is tapped. */
 export function EarningsChart({ days }) {
   const city = useCity();
   const plotWidth = useWindowDimensions().width - 2 * sizes.pagePadding;
   const [tappedDate, setTappedDate] = useState(null);
   const selectedDay =
-    days.find((day) => day.date === tappedDate) ?? days.findLast((day) => day.earnings > 0);
+    days.find((day) => day.date === tappedDate) ?? days.findLast((day) => day.earnings !== 0);
   const selectedIndex = days.indexOf(selectedDay);
+  const amounts = days.map((day) => day.earnings);
   const isMonth = days.length > 7;
   const amount = formatMoney(selectedDay.earnings, city);
   return (
@@ -110,7 +117,7 @@ export function EarningsChart({ days }) {
           data={days}
           xKey="date"
           yKey="earnings"
-          yDomain={[0, Math.max(...days.map((day) => day.earnings))]}
+          yDomain={[Math.min(0, ...amounts), Math.max(0, ...amounts)]}
           width={CHART_PADDING.left + plotWidth + CHART_PADDING.right}
           height={CHART_HEIGHT}
           theme={CHART_THEME}

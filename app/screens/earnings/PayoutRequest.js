@@ -9,7 +9,7 @@ import { formatAccount } from '../../format/payouts.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { usePayoutRequest } from '../../services/payouts.service.js';
 
-// Unmounted once the payout is pending, so a lost response leaves no open dialog or used action id.
+// Unmounted once the payout is pending, so a lost response leaves no open dialog.
 function AllowedPayoutRequest({ summary: { balance, payoutMethod } }) {
   const city = useCity();
   const request = usePayoutRequest();
@@ -27,7 +27,7 @@ function AllowedPayoutRequest({ summary: { balance, payoutMethod } }) {
             mutation={request}
             title="Confirm payout"
             isTapGuarded
-            onPress={() => request.mutate(undefined, { onSuccess: dialog.close })}
+            onPress={() => request.mutate(balance, { onSuccess: dialog.close })}
           />
         }
       />

@@ -16,7 +16,7 @@ function PeriodTotal({ summary: { period, totals } }) {
   const city = useCity();
   const today = useToday();
   const bonusNote =
-    totals.bonuses > 0 ? `,\nwith ${formatMoney(totals.bonuses, city)} in bonuses` : '';
+    totals.bonuses !== 0 ? `,\nwith ${formatMoney(totals.bonuses, city)} in bonuses` : '';
   return (
     <Column accessible isCentered>
       <Text variant="caption" color="muted">
@@ -31,7 +31,7 @@ function PeriodTotal({ summary: { period, totals } }) {
 }
 
 function PeriodDetails({ summary: { period, totals, days }, style }) {
-  const hasEarnings = totals.earnings > 0;
+  const hasEarnings = days.some((day) => day.earnings !== 0);
   return (
     <Column gap={12} style={style}>
       {hasEarnings && period.unit === 'day' && <PeriodBreakdown totals={totals} />}

@@ -8,14 +8,16 @@ import { useCity } from '../../context/SessionContext.js';
 import { formatShortDuration, NO_DATA } from '../../format/units.js';
 import { FittedAmount } from './FittedAmount.js';
 
-export function PeriodBreakdown({ totals: { fares, commission, bonuses } }) {
+export function PeriodBreakdown({ totals: { fares, commission, fees, tips, bonuses } }) {
   const city = useCity();
   const formatLine = (amount) => formatMoney(amount, city, { fixedDecimals: true });
   return (
     <Card gap={8} style={styles.breakdown}>
       <DetailLine label="Fares" value={formatLine(fares)} />
       <DetailLine label="Commission" value={formatLine(-commission)} />
-      {bonuses > 0 && <DetailLine label="Bonuses" value={formatLine(bonuses)} />}
+      {fees !== 0 && <DetailLine label="Fees" value={formatLine(fees)} />}
+      {tips !== 0 && <DetailLine label="Tips" value={formatLine(tips)} />}
+      {bonuses !== 0 && <DetailLine label="Bonuses" value={formatLine(bonuses)} />}
     </Card>
   );
 }

@@ -29,7 +29,7 @@ export function HistoryItem({ trip, onPress }) {
         <Row isSpread>
           <Badge {...describeOutcome(trip)} />
           <Text variant="subheading">
-            {isCompleted ? formatMoney(trip.finalFare, city) : NO_DATA}
+            {isCompleted || trip.amountDue > 0 ? formatMoney(trip.amountDue, city) : NO_DATA}
           </Text>
         </Row>
         <TripStops trip={trip} />

@@ -1,20 +1,24 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
+import { getCashDue } from '@flagfall/rules/stages.js';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge.js';
-import { FareBreakdown } from '../../components/FareBreakdown.js';
 import { RideMap } from '../../components/map/RideMap.js';
 import { QueryState } from '../../components/QueryState.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { Stars } from '../../components/Stars.js';
+import { TripBill } from '../../components/TripBill.js';
 import { radii } from '../../constants/theme.js';
 import { describePayment } from '../../format/trips.js';
+import { useProjectedTrip } from '../../hooks/useProjectedTrip.js';
 import { useTripDetail } from '../../services/trips.service.js';
 import { CancellationCard } from '../ride/CancellationCard.js';
 import { ProblemReport } from '../ride/ProblemReport.js';
 import { FlagCard } from './FlagCard.js';
+import { LatePayment } from './LatePayment.js';
 import { TripTimeline } from './TripTimeline.js';
 
 function DrivenRouteMap({ trip }) {
@@ -33,46 +37,51 @@ function DrivenRouteMap({ trip }) {
   );
 }
 
-export function TripDetailScreen({ navigation, route }) {
-  const { tripId } = route.params;
-  const query = useTripDetail(tripId);
+function TripDetail({ trip: fetchedTrip, flags }) {
+  const navigation = useNavigation();
+  const trip = useProjectedTrip(fetchedTrip);
+  const tripId = trip.id;
+  return (
+    <>
+      <DrivenRouteMap trip={trip} />
+      <TripTimeline trip={trip} />
+      {trip.status === 'cancelled' && <CancellationCard trip={trip} />}
+      <TripBill trip={trip} />
+      {getCashDue(trip) > 0 && <LatePayment trip={trip} />}
+      <RowGroup>
+        {trip.status === 'completed' && (
+          <GroupRow
+            icon="cash-outline"
+            title="Payment"
+            accessory={<Badge {...describePayment(trip)} />}
+          />
+        )}
+        {trip.ratingByPassenger && (
+          <GroupRow
+            icon="star-outline"
+            title="Rating"
+            accessory={<Stars rating={trip.ratingByPassenger} size={18} />}
+          />
+        )}
+        <GroupRow
+          icon="chatbubble-ellipses-outline"
+          title={`Chat with ${getFirstName(trip.passengerName)}`}
+          onPress={() => navigation.navigate('Chat', { tripId })}
+        />
+      </RowGroup>
+      {flags.map((flag) => (
+        <FlagCard key={flag.id} flag={flag} />
+      ))}
+      <ProblemReport key={tripId} tripId={tripId} />
+    </>
+  );
+}
+
+export function TripDetailScreen({ route }) {
+  const query = useTripDetail(route.params.tripId);
   return (
     <Screen header={<ScreenHeader title="Trip" />} onRefresh={query.refetch}>
-      <QueryState query={query}>
-        {({ trip, flags }) => (
-          <>
-            <DrivenRouteMap trip={trip} />
-            <TripTimeline trip={trip} />
-            {trip.status === 'completed' && <FareBreakdown trip={trip} />}
-            {trip.status === 'cancelled' && <CancellationCard trip={trip} />}
-            <RowGroup>
-              {trip.status === 'completed' && (
-                <GroupRow
-                  icon="cash-outline"
-                  title="Payment"
-                  accessory={<Badge {...describePayment(trip)} />}
-                />
-              )}
-              {trip.ratingByPassenger && (
-                <GroupRow
-                  icon="star-outline"
-                  title="Rating"
-                  accessory={<Stars rating={trip.ratingByPassenger} size={18} />}
-                />
-              )}
-              <GroupRow
-                icon="chatbubble-ellipses-outline"
-                title={`Chat with ${getFirstName(trip.passengerName)}`}
-                onPress={() => navigation.navigate('Chat', { tripId })}
-              />
-            </RowGroup>
-            {flags.map((flag) => (
-              <FlagCard key={flag.id} flag={flag} />
-            ))}
-            <ProblemReport key={tripId} tripId={tripId} />
-          </>
-        )}
-      </QueryState>
+      <QueryState query={query}>{(detail) => <TripDetail {...detail} />}</QueryState>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
 import { formatMoney } from '@flagfall/rules/money.js';
-import { needsCashConfirmation } from '@flagfall/rules/stages.js';
+import { getCashDue, needsCashConfirmation } from '@flagfall/rules/stages.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Dialog } from '../../components/Dialog.js';
@@ -12,7 +12,7 @@ export function CashConfirmationButton({ trip }) {
   const { confirmCash } = useSession().tripActions;
   return (
     <StageButton
-      title={`I collected ${formatMoney(trip.finalFare, useCity())}`}
+      title={`I collected ${formatMoney(getCashDue(trip), useCity())}`}
       onPress={confirmCash}
     />
   );
@@ -27,7 +27,7 @@ export function CashReminder() {
   return (
     <Banner
       icon="cash"
-      message={`First collect ${formatMoney(trip.finalFare, city)} from ${getFirstName(trip.passengerName)}`}
+      message={`First collect ${formatMoney(getCashDue(trip), city)} from ${getFirstName(trip.passengerName)}`}
       actionTitle="Collected"
       onAction={confirmCash}
     />

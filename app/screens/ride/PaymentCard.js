@@ -1,7 +1,5 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
-import { calculateCommission, calculateNetFare } from '@flagfall/rules/fare.js';
 import { formatMoney } from '@flagfall/rules/money.js';
-import { isAwaitingCash } from '@flagfall/rules/stages.js';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
@@ -14,7 +12,9 @@ const PENDING_BALANCE_BADGE = { label: 'Goes to your balance', tone: 'good' };
 function describeCollection(trip) {
   const firstName = getFirstName(trip.passengerName);
   if (trip.paymentMethod === 'online') return `${firstName} pays online. Collect nothing`;
-  return isAwaitingCash(trip) ? `Collect in cash from ${firstName}` : `${firstName} paid in cash`;
+  if (trip.paymentState === 'paid') return `${firstName} paid dispatch. Collect nothing`;
+  if (trip.paymentState === 'cash_collected') return `${firstName} paid in cash`;
+  return trip.amountDue > 0 ? `Collect in cash from ${firstName}` : 'Nothing to collect';
 }
 
 export function PaymentCard({ trip }) {
@@ -33,21 +33,10 @@ export function PaymentCard({ trip }) {
         adjustsFontSizeToFit
         style={styles.amount}
       >
-        {formatMoney(trip.finalFare, city)}
+        {formatMoney(trip.paymentState === 'cash_collected' ? trip.cashKept : trip.amountDue, city)}
       </Text>
       <Badge {...(isBalancePending ? PENDING_BALANCE_BADGE : describePayment(trip))} />
     </Card>
-  );
-}
-
-export function SettlementNote({ trip }) {
-  const city = useCity();
-  return (
-    <Text variant="caption" color="muted">
-      {trip.paymentMethod === 'cash'
-        ? `You hold the cash, so the ${formatMoney(calculateCommission(trip.finalFare), city)} commission comes off your balance.`
-        : `${formatMoney(calculateNetFare(trip.finalFare), city)} goes to your balance.`}
-    </Text>
   );
 }
 

@@ -1,12 +1,12 @@
 import { isTripActive, needsCashConfirmation } from '@flagfall/rules/stages.js';
 import { StyleSheet } from 'react-native';
-import { FareBreakdown } from '../../components/FareBreakdown.js';
+import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
-import { IconCircle } from '../../components/IconCircle.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { StageButton } from '../../components/StageButton.js';
 import { Text } from '../../components/Text.js';
+import { TripBill } from '../../components/TripBill.js';
 import {
   useCity,
   useIsPinRefused,
@@ -17,7 +17,7 @@ import { formatClockTime } from '../../format/dates.js';
 import { getTripEndTime } from '../../format/trips.js';
 import { CancellationCard } from './CancellationCard.js';
 import { CashConfirmationButton, UnpaidReport } from './CashActions.js';
-import { PaymentCard, SettlementNote } from './PaymentCard.js';
+import { PaymentCard } from './PaymentCard.js';
 import { PinCorrection } from './PinCorrection.js';
 import { ProblemReport } from './ProblemReport.js';
 
@@ -34,6 +34,9 @@ function SummaryActions({ trip }) {
       )}
       <Row gap={0} style={styles.links}>
         {needsCash && <UnpaidReport />}
+        {needsCash && trip.status === 'cancelled' && (
+          <Button isTapGuarded variant="quiet" title="Back to Home" onPress={dismissTrip} />
+        )}
         <ProblemReport tripId={trip.id} />
       </Row>
     </>
@@ -50,40 +53,27 @@ export function TripSummaryScreen({ navigation }) {
   const wasDriven = isCompleted || trip.meteredFare !== null;
   return (
     <Screen header={<PinCorrection />} footer={<SummaryActions key={trip.id} trip={trip} />}>
-      <Column isCentered gap={4}>
-        <IconCircle
-          icon={isCompleted ? 'checkmark' : 'close'}
-          size={60}
-          color="page"
-          background={isCompleted ? 'good' : 'bad'}
-        />
-        <Text role="heading" variant="title">
-          {isCompleted ? 'Trip complete' : 'Trip cancelled'}
-        </Text>
-        <Text color="muted" align="center" numberOfLines={2}>
-          {`${formatClockTime(getTripEndTime(trip), city)} · ${wasDriven ? trip.dropAddress : trip.pickupAddress}`}
-        </Text>
+      <Row>
+        <Column isFlexible>
+          <Text role="heading" variant="title">
+            {isCompleted ? 'Trip complete' : 'Trip cancelled'}
+          </Text>
+          <Text color="muted" numberOfLines={2}>
+            {`${formatClockTime(getTripEndTime(trip), city)} · ${wasDriven ? trip.dropAddress : trip.pickupAddress}`}
+          </Text>
+        </Column>
         <IconButton
           icon="chatbubble-ellipses-outline"
           label="Chat"
           onPress={() => navigation.navigate('Chat', { tripId: trip.id })}
-          style={styles.chat}
         />
-      </Column>
-      {isCompleted ? (
-        <>
-          <PaymentCard trip={trip} />
-          <FareBreakdown trip={trip} />
-          <SettlementNote trip={trip} />
-        </>
-      ) : (
-        <CancellationCard trip={trip} />
-      )}
+      </Row>
+      {isCompleted ? <PaymentCard trip={trip} /> : <CancellationCard trip={trip} />}
+      <TripBill trip={trip} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  chat: { position: 'absolute', top: 0, right: 0 },
   links: { flexWrap: 'wrap', justifyContent: 'space-around' },
 });
