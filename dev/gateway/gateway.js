@@ -9,6 +9,7 @@ import { getStreetData } from '../streets/streetData.js';
 import { createSocketRelay } from './socketRelay.js';
 
 const DESK_DIRECTORY = fileURLToPath(new URL('../desk', import.meta.url));
+const BLANK_MAP = { avenues: [], streets: [], parks: [], districts: [] };
 const { resolve } = createRequire(import.meta.url);
 
 function createDeskRouter(deskPage) {
@@ -36,6 +37,7 @@ export async function startGateway({
     signal: 'on',
     isOfferExpiryDelayed: false,
     hasGps: true,
+    hasStreetMap: true,
     locationPermission: 'undetermined',
     alertPermission: 'granted',
   };
@@ -60,7 +62,7 @@ export async function startGateway({
   app.use('/desk', createDeskRouter(deskPage));
   app.use('/dev', express.json());
   app.get('/dev/streets', (request, response) =>
-    response.json({ ...getStreetData(), addresses: undefined }),
+    response.json(device.hasStreetMap ? { ...getStreetData(), addresses: undefined } : BLANK_MAP),
   );
   app.get('/dev/device', (request, response) => response.json({ ...device, fix: car.getFix() }));
   app.patch('/dev/device', (request, response) => {

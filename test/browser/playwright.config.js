@@ -1,14 +1,25 @@
 import { defineConfig } from '@playwright/test';
+import { BROWSER_WORKER_COUNT } from '../concurrency.js';
 import { getLaunchOptions } from './support/chromium.js';
+
+const CAMERA_REFUSED_PATTERN = /camera permission refused/;
 
 export default defineConfig({
   globalSetup: './support/globalSetup.js',
   outputDir: '../../test-results/browser',
   reporter: 'list',
   fullyParallel: true,
-  workers: 3,
+  workers: BROWSER_WORKER_COUNT,
   timeout: 120_000,
   expect: { timeout: 15_000 },
+  // The headless shell takes the answer to the camera prompt only as a launch option.
+  projects: [
+    { grepInvert: CAMERA_REFUSED_PATTERN },
+    {
+      grep: CAMERA_REFUSED_PATTERN,
+      use: { launchOptions: getLaunchOptions({ isCameraAllowed: false }) },
+    },
+  ],
   use: {
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,

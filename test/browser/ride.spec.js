@@ -25,7 +25,7 @@ test('left alone, the stand-ins take a driver from sign-in to a trip summary', a
 }) => {
   stack.car.setPace('fast');
   stack.dispatcher.start();
-  await app.signIn();
+  await app.signInOnScreen();
   await app.goOnline();
 
   await app.getButton('Accept').click();

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { JEST_WORKER_COUNT } from '../concurrency.js';
 
 // These packages ship ES modules, Flow or JSX, so Babel must transform them.
 const UNCOMPILED_PACKAGE_PREFIXES = [
@@ -31,6 +32,6 @@ function createProject(platform) {
 
 export default {
   projects: ['android', 'ios'].map(createProject),
-  maxWorkers: 2,
+  maxWorkers: JEST_WORKER_COUNT,
   testTimeout: 60_000,
 };

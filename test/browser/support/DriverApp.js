@@ -1,7 +1,14 @@
+import { createTokenClient } from '@flagfall/dev/apiClient.js';
 import { CITY_ID, LOGINS } from '@flagfall/dev/seed/network.js';
 import { getPickup } from '@flagfall/rules/geo.js';
 import { expect } from '@playwright/test';
 import { bookTrip } from '../../support/trips.js';
+
+/** Runs in the page. Stores what the app keeps of a sign-in. */
+function storeSession({ token, driver }) {
+  localStorage.setItem('sessionToken', token);
+  localStorage.setItem('v1/driverId', JSON.stringify(driver.id));
+}
 
 /** Operates the app as a driver does. Locators skip the screens that a navigator keeps hidden. */
 export class DriverApp {
@@ -33,7 +40,17 @@ export class DriverApp {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  /** Opens the app with a session from the API, and waits for its first screen. */
   async signIn({ email, password } = LOGINS.newcomer) {
+    const credentials = { identifier: email, password };
+    const session = await createTokenClient(this.stack.apiUrl).post('/sessions', credentials);
+    const initScript = await this.page.addInitScript(storeSession, session);
+    await Promise.all([this.page.waitForResponse('**/api/me'), this.open()]);
+    await initScript.dispose();
+    await expect(this.page.getByRole('button').first()).toBeVisible();
+  }
+
+  async signInOnScreen({ email, password } = LOGINS.newcomer) {
     await this.open();
     await this.getButton('Sign in').click();
     await this.getField('Phone or email').fill(email);

@@ -2,12 +2,21 @@ import 'dotenv/config';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it has no browser UI to build for each test's window.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chrome-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 // Chromium reads only the last --disable-features, so this list replaces Playwright's own.
 const DISABLED_FEATURES = [
   // Each window would preload the address bar's popups, for about a second of CPU time.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // Each context would start a second renderer process that it never uses.
+  'SpareRendererForSitePerProcess',
   // These contact outside services.
   'AimEnabled',
   'MediaRouter',
@@ -23,8 +32,8 @@ const DISABLED_FEATURES = [
 export function findChromium() {
   const candidates = process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
-    : process.env.PATH.split(path.delimiter).flatMap((directory) =>
-        EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+    : EXECUTABLE_NAMES.flatMap((name) =>
+        process.env.PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
       );
   const executablePath = candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) {
@@ -35,11 +44,12 @@ export function findChromium() {
   return executablePath;
 }
 
-export function getLaunchOptions() {
+export function getLaunchOptions({ isCameraAllowed = true } = {}) {
   return {
     executablePath: findChromium(),
     args: [
       '--use-fake-device-for-media-stream',
+      `--use-fake-ui-for-media-stream${isCameraAllowed ? '' : '=deny'}`,
       '--disable-gpu',
       '--disable-quic',
       `--disable-features=${DISABLED_FEATURES.join(',')}`,

@@ -3,13 +3,17 @@ import { startDevStack } from '@flagfall/dev/devStack.js';
 import { test as baseTest, expect } from '@playwright/test';
 import { createTestDatabase } from '../../support/database.js';
 import { DriverApp } from './DriverApp.js';
+import { SEEDED_TEMPLATE } from './seededTemplate.js';
 
 export { expect };
 
 export const test = baseTest.extend({
+  /** Drawing the streets under the route and markers is slow without a GPU, so it is for screenshots. */
+  hasStreetMap: [false, { option: true }],
+
   /** The real server on a copy of the seeded database. The car and the dispatcher stand still. */
   async stack({}, use) {
-    const database = await createTestDatabase(process.env.FLAGFALL_TEMPLATE_DATABASE);
+    const database = await createTestDatabase(SEEDED_TEMPLATE);
     const stack = await startDevStack({
       serverSettings: { databaseUrl: database.url },
       appHandler: serveBrowserBuild,
@@ -22,7 +26,8 @@ export const test = baseTest.extend({
   },
 
   /** The app, not yet opened. An uncaught error in the page fails the test. */
-  async app({ stack, page }, use) {
+  async app({ stack, page, hasStreetMap }, use) {
+    stack.gateway.updateDevice({ hasStreetMap });
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
     // Playwright intercepts file choosers only some time after a listener is added, so one stays on.

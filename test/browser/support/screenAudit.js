@@ -6,6 +6,17 @@ const SCREENSHOT_DIRECTORY = fileURLToPath(
   new URL('../../../test-results/screens', import.meta.url),
 );
 const ANIMATION_SETTLE_MS = 400;
+// axe spends most of its time on describing the nodes that pass, and on `region`, whose impact is
+// only moderate. The audit reads neither.
+const AXE_OPTIONS = { resultTypes: ['violations'], rules: { region: { enabled: false } } };
+const EMPTY_SCRIPT = ';';
+
+async function runAxe(page) {
+  // By default each run sends and compiles axe's source again.
+  const isInjected = await page.evaluate(() => 'axe' in window);
+  const builder = new AxeBuilder({ page, axeSource: isInjected ? EMPTY_SCRIPT : undefined });
+  return builder.options(AXE_OPTIONS).setLegacyMode().analyze();
+}
 
 /** Runs in the page. Returns the visible texts that stick out of the window's sides. */
 function findOverflowingTexts() {
@@ -44,7 +55,7 @@ export function createScreenAuditor(page) {
       path: `${SCREENSHOT_DIRECTORY}/${page.viewportSize().width}/${name}.png`,
     });
 
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const { violations } = await runAxe(page);
     for (const { id, impact, nodes } of violations) {
       if (impact === 'serious' || impact === 'critical') {
         problems.push(`axe ${id}: ${nodes[0].html}`);
