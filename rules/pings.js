@@ -3,6 +3,8 @@ import { SECOND_MS, toEpochMs } from './time.js';
 export const TRIP_PING_INTERVAL_MS = 5 * SECOND_MS;
 export const IDLE_PING_INTERVAL_MS = 15 * SECOND_MS;
 export const MAX_FIX_AGE_MS = 60 * SECOND_MS;
+// On a trip the phone expects a fix every 5 s, and a car covers a kilometre in MAX_FIX_AGE_MS.
+export const MAX_TRIP_FIX_AGE_MS = 4 * TRIP_PING_INTERVAL_MS;
 export const MAX_FIX_ACCURACY_M = 100;
 export const MAX_PINGS_PER_REQUEST = 1000;
 
@@ -55,6 +57,14 @@ export function isAccurateFix({ accuracyM }) {
 }
 
 /** Returns whether `fix`, a result of `parsePing`, is valid, accurate and still fresh at `time`. */
-export function isGoodFix(fix, time) {
-  return Boolean(fix) && isAccurateFix(fix) && toEpochMs(time) - fix.timeMs <= MAX_FIX_AGE_MS;
+export function isGoodFix(fix, time, maxAgeMs = MAX_FIX_AGE_MS) {
+  return Boolean(fix) && isAccurateFix(fix) && toEpochMs(time) - fix.timeMs <= maxAgeMs;
+}
+
+/** Returns the valid and accurate ones of `pings` as fixes, in time order. */
+export function parseAccurateFixes(pings) {
+  return pings
+    .map(parsePing)
+    .filter((fix) => fix && isAccurateFix(fix))
+    .sort((first, second) => first.timeMs - second.timeMs);
 }

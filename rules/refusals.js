@@ -38,6 +38,7 @@ const REFUSALS = {
   wrong_stage: [409, 'That step isn’t possible at this point of the trip.'],
   trip_cancelled: [409, 'This trip was cancelled.'],
   too_far_from_pickup: [409, 'Get within 200 m of the pickup first.'],
+  no_gps: [409, 'This needs a GPS signal at the pickup.'],
   wrong_pin: [403, 'Wrong PIN. Ask the passenger again.'],
   pin_locked: [423, 'Too many wrong PINs. Start is locked for 60 seconds.'],
   no_show_too_early: [409, 'Wait five minutes at the pickup before reporting a no-show.'],

@@ -10,6 +10,7 @@ export const NO_SHOW_WAIT_MS = 5 * MINUTE_MS;
 export const NO_SHOW_REASON = 'no_show';
 export const PIN_UNAVAILABLE_REASON = 'pin_unavailable';
 
+const REMOTE_START_DISTANCE_M = 500;
 const ACTIVE_STATUSES = ['assigned', 'arrived', 'in_progress'];
 
 export function isTripActive(trip) {
@@ -46,6 +47,17 @@ export function needsCashConfirmation(trip) {
 
 export function isAtPickup(trip, position) {
   return getDistanceM(position, getPickup(trip)) <= ARRIVAL_RADIUS_M;
+}
+
+/** Returns the refusal code for an action that needs a good fix at the pickup, or null. */
+export function findPickupRefusalCode(trip, action) {
+  if (action.lat === undefined) return 'no_gps';
+  return isAtPickup(trip, action) ? null : 'too_far_from_pickup';
+}
+
+/** Returns whether a start without Arrived has no position, or one far from the booked pickup. */
+export function isRemoteStart(trip, action) {
+  return action.lat === undefined || getDistanceM(action, getPickup(trip)) > REMOTE_START_DISTANCE_M;
 }
 
 export function getNoShowTime(trip) {

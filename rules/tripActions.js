@@ -1,27 +1,18 @@
-import * as z from 'zod';
 import { billFare, totalBill } from './bill.js';
 import { priceTrip } from './fare.js';
-import {
-  createDigitsSchema,
-  createLineSchema,
-  idSchema,
-  positionSchema,
-  timestampSchema,
-} from './schemas/fields.js';
+import { positionSchema } from './schemas/fields.js';
+import { actionSchema, cancelSchema, completeSchema, meterStopSchema, startHereSchema, startSchema } from './schemas/tripActions.js';
 import { problemReportSchema } from './schemas/trips.js';
 import {
   canReportNoShow,
   clampToPreviousStage,
-  isAtPickup,
+  findPickupRefusalCode,
   isAwaitingCash,
   isBeforeStart,
+  isRemoteStart,
   NO_SHOW_REASON,
-  PIN_LENGTH,
   PIN_UNAVAILABLE_REASON,
 } from './stages.js';
-
-const actionSchema = z.object({ actionId: idSchema, at: timestampSchema });
-const pinSchema = createDigitsSchema(PIN_LENGTH, 'Enter the 4-digit PIN.');
 
 /**
  * Everything that a driver can do to a trip, by the last segment of `POST /trips/:id/<type>`.
@@ -32,6 +23,8 @@ const pinSchema = createDigitsSchema(PIN_LENGTH, 'Enter the 4-digit PIN.');
  * - `findRefusalCode(trip, action)`, optional: any further precondition.
  * - `getChanges(trip, action, pings)`: the trip's changed properties.
  * - `flagReason`: the action flags the trip for dispatch.
+ * - `findFlagReason(trip, action)`: the same, for an action that does so only in some cases.
+ * - `usesStoredPosition`: the server takes its `lat` and `lng` from a good stored ping, if any.
  * - `startsMeter`: it carries the PIN, and billing begins at its time.
  * - `stopsMeter`: billing ends at its time, so it must follow the trip's pings.
  * - `endsTrip`: the trip is no longer active after it.
@@ -45,27 +38,42 @@ export const TRIP_ACTIONS = {
     summary: 'Arrive at the pickup',
     bodySchema: actionSchema.extend(positionSchema.shape),
     isAllowed: (trip) => trip.status === 'assigned',
-    findRefusalCode: (trip, action) => (isAtPickup(trip, action) ? null : 'too_far_from_pickup'),
+    findRefusalCode: findPickupRefusalCode,
     getChanges: (trip, { at }) => ({ status: 'arrived', arrivedAt: at }),
   },
 
   start: {
     summary: 'Start the trip with the passenger’s PIN',
-    bodySchema: actionSchema.extend({ pin: pinSchema }),
+    bodySchema: startSchema,
     isAllowed: (trip) => trip.status === 'arrived',
     getChanges: (trip, { at }) => ({ status: 'in_progress', startedAt: at }),
     startsMeter: true,
     recordsWork: true,
   },
 
+  'start-here': {
+    summary: 'Record Arrived and Start together with the PIN, and move the pickup to the car',
+    bodySchema: startHereSchema,
+    isAllowed: (trip) => trip.status === 'assigned',
+    getChanges: (trip, { at, lat, lng }) => ({
+      status: 'in_progress',
+      arrivedAt: at,
+      startedAt: at,
+      ...(lat === undefined ? { isPickupUnknown: true } : { pickupLat: lat, pickupLng: lng }),
+    }),
+    findFlagReason: (trip, action) => (isRemoteStart(trip, action) ? 'remote_start' : null),
+    startsMeter: true,
+    recordsWork: true,
+  },
+
   complete: {
     summary: 'Complete the trip and bill its fare',
-    bodySchema: actionSchema,
+    bodySchema: completeSchema,
     isAllowed: (trip) => trip.status === 'in_progress',
-    getChanges(trip, { at }, pings) {
-      const { fare, ...measurement } = priceTrip(trip, pings, at);
+    getChanges(trip, { at, isAtDropOff = null }, pings) {
+      const { fare, ...measurement } = priceTrip({ ...trip, isAtDropOff }, pings, at);
       const bill = billFare({ ...trip, ...measurement }, fare);
-      return { ...measurement, ...bill, status: 'completed', completedAt: at };
+      return { ...measurement, ...bill, isAtDropOff, status: 'completed', completedAt: at };
     },
     stopsMeter: true,
     endsTrip: true,
@@ -74,23 +82,27 @@ export const TRIP_ACTIONS = {
 
   cancel: {
     summary: 'Cancel before the start; the reason `no_show` counts as the passenger’s',
-    bodySchema: actionSchema.extend({ reason: createLineSchema(200, 'Choose a reason.') }),
+    bodySchema: cancelSchema,
     isAllowed: isBeforeStart,
-    findRefusalCode: (trip, { at, reason }) =>
-      reason === NO_SHOW_REASON && !canReportNoShow(trip, at) ? 'no_show_too_early' : null,
+    findRefusalCode(trip, action) {
+      if (action.reason !== NO_SHOW_REASON) return null;
+      if (!canReportNoShow(trip, action.at)) return 'no_show_too_early';
+      return findPickupRefusalCode(trip, action);
+    },
     getChanges: (trip, { at, reason }) => ({
       status: 'cancelled',
       cancelledAt: at,
       cancelledBy: reason === NO_SHOW_REASON ? 'passenger' : 'driver',
       cancelReason: reason,
     }),
+    usesStoredPosition: true,
     endsTrip: true,
   },
 
   abandon: {
     summary: 'End a trip whose queued PIN was refused, for dispatch to review',
-    bodySchema: actionSchema,
-    isAllowed: (trip) => trip.status === 'arrived',
+    bodySchema: meterStopSchema,
+    isAllowed: isBeforeStart,
     getChanges: (trip, { at }) => ({
       status: 'cancelled',
       cancelledAt: at,

@@ -100,7 +100,7 @@ export async function seedRide(work, booking) {
   if (random() < 0.07) {
     context.clock.advance(NO_SHOW_WAIT_MS);
     const reason = pickRandom([NO_SHOW_REASON, 'over_capacity'], random);
-    return performAction(work, trip, 'cancel', { reason });
+    return performAction(work, trip, 'cancel', { reason, ...getPickup(trip) });
   }
 
   context.clock.advance(MINUTE_MS);

@@ -5,6 +5,13 @@ import { Text } from '../../components/Text.js';
 
 const FLAG_TITLES = {
   estimated_fare: 'Estimated fare',
+  high_fare: 'Fare far above the estimate',
+  amount_mismatch: 'Amount changed after syncing',
+  implausible_speed: 'Unusual speed',
+  mocked_location: 'Mock location',
+  stage_mismatch: 'Trip doesn’t match GPS',
+  uncertain_time: 'Trip time unconfirmed',
+  remote_start: 'Started away from the pickup',
   late_stage: 'Ended while you had no signal',
   pin_unavailable: 'Driven without a PIN',
   unpaid: 'Passenger didn’t pay',
@@ -15,7 +22,7 @@ export function FlagCard({ flag: { reason, note, answer } }) {
   return (
     <Card gap={8}>
       <Row isSpread>
-        <Text variant="strong">{FLAG_TITLES[reason]}</Text>
+        <Text variant="strong">{FLAG_TITLES[reason] ?? 'Sent to dispatch'}</Text>
         {answer ? <Badge label="Answered" tone="good" /> : <Badge label="In review" />}
       </Row>
       {note && <Text color="muted">{note}</Text>}

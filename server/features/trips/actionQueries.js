@@ -8,6 +8,15 @@ export function findAcceptedMeterStop(db, tripId) {
     where trip_id = ${tripId} and type = any(${listActionTypes('stopsMeter')}) and refusal is null`);
 }
 
+export async function hasRefusedMeterStart(db, tripId) {
+  const action = await db.queryRow(sql`
+    select id from trip_actions
+    where trip_id = ${tripId} and type = any(${listActionTypes('startsMeter')})
+      and refusal is not null
+    limit 1`);
+  return Boolean(action);
+}
+
 export function findTripAction(db, tripId, actionId) {
   return db.queryRow(
     sql`select * from trip_actions where trip_id = ${tripId} and id = ${actionId}`,

@@ -8,17 +8,17 @@ import { flagTrip } from '../flags/flags.js';
 import { listTripFlags } from '../flags/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { listTripOffers } from '../offers/queries.js';
-import { findDriverPosition } from '../pings/queries.js';
+import { findDriverPosition, listPings } from '../pings/queries.js';
 import { completeDrivenCancellation } from './corrections.js';
 import { changeTrip, requireStatus } from './dispatchChanges.js';
-import { applyMeteredAction } from './metering.js';
+import { meterAndReviewTrip } from './metering.js';
 import { findTrip } from './queries.js';
 import { cancelTrip, saveTransition } from './transitions.js';
 
 // Each action returns the trip unchanged when it is repeated.
 
 async function completeTrip(tx, trip, at) {
-  const meteredTrip = await applyMeteredAction(tx.db, trip, { type: 'complete', at });
+  const meteredTrip = await meterAndReviewTrip(tx, trip, { type: 'complete', at });
   const completedTrip = await saveTransition(tx, trip, meteredTrip);
   await notifyDriver(tx, trip.driverId, {
     kind: 'trip_update',
@@ -49,8 +49,8 @@ export function cancelBooking(context, tripId, cancellation) {
 
 /** A trip that dispatch ends is billed up to this time, so that silent hours cost nothing. */
 async function getLastPingTime(tx, trip) {
-  const position = await findDriverPosition(tx.db, trip.driverId);
-  return position?.recordedAt ?? trip.startedAt;
+  const pings = await listPings(tx.db, trip.driverId, trip.startedAt, tx.now);
+  return pings.at(-1)?.recordedAt ?? trip.startedAt;
 }
 
 export function completeTripForDispatch(context, tripId, { at }) {

@@ -7,9 +7,10 @@ import { flagTrip } from '../flags/flags.js';
 import { findLatestMeterStart, findTripAction, insertTripAction } from './actionQueries.js';
 import { requireOwnTrip, toDriverTrip } from './driverTrips.js';
 import { settleLateAction } from './lateActions.js';
-import { applyMeteredAction, meterUnstartedTrip } from './metering.js';
+import { meterAndReviewTrip, meterUnstartedTrip } from './metering.js';
 import { checkPin } from './pin.js';
 import { lockTrip } from './queries.js';
+import { findPositionAt, reviewActionTime } from './stageChecks.js';
 import { saveTransition } from './transitions.js';
 
 // An outcome is {trip} or {refusal}. A returned refusal commits its side effects, such as a counted
@@ -18,28 +19,32 @@ import { saveTransition } from './transitions.js';
 const MAX_CLOCK_SKEW_MS = 5 * SECOND_MS;
 
 async function checkPreconditions(tx, trip, action) {
-  const refusalCode = findRefusalCode(trip, action);
+  const { usesStoredPosition, requiresRefusedPin } = describeAction(action);
+  const position = usesStoredPosition && (await findPositionAt(tx.db, trip.driverId, action.at));
+  const refusalCode = findRefusalCode(trip, { ...action, ...position });
   if (refusalCode) throw new Refusal(refusalCode);
-  if (describeAction(action).requiresRefusedPin && !(await findLatestMeterStart(tx.db, trip.id))) {
+  if (requiresRefusedPin && !(await findLatestMeterStart(tx.db, trip.id))) {
     throw new Refusal('wrong_stage');
   }
 }
 
-function getChangedTrip({ db }, trip, action) {
+function getChangedTrip(tx, trip, action) {
   if (!describeAction(action).stopsMeter) return applyTripAction(trip, action);
-  if (trip.startedAt) return applyMeteredAction(db, trip, action);
-  return meterUnstartedTrip(db, applyTripAction(trip, action), action.at);
+  if (trip.startedAt) return meterAndReviewTrip(tx, trip, action);
+  return meterUnstartedTrip(tx.db, applyTripAction(trip, action), action);
 }
 
 async function executeAction(tx, trip, action) {
-  const { startsMeter, flagReason } = describeAction(action);
+  const { startsMeter, stopsMeter, flagReason, findFlagReason } = describeAction(action);
   const lateOutcome = await settleLateAction(tx, trip, action);
   if (lateOutcome) return lateOutcome;
   await checkPreconditions(tx, trip, action);
+  if (startsMeter || stopsMeter) await reviewActionTime(tx, trip, action);
   const refusal = startsMeter ? await checkPin(tx, trip, action.pin) : null;
   if (refusal) return { refusal };
 
-  if (flagReason) await flagTrip(tx, trip, flagReason, action.note);
+  const reason = flagReason ?? findFlagReason?.(trip, action);
+  if (reason) await flagTrip(tx, trip, reason, action.note);
   const changedTrip = await getChangedTrip(tx, trip, action);
   return { trip: await saveTransition(tx, trip, changedTrip, { isDriverAction: true }) };
 }
@@ -59,7 +64,7 @@ export async function performTripAction(context, driverId, tripId, input) {
     if (previousAction) return replayOutcome(trip, previousAction, input);
 
     const at = clampToPreviousStage(trip, min([input.at, addMs(tx.now, MAX_CLOCK_SKEW_MS)]));
-    const action = { ...input, at };
+    const action = { ...input, at, claimedAt: input.at };
     const newOutcome = await executeAction(tx, trip, action);
     await insertTripAction(tx.db, tripId, action, newOutcome.refusal);
     return newOutcome;

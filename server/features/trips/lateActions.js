@@ -19,7 +19,7 @@ async function settleAfterCancellation(tx, trip, action) {
     return null;
   }
   if (stopsMeter) {
-    await saveTransition(tx, trip, await meterUnstartedTrip(tx.db, trip, action.at));
+    await saveTransition(tx, trip, await meterUnstartedTrip(tx.db, trip, action));
   }
   await flagTrip(tx, trip, 'late_stage');
   const message = 'This trip had already been cancelled. Dispatch will review it.';

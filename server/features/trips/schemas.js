@@ -71,6 +71,8 @@ export const tripSchema = tripSummarySchema.extend({
   currencyDecimals: z.int(),
   ...billFields,
   isEstimated: z.boolean(),
+  isPickupUnknown: z.boolean().describe('It was started by `start-here` without a position'),
+  isAtDropOff: z.boolean().nullable().describe('The driver’s answer at a Complete without GPS'),
   wrongPinCount: z.int(),
   pinLockedUntil: optionalTimestampSchema,
 });

@@ -2,7 +2,6 @@ import { totalBill } from '@flagfall/rules/bill.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
-import { flagTrip } from '../flags/flags.js';
 import { postTripEntries } from '../ledger/tripEntries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { withdrawTripOffers } from '../offers/closing.js';
@@ -14,7 +13,6 @@ async function applyStatusEffects(tx, previousTrip, trip, options) {
   if (isTripActive(previousTrip) && !isTripActive(trip)) {
     await releaseDriver(tx, trip, options);
   }
-  if (trip.status === 'completed' && trip.isEstimated) await flagTrip(tx, trip, 'estimated_fare');
   const { id: tripId, reference, status, driverId, finalFare, amountDue, cancelledBy } = trip;
   await queueWebhook(tx, 'trip.updated', {
     tripId,

@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import { PIN_LENGTH } from '../stages.js';
+import { amountSchema, createDigitsSchema, createLineSchema, idSchema, positionSchema, timestampSchema } from './fields.js';
+
+function addOptionalPosition(schema) {
+  return schema
+    .extend(positionSchema.partial().shape)
+    .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
+      path: ['lng'],
+      message: 'Send both lat and lng, or neither.',
+    });
+}
+
+export const actionSchema = z.object({ actionId: idSchema, at: timestampSchema });
+
+const meterActionSchema = actionSchema.extend({
+  isTimeUncertain: z.boolean().optional().describe('The phone’s clock may have jumped before `at`'),
+});
+
+export const startSchema = meterActionSchema.extend({
+  pin: createDigitsSchema(PIN_LENGTH, 'Enter the 4-digit PIN.'),
+});
+
+export const startHereSchema = addOptionalPosition(startSchema);
+
+export const meterStopSchema = meterActionSchema.extend({
+  isAtDropOff: z.boolean().optional().describe('The driver’s answer, when GPS cannot tell'),
+});
+
+export const completeSchema = meterStopSchema.extend({
+  shownAmount: amountSchema.optional().describe('What the phone showed, for comparison only'),
+});
+
+export const cancelSchema = addOptionalPosition(
+  actionSchema.extend({ reason: createLineSchema(200, 'Choose a reason.') }),
+);

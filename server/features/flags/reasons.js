@@ -1,0 +1,18 @@
+/**
+ * Every flag reason, with its default note. Dispatch and the driver both read the note. Version
+ * 1.0.0 of the app has no title for a later reason, so such a reason needs a note that explains it.
+ */
+export const FLAG_NOTES = {
+  estimated_fare: 'GPS was missing, so over a tenth of the fare is an estimate.',
+  high_fare: 'The fare is over twice its estimate.',
+  amount_mismatch: 'The phone showed another amount than was booked.',
+  implausible_speed: 'The distance is more than a car drives in the trip’s time.',
+  mocked_location: 'The phone marked its positions as coming from a mock location app.',
+  stage_mismatch: 'The time or place of Arrived, Start or Complete doesn’t match the car’s GPS.',
+  uncertain_time: 'The phone’s clock may have jumped, so the trip’s duration may be wrong.',
+  remote_start: 'The trip was started over 500 m from the booked pickup, or without GPS.',
+  late_stage: null,
+  pin_unavailable: null,
+  unpaid: null,
+  problem: null,
+};

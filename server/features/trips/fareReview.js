@@ -1,0 +1,40 @@
+import { needsEstimateReview } from '@flagfall/rules/meter.js';
+import { formatMoney } from '@flagfall/rules/money.js';
+import { HOUR_MS, toEpochMs } from '@flagfall/rules/time.js';
+import { findCity } from '../cities/queries.js';
+import { flagTrip } from '../flags/flags.js';
+import { isArrivalContradicted } from './stageChecks.js';
+
+const MAX_AVERAGE_SPEED_KMH = 150;
+// Keeps GPS noise on a trip of a few seconds from counting as speed.
+const DISTANCE_TOLERANCE_KM = 1;
+
+function isFareHigh({ finalFare, estFare, rates }) {
+  return finalFare > Math.max(2 * estFare, estFare + rates.minimum);
+}
+
+function isSpeedImplausible({ distanceKm, startedAt, completedAt }) {
+  const hours = (toEpochMs(completedAt) - toEpochMs(startedAt)) / HOUR_MS;
+  return distanceKm > MAX_AVERAGE_SPEED_KMH * hours + DISTANCE_TOLERANCE_KM;
+}
+
+const CHECKS_BY_FLAG_REASON = {
+  estimated_fare: (trip, pings) =>
+    trip.isEstimated && needsEstimateReview(trip, pings, trip.completedAt, trip.finalFare),
+  high_fare: isFareHigh,
+  implausible_speed: isSpeedImplausible,
+  mocked_location: (trip, pings) => pings.some((ping) => ping.isMocked),
+};
+
+/** Flags whatever is unusual about a trip that has just been metered from `pings`. */
+export async function reviewFare(tx, trip, pings, { shownAmount }) {
+  for (const [reason, isUnusual] of Object.entries(CHECKS_BY_FLAG_REASON)) {
+    if (isUnusual(trip, pings)) await flagTrip(tx, trip, reason);
+  }
+  if (await isArrivalContradicted(tx.db, trip)) await flagTrip(tx, trip, 'stage_mismatch');
+  if (shownAmount !== undefined && shownAmount !== trip.amountDue) {
+    const city = await findCity(tx.db, trip.city);
+    const note = `The phone showed ${formatMoney(shownAmount, city)}, and ${formatMoney(trip.amountDue, city)} was booked.`;
+    await flagTrip(tx, trip, 'amount_mismatch', note);
+  }
+}
