@@ -22,7 +22,7 @@ const UPDATE_OPTIONS = {
   },
 };
 
-function toFix({ coords, timestamp }) {
+function toFix({ coords, timestamp, mocked }) {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
@@ -30,6 +30,7 @@ function toFix({ coords, timestamp }) {
     heading: coords.heading || null,
     speedKmh: coords.speed === null ? null : coords.speed * 3.6,
     accuracyM: coords.accuracy,
+    isMocked: mocked,
     timestamp,
   };
 }
@@ -76,5 +77,5 @@ export const location = {
   stopUpdates: () => Location.stopLocationUpdatesAsync(TASK_NAME).catch(() => {}),
 
   /** Resolves to null if there is no permission or no fix. */
-  getCurrentFix: () => Location.getCurrentPositionAsync().then(toFix, () => null),
+  getCurrentFix: () => Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).then(toFix, () => null),
 };

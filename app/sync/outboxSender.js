@@ -9,10 +9,10 @@ function getActionPath({ type, tripId }) {
 
 /**
  * Sends the outbox's entries one at a time, and retries transient failures indefinitely.
- * Each callback receives an outcome, {response} or {refusal}. `onActionSettled` must remove or
+ * Each `on` callback receives an outcome, {response} or {refusal}. `onActionSettled` must remove or
  * hold its entry.
  */
-export function createOutboxSender({ outbox, api, signal }, { onActionSettled, onPingsSettled }) {
+export function createOutboxSender({ outbox, api, signal }, { getActionBody, onActionSettled, onPingsSettled }) {
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
@@ -29,7 +29,8 @@ export function createOutboxSender({ outbox, api, signal }, { onActionSettled, o
 
   async function sendEntry(entry) {
     if (entry.action) {
-      const outcome = await postForOutcome(getActionPath(entry.action), entry.action.body);
+      const body = await getActionBody(entry.action);
+      const outcome = await postForOutcome(getActionPath(entry.action), body);
       if (!signal.aborted) await onActionSettled(entry, outcome);
       return;
     }

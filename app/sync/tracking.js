@@ -1,6 +1,9 @@
 import {
   IDLE_PING_INTERVAL_MS,
+  isAccurateFix,
+  isGoodFix,
   MAX_FIX_AGE_MS,
+  MAX_TRIP_FIX_AGE_MS,
   parsePing,
   TRIP_PING_INTERVAL_MS,
 } from '@flagfall/rules/pings.js';
@@ -12,11 +15,12 @@ const PACING_TOLERANCE_MS = 500;
 // The first fix of a shift can be a little older than the shift.
 const SHIFT_START_TOLERANCE_MS = 5000;
 const WATCHDOG_INTERVAL_MS = 5000;
-const MAX_STAGE_FIX_AGE_MS = 15_000;
+// A stage's ping redates a fix, which would hide any longer gap from the meter.
+const MAX_STAGE_FIX_AGE_MS = 2 * TRIP_PING_INTERVAL_MS;
 
 /**
  * Runs location updates during a shift, and turns fixes into the position and paced pings.
- * A fix is {lat, lng, heading, speedKmh, accuracyM, timestamp}.
+ * A fix is {lat, lng, heading, speedKmh, accuracyM, isMocked, timestamp}.
  */
 export function createTracking(
   { store, clock, platform, signal },
@@ -33,6 +37,7 @@ export function createTracking(
     const { trip } = store.getState();
     lastPingMs = timeMs;
     const ping = { lat, lng, heading, speedKmh, accuracyM, recordedAt: toIsoString(timeMs) };
+    if (position.isMocked) ping.isMocked = true;
     return outbox.addPing(ping, isTripActive(trip) ? trip.id : null);
   }
 
@@ -53,6 +58,12 @@ export function createTracking(
       .map((fix) => parsePing({ ...fix, recordedAt: getRecordedAt(fix) }))
       .filter(Boolean)
       .sort((first, second) => first.timeMs - second.timeMs);
+  }
+
+  /** An inaccurate fix is shown only until there has been an accurate one. */
+  function updatePosition(positions) {
+    const candidates = [store.getState().position, ...positions].filter(Boolean);
+    store.setState({ position: candidates.findLast(isAccurateFix) ?? candidates.at(-1) });
   }
 
   function startUpdates() {
@@ -105,16 +116,27 @@ export function createTracking(
     /** Resolves once a send has been tried, because Android runs timers only during the task. */
     async receiveFixes(fixes) {
       if (signal.aborted || !store.getState().shift) return location.stopUpdates();
+      if (fixes.length > 0) clock.observeFixTime(fixes.at(-1).timestamp);
       const positions = toPositions(fixes);
       if (positions.length === 0) return;
-      fixDeadlineMs = clock.now() + MAX_FIX_AGE_MS;
       const writes = positions.map(
         (position) => isPingDue(position.timeMs) && recordPing(position, position.timeMs),
       );
-      store.setState({ position: positions.at(-1), isGpsStale: false });
+      updatePosition(positions);
+      if (positions.some((position) => isGoodFix(position, clock.now()))) {
+        fixDeadlineMs = clock.now() + MAX_FIX_AGE_MS;
+        store.setState({ isGpsStale: false });
+      }
       socket.checkLiveness();
       await Promise.all(writes);
       if (writes.some(Boolean)) await actionQueue.flushOutbox();
+    },
+
+    /** Returns {lat, lng} if the position is good enough for a trip's action, or else null. */
+    getGoodPosition() {
+      const { position } = store.getState();
+      if (!isGoodFix(position, clock.now(), MAX_TRIP_FIX_AGE_MS)) return null;
+      return { lat: position.lat, lng: position.lng };
     },
 
     /** Records the current position at the time of a Start or a Complete. */
@@ -122,7 +144,7 @@ export function createTracking(
       const { position } = store.getState();
       const timeMs = toEpochMs(time);
       lastPingMs = timeMs;
-      if (!position || timeMs - position.timeMs > MAX_STAGE_FIX_AGE_MS) return;
+      if (!isGoodFix(position, timeMs, MAX_STAGE_FIX_AGE_MS)) return;
       await recordPing(position, timeMs);
       actionQueue.flushOutbox();
     },

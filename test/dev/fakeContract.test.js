@@ -74,6 +74,7 @@ const SAMPLES = {
   'POST /trips/:id/cancel': createTripSample(createAssignedRide),
   'POST /trips/:id/route': createTripSample(createAssignedRide),
   'POST /trips/:id/start': createTripSample(createArrivedRide),
+  'POST /trips/:id/start-here': createTripSample(createAssignedRide),
   'POST /trips/:id/abandon': createTripSample(createArrivedRide),
   'POST /trips/:id/complete': createTripSample(createStartedRide),
   'POST /trips/:id/collect-cash': createTripSample(createCompletedRide),

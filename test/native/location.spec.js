@@ -56,3 +56,10 @@ test('the task finishes only after a timer that the handler has set has fired', 
   await jest.runAllTimersAsync();
   expect(events).toEqual(['timer fired', 'task finished']);
 });
+
+test('a fix keeps Android’s mark for a mock provider', async () => {
+  const handleFixes = jest.fn();
+  const body = { data: { locations: [{ coords: { latitude: 1, longitude: 2 }, mocked: true }] } };
+  await Promise.all([executeTask(body, handleFixes), jest.runAllTimersAsync()]);
+  expect(handleFixes).toHaveBeenCalledWith([expect.objectContaining({ isMocked: true })]);
+});

@@ -128,6 +128,7 @@ test('a no-show counts as the passenger’s cancellation, after five minutes onl
   server.clock.advance(5 * MINUTE_MS - 1);
   await assert.rejects(reportNoShow(), { code: 'no_show_too_early' });
   server.clock.advance(1);
+  await sendPosition(server, ride.driver, ORIGIN);
   assert.equal((await reportNoShow()).cancelledBy, 'passenger');
 });
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE_MS, SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
+import { listFlagReasons } from '../support/flags.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { createOnlinePhone, createStartedPhone, offerTrip } from './support/phones.js';
@@ -79,4 +80,71 @@ test('a fix in satellite time keeps its time on a phone whose clock is wrong', a
   await phone.runtime.receiveFixes([{ ...phone.position, timestamp }]);
 
   assert.equal(phone.state.position.timeMs, timestamp);
+});
+
+function relaunchApp(phone, deviceChanges) {
+  phone.killApp();
+  Object.assign(phone.device, deviceChanges);
+  return phone.launchApp();
+}
+
+for (const [name, clockErrorMs] of [
+  ['15 minutes', 15 * MINUTE_MS],
+  ['984 days', 984 * DAY_MS],
+]) {
+  test(`satellite time corrects a jump of ${name} while the app is not running`, async (t) => {
+    const ride = await createStartedPhone(t, server, { receiverErrorMs: 0 });
+
+    const fares = await getFares(ride, () => relaunchApp(ride.phone, { clockErrorMs }));
+
+    assert.deepEqual(fares, [21_000, 21_000]);
+    assert.deepEqual(await listFlagReasons(server, ride.trip), []);
+  });
+
+  test(`without satellite time, a jump of ${name} is flagged however late it syncs`, async (t) => {
+    const { phone, trip } = await createStartedPhone(t, server);
+    phone.network.setSignal(false);
+    await phone.driveEast(HALF_TRIP);
+    await relaunchApp(phone, { clockErrorMs });
+    await phone.driveEast(HALF_TRIP);
+    await phone.restartApp();
+    await phone.actions.completeTrip();
+    server.clock.advance(30 * MINUTE_MS);
+
+    await phone.synchronize();
+
+    assert.ok((await listFlagReasons(server, trip)).includes('uncertain_time'));
+  });
+}
+
+test('five minutes of deep sleep without signal are flagged', async (t) => {
+  const ride = await createStartedPhone(t, server);
+
+  await getFares(ride, () => {
+    server.clock.advance(5 * MINUTE_MS);
+    ride.phone.device.deepSleepMs = 5 * MINUTE_MS;
+  });
+
+  assert.deepEqual(await listFlagReasons(server, ride.trip), ['uncertain_time']);
+});
+
+test('a pause of the app is not flagged if the clock proves right', async (t) => {
+  const ride = await createStartedPhone(t, server);
+
+  await getFares(ride, () => {
+    ride.phone.killApp();
+    server.clock.advance(2 * MINUTE_MS);
+    return ride.phone.launchApp();
+  });
+
+  assert.deepEqual(await listFlagReasons(server, ride.trip), []);
+});
+
+test('live fixes dated 1,024 weeks back give pings on the server’s clock', async (t) => {
+  const { phone } = await createOnlinePhone(t, server, { receiverErrorMs: -1024 * 7 * DAY_MS });
+
+  server.clock.advance(5 * SECOND_MS);
+  await phone.deliverCurrentFix();
+
+  assert.equal(phone.listSentPings().at(-1)?.recordedAt, server.clock.now().toISOString());
 });

@@ -1,4 +1,4 @@
-import { MAX_FIX_AGE_MS } from '@flagfall/rules/pings.js';
+import { isAccurateFix, MAX_FIX_AGE_MS } from '@flagfall/rules/pings.js';
 import { Button } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
@@ -74,6 +74,7 @@ function AlertCheck({ onOpenSettings }) {
 function GpsCheck() {
   const { tracking } = useSession();
   const fixTimeMs = useSessionState((state) => state.position?.timeMs ?? -Infinity);
+  const isInaccurate = useSessionState(({ position }) => Boolean(position) && !isAccurateFix(position));
   const ageS = useServerTimeValue((nowMs) => Math.max(0, Math.floor((nowMs - fixTimeMs) / 1000)));
   const isFresh = ageS * 1000 < MAX_FIX_AGE_MS;
   const subtitle =
@@ -84,8 +85,8 @@ function GpsCheck() {
     <CheckRow
       icon="locate-outline"
       title="GPS"
-      subtitle={subtitle}
-      isPassed={isFresh}
+      subtitle={isInaccurate ? 'Your position is too rough for offers' : subtitle}
+      isPassed={isFresh && !isInaccurate}
       fixTitle="Locate me"
       onFix={tracking.locateOnce}
     />

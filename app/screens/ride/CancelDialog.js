@@ -7,12 +7,19 @@ import { useSession } from '../../context/SessionContext.js';
 import { DRIVER_CANCEL_REASONS } from '../../format/trips.js';
 import { formatTimer } from '../../format/units.js';
 import { useSecondsUntil } from '../../hooks/useServerTime.js';
+import { usePickupRefusalCode } from './usePickupRefusalCode.js';
+
+const SUBTITLES_BY_REFUSAL_CODE = {
+  no_gps: 'Needs a GPS signal at the pickup',
+  too_far_from_pickup: 'Only available at the pickup',
+};
 
 function NoShowRow({ trip, ...props }) {
   const secondsLeft = useSecondsUntil(getNoShowTime(trip));
-  const subtitle =
-    secondsLeft > 0 ? `Available in ${formatTimer(secondsLeft)}` : 'Doesn’t count against you';
-  return <RadioRow subtitle={subtitle} isDisabled={secondsLeft > 0} {...props} />;
+  const refusalCode = usePickupRefusalCode(trip);
+  const disabledReason =
+    secondsLeft > 0 ? `Available in ${formatTimer(secondsLeft)}` : SUBTITLES_BY_REFUSAL_CODE[refusalCode];
+  return <RadioRow subtitle={disabledReason ?? 'Doesn’t count against you'} isDisabled={Boolean(disabledReason)} {...props} />;
 }
 
 export function CancelDialog({ trip, onClose }) {

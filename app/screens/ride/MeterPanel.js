@@ -1,42 +1,44 @@
-import { isAtDropOff } from '@flagfall/rules/meter.js';
-import { Dialog } from '../../components/Dialog.js';
+import { isAtDropOff, needsDropOffAnswer } from '@flagfall/rules/meter.js';
+import { useState } from 'react';
+import { Banner } from '../../components/Banner.js';
 import { Panel } from '../../components/Panel.js';
 import { StageButton } from '../../components/StageButton.js';
 import { useSession, useSessionState } from '../../context/SessionContext.js';
-import { useDisclosure } from '../../hooks/useDisclosure.js';
-import { useIsGpsLost } from '../../hooks/useIsGpsLost.js';
+import { DropOffQuestionDialog, EarlyEndDialog, EndTimeDialog } from './CompleteDialogs.js';
 import { LiveMeter } from './LiveMeter.js';
 import { TripShortcuts } from './TripShortcuts.js';
 
+const DIALOGS_BY_QUESTION = { endTime: EndTimeDialog, dropOff: DropOffQuestionDialog, earlyEnd: EarlyEndDialog };
+
+/** Returns what Complete must ask first, or null at the end of an ordinary ride. */
+function findCompleteQuestion({ store, clock, tracking }) {
+  const { trip, track, overdueDropOffAt } = store.getState();
+  if (overdueDropOffAt) return 'endTime';
+  if (needsDropOffAnswer(trip, track, clock.now())) return 'dropOff';
+  const position = tracking.getGoodPosition();
+  return position && isAtDropOff(trip, position) ? null : 'earlyEnd';
+}
+
 export function MeterPanel({ trip, onLayout }) {
-  const { completeTrip } = useSession().tripActions;
-  const hasReachedDropOff = useSessionState(
-    ({ position }) => Boolean(position) && isAtDropOff(trip, position),
-  );
-  const confirmationMessage = useIsGpsLost()
-    ? 'We can’t see where you are. After a minute without GPS, the fare includes an estimate of the missing distance.'
-    : `You haven’t reached ${trip.dropAddress}. The fare covers what you’ve driven so far.`;
-  const confirmation = useDisclosure();
+  const session = useSession();
+  const isCompleteOverdue = useSessionState((state) => Boolean(state.overdueDropOffAt));
+  const [question, setQuestion] = useState(null);
+  const QuestionDialog = DIALOGS_BY_QUESTION[question];
+
+  function handleComplete() {
+    const nextQuestion = findCompleteQuestion(session);
+    if (nextQuestion) setQuestion(nextQuestion);
+    else session.tripActions.completeTrip();
+  }
+
   return (
-    <Panel
-      onLayout={onLayout}
-      footer={
-        <StageButton
-          title="Complete"
-          onPress={hasReachedDropOff ? completeTrip : confirmation.open}
-        />
-      }
-    >
+    <Panel onLayout={onLayout} footer={<StageButton title="Complete" onPress={handleComplete} />}>
+      {isCompleteOverdue && (
+        <Banner icon="time" message="You reached the drop-off, and the meter is still running." />
+      )}
       <LiveMeter trip={trip} />
       <TripShortcuts trip={trip} />
-      <Dialog
-        isOpen={confirmation.isOpen}
-        onClose={confirmation.close}
-        title="End the trip here?"
-        message={confirmationMessage}
-        actions={<StageButton title="End trip here" onPress={completeTrip} />}
-        closeTitle="Keep driving"
-      />
+      {QuestionDialog && <QuestionDialog trip={trip} onClose={() => setQuestion(null)} />}
     </Panel>
   );
 }

@@ -8,20 +8,18 @@ import { useSession } from '../../context/SessionContext.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
-// Accepting an offer unmounts the screen, so unsent text is kept outside of it.
+// Unsent text outlives the dialog, which closing it or accepting an offer unmounts.
 const draftNotesByTripId = new Map();
 
-/** The "Report a problem" button and its dialog, which keeps its text when it is closed. */
-export function ProblemReport({ tripId }) {
+export function ProblemDialog({ trip: { id: tripId }, onClose }) {
   const { tripActions, showNotice } = useSession();
-  const dialog = useDisclosure();
   const form = useSchemaForm({
     schema: problemReportSchema,
     defaultValues: { note: draftNotesByTripId.get(tripId) ?? '' },
     async onSubmit({ note }) {
       await tripActions.reportProblem(tripId, note);
       form.reset({ note: '' });
-      dialog.close();
+      onClose();
       showNotice('Reported. Dispatch will answer in your inbox.', 'good');
     },
   });
@@ -31,17 +29,24 @@ export function ProblemReport({ tripId }) {
   }, [getValues, tripId]);
 
   return (
+    <Dialog
+      isOpen
+      onClose={onClose}
+      title="Report a problem"
+      message="Dispatch sees this with the trip’s route and fare."
+      actions={<SubmitButton form={form} title="Send report" />}
+    >
+      <TextField form={form} name="note" label="What happened?" multiline />
+    </Dialog>
+  );
+}
+
+export function ProblemReport({ tripId }) {
+  const dialog = useDisclosure();
+  return (
     <>
       <Button isTapGuarded variant="quiet" title="Report a problem" onPress={dialog.open} />
-      <Dialog
-        isOpen={dialog.isOpen}
-        onClose={dialog.close}
-        title="Report a problem"
-        message="Dispatch sees this with the trip’s route and fare."
-        actions={<SubmitButton form={form} title="Send report" />}
-      >
-        <TextField form={form} name="note" label="What happened?" multiline />
-      </Dialog>
+      {dialog.isOpen && <ProblemDialog trip={{ id: tripId }} onClose={dialog.close} />}
     </>
   );
 }

@@ -1,16 +1,28 @@
 import { isBeforeStart } from '@flagfall/rules/stages.js';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeUnread } from '../../components/IconButton.js';
 import { IconCircle } from '../../components/IconCircle.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { useSession, useSessionState } from '../../context/SessionContext.js';
-import { useDisclosure } from '../../hooks/useDisclosure.js';
+import { useSessionState } from '../../context/SessionContext.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { CancelDialog } from './CancelDialog.js';
+import { MoreDialog } from './MoreDialog.js';
+import { ProblemDialog } from './ProblemReport.js';
 import { SafetyDialog } from './SafetyDialog.js';
+import { StartHereDialog } from './StartHereDialog.js';
+import { useLastRide } from './useLastRide.js';
+
+const DIALOGS = {
+  safety: SafetyDialog,
+  cancel: CancelDialog,
+  more: MoreDialog,
+  startHere: StartHereDialog,
+  problem: ProblemDialog,
+};
 
 function Shortcut({ icon, title, count, isOn, ...props }) {
   return (
@@ -35,14 +47,7 @@ function Shortcut({ icon, title, count, isOn, ...props }) {
 }
 
 function LastRideShortcut() {
-  const { shiftActions, showNotice } = useSession();
-  const isLastRide = useSessionState((state) => Boolean(state.shift?.isLastRide));
-
-  function toggleLastRide() {
-    shiftActions.setLastRide(!isLastRide);
-    showNotice(`You’ll ${isLastRide ? 'stay online' : 'go offline'} after this trip.`, 'good');
-  }
-
+  const { isLastRide, toggleLastRide } = useLastRide();
   return (
     <Shortcut
       role="switch"
@@ -58,8 +63,8 @@ export function TripShortcuts({ trip }) {
   const navigation = useNavigation();
   const links = useLinks();
   const unreadCount = useSessionState((state) => state.unreadMessageCount);
-  const safety = useDisclosure();
-  const cancellation = useDisclosure();
+  const [dialogName, setDialogName] = useState(null);
+  const OpenDialog = DIALOGS[dialogName];
   return (
     <Row gap={0}>
       <Shortcut
@@ -71,14 +76,14 @@ export function TripShortcuts({ trip }) {
       {trip.passengerPhone && (
         <Shortcut icon="call" title="Call" onPress={() => links.callNumber(trip.passengerPhone)} />
       )}
-      <Shortcut icon="shield-checkmark" title="Safety" onPress={safety.open} />
+      <Shortcut icon="shield-checkmark" title="Safety" onPress={() => setDialogName('safety')} />
       {isBeforeStart(trip) ? (
-        <Shortcut icon="close" title="Cancel" onPress={cancellation.open} />
+        <Shortcut icon="close" title="Cancel" onPress={() => setDialogName('cancel')} />
       ) : (
         <LastRideShortcut />
       )}
-      {safety.isOpen && <SafetyDialog onClose={safety.close} />}
-      {cancellation.isOpen && <CancelDialog trip={trip} onClose={cancellation.close} />}
+      <Shortcut icon="ellipsis-horizontal" title="More" onPress={() => setDialogName('more')} />
+      {OpenDialog && <OpenDialog trip={trip} onOpenDialog={setDialogName} onClose={() => setDialogName(null)} />}
     </Row>
   );
 }

@@ -69,7 +69,7 @@ export class TestPhone {
     this.network.deliverHeartbeat();
     const toFix = ({ recordedAt, ...point }) => ({
       ...point,
-      timestamp: toEpochMs(recordedAt) + this.device.clockErrorMs,
+      timestamp: toEpochMs(recordedAt) + (this.device.receiverErrorMs ?? this.device.clockErrorMs),
     });
     return this.runtime.receiveFixes(points.map(toFix));
   }

@@ -18,6 +18,10 @@ export function createDevice() {
     isLocked: false,
     /** How far the wall clock is ahead of the server's. */
     clockErrorMs: 0,
+    /** The same for the timestamps of fixes. Null puts them on the wall clock. */
+    receiverErrorMs: null,
+    /** Time that the monotonic clock has not counted. */
+    deepSleepMs: 0,
     isForeground: true,
     appStateListeners: new Set(),
     isTracking: false,
@@ -51,7 +55,7 @@ export function createTestPlatform({ device, network, clock, killSignal }) {
     files: { deleteKeptFiles: async () => {} },
     deviceClock: {
       getWallMs: () => clock.now().getTime() + device.clockErrorMs,
-      getMonotonicMs: () => clock.now().getTime() - launchMs,
+      getMonotonicMs: () => clock.now().getTime() - launchMs - device.deepSleepMs,
     },
     appState: {
       isActive: () => device.isForeground,
