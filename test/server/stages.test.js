@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { CITY } from '@flagfall/dev/seed/network.js';
 import { addMs, HOUR_MS, MINUTE_MS, SECOND_MS } from '@flagfall/rules/time.js';
 import { assertProperties } from '../support/assertProperties.js';
+import { sendPosition } from '../support/drivers.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { offsetPosition, ORIGIN } from '../support/tracks.js';
 import {
