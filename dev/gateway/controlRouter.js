@@ -1,5 +1,9 @@
+import { createRuler, getPickup, toCoordinate, toPosition } from '@flagfall/rules/geo.js';
 import express from 'express';
 import { LOGINS } from '../seed/network.js';
+
+// Outside the radius of Arrived.
+const MISSED_PICKUP_DISTANCE_M = 270;
 
 /** The desk's endpoints. /dispatch and /documents reach the real API with the dispatch key added. */
 export function createControlRouter({ dispatchApi, dispatcher, car, inbox, giveRideToRival }) {
@@ -9,6 +13,12 @@ export function createControlRouter({ dispatchApi, dispatcher, car, inbox, giveR
     book: ({ paymentMethod }) => dispatcher.bookRide(paymentMethod),
     setAutomatic: ({ isAutomatic }) => (dispatcher.isAutomatic = isAutomatic),
     setPace: ({ pace }) => car.setPace(pace),
+    async parkAwayFromPickup() {
+      const pickup = getPickup((await dispatcher.getLatestRide()).trip);
+      const ruler = createRuler(pickup.lat);
+      const bearing = ruler.bearing(toCoordinate(pickup), toCoordinate(car.getFix()));
+      car.setPosition(toPosition(ruler.destination(toCoordinate(pickup), MISSED_PICKUP_DISTANCE_M, bearing)));
+    },
     async giveToRival() {
       const { trip } = await dispatcher.getLatestRide();
       await giveRideToRival(trip);
