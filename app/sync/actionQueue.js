@@ -88,6 +88,13 @@ export function createActionQueue(environment, { outbox, driverState, refreshSta
   const { flushOutbox } = createOutboxSender(
     { outbox, api, signal },
     {
+      /** Withdraws `isTimeUncertain` if the server's time shows that the clock was right. */
+      async getActionBody({ body }) {
+        if (!body.isTimeUncertain) return body;
+        if (clock.isUncertain()) await refreshState();
+        return { ...body, isTimeUncertain: !clock.isConfirmed(body.at) };
+      },
+
       async onActionSettled(entry, { response, refusal }) {
         await (refusal ? applyRefusal(entry, refusal) : applyResponse(entry, response));
         await removeSentPings();

@@ -3,6 +3,7 @@ import { createApiClient } from '../services/apiClient.js';
 import { createActionQueue } from './actionQueue.js';
 import { startAlerts } from './alerts.js';
 import { loadChat } from './chat.js';
+import { startCompleteReminder } from './completeReminder.js';
 import { loadDriverState } from './driverState.js';
 import { createJsonStorage } from './jsonStorage.js';
 import { startNotices } from './notices.js';
@@ -51,9 +52,8 @@ export async function startSession({
   };
 
   const outbox = await loadOutbox(environment.storage);
-  // The device's clock may have been set back while the app was not running.
-  const lastPing = outbox.getLastPing();
-  if (lastPing && !clock.isVerified()) clock.synchronize(lastPing.recordedAt);
+  // The device's clock may have been changed while the app was not running.
+  clock.resumeAfterPing(outbox.getLastPing());
 
   const driverState = await loadDriverState(environment, { outbox });
   const socket = createSocket(environment, { getToken });
@@ -72,6 +72,7 @@ export async function startSession({
   const shiftActions = createShiftActions(environment, { driverState, refreshState, actionQueue });
   startNotices(environment);
   startAlerts(environment);
+  startCompleteReminder(environment);
   connectPushChannel(environment);
 
   const unsubscribeFromAppState = platform.appState.subscribe((isActive) => {

@@ -21,6 +21,8 @@ const INITIAL_STATE = {
   pinState: null,
   // The active trip's pings.
   track: [],
+  // When the car reached the drop-off, while Complete is overdue.
+  overdueDropOffAt: null,
 
   offer: null,
   isAcceptingOffer: false,

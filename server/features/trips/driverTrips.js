@@ -1,4 +1,5 @@
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
+import { getTrackStartTime } from '@flagfall/rules/meter.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { findPendingOfferWithTrip } from '../offers/queries.js';
@@ -22,10 +23,10 @@ export async function getDriverTrip({ db }, driverId, tripId) {
 }
 
 export async function getTripPings(context, driverId, tripId) {
-  const { startedAt, endedAt } = await getDriverTrip(context, driverId, tripId);
-  return startedAt
-    ? listPings(context.db, driverId, startedAt, endedAt ?? context.clock.now())
-    : [];
+  const trip = await getDriverTrip(context, driverId, tripId);
+  if (!trip.startedAt) return [];
+  const endTime = trip.endedAt ?? context.clock.now();
+  return listPings(context.db, driverId, getTrackStartTime(trip), endTime);
 }
 
 /** Routes from `position` to the next stop of a trip that the driver has, or is being offered. */
