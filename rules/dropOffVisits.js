@@ -24,7 +24,8 @@ function listVisits(trip, fixes) {
       outsideCount = 0;
     } else {
       outsideCount += 1;
-      if (outsideCount === MIN_DEPARTURE_FIX_COUNT && visits.length > 0) visits.at(-1).hasLeft = true;
+      if (outsideCount === MIN_DEPARTURE_FIX_COUNT && visits.length > 0)
+        visits.at(-1).hasLeft = true;
     }
   }
   return visits;
@@ -32,12 +33,16 @@ function listVisits(trip, fixes) {
 
 /** Returns the first stop near the closest approach, or that approach if the car never stopped. */
 function findArrivalFix(fixes) {
-  const closestFix = fixes.reduce((closest, fix) => (fix.distanceM < closest.distanceM ? fix : closest));
-  const stopFix = fixes.slice(0, -1).find(
-    (fix, index) =>
-      fix.distanceM <= closestFix.distanceM + STOP_SEARCH_MARGIN_M &&
-      getDistanceM(fix, fixes[index + 1]) <= MAX_STOPPED_HOP_M,
+  const closestFix = fixes.reduce((closest, fix) =>
+    fix.distanceM < closest.distanceM ? fix : closest,
   );
+  const stopFix = fixes
+    .slice(0, -1)
+    .find(
+      (fix, index) =>
+        fix.distanceM <= closestFix.distanceM + STOP_SEARCH_MARGIN_M &&
+        getDistanceM(fix, fixes[index + 1]) <= MAX_STOPPED_HOP_M,
+    );
   return stopFix ?? closestFix;
 }
 

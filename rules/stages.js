@@ -57,7 +57,9 @@ export function findPickupRefusalCode(trip, action) {
 
 /** Returns whether a start without Arrived has no position, or one far from the booked pickup. */
 export function isRemoteStart(trip, action) {
-  return action.lat === undefined || getDistanceM(action, getPickup(trip)) > REMOTE_START_DISTANCE_M;
+  return (
+    action.lat === undefined || getDistanceM(action, getPickup(trip)) > REMOTE_START_DISTANCE_M
+  );
 }
 
 export function getNoShowTime(trip) {

@@ -1,7 +1,14 @@
 import { billFare, totalBill } from './bill.js';
 import { priceTrip } from './fare.js';
 import { positionSchema } from './schemas/fields.js';
-import { actionSchema, cancelSchema, completeSchema, meterStopSchema, startHereSchema, startSchema } from './schemas/tripActions.js';
+import {
+  actionSchema,
+  cancelSchema,
+  completeSchema,
+  meterStopSchema,
+  startHereSchema,
+  startSchema,
+} from './schemas/tripActions.js';
 import { problemReportSchema } from './schemas/trips.js';
 import {
   canReportNoShow,

@@ -77,5 +77,6 @@ export const location = {
   stopUpdates: () => Location.stopLocationUpdatesAsync(TASK_NAME).catch(() => {}),
 
   /** Resolves to null if there is no permission or no fix. */
-  getCurrentFix: () => Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).then(toFix, () => null),
+  getCurrentFix: () =>
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).then(toFix, () => null),
 };

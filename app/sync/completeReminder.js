@@ -10,8 +10,11 @@ export function startCompleteReminder({ store, clock, platform, signal }) {
   function checkTrack() {
     const { trip, track } = store.getState();
     const isMeterRunning = trip?.status === 'in_progress';
-    const overdueDropOffAt = isMeterRunning ? findOverdueDropOffTime(trip, track, clock.now()) : null;
-    if (overdueDropOffAt !== store.getState().overdueDropOffAt) store.setState({ overdueDropOffAt });
+    const overdueDropOffAt = isMeterRunning
+      ? findOverdueDropOffTime(trip, track, clock.now())
+      : null;
+    if (overdueDropOffAt !== store.getState().overdueDropOffAt)
+      store.setState({ overdueDropOffAt });
   }
 
   function remindDriver() {

@@ -12,7 +12,10 @@ function getActionPath({ type, tripId }) {
  * Each `on` callback receives an outcome, {response} or {refusal}. `onActionSettled` must remove or
  * hold its entry.
  */
-export function createOutboxSender({ outbox, api, signal }, { getActionBody, onActionSettled, onPingsSettled }) {
+export function createOutboxSender(
+  { outbox, api, signal },
+  { getActionBody, onActionSettled, onPingsSettled },
+) {
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));

@@ -76,7 +76,7 @@ export async function loadServerClock(storage, deviceClock) {
       const ageMs = now() - toEpochMs(serverTime);
       const errorMs = ageMs > maxAgeMs ? ageMs - maxAgeMs / 2 : Math.min(ageMs, 0);
       shiftOffset(-errorMs);
-      isVerified ||= maxAgeMs < Infinity || ageMs <= JUMP_TOLERANCE_MS;
+      isVerified ||= isWithinTolerance(maxAgeMs) || ageMs <= JUMP_TOLERANCE_MS;
       if (isVerified) resolveUncertainty(errorMs);
     },
 
@@ -114,7 +114,10 @@ export async function loadServerClock(storage, deviceClock) {
 
     /** Returns the age of a timestamp that is on either the device's clock or the receiver's. */
     getAgeMs(timestampMs) {
-      const agesMs = [deviceClock.getWallMs() - timestampMs, now() - timestampMs - receiverOffsetMs];
+      const agesMs = [
+        deviceClock.getWallMs() - timestampMs,
+        now() - timestampMs - receiverOffsetMs,
+      ];
       const [ageMs] = agesMs.sort((first, second) => Math.abs(first) - Math.abs(second));
       return Math.max(0, ageMs);
     },

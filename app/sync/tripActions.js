@@ -1,6 +1,11 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { NO_SHOW_REASON } from '@flagfall/rules/stages.js';
-import { applyTripAction, describeAction, findRefusalCode, isActionAllowed } from '@flagfall/rules/tripActions.js';
+import {
+  applyTripAction,
+  describeAction,
+  findRefusalCode,
+  isActionAllowed,
+} from '@flagfall/rules/tripActions.js';
 import { createPinActions } from './pinActions.js';
 
 export function createTripActions(
@@ -13,7 +18,8 @@ export function createTripActions(
   /** Returns what the passenger would owe after a `complete` with these `fields`. */
   function getAmountDue(fields) {
     const { trip } = store.getState();
-    return applyTripAction(trip, { ...fields, type: 'complete' }, outbox.getTrack(trip.id)).amountDue;
+    return applyTripAction(trip, { ...fields, type: 'complete' }, outbox.getTrack(trip.id))
+      .amountDue;
   }
 
   /** Queues an action on the current trip. A repeated tap is ignored, and returns false. */

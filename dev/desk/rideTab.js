@@ -44,7 +44,9 @@ function OpenRide({ trip, offers }) {
       <${ActionButton} disabled=${!hasPendingOffer} action=${() => runCommand('giveToRival')}
         >Let another driver take it<//
       >
-      <${ActionButton} disabled=${trip.status !== 'assigned'} action=${() => runCommand('parkAwayFromPickup')}
+      <${ActionButton}
+        disabled=${trip.status !== 'assigned'}
+        action=${() => runCommand('parkAwayFromPickup')}
         >Park 270 m from the pickup<//
       >
     </div>

@@ -17,7 +17,9 @@ export function createControlRouter({ dispatchApi, dispatcher, car, inbox, giveR
       const pickup = getPickup((await dispatcher.getLatestRide()).trip);
       const ruler = createRuler(pickup.lat);
       const bearing = ruler.bearing(toCoordinate(pickup), toCoordinate(car.getFix()));
-      car.setPosition(toPosition(ruler.destination(toCoordinate(pickup), MISSED_PICKUP_DISTANCE_M, bearing)));
+      car.setPosition(
+        toPosition(ruler.destination(toCoordinate(pickup), MISSED_PICKUP_DISTANCE_M, bearing)),
+      );
     },
     async giveToRival() {
       const { trip } = await dispatcher.getLatestRide();

@@ -11,6 +11,7 @@ import {
 import { getPendingOffer } from '@flagfall/server/features/matching/pendingOffers.js';
 import { acceptOffer, declineOffer } from '@flagfall/server/features/matching/responses.js';
 import { expireOffers } from '@flagfall/server/features/offers/closing.js';
+import { markOfferDelivered } from '@flagfall/server/features/offers/queries.js';
 import { recordPings } from '@flagfall/server/features/pings/pings.js';
 import { cancelBooking, recordRating } from '@flagfall/server/features/trips/dispatchActions.js';
 import { performTripAction } from '@flagfall/server/features/trips/driverActions.js';
@@ -64,6 +65,7 @@ async function seedUnacceptedOffer({ context, driverId, random }, offer) {
   if (random() < 0.7) {
     await declineOffer(context, driverId, offer.id);
   } else {
+    await markOfferDelivered(context.db, offer.id);
     context.clock.advance(OFFER_DURATION_MS + SECOND_MS);
     await expireOffers(context);
   }

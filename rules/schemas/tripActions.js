@@ -1,6 +1,13 @@
 import * as z from 'zod';
 import { PIN_LENGTH } from '../stages.js';
-import { amountSchema, createDigitsSchema, createLineSchema, idSchema, positionSchema, timestampSchema } from './fields.js';
+import {
+  amountSchema,
+  createDigitsSchema,
+  createLineSchema,
+  idSchema,
+  positionSchema,
+  timestampSchema,
+} from './fields.js';
 
 function addOptionalPosition(schema) {
   return schema

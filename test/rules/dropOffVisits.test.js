@@ -11,7 +11,12 @@ function createTrack(legs) {
   const pings = [{ ...ORIGIN, recordedAt: STARTED_AT }];
   for (const [distanceM, durationMin] of legs) {
     const from = pings.at(-1);
-    const options = { from, startTime: from.recordedAt, distanceM, durationMs: durationMin * MINUTE_MS };
+    const options = {
+      from,
+      startTime: from.recordedAt,
+      distanceM,
+      durationMs: durationMin * MINUTE_MS,
+    };
     pings.push(...createStraightTrack(options).slice(1));
   }
   return pings;
@@ -19,7 +24,13 @@ function createTrack(legs) {
 
 function findOverdueMinute(dropOffEastM, pings) {
   const { lat: dropLat, lng: dropLng } = offsetPosition(ORIGIN, { eastM: dropOffEastM });
-  const trip = { startedAt: STARTED_AT, pickupLat: ORIGIN.lat, pickupLng: ORIGIN.lng, dropLat, dropLng };
+  const trip = {
+    startedAt: STARTED_AT,
+    pickupLat: ORIGIN.lat,
+    pickupLng: ORIGIN.lng,
+    dropLat,
+    dropLng,
+  };
   const time = findOverdueDropOffTime(trip, pings, pings.at(-1).recordedAt);
   return time && (toEpochMs(time) - toEpochMs(STARTED_AT)) / MINUTE_MS;
 }
@@ -43,7 +54,10 @@ for (const [name, dropOffEastM, legs, expectedMinute] of CASES) {
 }
 
 test('a GPS spike at the drop-off is not a departure', () => {
-  const pings = createTrack([[5000, 10], [0, 1]]);
+  const pings = createTrack([
+    [5000, 10],
+    [0, 1],
+  ]);
   const spike = { ...pings.at(-1), ...offsetPosition(pings.at(-1), { northM: 900 }) };
 
   assert.equal(findOverdueMinute(5000, pings.with(-1, spike)), null);

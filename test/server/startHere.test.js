@@ -6,7 +6,12 @@ import { assertProperties } from '../support/assertProperties.js';
 import { listFlagReasons } from '../support/flags.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { createStraightTrack, offsetPosition, ORIGIN } from '../support/tracks.js';
-import { createAssignedRide, driveStandardTrack, getWrongPin, performAction } from '../support/trips.js';
+import {
+  createAssignedRide,
+  driveStandardTrack,
+  getWrongPin,
+  performAction,
+} from '../support/trips.js';
 
 const server = await startSharedTestServer();
 const CAR_POSITION = offsetPosition(ORIGIN, { northM: 270 });
@@ -56,7 +61,9 @@ test('its wrong PINs count towards the lock of Start', async () => {
 });
 
 test('a start without GPS is metered from the first good fix', async () => {
-  const ride = await createAssignedRide(server, { pickupLng: offsetPosition(ORIGIN, { eastM: -900 }).lng });
+  const ride = await createAssignedRide(server, {
+    pickupLng: offsetPosition(ORIGIN, { eastM: -900 }).lng,
+  });
   server.clock.advance(2 * MINUTE_MS);
   await startHere(ride);
   server.clock.advance(25 * SECOND_MS);

@@ -6,7 +6,13 @@ import { sendPosition } from '../support/drivers.js';
 import { listFlagReasons } from '../support/flags.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { createStraightTrack, offsetPosition, ORIGIN } from '../support/tracks.js';
-import { createArrivedRide, createAssignedRide, createStartedRide, getDispatchView, performAction } from '../support/trips.js';
+import {
+  createArrivedRide,
+  createAssignedRide,
+  createStartedRide,
+  getDispatchView,
+  performAction,
+} from '../support/trips.js';
 
 const server = await startSharedTestServer();
 
@@ -38,7 +44,10 @@ test('a different shownAmount is flagged with both amounts, and is not booked', 
 
   const { trip, flags } = await getDispatchView(server, ride.trip);
   assert.equal(trip.amountDue, 21_000);
-  assertProperties(flags[0], { reason: 'amount_mismatch', note: 'The phone showed $240, and $210 was booked.' });
+  assertProperties(flags[0], {
+    reason: 'amount_mismatch',
+    note: 'The phone showed $240, and $210 was booked.',
+  });
 });
 
 test('a meter that runs on for ten hours at the drop-off is flagged', async () => {
@@ -52,7 +61,9 @@ test('a meter that runs on for ten hours at the drop-off is flagged', async () =
 });
 
 test('75 km at 180 km/h is flagged although the booking is as long', async () => {
-  const ride = await createStartedRide(server, { dropLng: offsetPosition(ORIGIN, { eastM: 75_000 }).lng });
+  const ride = await createStartedRide(server, {
+    dropLng: offsetPosition(ORIGIN, { eastM: 75_000 }).lng,
+  });
   await driveTrack(ride, { distanceM: 75_000, durationMs: 25 * MINUTE_MS });
 
   assert.deepEqual(await completeAndListFlags(ride), ['implausible_speed']);
@@ -104,7 +115,11 @@ test('a Complete dated 15 minutes ahead of the server is flagged', async () => {
 for (const [name, ping, expectedCode] of [
   ['a stale fix', { ...ORIGIN, ageMs: 61 * SECOND_MS }, 'no_gps'],
   ['an inaccurate fix', { ...ORIGIN, accuracyM: 4600, ageMs: 0 }, 'no_gps'],
-  ['a fix 1.1 km away', { ...offsetPosition(ORIGIN, { eastM: 1100 }), ageMs: 0 }, 'too_far_from_pickup'],
+  [
+    'a fix 1.1 km away',
+    { ...offsetPosition(ORIGIN, { eastM: 1100 }), ageMs: 0 },
+    'too_far_from_pickup',
+  ],
 ]) {
   test(`a no-show with ${name} is refused`, async () => {
     const ride = await createArrivedRide(server);
@@ -112,6 +127,8 @@ for (const [name, ping, expectedCode] of [
     await sendPosition(server, ride.driver, ping);
     server.clock.advance(ping.ageMs);
 
-    await assert.rejects(performAction(server, ride, 'cancel', { reason: 'no_show' }), { code: expectedCode });
+    await assert.rejects(performAction(server, ride, 'cancel', { reason: 'no_show' }), {
+      code: expectedCode,
+    });
   });
 }

@@ -74,7 +74,10 @@ for (const hasSignal of [true, false]) {
     await phone.synchronize();
 
     const view = await getServerView();
-    assert.deepEqual([getPickup(view.trip), view.trip.finalFare, view.flags], [startPosition, 21_000, []]);
+    assert.deepEqual(
+      [getPickup(view.trip), view.trip.finalFare, view.flags],
+      [startPosition, 21_000, []],
+    );
   });
 }
 

@@ -40,7 +40,7 @@ test('a ping is taken at Start and at Complete', async (t) => {
   const { pings } = await driver.api.get(`/trips/${trip.id}/pings`);
   assert.deepEqual(
     pings.map((ping) => ping.recordedAt),
-    [phone.state.trip.startedAt, phone.state.trip.completedAt],
+    [phone.state.trip.acceptedAt, phone.state.trip.startedAt, phone.state.trip.completedAt],
   );
 });
 

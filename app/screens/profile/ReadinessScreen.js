@@ -74,7 +74,9 @@ function AlertCheck({ onOpenSettings }) {
 function GpsCheck() {
   const { tracking } = useSession();
   const fixTimeMs = useSessionState((state) => state.position?.timeMs ?? -Infinity);
-  const isInaccurate = useSessionState(({ position }) => Boolean(position) && !isAccurateFix(position));
+  const isInaccurate = useSessionState(
+    ({ position }) => Boolean(position) && !isAccurateFix(position),
+  );
   const ageS = useServerTimeValue((nowMs) => Math.max(0, Math.floor((nowMs - fixTimeMs) / 1000)));
   const isFresh = ageS * 1000 < MAX_FIX_AGE_MS;
   const subtitle =

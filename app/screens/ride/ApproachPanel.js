@@ -18,10 +18,17 @@ export function ApproachPanel({ trip, onLayout }) {
     <Panel
       onLayout={onLayout}
       footer={
-        <StageButton title="Arrived" isDisabled={Boolean(refusalCode)} onPress={tripActions.arriveAtPickup} />
+        <StageButton
+          title="Arrived"
+          isDisabled={Boolean(refusalCode)}
+          onPress={tripActions.arriveAtPickup}
+        />
       }
     >
-      <PassengerRow trip={trip} caption={CAPTIONS_BY_REFUSAL_CODE[refusalCode] ?? 'You’re at the pickup'} />
+      <PassengerRow
+        trip={trip}
+        caption={CAPTIONS_BY_REFUSAL_CODE[refusalCode] ?? 'You’re at the pickup'}
+      />
       <TripShortcuts trip={trip} />
     </Panel>
   );

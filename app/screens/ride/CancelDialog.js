@@ -18,8 +18,16 @@ function NoShowRow({ trip, ...props }) {
   const secondsLeft = useSecondsUntil(getNoShowTime(trip));
   const refusalCode = usePickupRefusalCode(trip);
   const disabledReason =
-    secondsLeft > 0 ? `Available in ${formatTimer(secondsLeft)}` : SUBTITLES_BY_REFUSAL_CODE[refusalCode];
-  return <RadioRow subtitle={disabledReason ?? 'Doesn’t count against you'} isDisabled={Boolean(disabledReason)} {...props} />;
+    secondsLeft > 0
+      ? `Available in ${formatTimer(secondsLeft)}`
+      : SUBTITLES_BY_REFUSAL_CODE[refusalCode];
+  return (
+    <RadioRow
+      subtitle={disabledReason ?? 'Doesn’t count against you'}
+      isDisabled={Boolean(disabledReason)}
+      {...props}
+    />
+  );
 }
 
 export function CancelDialog({ trip, onClose }) {

@@ -30,8 +30,16 @@ export function DropOffQuestionDialog({ trip, onClose }) {
       message={`GPS can’t confirm where you are. If you’re at ${trip.dropAddress}, the fare includes an estimate of the way there.`}
       actions={
         <>
-          <StageButton title="I’m at the drop-off" onPress={() => completeTrip({ isAtDropOff: true })} />
-          <Button isTapGuarded variant="outline" title="No, end trip here" onPress={() => completeTrip({ isAtDropOff: false })} />
+          <StageButton
+            title="I’m at the drop-off"
+            onPress={() => completeTrip({ isAtDropOff: true })}
+          />
+          <Button
+            isTapGuarded
+            variant="outline"
+            title="No, end trip here"
+            onPress={() => completeTrip({ isAtDropOff: false })}
+          />
         </>
       }
       closeTitle="Keep driving"
@@ -56,7 +64,12 @@ export function EndTimeDialog({ onClose }) {
       actions={
         <>
           <StageButton title={`It ended at ${time}`} onPress={() => completeTrip({ at })} />
-          <Button isTapGuarded variant="outline" title="It ends now" onPress={() => completeTrip()} />
+          <Button
+            isTapGuarded
+            variant="outline"
+            title="It ends now"
+            onPress={() => completeTrip()}
+          />
         </>
       }
       closeTitle="Keep driving"

@@ -8,7 +8,11 @@ import { DropOffQuestionDialog, EarlyEndDialog, EndTimeDialog } from './Complete
 import { LiveMeter } from './LiveMeter.js';
 import { TripShortcuts } from './TripShortcuts.js';
 
-const DIALOGS_BY_QUESTION = { endTime: EndTimeDialog, dropOff: DropOffQuestionDialog, earlyEnd: EarlyEndDialog };
+const DIALOGS_BY_QUESTION = {
+  endTime: EndTimeDialog,
+  dropOff: DropOffQuestionDialog,
+  earlyEnd: EarlyEndDialog,
+};
 
 /** Returns what Complete must ask first, or null at the end of an ordinary ride. */
 function findCompleteQuestion({ store, clock, tracking }) {

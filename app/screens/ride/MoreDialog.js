@@ -27,7 +27,13 @@ export function MoreDialog({ trip, onOpenDialog, onClose }) {
   }
 
   return (
-    <Dialog isOpen={modal.isVisible} onDismiss={modal.onDismiss} onClose={onClose} title="More" closeTitle="Close">
+    <Dialog
+      isOpen={modal.isVisible}
+      onDismiss={modal.onDismiss}
+      onClose={onClose}
+      title="More"
+      closeTitle="Close"
+    >
       <RowGroup>
         {trip.status === 'assigned' && (
           <GroupRow

@@ -83,7 +83,9 @@ export function TripShortcuts({ trip }) {
         <LastRideShortcut />
       )}
       <Shortcut icon="ellipsis-horizontal" title="More" onPress={() => setDialogName('more')} />
-      {OpenDialog && <OpenDialog trip={trip} onOpenDialog={setDialogName} onClose={() => setDialogName(null)} />}
+      {OpenDialog && (
+        <OpenDialog trip={trip} onOpenDialog={setDialogName} onClose={() => setDialogName(null)} />
+      )}
     </Row>
   );
 }

@@ -4,7 +4,12 @@ import { notifyDriver } from '../notifications/notifications.js';
 import { insertFlag, lockFlagWithDriver, updateFlagAnswer } from './queries.js';
 import { FLAG_NOTES } from './reasons.js';
 
-export async function flagTrip(tx, { id: tripId, reference, driverId }, reason, note = FLAG_NOTES[reason]) {
+export async function flagTrip(
+  tx,
+  { id: tripId, reference, driverId },
+  reason,
+  note = FLAG_NOTES[reason],
+) {
   const flag = await insertFlag(tx.db, { tripId, reason, note, createdAt: tx.now });
   if (!flag) return;
   await queueWebhook(tx, 'trip.flagged', { flagId: flag.id, tripId, reference, driverId, reason });

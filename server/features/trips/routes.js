@@ -59,7 +59,7 @@ export const tripRoutes = [
   {
     method: 'get',
     path: '/trips/:id/pings',
-    summary: 'Get the pings since the trip started, for a phone that takes it over',
+    summary: 'Get the pings that the meter reads, for a phone that takes it over',
     access: 'driver',
     params: idParamsSchema,
     response: z.object({ pings: z.array(pingSchema) }),

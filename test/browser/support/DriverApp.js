@@ -96,7 +96,7 @@ export class DriverApp {
   /** Completes the started trip where the car stands, far from the drop-off. */
   async completeEarly() {
     await this.getButton('Complete').click();
-    await this.getButton('End trip here').click();
+    await this.getButton(/end trip here/i).click();
     await expect(this.getText('Trip complete')).toBeVisible();
   }
 
