@@ -9,7 +9,7 @@ import { getStreetData } from '../streets/streetData.js';
 import { createSocketRelay } from './socketRelay.js';
 
 const DESK_DIRECTORY = fileURLToPath(new URL('../desk', import.meta.url));
-const BLANK_MAP = { avenues: [], streets: [], parks: [], districts: [] };
+const BLANK_MAP = { streets: [], parks: [], districts: [] };
 const { resolve } = createRequire(import.meta.url);
 
 function createDeskRouter(deskPage) {
