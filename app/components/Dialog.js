@@ -7,6 +7,7 @@ import { useIsFirstOpenDialog } from '../hooks/useIsFirstOpenDialog.js';
 import { Button } from './Button.js';
 import { Column } from './Layout.js';
 import { Panel } from './Panel.js';
+import { claimTap, TapShield } from './TapShield.js';
 import { Text } from './Text.js';
 
 /** A modal sheet. `actions` are its main buttons, and it adds one that closes it. */
@@ -43,7 +44,7 @@ export function Dialog({
       onDismiss={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Pressable accessible={false} tabIndex={-1} onPress={(event) => claimTap(event) && onClose()} style={styles.backdrop} />
         <Panel footer={footer}>
           <Column gap={6}>
             <Text role="heading" variant="heading">
@@ -54,6 +55,7 @@ export function Dialog({
           {children}
         </Panel>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -5,11 +5,12 @@ export function describeUnread(label, count) {
   return count > 0 ? `${label}, ${count} unread` : label;
 }
 
-export function IconButton({ label, onPress, isDisabled, color = 'text', style, ...circleProps }) {
+export function IconButton({ label, onPress, isDisabled, isRepeatable, color = 'text', style, ...circleProps }) {
   return (
     <Touchable
       aria-label={describeUnread(label, circleProps.count)}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={style}
     >

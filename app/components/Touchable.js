@@ -1,12 +1,13 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { claimTap } from './TapShield.js';
 
-/** A button that dims while pressed. */
-export function Touchable({ role = 'button', style, onPress, ...props }) {
+/** A button that dims while pressed. A double tap presses it once, unless it `isRepeatable`. */
+export function Touchable({ role = 'button', isRepeatable, style, onPress, ...props }) {
   return (
     <Pressable
       role={role}
       style={({ pressed }) => [style, pressed && styles.pressed]}
-      onPress={() => onPress()}
+      onPress={(event) => (isRepeatable || claimTap(event)) && onPress()}
       {...props}
     />
   );

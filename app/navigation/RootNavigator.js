@@ -5,12 +5,14 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
+import { TapShield } from '../components/TapShield.js';
 import { colors } from '../constants/theme.js';
 import { usePlatform } from '../context/RuntimeContext.js';
 import { useSession, useSessionState } from '../context/SessionContext.js';
 import { OfferSheet } from '../screens/ride/OfferSheet.js';
 import { openAlertTarget } from './alertTargets.js';
 import { getSignedInMode, SCREENS_BY_MODE } from './modes.js';
+import { useNoticeExpiry } from './useNoticeExpiry.js';
 
 const Stack = createNativeStackNavigator();
 const NAVIGATION_THEME = {
@@ -40,6 +42,7 @@ export function RootNavigator() {
   const mode = session ? signedInMode : 'signedOut';
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+  const handleNavigation = useNoticeExpiry(mode);
   useScreenAwakeWhileOnline();
 
   useEffect(() => {
@@ -53,6 +56,7 @@ export function RootNavigator() {
       theme={NAVIGATION_THEME}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
+      onStateChange={handleNavigation}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {/* The key drops the previous mode's routes, including those that both modes have. */}
@@ -63,6 +67,7 @@ export function RootNavigator() {
         </Stack.Group>
       </Stack.Navigator>
       <OfferSheet />
+      <TapShield />
     </NavigationContainer>
   );
 }

@@ -24,19 +24,24 @@ import { ActiveTripScreen } from '../screens/ride/ActiveTripScreen.js';
 import { TripSummaryScreen } from '../screens/ride/TripSummaryScreen.js';
 import { MainDrawer } from './MainDrawer.js';
 
-const WORK_SCREENS = {
-  Main: MainDrawer,
+// What an alert can open, also during a trip.
+const ALERT_SCREENS = {
   TripDetail: TripDetailScreen,
   Chat: ChatScreen,
   Balance: BalanceScreen,
   Payouts: PayoutsScreen,
+  Documents: DocumentsScreen ,
+};
+
+const WORK_SCREENS = {
+  Main: MainDrawer,
+  ...ALERT_SCREENS,
   PayoutMethod: PayoutMethodScreen,
   Inbox: InboxScreen,
   Profile: ProfileScreen,
   PersonalDetails: PersonalDetailsScreen,
   ConfirmContact: ConfirmContactScreen,
   Vehicle: VehicleScreen,
-  Documents: DocumentsScreen,
   AlertSettings: AlertSettingsScreen,
   Readiness: ReadinessScreen,
   Password: PasswordScreen,
@@ -55,8 +60,8 @@ export const SCREENS_BY_MODE = {
   restricted: { Status: StatusScreen, DeleteAccount: DeleteAccountScreen },
   inReview: { Status: StatusScreen, ...WORK_SCREENS },
   approved: WORK_SCREENS,
-  onTrip: { ActiveTrip: ActiveTripScreen, Chat: ChatScreen },
-  tripEnded: { TripSummary: TripSummaryScreen, Chat: ChatScreen },
+  onTrip: { ActiveTrip: ActiveTripScreen, ...ALERT_SCREENS },
+  tripEnded: { TripSummary: TripSummaryScreen, ...ALERT_SCREENS },
 };
 
 export function getSignedInMode({ driver, trip }) {

@@ -1,4 +1,6 @@
 import { MINUTE_MS } from '@flagfall/rules/time.js';
+import { postEntry } from '../support/money.js';
+import { getDispatchView } from '../support/trips.js';
 import { expect, test } from './support/fixtures.js';
 
 function setVisibility(page, visibilityState) {
@@ -115,4 +117,22 @@ test('the banner offers Settings once "always" location has been refused', async
   await app.getButton('Settings').click();
 
   await expect(app.getText('The phone would open Settings')).toBeVisible();
+});
+
+test('an alert tapped during a trip opens its subject, and Back returns to the trip', async ({
+  app,
+  page,
+  stack,
+}) => {
+  await app.signIn();
+  await app.goOnline();
+  const { trip } = await getDispatchView(stack, await app.acceptRide());
+  await setVisibility(page, 'hidden');
+  await postEntry(stack, { id: trip.driverId }, { amount: 5000 });
+
+  await app.getButton(/^\$50 bonus/).click();
+
+  await expect(page.getByRole('heading', { name: 'Balance' })).toBeVisible();
+  await app.getButton('Back').click();
+  await expect(app.getButton('Arrived')).toBeVisible();
 });

@@ -11,6 +11,7 @@ import { IconButton } from '../IconButton.js';
 import { Row } from '../Layout.js';
 import { Spinner } from '../QueryState.js';
 import { Screen } from '../Screen.js';
+import { TapShield } from '../TapShield.js';
 import { Text } from '../Text.js';
 import { Viewfinder } from './Viewfinder.js';
 
@@ -61,6 +62,7 @@ export function CameraModal({ type, isPreparing, onCapture, onChooseFile, onClos
           )}
         </Screen>
       )}
+      <TapShield />
     </Modal>
   );
 }

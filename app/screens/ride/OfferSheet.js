@@ -1,5 +1,6 @@
+import { isTripActive } from '@flagfall/rules/stages.js';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { Button } from '../../components/Button.js';
 import { Column } from '../../components/Layout.js';
 import { panelSurfaceStyle } from '../../components/Panel.js';
 import { StageButton } from '../../components/StageButton.js';
+import { blockAllTaps } from '../../components/TapShield.js';
 import { Text } from '../../components/Text.js';
 import { sizes } from '../../constants/theme.js';
 import { useIsDisconnected, useSession, useSessionState } from '../../context/SessionContext.js';
@@ -16,6 +18,9 @@ import { OfferDetails } from './OfferDetails.js';
 /** The sheet's usual height above the safe area, for fitting the map around it. */
 export const OFFER_SHEET_HEIGHT = 388;
 const MIN_STACKED_BUTTONS_HEIGHT = 640;
+const TRANSITION_BLOCK_MS = 600;
+// A driver who is watching the road needs longer to notice that the offer has gone.
+const LOST_OFFER_BLOCK_MS = 1200;
 
 function SheetBackground({ style }) {
   return <View style={[style, panelSurfaceStyle]} />;
@@ -57,9 +62,20 @@ function OfferActions({ offerId }) {
   );
 }
 
+/** A tap just after the sheet opens or closes was aimed at what was there before. */
+function useTransitionTapBlock() {
+  const { store } = useSession();
+  useLayoutEffect(() => {
+    blockAllTaps(TRANSITION_BLOCK_MS);
+    return () =>
+      blockAllTaps(isTripActive(store.getState().trip) ? TRANSITION_BLOCK_MS : LOST_OFFER_BLOCK_MS);
+  }, [store]);
+}
+
 function OpenOfferSheet({ offer }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useTransitionTapBlock();
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
