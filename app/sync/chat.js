@@ -1,31 +1,50 @@
+import { isDriverRestricted } from '@flagfall/rules/drivers.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { toEpochMs, toIsoString } from '@flagfall/rules/time.js';
 
-const STORAGE_KEY = 'cache/chat';
+const MESSAGES_KEY = 'cache/chat';
+const DRAFT_KEY = 'cache/chatDraft';
 const ACK_TIMEOUT_MS = 8000;
 
 function isUnread(message) {
   return message.sender === 'passenger' && !message.isRead;
 }
 
-/** Holds the current trip's messages, so that they survive a restart without signal. */
+function isUnsent(message) {
+  return message.delivery !== 'sent';
+}
+
+/** The server stamps a message when it arrives, so unsent ones stay last, as they were written. */
+function getSortKey(message) {
+  return isUnsent(message) ? Number.MAX_SAFE_INTEGER : toEpochMs(message.sentAt);
+}
+
+/** Holds the current trip's messages and draft, so that they survive a restart without signal. */
 export async function loadChat(
   { storage, store, api, clock, events, platform, signal },
   { socket },
 ) {
-  const ackTimers = new Map();
-  const setDraft = (messageDraft) => store.setState({ messageDraft });
+  let ackTimer;
+  // True for an earlier trip that has returned for its cash. The driver has seen its messages.
+  let isTripReopened = false;
+  const getTrip = () => store.getState().trip;
   const getMessages = () => store.getState().messages;
-  signal.addEventListener('abort', () => ackTimers.forEach((timer) => clearTimeout(timer)));
+  signal.addEventListener('abort', () => clearTimeout(ackTimer));
+
+  function setDraft(text) {
+    if (signal.aborted) return;
+    store.setState({ messageDraft: text });
+    storage.cacheValue(DRAFT_KEY, { tripId: getTrip()?.id, text });
+  }
 
   function setMessages(allMessages) {
     if (signal.aborted) return;
     // A message that was missed without signal can arrive after later ones.
     const messages = allMessages
-      .filter(({ tripId }) => tripId === store.getState().trip?.id)
-      .sort((first, second) => toEpochMs(first.sentAt) - toEpochMs(second.sentAt));
+      .filter(({ tripId }) => tripId === getTrip()?.id)
+      .sort((first, second) => getSortKey(first) - getSortKey(second));
     store.setState({ messages, unreadMessageCount: messages.filter(isUnread).length });
-    storage.cacheValue(STORAGE_KEY, messages);
+    storage.cacheValue(MESSAGES_KEY, messages);
   }
 
   function updateMessages(shouldUpdate, changes) {
@@ -37,71 +56,83 @@ export async function loadChat(
     );
   }
 
+  function failUnacknowledged() {
+    updateMessages(({ delivery }) => delivery === 'sending', { delivery: 'failed' });
+  }
+
+  /**
+   * Messages go one at a time, so that none overtakes another. The id stays the same on a retry,
+   * so a lost acknowledgement creates no duplicate.
+   */
+  function transmitNextMessage() {
+    const { id, tripId, body } = getMessages().find(isUnsent) ?? {};
+    if (!id) return;
+    const isSent = isTripActive(getTrip()) && socket.sendFrame('message.send', { id, tripId, body });
+    if (!isSent) failUnacknowledged();
+  }
+
+  function sendUnsentMessages() {
+    updateMessages(isUnsent, { delivery: 'sending' });
+    clearTimeout(ackTimer);
+    ackTimer = setTimeout(failUnacknowledged, ACK_TIMEOUT_MS);
+    transmitNextMessage();
+  }
+
   function receiveMessage(message) {
-    if (getMessages().some(({ id }) => id === message.id)) {
-      updateMessages(({ id, delivery }) => id === message.id && delivery !== 'sent', message);
-      return;
-    }
-    setMessages([...getMessages(), message]);
-    if (isUnread(message)) events.emit('passengerMessage', message);
-  }
-
-  function failUnacknowledged(messageId) {
-    const isAffected = ({ id, delivery }) =>
-      delivery === 'sending' && (!messageId || id === messageId);
-    updateMessages(isAffected, { delivery: 'failed' });
-  }
-
-  /** The id stays the same on a retry, so a lost acknowledgement creates no duplicate. */
-  function transmitMessage({ id, tripId, body }) {
-    const isSent = socket.sendFrame('message.send', { id, tripId, body });
-    updateMessages((message) => message.id === id, { delivery: isSent ? 'sending' : 'failed' });
-    clearTimeout(ackTimers.get(id));
-    if (isSent) {
-      ackTimers.set(
-        id,
-        setTimeout(() => failUnacknowledged(id), ACK_TIMEOUT_MS),
-      );
+    const knownMessage = getMessages().find(({ id }) => id === message.id);
+    if (!knownMessage) {
+      setMessages([...getMessages(), message]);
+      if (isUnread(message)) events.emit('passengerMessage', message);
+    } else if (isUnsent(knownMessage)) {
+      updateMessages((other) => other === knownMessage, message);
+      transmitNextMessage();
     }
   }
 
-  setMessages((await storage.readValue(STORAGE_KEY)) ?? []);
+  function handleTripChange() {
+    isTripReopened = !isTripActive(getTrip());
+    setMessages(getMessages());
+    setDraft('');
+  }
+
+  setMessages((await storage.readValue(MESSAGES_KEY)) ?? []);
   failUnacknowledged();
-  store.subscribe(
-    (state) => state.trip?.id,
-    () => {
-      setMessages(getMessages());
-      setDraft('');
-    },
-  );
+  const draft = await storage.readValue(DRAFT_KEY);
+  if (draft?.text && draft.tripId === getTrip()?.id) store.setState({ messageDraft: draft.text });
+
+  store.subscribe((state) => state.trip?.id, handleTripChange);
   events.on('message.new', receiveMessage);
   events.on('message.ack', receiveMessage);
-  events.on('disconnected', () => failUnacknowledged());
-  events.on('error', ({ id }) => id && failUnacknowledged(id));
+  events.on('connected', transmitNextMessage);
+  events.on('heartbeat', transmitNextMessage);
+  events.on('disconnected', failUnacknowledged);
+  events.on('error', (error) => {
+    if (getMessages().some(({ id }) => id === error.id)) failUnacknowledged();
+  });
 
   return {
     async fetchMessages() {
-      const { trip } = store.getState();
-      if (!isTripActive(trip)) return;
+      const { driver, trip } = store.getState();
+      if (!trip || isDriverRestricted(driver)) return;
       const { messages } = await api.get(`/trips/${trip.id}/messages`);
-      messages.forEach(receiveMessage);
+      for (const message of messages) receiveMessage({ ...message, isRead: isTripReopened });
     },
 
     sendMessage(body) {
       const message = {
         id: platform.createId(),
-        tripId: store.getState().trip.id,
+        tripId: getTrip().id,
         sender: 'driver',
         body,
         sentAt: toIsoString(clock.now()),
         delivery: 'sending',
       };
       setMessages([...getMessages(), message]);
-      transmitMessage(message);
+      sendUnsentMessages();
     },
 
     setDraft,
-    retryMessage: transmitMessage,
+    sendUnsentMessages,
     markMessagesRead: () => updateMessages(isUnread, { isRead: true }),
   };
 }

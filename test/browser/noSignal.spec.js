@@ -139,17 +139,20 @@ test('a stalled socket is replaced, and the offer arrives with its true time lef
   expect(Math.abs(shownS - remainingS)).toBeLessThan(3);
 });
 
-test('a message that fails to send shows Retry, and is then sent once', async ({ app, stack }) => {
+test('a message that fails to send shows Retry, and goes once when signal returns', async ({ app, stack }) => {
   const trip = await app.acceptRide();
   await app.getButton('Chat').click();
   setSignal(stack, 'off');
   await expect(app.getText('No connection')).toBeVisible();
   await app.getButton('On my way').click();
-  setSignal(stack, 'on');
-  await expect(app.getText('No connection')).toBeHidden();
-
   await app.getButton('Not sent · Retry').click();
+  await app.getButton('Back').click();
+  await expect(app.getText('Your message isn’t sent yet')).toBeVisible();
 
+  setSignal(stack, 'on');
+
+  await expect(app.getText('Your message isn’t sent yet')).toBeHidden();
+  await app.getButton('Chat').click();
   await expect(app.getText(/· Sent$/)).toBeVisible();
   const { messages } = await stack.dispatchApi.get(`/dispatch/trips/${trip.id}/messages`);
   expect(messages).toMatchObject([{ body: 'On my way' }]);

@@ -6,14 +6,21 @@ import { startSharedTestServer } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { createAssignedPhone } from './support/phones.js';
 
+const BODIES = ['On my way', 'In traffic', 'Arrived'];
+
 const server = await startSharedTestServer();
 
 function sendPassengerMessage(trip, body) {
   return server.dispatchApi.post(`/dispatch/trips/${trip.id}/messages`, { body });
 }
 
-async function countServerMessages(trip) {
-  return (await server.dispatchApi.get(`/dispatch/trips/${trip.id}/messages`)).messages.length;
+async function listServerBodies(trip) {
+  const { messages } = await server.dispatchApi.get(`/dispatch/trips/${trip.id}/messages`);
+  return messages.map((message) => message.body);
+}
+
+function waitForDelivery(phone) {
+  return phone.waitForState(({ messages }) => messages.every(({ delivery }) => delivery === 'sent'));
 }
 
 test('a retry after a lost acknowledgement leaves one message', async (t) => {
@@ -23,10 +30,10 @@ test('a retry after a lost acknowledgement leaves one message', async (t) => {
   phone.session.chat.sendMessage('On my way');
   await waitUntil(() => lostTypes.size === 0);
 
-  phone.session.chat.retryMessage(phone.state.messages[0]);
+  phone.session.chat.sendUnsentMessages();
 
   await phone.waitForState((state) => state.messages[0].delivery === 'sent');
-  assert.deepEqual([phone.state.messages.length, await countServerMessages(trip)], [1, 1]);
+  assert.deepEqual([phone.state.messages.length, await listServerBodies(trip)], [1, ['On my way']]);
 });
 
 test('a message that is unacknowledged when the connection drops fails', async (t) => {
@@ -74,4 +81,47 @@ test('a read message stays read after a refresh', async (t) => {
   await phone.synchronize();
 
   assert.equal(phone.state.unreadMessageCount, 0);
+});
+
+test('messages written without signal go by themselves, in order', async (t) => {
+  const { phone, trip } = await createAssignedPhone(t, server);
+  phone.network.setSignal(false);
+  BODIES.forEach(phone.session.chat.sendMessage);
+
+  await phone.synchronize();
+
+  await waitForDelivery(phone);
+  assert.deepEqual(await listServerBodies(trip), BODIES);
+});
+
+test('a message does not overtake an earlier one whose frame was lost', async (t) => {
+  const { phone, trip } = await createAssignedPhone(t, server);
+  const lostTypes = new Set(['message.send']);
+  phone.network.isFrameLost = (type) => lostTypes.delete(type);
+
+  BODIES.forEach(phone.session.chat.sendMessage);
+
+  await waitForDelivery(phone);
+  assert.deepEqual(await listServerBodies(trip), BODIES);
+});
+
+test('a passenger’s message missed just before the trip ends is shown', async (t) => {
+  const { phone, trip } = await createAssignedPhone(t, server);
+  phone.network.setSignal(false);
+  await sendPassengerMessage(trip, 'Sorry, I found another ride');
+  await server.dispatchApi.post(`/dispatch/trips/${trip.id}/cancel`);
+
+  await phone.synchronize();
+
+  assertProperties(phone.state.messages[0], { body: 'Sorry, I found another ride' });
+});
+
+test('the draft survives a restart', async (t) => {
+  const { phone } = await createAssignedPhone(t, server);
+  phone.session.chat.setDraft('I’m by the');
+  await phone.synchronize();
+
+  await phone.restartApp();
+
+  assert.equal(phone.state.messageDraft, 'I’m by the');
 });

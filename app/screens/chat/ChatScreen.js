@@ -36,7 +36,7 @@ function CurrentTripChat({ trip }) {
     <ChatLayout trip={trip}>
       <MessageList
         messages={messages}
-        onRetry={isTripActive(trip) ? chat.retryMessage : undefined}
+        onRetry={isTripActive(trip) ? chat.sendUnsentMessages : undefined}
       />
     </ChatLayout>
   );

@@ -5,7 +5,7 @@ import { Column } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { colors, sizes } from '../../constants/theme.js';
-import { useCity } from '../../context/SessionContext.js';
+import { useCity, useIsDisconnected } from '../../context/SessionContext.js';
 import { formatClockTime } from '../../format/dates.js';
 
 const DELIVERY_LABELS = { sending: 'Sending…', sent: 'Sent', failed: 'Not sent' };
@@ -15,7 +15,7 @@ function MessageStatus({ message, onRetry }) {
   const time = formatClockTime(message.sentAt, useCity());
   if (message.delivery === 'failed' && onRetry) {
     return (
-      <Touchable onPress={() => onRetry(message)} style={styles.retry}>
+      <Touchable onPress={onRetry} style={styles.retry}>
         <Text variant="label" color="bad">
           Not sent ·{' '}
           <Text variant="label" color="bad" style={styles.underlined}>
@@ -46,12 +46,18 @@ function MessageBubble({ message, onRetry }) {
   );
 }
 
+function describeEmptyChat({ isOpen, isDisconnected }) {
+  if (isOpen) return 'Tap a quick reply to let your passenger know where you are.';
+  return isDisconnected
+    ? 'Any that came while you had no signal will show when you reconnect.'
+    : 'Nothing was sent on this trip.';
+}
+
 /** Without `onRetry` the chat is read-only. */
 export function MessageList({ messages, onRetry }) {
+  const isDisconnected = useIsDisconnected();
   if (messages.length === 0) {
-    const message = onRetry
-      ? 'Tap a quick reply to let your passenger know where you are.'
-      : 'Nothing was sent on this trip.';
+    const message = describeEmptyChat({ isOpen: Boolean(onRetry), isDisconnected });
     return (
       <ScrollView tabIndex={0} contentContainerStyle={styles.emptyContent}>
         <EmptyState icon="chatbubbles-outline" title="No messages" message={message} />

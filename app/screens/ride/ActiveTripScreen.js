@@ -9,6 +9,7 @@ import { NextStopCard } from './NextStopCard.js';
 import { PinCorrection } from './PinCorrection.js';
 import { PinPanel } from './PinPanel.js';
 import { TripMap } from './TripMap.js';
+import { UnsentMessageBanner } from './UnsentMessageBanner.js';
 
 const STAGE_PANELS = { assigned: ApproachPanel, arrived: PinPanel, in_progress: MeterPanel };
 
@@ -27,6 +28,7 @@ export function ActiveTripScreen() {
         <PinCorrection />
         <NextStopCard trip={trip} />
         <MessagePreview trip={trip} />
+        <UnsentMessageBanner />
       </MapOverlay>
       <StagePanel trip={trip} onLayout={onPanelLayout} />
     </KeyboardAvoidingView>
