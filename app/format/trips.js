@@ -15,6 +15,7 @@ export const DRIVER_CANCEL_REASONS = {
 const CANCEL_REASONS = new Map([
   ...Object.entries(DRIVER_CANCEL_REASONS),
   [PIN_UNAVAILABLE_REASON, 'No PIN, sent to dispatch for review'],
+  ['driver_restricted', 'Cancelled when your account was restricted'],
 ]);
 
 const CANCELLING_PARTIES = {
@@ -25,6 +26,11 @@ const CANCELLING_PARTIES = {
 
 export function describeCancellation({ cancelReason, cancelledBy }) {
   return CANCEL_REASONS.get(cancelReason) ?? CANCELLING_PARTIES[cancelledBy];
+}
+
+/** Returns the reason that dispatch or the passenger gave in their own words, or null. */
+export function getWrittenCancelReason({ cancelReason }) {
+  return CANCEL_REASONS.has(cancelReason) ? null : cancelReason;
 }
 
 /** Returns the props of a Badge for a completed trip's payment. */

@@ -3,16 +3,18 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
 import { useCity } from '../../context/SessionContext.js';
-import { describeCancellation } from '../../format/trips.js';
+import { describeCancellation, getWrittenCancelReason } from '../../format/trips.js';
 import { useLinks } from '../../hooks/useLinks.js';
 
 export function CancellationCard({ trip }) {
   const city = useCity();
   const links = useLinks();
   const wasDriven = trip.meteredFare !== null;
+  const writtenReason = getWrittenCancelReason(trip);
   return (
     <Card background="navy" gap={4}>
       <Text variant="subheading">{describeCancellation(trip)}</Text>
+      {writtenReason && <Text>{`Reason: ${writtenReason}`}</Text>}
       <Text color="muted">
         {trip.cancelledBy === 'driver'
           ? 'This counts towards your cancellation rate.'

@@ -46,6 +46,7 @@ function SummaryActions({ trip }) {
 export function TripSummaryScreen({ navigation }) {
   const city = useCity();
   const trip = useSessionState((state) => state.trip);
+  const unreadCount = useSessionState((state) => state.unreadMessageCount);
   // The trip changes one render before the navigator removes this screen.
   if (!trip || isTripActive(trip)) return null;
 
@@ -65,6 +66,7 @@ export function TripSummaryScreen({ navigation }) {
         <IconButton
           icon="chatbubble-ellipses-outline"
           label="Chat"
+          count={unreadCount}
           onPress={() => navigation.navigate('Chat', { tripId: trip.id })}
         />
       </Row>
