@@ -8,7 +8,7 @@ import { useRefreshControl } from '../hooks/useRefreshControl.js';
 import { useToday } from '../hooks/useToday.js';
 import { Banner } from './Banner.js';
 import { Column, Divider, Row } from './Layout.js';
-import { QueryPlaceholder, RefreshFailureBanner, Spinner } from './QueryState.js';
+import { DataAge, QueryPlaceholder, RefreshFailureBanner, Spinner } from './QueryState.js';
 import { Text } from './Text.js';
 
 function groupByDay(items, getTime, city) {
@@ -86,6 +86,7 @@ export function PagedList({
     <Column gap={10}>
       {header}
       <RefreshFailureBanner query={query} />
+      <DataAge query={query} />
     </Column>
   );
   if (!rows?.length) {

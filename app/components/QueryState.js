@@ -2,9 +2,11 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors } from '../constants/theme.js';
 import { useIsDisconnected } from '../context/SessionContext.js';
 import { getErrorMessage } from '../format/errors.js';
+import { useDataAge } from '../hooks/useDataAge.js';
 import { useFailedQueryRetry } from '../services/queryHooks.js';
 import { Banner } from './Banner.js';
 import { EmptyState } from './EmptyState.js';
+import { Text } from './Text.js';
 
 export function Spinner({ isCompact }) {
   return (
@@ -39,6 +41,12 @@ export function LoadFailureBanner({ query, message }) {
   return <Banner message={message} actionTitle="Retry" onAction={retryFailedQueries} />;
 }
 
+/** Says how old the data of `query` is, while it cannot be refreshed. */
+export function DataAge({ query, ...props }) {
+  const dataAge = useDataAge(query);
+  return dataAge && <Text variant="caption" color="amber" {...props}>{dataAge}</Text>;
+}
+
 /** Warns that the data shown is old, unless the connection banner already explains it. */
 export function RefreshFailureBanner({ query }) {
   const isDisconnected = useIsDisconnected();
@@ -50,11 +58,12 @@ export function RefreshFailureBanner({ query }) {
 }
 
 /** Renders `children(data)`, or the query's loading or error state. */
-export function QueryState({ query, children }) {
+export function QueryState({ query, showsAge = true, children }) {
   if (!query.data) return <QueryPlaceholder query={query} />;
   return (
     <>
       <RefreshFailureBanner query={query} />
+      {showsAge && <DataAge query={query} />}
       {children(query.data)}
     </>
   );

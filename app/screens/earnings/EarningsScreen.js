@@ -50,15 +50,15 @@ export function EarningsScreen({ navigation, route }) {
       <SegmentedControl
         label="Period"
         options={PERIOD_OPTIONS}
-        value={period}
+        value={offset === 0 ? period : null}
         onChange={(value) => navigation.setParams({ period: value, offset: 0 })}
       />
     </>
   );
   return (
     <Screen isInTabs header={header} onRefresh={refetchServerData}>
-      <QueryState query={balanceQuery}>
-        {(summary) => (
+      <QueryState query={balanceQuery} showsAge={false}>
+        {() => (
           <>
             <PeriodEarnings
               query={periodQuery}
@@ -66,7 +66,7 @@ export function EarningsScreen({ navigation, route }) {
               offset={offset}
               onOffsetChange={(value) => navigation.setParams({ offset: value })}
             />
-            <PayoutBalance summary={summary} />
+            <PayoutBalance query={balanceQuery} />
             <RecentPayouts />
           </>
         )}

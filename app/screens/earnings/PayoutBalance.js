@@ -4,13 +4,15 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
+import { DataAge } from '../../components/QueryState.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useCity } from '../../context/SessionContext.js';
 import { describeBalance, formatAccount } from '../../format/payouts.js';
 import { PayoutRequest } from './PayoutRequest.js';
 
-export function PayoutBalance({ summary }) {
+export function PayoutBalance({ query }) {
+  const summary = query.data;
   const navigation = useNavigation();
   const { label, amount } = describeBalance(summary.balance, useCity());
   return (
@@ -24,6 +26,7 @@ export function PayoutBalance({ summary }) {
             <Text variant="title">{amount}</Text>
             <Icon name="chevron-forward" size={18} />
           </Row>
+          <DataAge query={query} />
         </Touchable>
         <Button
           variant="link"

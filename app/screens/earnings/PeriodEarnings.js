@@ -2,7 +2,7 @@ import { formatMoney } from '@flagfall/rules/money.js';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton.js';
 import { Column, Row } from '../../components/Layout.js';
-import { LoadFailureBanner, Spinner } from '../../components/QueryState.js';
+import { DataAge, LoadFailureBanner, Spinner } from '../../components/QueryState.js';
 import { Text } from '../../components/Text.js';
 import { useCity } from '../../context/SessionContext.js';
 import { formatPeriod } from '../../format/dates.js';
@@ -51,6 +51,7 @@ export function PeriodEarnings({ query, unit, offset, onOffsetChange }) {
         <IconButton
           icon="chevron-back"
           label={`Previous ${unit}`}
+          isRepeatable
           background="transparent"
           isDisabled={!summary?.period.hasEarlier}
           onPress={() => onOffsetChange(offset + 1)}
@@ -59,10 +60,12 @@ export function PeriodEarnings({ query, unit, offset, onOffsetChange }) {
           {isLoading && <Spinner isCompact />}
           {!isLoading && summary && <PeriodTotal summary={summary} />}
           {!isLoading && !summary && <FittedAmount variant="hero" text={NO_DATA} />}
+          {!isLoading && <DataAge query={query} align="center" />}
         </Column>
         <IconButton
           icon="chevron-forward"
           label={`Next ${unit}`}
+          isRepeatable
           background="transparent"
           isDisabled={offset === 0}
           onPress={() => onOffsetChange(offset - 1)}

@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable.js';
 import { colors, radii, sizes } from '../../constants/theme.js';
 import { useCity, useSessionState } from '../../context/SessionContext.js';
 import { formatDuration, NO_DATA } from '../../format/units.js';
+import { useDataAge } from '../../hooks/useDataAge.js';
 import { useServerTimeValue } from '../../hooks/useServerTime.js';
 import { useEarnings } from '../../services/earnings.service.js';
 
@@ -46,14 +47,15 @@ export function ShiftChips() {
   const navigation = useNavigation();
   const city = useCity();
   const startedAt = useSessionState((state) => state.shift?.startedAt);
-  const { data } = useEarnings('day');
+  const query = useEarnings('day');
+  const dataAge = useDataAge(query);
   return (
     <Row gap={8} style={styles.chips}>
       <Touchable onPress={() => navigation.navigate('Earnings', { period: 'day', offset: 0 })}>
         <Chip
           icon="wallet"
-          value={data ? formatMoney(data.totals.earnings, city) : NO_DATA}
-          caption="today"
+          value={query.data ? formatMoney(query.data.totals.earnings, city) : NO_DATA}
+          caption={dataAge ? `today · ${dataAge}` : 'today'}
         />
       </Touchable>
       {startedAt && <ShiftDurationChip startedAt={startedAt} />}
