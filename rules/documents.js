@@ -16,3 +16,13 @@ export const DAMAGED_FILE_MESSAGE =
 export function describePixelLimit(maxMegapixels) {
   return `That image has too many pixels. The limit is ${maxMegapixels} megapixels.`;
 }
+
+/** Says whether `documents` hold an approved, unexpired one of `type`. Driving needs one of each. */
+export function isDocumentTypeValid(documents, type) {
+  return documents.some(
+    (document) =>
+      document.type === type &&
+      document.state === 'approved' &&
+      (document.daysUntilExpiry ?? 0) >= 0,
+  );
+}

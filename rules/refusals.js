@@ -26,7 +26,7 @@ const REFUSALS = {
   update_required: [403, 'Update Flagfall in your phone’s app store to go online.'],
   document_expired: [
     403,
-    'One of your documents is no longer valid. Upload a new one to go online.',
+    'One of your documents is no longer valid. You can go online once a new one is approved.',
   ],
   documents_not_approved: [409, 'All three documents must be approved first.'],
   invalid_file: [400, 'That file can’t be used.'],

@@ -44,7 +44,12 @@ export function Dialog({
       onDismiss={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={(event) => claimTap(event) && onClose()} style={styles.backdrop} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={(event) => claimTap(event) && onClose()}
+          style={styles.backdrop}
+        />
         <Panel footer={footer}>
           <Column gap={6}>
             <Text role="heading" variant="heading">

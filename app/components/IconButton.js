@@ -5,7 +5,15 @@ export function describeUnread(label, count) {
   return count > 0 ? `${label}, ${count} unread` : label;
 }
 
-export function IconButton({ label, onPress, isDisabled, isRepeatable, color = 'text', style, ...circleProps }) {
+export function IconButton({
+  label,
+  onPress,
+  isDisabled,
+  isRepeatable,
+  color = 'text',
+  style,
+  ...circleProps
+}) {
   return (
     <Touchable
       aria-label={describeUnread(label, circleProps.count)}

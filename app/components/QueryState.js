@@ -44,7 +44,13 @@ export function LoadFailureBanner({ query, message }) {
 /** Says how old the data of `query` is, while it cannot be refreshed. */
 export function DataAge({ query, ...props }) {
   const dataAge = useDataAge(query);
-  return dataAge && <Text variant="caption" color="amber" {...props}>{dataAge}</Text>;
+  return (
+    dataAge && (
+      <Text variant="caption" color="amber" {...props}>
+        {dataAge}
+      </Text>
+    )
+  );
 }
 
 /** Warns that the data shown is old, unless the connection banner already explains it. */

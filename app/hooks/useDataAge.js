@@ -19,5 +19,7 @@ export function useDataAge({ dataUpdatedAt, isRefetching, isRefetchError }) {
   const updatedAtMs = clock.now() - (platform.deviceClock.getWallMs() - dataUpdatedAt);
   const date = toLocalDate(updatedAtMs, city);
   const time = formatClockTime(updatedAtMs, city);
-  return date === today ? `Updated at ${time}` : `Updated ${formatShortDate(date, today)} at ${time}`;
+  return date === today
+    ? `Updated at ${time}`
+    : `Updated ${formatShortDate(date, today)} at ${time}`;
 }

@@ -30,7 +30,7 @@ const ALERT_SCREENS = {
   Chat: ChatScreen,
   Balance: BalanceScreen,
   Payouts: PayoutsScreen,
-  Documents: DocumentsScreen ,
+  Documents: DocumentsScreen,
 };
 
 const WORK_SCREENS = {

@@ -67,7 +67,8 @@ export async function loadChat(
   function transmitNextMessage() {
     const { id, tripId, body } = getMessages().find(isUnsent) ?? {};
     if (!id) return;
-    const isSent = isTripActive(getTrip()) && socket.sendFrame('message.send', { id, tripId, body });
+    const isSent =
+      isTripActive(getTrip()) && socket.sendFrame('message.send', { id, tripId, body });
     if (!isSent) failUnacknowledged();
   }
 

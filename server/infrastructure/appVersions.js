@@ -7,7 +7,3 @@ export const appVersionSchema = z
   .string()
   .regex(/^\d{1,4}\.\d{1,4}\.\d{1,4}$/, 'must be a version, such as 1.1.0')
   .default(FIRST_APP_VERSION);
-
-export function isVersionBelow(version, minVersion) {
-  return version.localeCompare(minVersion, 'en', { numeric: true }) < 0;
-}

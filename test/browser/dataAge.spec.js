@@ -4,7 +4,11 @@ import { expect, test } from './support/fixtures.js';
 
 const AGE_PATTERN = /^Updated .*at \d\d:\d\d$/;
 
-test('without signal, each period of Earnings says when it was fetched', async ({ app, page, stack }) => {
+test('without signal, each period of Earnings says when it was fetched', async ({
+  app,
+  page,
+  stack,
+}) => {
   async function selectPeriod(name) {
     await page.getByRole('radio', { name }).click();
     await expect(page.getByRole('radio', { name })).toBeChecked();

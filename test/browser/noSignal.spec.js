@@ -139,7 +139,10 @@ test('a stalled socket is replaced, and the offer arrives with its true time lef
   expect(Math.abs(shownS - remainingS)).toBeLessThan(3);
 });
 
-test('a message that fails to send shows Retry, and goes once when signal returns', async ({ app, stack }) => {
+test('a message that fails to send shows Retry, and goes once when signal returns', async ({
+  app,
+  stack,
+}) => {
   const trip = await app.acceptRide();
   await app.getButton('Chat').click();
   setSignal(stack, 'off');

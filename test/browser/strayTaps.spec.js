@@ -11,7 +11,7 @@ async function openCashSummary(app) {
   await app.goOnline();
   const trip = await app.startRide();
   await app.completeEarly();
-  return trip ;
+  return trip;
 }
 
 /** Taps where `button` was, in the first frame after it has left the page. */
@@ -78,7 +78,10 @@ test('a double tap on a quick reply sends it once', async ({ app, stack }) => {
 
 test('a double tap on Submit for review registers once', async ({ app, page }) => {
   const registrations = [];
-  page.on('request', (request) => request.url().endsWith('/drivers') && registrations.push(request));
+  page.on(
+    'request',
+    (request) => request.url().endsWith('/drivers') && registrations.push(request),
+  );
   await openDocumentsStep(app);
   await chooseSampleDocuments(app);
   const button = app.getButton('Submit for review');

@@ -20,7 +20,9 @@ async function listServerBodies(trip) {
 }
 
 function waitForDelivery(phone) {
-  return phone.waitForState(({ messages }) => messages.every(({ delivery }) => delivery === 'sent'));
+  return phone.waitForState(({ messages }) =>
+    messages.every(({ delivery }) => delivery === 'sent'),
+  );
 }
 
 test('a retry after a lost acknowledgement leaves one message', async (t) => {

@@ -1,4 +1,4 @@
-import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
+import { DOCUMENT_NAMES, isDocumentTypeValid } from '@flagfall/rules/documents.js';
 import { useState } from 'react';
 import { useCity, useSessionState } from '../../context/SessionContext.js';
 import {
@@ -87,15 +87,13 @@ function StoredDocument({ document, hasValidPredecessor }) {
 /** The driver's newest document of each type. Tapping one offers to replace it. */
 export function StoredDocuments() {
   const documents = useSessionState((state) => state.documents);
-  const isValid = ({ state, daysUntilExpiry }) =>
-    state === 'approved' && (daysUntilExpiry ?? 0) >= 0;
   return getLatestDocuments(documents).map((document) => (
     <StoredDocument
       key={document.id}
       document={document}
-      hasValidPredecessor={documents.some(
-        (other) => other !== document && other.type === document.type && isValid(other),
-      )}
+      hasValidPredecessor={
+        document.state !== 'approved' && isDocumentTypeValid(documents, document.type)
+      }
     />
   ));
 }

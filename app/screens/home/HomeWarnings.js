@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/Banner.js';
 import { useSessionState } from '../../context/SessionContext.js';
 import { describeDocumentProblem } from '../../format/documents.js';
+import { useOfferBlockers } from '../../hooks/useOfferBlockers.js';
 import { usePermission } from '../../hooks/usePermission.js';
 
 const LOCATION_WARNINGS = {
@@ -14,6 +15,7 @@ export function HomeWarnings() {
   const navigation = useNavigation();
   const isOnline = useSessionState((state) => Boolean(state.shift));
   const documentProblem = describeDocumentProblem(useSessionState((state) => state.documents));
+  const blockers = useOfferBlockers();
   const { permission, upgrade } = usePermission('location');
   const locationWarning = isOnline && LOCATION_WARNINGS[permission];
 
@@ -27,7 +29,7 @@ export function HomeWarnings() {
       />
     );
   }
-  if (!documentProblem || isOnline) return null;
+  if (!documentProblem || (isOnline && !blockers.documents)) return null;
   return (
     <Banner
       icon="document-text"

@@ -8,19 +8,18 @@ import { Text } from '../../components/Text.js';
 import { Toggle } from '../../components/Toggle.js';
 import { colors, radii } from '../../constants/theme.js';
 import { usePlatform } from '../../context/RuntimeContext.js';
-import {
-  useDriver,
-  useIsDisconnected,
-  useSession,
-  useSessionState,
-} from '../../context/SessionContext.js';
+import { useSession, useSessionState } from '../../context/SessionContext.js';
 import { getErrorMessage } from '../../format/errors.js';
+import { getShiftBlocker } from '../../format/offerBlockers.js';
+import { useOfferBlockers } from '../../hooks/useOfferBlockers.js';
 import { useGoOnline } from './useGoOnline.js';
 
-function describeAvailability({ isApproved, isOnline, isDisconnected }) {
-  if (!isApproved) return 'You can go online once your account is approved.';
-  if (!isOnline) return 'Go online to get rides';
-  return isDisconnected ? 'Offers resume when you reconnect' : 'Looking for rides near you';
+function describeAvailability(isOnline, blockers) {
+  if (!isOnline) return { message: getShiftBlocker(blockers) ?? 'Go online to get rides' };
+  const blocker = Object.values(blockers).find(Boolean);
+  return blocker
+    ? { message: blocker, indicatorStyle: styles.blockedIndicator }
+    : { message: 'Looking for rides near you', indicatorStyle: styles.onlineIndicator };
 }
 
 export function OnlineControl() {
@@ -28,8 +27,9 @@ export function OnlineControl() {
   const { links } = usePlatform();
   const { shiftActions } = useSession();
   const isOnline = useSessionState((state) => Boolean(state.shift));
-  const isApproved = useDriver().status === 'approved';
-  const isDisconnected = useIsDisconnected();
+  const blockers = useOfferBlockers();
+  const { message, indicatorStyle } = describeAvailability(isOnline, blockers);
+  const canGoOnline = !isOnline && !getShiftBlocker(blockers);
   const {
     explanation,
     error,
@@ -42,12 +42,10 @@ export function OnlineControl() {
   return (
     <>
       <Row gap={10}>
-        <View style={[styles.indicator, isOnline && styles.onlineIndicator]} />
+        <View style={[styles.indicator, indicatorStyle]} />
         <Column isFlexible>
           <Text variant="heading">{isOnline ? 'You’re online' : 'You’re offline'}</Text>
-          <Text color="muted">
-            {describeAvailability({ isApproved, isOnline, isDisconnected })}
-          </Text>
+          <Text color="muted">{message}</Text>
         </Column>
         <Toggle
           label="Online"
@@ -55,18 +53,18 @@ export function OnlineControl() {
           size={48}
           isOn={isOnline}
           isLoading={isPending}
-          isDisabled={!isApproved}
+          isDisabled={!isOnline && !canGoOnline}
           onPress={isOnline ? shiftActions.goOffline : beginGoingOnline}
         />
       </Row>
-      {!isApproved && (
+      {blockers.account && (
         <Button
           variant="outline"
           title="See my application"
           onPress={() => navigation.popTo('Status')}
         />
       )}
-      {error && !isOnline && (
+      {error && canGoOnline && (
         <Banner
           tone="bad"
           message={getErrorMessage(error)}
@@ -74,7 +72,7 @@ export function OnlineControl() {
           onAction={beginGoingOnline}
         />
       )}
-      {isLocationRefused && !isOnline && (
+      {isLocationRefused && canGoOnline && (
         <Banner
           tone="bad"
           icon="location"
@@ -104,5 +102,6 @@ const styles = StyleSheet.create({
     borderColor: colors.raised,
     backgroundColor: colors.placeholder,
   },
+  blockedIndicator: { borderColor: colors.amberTint, backgroundColor: colors.amber },
   onlineIndicator: { borderColor: colors.goodTint, backgroundColor: colors.good },
 });

@@ -1,5 +1,6 @@
 import { timestampSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
+import { appVersionSchema } from '../../infrastructure/appVersions.js';
 import { citySchema } from '../cities/schemas.js';
 import { documentSchema } from '../documents/schemas.js';
 import { driverResponseSchema, vehicleSchema } from '../drivers/schemas.js';
@@ -19,5 +20,6 @@ export const snapshotSchema = profileSchema.extend({
   trip: tripSchema.nullable().describe('The active trip, or else one awaiting cash confirmation'),
   unreadNotificationCount: z.int().describe('Capped at 100'),
   isSmsEnabled: z.boolean(),
+  minAppVersion: appVersionSchema.describe('An older app cannot go online'),
   serverTime: timestampSchema,
 });

@@ -18,7 +18,7 @@ export async function getProfile({ db, clock }, driver) {
 
 /** Returns everything that the app needs after a start or a reconnect. */
 export async function getSnapshot(context, driver) {
-  const { db, clock, smsGateway } = context;
+  const { db, clock, settings, smsGateway } = context;
   // Read before the trip, or an accept between the two reads would leave the snapshot with neither.
   const offer = driver.hasPendingOffer ? await getPendingOffer(context, driver.id) : null;
   const [profile, city, shift, trip, unreadNotificationCount] = await Promise.all([
@@ -36,6 +36,7 @@ export async function getSnapshot(context, driver) {
     trip: trip && toDriverTrip(trip),
     unreadNotificationCount,
     isSmsEnabled: Boolean(smsGateway),
+    minAppVersion: settings.minAppVersion,
     serverTime: clock.now().toISOString(),
   };
 }

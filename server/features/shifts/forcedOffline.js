@@ -31,7 +31,7 @@ async function endUnlicensedShift(tx, { id }) {
   await notifyDriver(tx, id, {
     kind: 'document',
     title: 'You’re offline',
-    body: 'One of your documents is no longer valid. Upload a new one to keep driving.',
+    body: 'One of your documents is no longer valid. You can drive again once a new one is approved.',
   });
 }
 

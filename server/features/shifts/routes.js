@@ -1,8 +1,9 @@
 import { APP_VERSION_HEADER } from '@flagfall/rules/protocol.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { idSchema, timestampSchema } from '@flagfall/rules/schemas/fields.js';
+import { isVersionBelow } from '@flagfall/rules/versions.js';
 import * as z from 'zod';
-import { appVersionSchema, isVersionBelow } from '../../infrastructure/appVersions.js';
+import { appVersionSchema } from '../../infrastructure/appVersions.js';
 import { shiftSchema } from './schemas.js';
 import { goOffline, goOnline, setLastRide } from './shifts.js';
 
