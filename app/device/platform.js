@@ -11,6 +11,7 @@ import { location } from './location.js';
 import { createMapView } from './MapboxMap.js';
 import { network } from './network.js';
 import { sharing } from './sharing.js';
+import { speech } from './speech.js';
 import { tokenStore } from './tokenStore.js';
 import { createWebSocket } from './webSocket.js';
 
@@ -34,5 +35,6 @@ export const platform = {
   network,
   setScreenAwake,
   sharing,
+  speech,
   tokenStore,
 };

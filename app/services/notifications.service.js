@@ -1,7 +1,8 @@
 import { useApiMutation, usePagedApiQuery } from './queryHooks.js';
 
-export function useInboxPages() {
-  return usePagedApiQuery('/notifications');
+/** `group` is 'updates' or 'offers'. */
+export function useInboxPages(group) {
+  return usePagedApiQuery('/notifications', { group });
 }
 
 /** Takes the ids to mark as read, or undefined for all. */

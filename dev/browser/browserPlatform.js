@@ -8,6 +8,7 @@ import { camera } from './standIns/camera.js';
 import { files, sharing } from './standIns/files.js';
 import { links } from './standIns/links.js';
 import { location } from './standIns/location.js';
+import { speech } from './standIns/speech.js';
 import { StreetMap } from './standIns/StreetMap.js';
 
 const TOKEN_KEY = 'sessionToken';
@@ -37,4 +38,5 @@ export const browserPlatform = {
   location,
   network,
   sharing,
+  speech,
 };

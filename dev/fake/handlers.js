@@ -55,6 +55,11 @@ export const ROUTE_HANDLERS = {
     const { type, contentType } = findById(account.documents, params.id);
     return { fileName: type, contentType, content: SAMPLE_DOCUMENTS[type] };
   },
+  'GET /notifications': ({ account, query: { group } }) => ({
+    notifications: account.notifications
+      .filter(({ kind }) => group !== (kind === 'offer' ? 'updates' : 'offers'))
+      .map((item) => ({ ...item, offerResponse: findById(account.offers, item.refId)?.response })),
+  }),
   'POST /notifications/read'({ account }) {
     for (const notification of account.notifications) notification.read = true;
   },

@@ -1,5 +1,6 @@
 import { LOGINS } from '@flagfall/dev/seed/network.js';
 import { expect, FAILURE, FAILURE_MESSAGE, tapControls, test } from './support/fakeFixtures.js';
+import { chooseOption } from './support/profileActions.js';
 
 test('an account that fails to load shows the error, and then recovers', async ({ app, stack }) => {
   stack.faults.setFault('GET /me', FAILURE);
@@ -27,7 +28,9 @@ test('an offer that fails to load is not called unavailable', async ({ app, stac
   await app.goOnline();
   await app.receiveOffer();
 
-  await tapControls(app, ['Decline', /^Notifications/, /^Ride offer/]);
+  await tapControls(app, ['Decline', /^Notifications/]);
+  await chooseOption(app, 'Offers');
+  await tapControls(app, [/^Ride offer Declined/]);
 
   await expect(app.getText(FAILURE_MESSAGE)).toBeVisible();
 });

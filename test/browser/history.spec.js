@@ -35,6 +35,23 @@ test('history is filtered by a chosen date and by status', async ({ app, page, s
   await expect(page.getByRole('heading')).toHaveText(['History', heading]);
 });
 
+test('the calendar reopens on the chosen month, where a tap starts a new choice', async ({ app, page }) => {
+  const getDayCell = (day) => page.getByRole('checkbox', { name: new RegExp(`^${day} `) });
+  await app.openTab('History');
+  await app.getButton('Dates: All dates').click();
+  await app.getButton('Choose dates').click();
+  await app.getButton('Previous month').click();
+  await getDayCell(10).click();
+  await app.getButton(/^Show 10 /).click();
+
+  await app.getButton(/^Dates: 10 /).click();
+  await app.getButton('Choose dates').click();
+  await expect(getDayCell(10)).toBeChecked();
+  await getDayCell(20).click();
+
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(['20']);
+});
+
 test('scrolling history loads the trips beyond the first page', async ({ app, page, stack }) => {
   await app.openTab('History');
   await app
@@ -73,12 +90,10 @@ test('a trip’s detail shows a reported problem, and then its answer', async ({
 });
 
 test('each alert in the inbox opens what it is about', async ({ app, page, stack }) => {
-  const { trips } = await stack.dispatchApi.get('/dispatch/trips?status=completed');
   const headingsByAlert = [
     [/\$7 bonus/, 'Balance'],
     [/Payout sent/, 'Payouts'],
     [/rated your trip/, 'Trip'],
-    [new RegExp(`Ride offer.*${trips[0].pickupAddress}`), 'Trip'],
     [/Driving licence needs another try/, 'Documents'],
   ];
   const driver = await findSeededDriver(stack, LOGINS.experienced);
@@ -98,6 +113,17 @@ test('each alert in the inbox opens what it is about', async ({ app, page, stack
     await expect(page.getByRole('heading', { name: heading, exact: true })).toBeVisible();
     await app.getButton('Back').click();
   }
+});
+
+test('the inbox lists offers apart, and an accepted one opens its trip', async ({ app, page }) => {
+  await app.getButton(/^Notifications/).click();
+  await expect(app.getText(/rated your trip/)).toBeVisible();
+  await expect(app.getButton(/^Ride offer/)).toHaveCount(0);
+
+  await chooseOption(app, 'Offers');
+  await app.getButton(/^Ride offer Accepted/).first().click();
+
+  await expect(page.getByRole('heading', { name: 'Trip', exact: true })).toBeVisible();
 });
 
 test('reading alerts lowers the unread badge, and Mark all read clears it', async ({ app }) => {

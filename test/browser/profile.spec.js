@@ -110,7 +110,7 @@ test('a changed password signs the driver in', async ({ app }) => {
 test('with offer alerts off, an offer shows without ringing', async ({ app, page }) => {
   const offerSwitch = page.getByRole('switch', { name: 'Ride offers' });
   await app.signIn();
-  await openProfileRow(app, 'Notifications');
+  await openProfileRow(app, 'Alert settings');
   await offerSwitch.click();
   await expect(offerSwitch).not.toBeChecked();
   await app.open();
@@ -125,7 +125,7 @@ test('settings explain how to enable alerts that the phone blocks', async ({ app
   stack.gateway.updateDevice({ alertPermission: 'denied' });
   await app.signIn();
 
-  await openProfileRow(app, 'Notifications');
+  await openProfileRow(app, 'Alert settings');
 
   await expect(app.getText('Turn on Notifications for Flagfall in Settings.')).toBeVisible();
 });

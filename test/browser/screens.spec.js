@@ -18,6 +18,8 @@ const VIEWPORTS = [
   { width: 320, height: 568 },
 ];
 
+test.use({ hasStreetMap: true });
+
 async function auditSignInScreens(app, auditScreen) {
   await app.open();
   await expect(app.getButton('Sign in')).toBeVisible();
@@ -135,7 +137,7 @@ async function auditProfileScreens(app, auditScreen) {
     vehicle: 'Vehicle',
     documents: 'Documents',
     'payout-method': 'Payout method',
-    'alert-settings': 'Notifications',
+    'alert-settings': 'Alert settings',
     readiness: 'Ready to drive?',
     password: 'Password',
     'delete-account': 'Delete account',

@@ -80,6 +80,26 @@ test('an offer is listed as already read', async () => {
   assert.deepEqual([kind, read], ['offer', true]);
 });
 
+test('the list of offers says what became of each', async () => {
+  const { driver } = await createAssignedRide(server);
+
+  const { notifications } = await driver.api.get('/notifications?group=offers');
+
+  assert.deepEqual(
+    notifications.map(({ offerResponse }) => offerResponse),
+    ['accepted'],
+  );
+});
+
+test('the list of updates leaves out offers', async () => {
+  const { driver } = await createOfferedRide(server);
+  const expected = (await listNotifications(driver)).filter(({ kind }) => kind !== 'offer');
+
+  const { notifications } = await driver.api.get('/notifications?group=updates');
+
+  assert.deepEqual(notifications, expected);
+});
+
 test('the alert of a rating has the topic "rating"', async () => {
   const { driver, trip } = await createCompletedRide(server);
   server.clock.advance(SECOND_MS);

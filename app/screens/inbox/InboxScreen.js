@@ -1,56 +1,40 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use, useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { Column } from '../../components/Layout.js';
-import { ListRow } from '../../components/ListRow.js';
 import { PagedList } from '../../components/PagedList.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
-import { Text } from '../../components/Text.js';
-import { colors, radii } from '../../constants/theme.js';
-import { useCity, useSession, useSessionState } from '../../context/SessionContext.js';
-import { formatClockTime } from '../../format/dates.js';
+import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { useSession, useSessionState } from '../../context/SessionContext.js';
 import { getErrorMessage } from '../../format/errors.js';
 import { openAlertTarget } from '../../navigation/alertTargets.js';
 import { useMarkNotificationsRead, useInboxPages } from '../../services/notifications.service.js';
+import { NotificationRow } from './NotificationRow.js';
 
-const KIND_ICONS = {
-  offer: 'car',
-  trip_update: 'navigate',
-  document: 'document-text',
-  payout: 'wallet',
+const GROUP_OPTIONS = [
+  { value: 'updates', label: 'Updates' },
+  { value: 'offers', label: 'Offers' },
+];
+const EMPTY_STATES = {
+  updates: {
+    icon: 'notifications-outline',
+    title: 'Nothing new',
+    message: 'Payouts, ratings and news about your documents will be listed here.',
+  },
+  offers: {
+    icon: 'car-outline',
+    title: 'No offers yet',
+    message: 'Each ride that you’re offered will be listed here, with what became of it.',
+  },
 };
-const TOPIC_ICONS = { rating: 'star', cancellation: 'close-circle' };
 const getCreationTime = (notification) => notification.createdAt;
-
-function NotificationRow({ notification: { kind, topic, title, body, read, createdAt }, onPress }) {
-  const city = useCity();
-  return (
-    <ListRow
-      icon={TOPIC_ICONS[topic] ?? KIND_ICONS[kind]}
-      iconColor={read ? 'muted' : 'amber'}
-      iconBackground={read ? 'card' : 'navy'}
-      title={title}
-      titleVariant={read ? 'body' : 'strong'}
-      subtitle={body}
-      onPress={onPress}
-    >
-      <Column gap={8} style={styles.status}>
-        <Text variant="caption" color="muted">
-          {formatClockTime(createdAt, city)}
-        </Text>
-        {!read && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
-      </Column>
-    </ListRow>
-  );
-}
 
 export function InboxScreen() {
   const session = useSession();
   const navigationRef = use(NavigationContainerRefContext);
   const hasUnread = useSessionState((state) => state.unreadNotificationCount > 0);
+  const [group, setGroup] = useState('updates');
   const markRead = useMarkNotificationsRead();
 
   function openNotification(notification) {
@@ -63,6 +47,7 @@ export function InboxScreen() {
   }
 
   const header = (
+<>
     <ScreenHeader title="Notifications">
       {hasUnread && (
         <Button
@@ -73,11 +58,13 @@ export function InboxScreen() {
         />
       )}
     </ScreenHeader>
+<SegmentedControl label="Show" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
+</>
   );
   return (
     <Screen isScrollable={false} header={header}>
       <PagedList
-        query={useInboxPages()}
+        query={useInboxPages(group)}
         listName="notifications"
         getTime={getCreationTime}
         renderItem={(notification) => (
@@ -86,19 +73,8 @@ export function InboxScreen() {
             onPress={() => openNotification(notification)}
           />
         )}
-        emptyState={
-          <EmptyState
-            icon="notifications-outline"
-            title="Nothing new"
-            message="Offers, payouts and news about your documents will be listed here."
-          />
-        }
+        emptyState={<EmptyState {...EMPTY_STATES[group]} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { alignSelf: 'flex-start', alignItems: 'flex-end', paddingTop: 2 },
-  unreadDot: { width: 9, height: 9, borderRadius: radii.pill, backgroundColor: colors.amber },
-});

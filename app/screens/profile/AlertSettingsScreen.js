@@ -60,7 +60,7 @@ export function AlertSettingsScreen() {
   const { permission, upgrade } = usePermission('alerts');
   const warning = PERMISSION_WARNINGS[permission];
   return (
-    <Screen header={<ScreenHeader title="Notification settings" />}>
+    <Screen header={<ScreenHeader title="Alert settings" />}>
       {warning && (
         <Banner
           icon="notifications-off"

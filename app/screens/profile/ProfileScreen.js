@@ -35,7 +35,7 @@ export function ProfileScreen({ navigation }) {
       <RowGroup>
         <GroupRow
           icon="notifications-outline"
-          title="Notifications"
+          title="Alert settings"
           onPress={linkTo('AlertSettings')}
         />
         <GroupRow icon="pulse-outline" title="Ready to drive?" onPress={linkTo('Readiness')} />

@@ -19,8 +19,12 @@ export function findNotification(db, notificationId) {
   return db.queryRow(sql`select * from notifications where id = ${notificationId}`);
 }
 
-export function listNotifications(db, driverId, page) {
-  const statement = sql`select * from notifications where driver_id = ${driverId}`;
+/** `group` is 'offers', 'updates' for everything else, or undefined for both. */
+export function listNotifications(db, driverId, { group, ...page }) {
+  const isInGroup = group === 'offers' ? sql`kind = 'offer'` : sql`kind <> 'offer'`;
+  const statement = sql`
+    select *, (select response from ride_offers where ride_offers.id = ref_id) as offer_response
+    from notifications where driver_id = ${driverId} ${filterIfDefined(group, isInGroup)}`;
   return queryPage(db, statement, {
     ...page,
     listName: 'notifications',

@@ -5,14 +5,18 @@ import { emptyResponseSchema } from '../../infrastructure/routeSchemas.js';
 import { listNotifications, markNotificationsRead } from './queries.js';
 import { notificationSchema } from './schemas.js';
 
+const inboxItemSchema = notificationSchema.extend({
+  offerResponse: z.string().nullable().describe('For an offer, its `response` as it now stands'),
+});
+
 export const notificationRoutes = [
   {
     method: 'get',
     path: '/notifications',
-    summary: 'List the inbox',
+    summary: 'List the inbox, or only its offers, or only the rest',
     access: 'account',
-    query: pageQuerySchema,
-    response: createPageSchema('notifications', notificationSchema),
+    query: pageQuerySchema.extend({ group: z.enum(['updates', 'offers']).optional() }),
+    response: createPageSchema('notifications', inboxItemSchema),
     handle: ({ db }, { driver, query }) => listNotifications(db, driver.id, query),
   },
   {
