@@ -22,6 +22,11 @@ export function DateFilter({ value, onChange }) {
     onChange(newValue);
   }
 
+  function openCalendar() {
+    setRange(value.from ? { from: value.from, to: value.to ?? today } : null);
+    setView('calendar');
+  }
+
   const rangeLabel = range && formatDateRange(range.from, range.to, today);
   const applyButton = (
     <Button
@@ -64,7 +69,7 @@ export function DateFilter({ value, onChange }) {
             <GroupRow
               icon="calendar-outline"
               title="Choose dates"
-              onPress={() => setView('calendar')}
+              onPress={openCalendar}
             />
           </RowGroup>
         )}

@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { getISODay } from 'date-fns/getISODay';
@@ -15,12 +16,6 @@ import { formatDate, toDateString } from '../../format/dates.js';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const CELL_WIDTH_PERCENT = 14.28;
-
-/** A tap after a single day completes the range; any other tap starts a new one. */
-function extendRange(range, date) {
-  if (!range || range.from !== range.to) return { from: date, to: date };
-  return date < range.from ? { from: date, to: range.to } : { from: range.from, to: date };
-}
 
 function DayCell({ date, range, isDisabled, onPress }) {
   const isEndpoint = date === range?.from || date === range?.to;
@@ -40,24 +35,36 @@ function DayCell({ date, range, isDisabled, onPress }) {
   );
 }
 
+/** Opens on the month where `range` starts. One tap chooses a day, and a second makes it a range. */
 export function RangeCalendar({ today, range, onChange }) {
-  const [monthOffset, setMonthOffset] = useState(0);
+  const [monthOffset, setMonthOffset] = useState(() =>
+ differenceInCalendarMonths(parseISO(range?.from ?? today), parseISO(today)));
+  const [firstTappedDate, setFirstTappedDate] = useState(null);
   const monthStart = addMonths(startOfMonth(parseISO(today)), monthOffset);
   const dates = eachDayOfInterval({ start: monthStart, end: endOfMonth(monthStart) }).map(
     toDateString,
   );
+
+  function chooseDate(date) {
+    const [from, to] = [firstTappedDate ?? date, date].sort();
+    setFirstTappedDate(firstTappedDate ? null : date);
+    onChange({ from, to });
+  }
+
   return (
     <Column gap={8}>
       <Row isSpread>
         <IconButton
           icon="chevron-back"
           label="Previous month"
+          isRepeatable
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
         <Text variant="strong">{formatDate(dates[0], 'MMMM yyyy')}</Text>
         <IconButton
           icon="chevron-forward"
           label="Next month"
+          isRepeatable
           isDisabled={monthOffset === 0}
           onPress={() => setMonthOffset(monthOffset + 1)}
         />
@@ -82,7 +89,7 @@ export function RangeCalendar({ today, range, onChange }) {
             date={date}
             range={range}
             isDisabled={date > today}
-            onPress={() => onChange(extendRange(range, date))}
+            onPress={() => chooseDate(date)}
           />
         ))}
       </Row>
