@@ -10,10 +10,18 @@ import {
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { TRACKING_INTERVAL_MS } from '../components/map/camera.js';
 import { PlainMap } from '../components/map/PlainMap.js';
+import { MAP_THEMES } from '../constants/mapThemes.js';
+import { createMapboxStyle } from './mapboxStyle.js';
 
-const STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
-const CAMERA_ANIMATION_MS = 800;
+const STYLES_BY_THEME = {
+  day: JSON.stringify(createMapboxStyle(MAP_THEMES.day)),
+  night: JSON.stringify(createMapboxStyle(MAP_THEMES.night)),
+};
+const OVERVIEW_ANIMATION_MS = 800;
+// At zoom 0, where the equator is 512 points long.
+const EQUATOR_METERS_PER_POINT = 78_271.5;
 
 let isTelemetryDisabled = false;
 
@@ -23,13 +31,14 @@ function disableTelemetry() {
   isTelemetryDisabled = true;
 }
 
-function RouteLine({ id, coordinates, color, isDashed }) {
+function RouteLine({ id, coordinates, color, width, dotSpacing }) {
   const style = {
     lineColor: color,
-    lineWidth: 5,
+    lineWidth: width,
     lineCap: 'round',
     lineJoin: 'round',
-    lineDasharray: isDashed ? [0.4, 2.4] : [1, 0],
+    // Mapbox measures dashes in line widths.
+    lineDasharray: dotSpacing ? [1 / width, dotSpacing / width] : [1, 0],
   };
   return (
     <ShapeSource id={id} shape={{ type: 'LineString', coordinates }}>
@@ -38,16 +47,27 @@ function RouteLine({ id, coordinates, color, isDashed }) {
   );
 }
 
-// Padding that is sent without bounds stays on the map, and every later fit would add to it.
-function toCameraStop({ southWest, northEast }, { top, bottom, left, right }) {
+function toCameraStop({ center, metersPerPoint, heading, offsetY, isTracking }, isAnimated) {
+  const zoomZeroScale = EQUATOR_METERS_PER_POINT * Math.cos((center[1] * Math.PI) / 180);
+  const durationMs = isTracking ? TRACKING_INTERVAL_MS : OVERVIEW_ANIMATION_MS;
   return {
-    bounds: { sw: southWest, ne: northEast },
-    padding: { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+    centerCoordinate: center,
+    zoomLevel: Math.log2(zoomZeroScale / metersPerPoint),
+    heading,
+    // A side that is left out keeps its previous padding.
+    padding: {
+      paddingTop: Math.max(0, 2 * offsetY),
+      paddingBottom: Math.max(0, -2 * offsetY),
+      paddingLeft: 0,
+      paddingRight: 0,
+    },
+    animationMode: isTracking ? 'linearTo' : 'easeTo',
+    animationDuration: isAnimated ? durationMs : 0,
   };
 }
 
 function MapboxMap(props) {
-  const { lines, markers, bounds, padding, attributionBottom, isInteractive, onUserMove } = props;
+  const { theme, lines, markers, camera, attributionBottom, isInteractive, onUserMove } = props;
   const isMotionReduced = useReducedMotion();
   // Loading errors also fire beside a good load, so only a loaded style is taken as a signal.
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
@@ -57,7 +77,7 @@ function MapboxMap(props) {
     <>
       <MapView
         style={StyleSheet.absoluteFill}
-        styleURL={STYLE_URL}
+        styleJSON={STYLES_BY_THEME[theme]}
         projection="mercator"
         // A SurfaceView ignores rounded clipping and screen transitions on Android.
         surfaceView={false}
@@ -71,11 +91,7 @@ function MapboxMap(props) {
         onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
         onCameraChanged={({ gestures }) => gestures.isGestureActive && onUserMove()}
       >
-        <Camera
-          {...(bounds && toCameraStop(bounds, padding))}
-          animationMode="easeTo"
-          animationDuration={isStyleLoaded && !isMotionReduced ? CAMERA_ANIMATION_MS : 0}
-        />
+        <Camera {...(camera && toCameraStop(camera, isStyleLoaded && !isMotionReduced))} />
         {lines.map((line) => (
           <RouteLine key={line.id} {...line} />
         ))}

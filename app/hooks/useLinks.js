@@ -6,8 +6,12 @@ export function useLinks() {
   const { callNumber, openNavigation, openWebPage, shareText } = platform.links;
   return {
     callNumber: (phone) => callNumber(phone).catch(() => showNotice(`We couldn’t call ${phone}.`)),
-    openNavigation: (stop) =>
-      openNavigation(stop).catch(() => showNotice('We couldn’t open a maps app.')),
+    /** Resolves to true if the maps app has opened. */
+    openNavigation: (mapsAppId, destination) =>
+      openNavigation(mapsAppId, destination).then(
+        () => true,
+        () => showNotice('We couldn’t open a maps app.'),
+      ),
     openWebPage: (url) => openWebPage(url).catch(() => showNotice(`We couldn’t open ${url}.`)),
     shareText: (text) => shareText(text).catch(() => showNotice('We couldn’t open sharing.')),
   };

@@ -15,6 +15,7 @@ import { StatusScreen } from '../screens/onboarding/StatusScreen.js';
 import { AlertSettingsScreen } from '../screens/profile/AlertSettingsScreen.js';
 import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen.js';
 import { DocumentsScreen } from '../screens/profile/DocumentsScreen.js';
+import { NavigationSettingsScreen } from '../screens/profile/NavigationSettingsScreen.js';
 import { PasswordScreen } from '../screens/profile/PasswordScreen.js';
 import { PersonalDetailsScreen } from '../screens/profile/PersonalDetailsScreen.js';
 import { ProfileScreen } from '../screens/profile/ProfileScreen.js';
@@ -43,6 +44,7 @@ const WORK_SCREENS = {
   ConfirmContact: ConfirmContactScreen,
   Vehicle: VehicleScreen,
   AlertSettings: AlertSettingsScreen,
+  NavigationSettings: NavigationSettingsScreen,
   Readiness: ReadinessScreen,
   Password: PasswordScreen,
   DeleteAccount: DeleteAccountScreen,

@@ -5,6 +5,7 @@ import { startAlerts } from './alerts.js';
 import { loadChat } from './chat.js';
 import { startCompleteReminder } from './completeReminder.js';
 import { loadDriverState } from './driverState.js';
+import { loadGuidance } from './guidance/guidance.js';
 import { createJsonStorage } from './jsonStorage.js';
 import { startNotices } from './notices.js';
 import { createOffers } from './offers.js';
@@ -70,6 +71,7 @@ export async function startSession({
     tracking,
   });
   const shiftActions = createShiftActions(environment, { driverState, refreshState, actionQueue });
+  const guidance = await loadGuidance(environment);
   startNotices(environment);
   startAlerts(environment);
   startCompleteReminder(environment);
@@ -95,6 +97,7 @@ export async function startSession({
     tracking,
     tripActions,
     shiftActions,
+    guidance,
     stop: () => stopController.abort(),
   };
 }

@@ -32,6 +32,13 @@ const INITIAL_STATE = {
   position: null,
   isGpsStale: false,
 
+  // The modules of guidance/ describe these. `mapTheme` is 'auto', 'day' or 'night'.
+  routes: {},
+  guidance: null,
+  navigationSettings: { isVoiceOn: true, mapTheme: 'auto', mapsApp: null },
+  isNavigatingElsewhere: false,
+  isDaylight: false,
+
   messages: [],
   messageDraft: '',
   unreadMessageCount: 0,

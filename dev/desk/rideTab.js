@@ -80,6 +80,7 @@ function PhoneControls({ pace }) {
       value=${pace}
       onChange=${(value) => runCommand('setPace', { pace: value })}
     />
+    <${ActionButton} action=${() => runCommand('takeWrongTurn')}>Take a wrong turn<//>
     <${Choice}
       label="Signal"
       options=${Object.entries({ on: 'On', stalled: 'Stalled', off: 'Cut' })}

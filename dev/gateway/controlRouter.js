@@ -13,6 +13,7 @@ export function createControlRouter({ dispatchApi, dispatcher, car, inbox, giveR
     book: ({ paymentMethod }) => dispatcher.bookRide(paymentMethod),
     setAutomatic: ({ isAutomatic }) => (dispatcher.isAutomatic = isAutomatic),
     setPace: ({ pace }) => car.setPace(pace),
+    takeWrongTurn: () => car.takeWrongTurn(),
     async parkAwayFromPickup() {
       const pickup = getPickup((await dispatcher.getLatestRide()).trip);
       const ruler = createRuler(pickup.lat);

@@ -6,6 +6,16 @@ import { getManeuver } from './maneuvers.js';
 // A car that waits at a junction is often placed a few metres beyond it.
 const TURN_CLEARANCE_M = 12;
 const HEADING_SPAN_M = 20;
+const MAX_IMMEDIATE_EXIT_M = 40;
+
+/** A small roundabout is one instruction, which names its exit. */
+function isImmediateExit(turn, previousTurn) {
+  return (
+    turn.maneuver === 'leaveRoundabout' &&
+    previousTurn?.maneuver === 'roundabout' &&
+    turn.offsetM - previousTurn.offsetM < MAX_IMMEDIATE_EXIT_M
+  );
+}
 
 /** Returns {route, offsetsM, lengthM, turns}. A turn is a step with its `maneuver` and `offsetM`. */
 export function createRoutePlan(route) {
@@ -21,7 +31,7 @@ export function createRoutePlan(route) {
       maneuver: getManeuver(step),
       offsetM: offsetsM[step.coordinateIndex],
     }))
-    .filter((turn) => turn.maneuver);
+    .filter((turn, index, all) => turn.maneuver && !isImmediateExit(turn, all[index - 1]));
   return { route, offsetsM, lengthM: offsetsM.at(-1), turns };
 }
 
@@ -57,7 +67,8 @@ export function getCoordinatesFrom(plan, offsetM) {
 }
 
 /** Returns the index of the first turn not yet passed. The last turn, the arrival, is never passed. */
-export function findNextTurnIndex({ turns }, offsetM) {
-  const index = turns.findIndex((turn) => turn.offsetM + TURN_CLEARANCE_M > offsetM);
+export function findNextTurnIndex({ turns, lengthM }, offsetM) {
+  const isAhead = (turn) => offsetM < Math.min(turn.offsetM + TURN_CLEARANCE_M, lengthM - 1);
+  const index = turns.findIndex(isAhead);
   return index === -1 ? turns.length - 1 : index;
 }

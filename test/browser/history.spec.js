@@ -35,7 +35,10 @@ test('history is filtered by a chosen date and by status', async ({ app, page, s
   await expect(page.getByRole('heading')).toHaveText(['History', heading]);
 });
 
-test('the calendar reopens on the chosen month, where a tap starts a new choice', async ({ app, page }) => {
+test('the calendar reopens on the chosen month, where a tap starts a new choice', async ({
+  app,
+  page,
+}) => {
   const getDayCell = (day) => page.getByRole('checkbox', { name: new RegExp(`^${day} `) });
   await app.openTab('History');
   await app.getButton('Dates: All dates').click();
@@ -121,7 +124,10 @@ test('the inbox lists offers apart, and an accepted one opens its trip', async (
   await expect(app.getButton(/^Ride offer/)).toHaveCount(0);
 
   await chooseOption(app, 'Offers');
-  await app.getButton(/^Ride offer Accepted/).first().click();
+  await app
+    .getButton(/^Ride offer Accepted/)
+    .first()
+    .click();
 
   await expect(page.getByRole('heading', { name: 'Trip', exact: true })).toBeVisible();
 });

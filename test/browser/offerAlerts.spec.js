@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { postEntry } from '../support/money.js';
 import { getDispatchView } from '../support/trips.js';
 import { expect, test } from './support/fixtures.js';
+import { chooseOption } from './support/profileActions.js';
 
 function setVisibility(page, visibilityState) {
   return page.evaluate((value) => {
@@ -67,6 +68,7 @@ test('the alert of a withdrawn offer says "Ride no longer available" once', asyn
   await app.getButton('OK').click();
 
   await app.getButton(/^Notifications/).click();
+  await chooseOption(app, 'Offers');
   await app.getButton(/^Ride offer/).click();
 
   await expect(page.getByText('Ride no longer available')).toHaveCount(1);

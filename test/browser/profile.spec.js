@@ -102,7 +102,7 @@ test('a changed password signs the driver in', async ({ app }) => {
   await app.getButton('Change password').click();
   await signOut(app);
 
-  await app.signIn({ ...LOGINS.newcomer, password: 'another password' });
+  await app.signInOnScreen({ ...LOGINS.newcomer, password: 'another password' });
 
   await expect(app.getText('Hello, Mateo')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { NO_SHOW_WAIT_MS } from '@flagfall/rules/stages.js';
 import { getDispatchView } from '../support/trips.js';
 import { expect, test } from './support/fixtures.js';
+import { chooseOption } from './support/profileActions.js';
 
 test.beforeEach(async ({ app, page }) => {
   await page.clock.install();
@@ -126,7 +127,13 @@ test('navigation, calls and sharing are handed to the phone’s own apps', async
     await app.getButton('OK').click();
   }
 
-  await expectHandover('Open in external navigation', `${trip.pickupLat}, ${trip.pickupLng}`);
+  await app.getButton('Open in external navigation').click();
+  await chooseOption(app, 'Waze');
+  await app.getButton('OK').click();
+  await expectHandover(
+    'Open in external navigation',
+    `Waze would navigate to ${trip.pickupLat}, ${trip.pickupLng}`,
+  );
   await expectHandover('Call', 'would call +59899123456');
   await app.getButton('Safety').click();
   await expectHandover('Call emergency, 911', 'would call 911');

@@ -1,8 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { addEventListener } from '@react-native-community/netinfo';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, setItemAsync } from 'expo-secure-store';
-import { Linking, NativeModules, Platform } from 'react-native';
-import { links } from '../../app/device/links.js';
+import { NativeModules } from 'react-native';
 import { network } from '../../app/device/network.js';
 import { tokenStore } from '../../app/device/tokenStore.js';
 import { createWebSocket } from '../../app/device/webSocket.js';
@@ -35,14 +34,4 @@ test('an unknown network state counts as connected', () => {
   const [emitState] = addEventListener.mock.lastCall;
   emitState({ isConnected: null });
   expect(listener).toHaveBeenCalledWith(true);
-});
-
-test('external navigation hands the coordinates to the phone’s maps app', async () => {
-  await links.openNavigation({ lat: -34.9, lng: -56.19 });
-  expect(Linking.openURL).toHaveBeenCalledWith(
-    Platform.select({
-      android: 'geo:-34.9,-56.19?q=-34.9,-56.19',
-      ios: 'https://maps.apple.com/?daddr=-34.9,-56.19&dirflg=d',
-    }),
-  );
 });

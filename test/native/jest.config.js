@@ -6,6 +6,7 @@ const UNCOMPILED_PACKAGE_PREFIXES = [
   '@expo',
   '@react-native',
   '@react-navigation',
+  '@rnmapbox',
   'expo',
   'react-error-boundary',
   'react-native',

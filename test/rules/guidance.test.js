@@ -83,6 +83,12 @@ test('drift does not carry a waiting car past its turn', () => {
   assert.equal(drive(createPlan(TWO_TURNS), points).turnIndex, 0);
 });
 
+test('a turn just before the stop is passed on reaching the stop', () => {
+  const plan = createPlan([TWO_TURNS[0], { eastM: 500, northM: 8 }]);
+
+  assert.equal(drive(plan, [{ eastM: 500, northM: 8, speedKmh: 0 }]).turnIndex, 1);
+});
+
 test('a turn at a junction that the route passes twice belongs to the right pass', () => {
   assert.equal(Math.round(createPlan(THERE_AND_BACK).turns[1].offsetM), 1000);
 });
@@ -128,6 +134,16 @@ test('a car that starts away from the road is on the route', () => {
   const plan = createPlan(TWO_TURNS, offsetPosition(ORIGIN, carPark));
 
   assert.equal(drive(plan, [{ ...carPark, speedKmh: 0 }]).isOffRoute, false);
+});
+
+test('the exit of a small roundabout is not a turn of its own', () => {
+  const steps = [
+    { coordinateIndex: 1, type: 'roundabout', exit: 1 },
+    { coordinateIndex: 2, type: 'exit roundabout', exit: 1 },
+  ];
+  const { coordinates } = createRoadRoute([{ eastM: 100 }, { eastM: 110 }, { eastM: 300 }]);
+
+  assert.equal(createRoutePlan({ coordinates, steps }).turns.length, 1);
 });
 
 test('a route without steps has no turns', () => {

@@ -1,8 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlatform } from '../../context/RuntimeContext.js';
 import { useIsDisconnected } from '../../context/SessionContext.js';
 import { useIsGpsLost } from '../../hooks/useIsGpsLost.js';
+import { useMapTheme } from '../../hooks/useMapTheme.js';
 import { Banner } from '../Banner.js';
 import { ConnectionBanner } from '../ConnectionBanner.js';
 import { Fade } from '../Fade.js';
@@ -26,13 +29,21 @@ function GpsBanner() {
   );
 }
 
+/** Keeps the status bar legible: dark on the day map, and on a fade to black at night. */
+function StatusBarContrast() {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const bannerHeight = useIsDisconnected() ? BANNER_HEIGHT : 0;
+  if (useMapTheme() === 'day') return isFocused && <StatusBar style="dark" />;
+  return <Fade edge="top" height={insets.top + bannerHeight + FADE_HEIGHT} />;
+}
+
 /** The warnings and `children` at the top of a full-screen map. */
 export function MapOverlay({ children, ...props }) {
   const insets = useSafeAreaInsets();
-  const bannerHeight = useIsDisconnected() ? BANNER_HEIGHT : 0;
   return (
     <>
-      <Fade edge="top" height={insets.top + bannerHeight + FADE_HEIGHT} />
+      <StatusBarContrast />
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"

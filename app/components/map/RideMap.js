@@ -1,47 +1,37 @@
-import { createRuler, getBounds, toCoordinate } from '@flagfall/rules/geo.js';
+import { toCoordinate } from '@flagfall/rules/geo.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAP_THEMES } from '../../constants/mapThemes.js';
 import { colors } from '../../constants/theme.js';
 import { usePlatform } from '../../context/RuntimeContext.js';
-import { IconButton } from '../IconButton.js';
-import { CarMarker, DropOffMarker, PickupMarker } from './markers.js';
+import { useLastKnownHeading } from '../../hooks/useLastKnownHeading.js';
+import { useMapTheme } from '../../hooks/useMapTheme.js';
+import { getOverviewCamera, getTrackingCamera } from './camera.js';
+import { MapButton, MapControls } from './MapControls.js';
+import { CarMarker, DropOffMarker, MarkerAnchor, PickupMarker } from './markers.js';
+import { listRouteLines } from './routeLines.js';
 
-const MIN_VIEW_RADIUS_M = 220;
-const IDLE_VIEW_RADIUS_M = 550;
-const MARGIN = 36;
-
-/** Returns bounds around `coordinates`, widened to a minimum size around their centre. */
-function getCameraBounds(coordinates) {
-  if (coordinates.length === 0) return null;
-  const { southWest, northEast } = getBounds(coordinates);
-  const center = [(southWest[0] + northEast[0]) / 2, (southWest[1] + northEast[1]) / 2];
-  const radiusM = coordinates.length === 1 ? IDLE_VIEW_RADIUS_M : MIN_VIEW_RADIUS_M;
-  const [west, south, east, north] = createRuler(center[1]).bufferPoint(center, radiusM);
-  return getBounds([southWest, northEast, [west, south], [east, north]]);
-}
-
-function toLine(id, route, color) {
-  const isDrawable = route?.coordinates.length > 1;
-  return (
-    isDrawable && {
-      id,
-      color,
-      coordinates: route.coordinates,
-      isDashed: Boolean(route.isApproximate),
-    }
-  );
-}
+// Keeps a stop at the edge of the overview from lying under a button.
+const CONTROLS_INSET = 42;
 
 function toMarker(id, position, element) {
   return position && { id, element, coordinate: toCoordinate(position) };
 }
 
+function getCamera({ trackedCar, markers, lines }, viewport) {
+  if (trackedCar) return getTrackingCamera(trackedCar, viewport);
+  const markerCoordinates = markers.map((marker) => marker.coordinate);
+  const lineCoordinates = lines.flatMap((line) => line.coordinates);
+  return getOverviewCamera([...markerCoordinates, ...lineCoordinates], viewport);
+}
+
 /**
- * Draws the car, the stops and the routes, and keeps them in view until the driver moves the map.
- * `insetTop` and `insetBottom` are the heights that other views cover.
+ * Draws the car, the stops and the routes. Until the driver moves the map it keeps them all in view
+ * or, with `tracksCar`, follows the car. `insetTop` and `insetBottom` are the heights that other
+ * views cover, and `controls` are MapButtons.
  *
- * The platform's MapView takes `lines`, `markers`, `bounds` (null leaves the camera alone),
- * `padding`, `attributionBottom`, `isInteractive` and `onUserMove`.
+ * The platform's MapView takes `theme`, `size`, `lines`, `markers`, `camera` (null leaves it alone),
+ * `attributionBottom`, `isInteractive` and `onUserMove`.
  */
 export function RideMap({
   position,
@@ -50,61 +40,78 @@ export function RideMap({
   dropOff,
   route,
   approachRoute,
+  tracksCar = false,
+  controls,
   insetTop = 0,
   insetBottom = 0,
   isInteractive = true,
 }) {
   const { MapView } = usePlatform();
-  // Following resumes by itself when the stops change.
-  const stopsKey = JSON.stringify([pickup, dropOff]);
-  const [movedStopsKey, setMovedStopsKey] = useState(null);
-  const isFollowing = movedStopsKey !== stopsKey;
+  const theme = useMapTheme();
+  const palette = MAP_THEMES[theme];
+  const heading = useLastKnownHeading(position?.heading);
+  const [size, setSize] = useState(null);
+  // The camera takes over again when it has something else to show.
+  const viewKey = JSON.stringify([pickup, dropOff, tracksCar]);
+  const [movedViewKey, setMovedViewKey] = useState(null);
+  if (movedViewKey && movedViewKey !== viewKey) setMovedViewKey(null);
+  const isMoved = movedViewKey === viewKey;
+  const trackedCar = tracksCar && !isMoved && position ? { ...position, heading } : null;
 
+  const lineStyle = { edgeColor: palette.routeEdge, isTracked: tracksCar };
   const lines = [
-    toLine('route', route, colors.amber),
-    toLine('approach', approachRoute, colors.text),
-  ].filter(Boolean);
+    ...listRouteLines('route', route, { ...lineStyle, color: colors.amber }),
+    ...listRouteLines('approach', approachRoute, { ...lineStyle, color: palette.approach }),
+  ];
   const markers = [
     toMarker('pickup', pickup, <PickupMarker />),
     toMarker('dropOff', dropOff, <DropOffMarker />),
-    toMarker('car', position, <CarMarker heading={position?.heading} isSearching={isSearching} />),
+    !trackedCar &&
+      toMarker('car', position, <CarMarker heading={heading} isSearching={isSearching} />),
   ].filter(Boolean);
-  const coordinates = [
-    ...markers.map((marker) => marker.coordinate),
-    ...lines.flatMap((line) => line.coordinates),
-  ];
+  const viewport = { ...size, insetTop, insetBottom, insetSides: controls ? CONTROLS_INSET : 0 };
+  const camera = size && !isMoved ? getCamera({ trackedCar, markers, lines }, viewport) : null;
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A screen that is covered by another can report no size.
+    if (layout.height > 0) setSize({ width: layout.width, height: layout.height });
+  }
 
   return (
-    <View style={styles.map}>
+    <View style={[styles.map, { backgroundColor: palette.land }]} onLayout={handleLayout}>
       <MapView
+        theme={theme}
+        size={size}
         lines={lines}
         markers={markers}
-        bounds={isFollowing ? getCameraBounds(coordinates) : null}
-        padding={{
-          top: insetTop + MARGIN,
-          bottom: insetBottom + MARGIN,
-          left: MARGIN,
-          right: MARGIN,
-        }}
+        camera={camera}
         attributionBottom={insetBottom}
         isInteractive={isInteractive}
-        onUserMove={() => setMovedStopsKey(stopsKey)}
+        onUserMove={() => setMovedViewKey(viewKey)}
       />
-      {!isFollowing && (
-        <IconButton
-          icon="locate"
-          label="Recentre the map"
-          color="amber"
-          size={48}
-          onPress={() => setMovedStopsKey(null)}
-          style={[styles.recenter, { bottom: insetBottom + 24 }]}
-        />
+      {/* A tracked car stands still on the screen, and the map glides under it. */}
+      {camera?.isTracking && (
+        <MarkerAnchor left={size.width / 2} top={size.height / 2 + camera.offsetY}>
+          <CarMarker heading={0} />
+        </MarkerAnchor>
       )}
+      <MapControls insetTop={insetTop} insetBottom={insetBottom}>
+        {controls}
+        {isMoved && (
+          <MapButton
+            icon="locate"
+            label="Recentre the map"
+            color="amber"
+            onPress={() => setMovedViewKey(null)}
+            style={styles.recenter}
+          />
+        )}
+      </MapControls>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: colors.map },
-  recenter: { position: 'absolute', right: 16 },
+  map: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  recenter: { marginTop: 'auto' },
 });

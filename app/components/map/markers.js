@@ -1,22 +1,18 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { colors, radii } from '../../constants/theme.js';
-import { IconCircle } from '../IconCircle.js';
+import { colors } from '../../constants/theme.js';
 
 const ARROW_PATH = 'M0-10 8 9 0 4.5-8 9z';
+const PIN_PATH = 'M0 9Q-6.5 1.5-6.5-2.5a6.5 6.5 0 0 1 13 0Q6.5 1.5 0 9z';
+const ANCHOR_SIZE = 240;
 
-/** A stationary receiver reports no heading, so the previous one is kept. */
-function useLastKnownHeading(heading) {
-  const [lastHeading, setLastHeading] = useState(heading ?? 0);
-  const knownHeading = heading ?? lastHeading;
-  if (knownHeading !== lastHeading) setLastHeading(knownHeading);
-  return knownHeading;
+/** Centres a marker on a point of its parent. */
+export function MarkerAnchor({ left, top, children }) {
+  return <View style={[styles.anchor, { left, top }]}>{children}</View>;
 }
 
 /** `isSearching` adds the rings that show a driver waiting for offers. */
 export function CarMarker({ heading, isSearching }) {
-  const rotation = useLastKnownHeading(heading);
   const radius = isSearching ? 110 : 28;
   const viewBox = `${-radius} ${-radius} ${2 * radius} ${2 * radius}`;
   return (
@@ -26,7 +22,19 @@ export function CarMarker({ heading, isSearching }) {
         {isSearching && <Circle r={64} fill={colors.amberHalo} />}
         <Circle r={28} fill={colors.amber} opacity={0.25} />
         <Circle r={18} fill={colors.amber} stroke={colors.page} strokeWidth={3} />
-        <Path d={ARROW_PATH} fill={colors.onAmber} transform={`rotate(${rotation})`} />
+        <Path d={ARROW_PATH} fill={colors.onAmber} transform={`rotate(${heading})`} />
+      </Svg>
+    </View>
+  );
+}
+
+function StopMarker({ label, radius, children }) {
+  const size = 2 * radius + 3;
+  return (
+    <View accessible role="img" aria-label={label} style={styles.marker}>
+      <Svg width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
+        <Circle r={radius} fill={colors.text} stroke={colors.page} strokeWidth={3} />
+        {children}
       </Svg>
     </View>
   );
@@ -34,26 +42,30 @@ export function CarMarker({ heading, isSearching }) {
 
 export function PickupMarker() {
   return (
-    <View accessible role="img" aria-label="Pickup point" style={[styles.marker, styles.pickup]} />
+    <StopMarker label="Pickup point" radius={12}>
+      <Circle r={5} fill={colors.page} />
+    </StopMarker>
   );
 }
 
 export function DropOffMarker() {
   return (
-    <View accessible role="img" aria-label="Drop-off point" style={styles.marker}>
-      <IconCircle icon="location" size={32} color="onAmber" background="text" />
-    </View>
+    <StopMarker label="Drop-off point" radius={16}>
+      <Path d={PIN_PATH} fill={colors.page} />
+      <Circle cy={-2.5} r={2.3} fill={colors.text} />
+    </StopMarker>
   );
 }
 
 const styles = StyleSheet.create({
-  marker: { pointerEvents: 'none' },
-  pickup: {
-    width: 20,
-    height: 20,
-    borderWidth: 5,
-    borderColor: colors.text,
-    borderRadius: radii.pill,
-    backgroundColor: colors.page,
+  anchor: {
+    position: 'absolute',
+    width: ANCHOR_SIZE,
+    height: ANCHOR_SIZE,
+    margin: -ANCHOR_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
+  marker: { pointerEvents: 'none' },
 });

@@ -66,11 +66,7 @@ export function DateFilter({ value, onChange }) {
                 onPress={() => chooseRange(preset)}
               />
             ))}
-            <GroupRow
-              icon="calendar-outline"
-              title="Choose dates"
-              onPress={openCalendar}
-            />
+            <GroupRow icon="calendar-outline" title="Choose dates" onPress={openCalendar} />
           </RowGroup>
         )}
       </Dialog>

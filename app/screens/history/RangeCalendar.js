@@ -38,7 +38,8 @@ function DayCell({ date, range, isDisabled, onPress }) {
 /** Opens on the month where `range` starts. One tap chooses a day, and a second makes it a range. */
 export function RangeCalendar({ today, range, onChange }) {
   const [monthOffset, setMonthOffset] = useState(() =>
- differenceInCalendarMonths(parseISO(range?.from ?? today), parseISO(today)));
+    differenceInCalendarMonths(parseISO(range?.from ?? today), parseISO(today)),
+  );
   const [firstTappedDate, setFirstTappedDate] = useState(null);
   const monthStart = addMonths(startOfMonth(parseISO(today)), monthOffset);
   const dates = eachDayOfInterval({ start: monthStart, end: endOfMonth(monthStart) }).map(

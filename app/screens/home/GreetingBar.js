@@ -1,19 +1,23 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { DriverAvatar } from '../../components/Avatar.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { colors, radii } from '../../constants/theme.js';
 import { useCity, useDriver, useSessionState } from '../../context/SessionContext.js';
+import { useMapTheme } from '../../hooks/useMapTheme.js';
 
 export function GreetingBar() {
   const navigation = useNavigation();
   const driver = useDriver();
   const city = useCity();
   const unreadCount = useSessionState((state) => state.unreadNotificationCount);
+  const isOnDayMap = useMapTheme() === 'day';
   return (
-    <Row gap={10}>
+    <Row gap={10} style={isOnDayMap && styles.pill}>
       <Touchable aria-label="Profile" onPress={() => navigation.navigate('Profile')}>
         <DriverAvatar />
       </Touchable>
@@ -35,3 +39,12 @@ export function GreetingBar() {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: {
+    marginHorizontal: -6,
+    padding: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.page,
+  },
+});

@@ -47,19 +47,19 @@ export function InboxScreen() {
   }
 
   const header = (
-<>
-    <ScreenHeader title="Notifications">
-      {hasUnread && (
-        <Button
-          variant="link"
-          title="Mark all read"
-          isDisabled={markRead.isPending}
-          onPress={markAllRead}
-        />
-      )}
-    </ScreenHeader>
-<SegmentedControl label="Show" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
-</>
+    <>
+      <ScreenHeader title="Notifications">
+        {hasUnread && (
+          <Button
+            variant="link"
+            title="Mark all read"
+            isDisabled={markRead.isPending}
+            onPress={markAllRead}
+          />
+        )}
+      </ScreenHeader>
+      <SegmentedControl label="Show" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
+    </>
   );
   return (
     <Screen isScrollable={false} header={header}>

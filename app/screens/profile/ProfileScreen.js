@@ -38,6 +38,11 @@ export function ProfileScreen({ navigation }) {
           title="Alert settings"
           onPress={linkTo('AlertSettings')}
         />
+        <GroupRow
+          icon="navigate-outline"
+          title="Navigation"
+          onPress={linkTo('NavigationSettings')}
+        />
         <GroupRow icon="pulse-outline" title="Ready to drive?" onPress={linkTo('Readiness')} />
         <GroupRow icon="lock-closed-outline" title="Password" onPress={linkTo('Password')} />
       </RowGroup>

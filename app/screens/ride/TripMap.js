@@ -1,31 +1,55 @@
-import { useEffect } from 'react';
+import { useState } from 'react';
+import { MapButton } from '../../components/map/MapControls.js';
 import { RideMap } from '../../components/map/RideMap.js';
-import { useIsDisconnected } from '../../context/SessionContext.js';
+import { useSession, useSessionState } from '../../context/SessionContext.js';
+import { selectIsVoiceSilenced } from '../../sync/guidance/voice.js';
 import { useNextStop } from './useNextStop.js';
 
-const MAX_ROUTE_DEVIATION_M = 75;
-const REROUTE_INTERVAL_MS = 15_000;
+function VoiceButton() {
+  const { guidance } = useSession();
+  const isSilenced = useSessionState(selectIsVoiceSilenced);
+
+  function toggleVoice() {
+    guidance.updateSettings({ isVoiceOn: isSilenced });
+    guidance.setNavigatingElsewhere(false);
+  }
+
+  return (
+    <MapButton
+      icon={isSilenced ? 'volume-mute' : 'volume-high'}
+      label={isSilenced ? 'Turn the voice on' : 'Mute the voice'}
+      color={isSilenced ? 'amber' : 'text'}
+      onPress={toggleVoice}
+    />
+  );
+}
 
 export function TripMap({ trip, ...insets }) {
-  const { position, isPickup, stop, route, fetchRoute } = useNextStop(trip);
+  const { car, isPickup, stop, line } = useNextStop(trip);
   const isDriving = trip.status !== 'arrived';
-  const isConnected = !useIsDisconnected();
-  const shouldReroute = isDriving && isConnected && route?.deviationM > MAX_ROUTE_DEVIATION_M;
+  // Each stage starts by following the car.
+  const [overviewStatus, setOverviewStatus] = useState(null);
+  const isOverview = overviewStatus === trip.status;
 
-  useEffect(() => {
-    if (!shouldReroute) return undefined;
-    fetchRoute();
-    const timer = setInterval(fetchRoute, REROUTE_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [shouldReroute, fetchRoute]);
-
+  const controls = (
+    <>
+      <VoiceButton />
+      <MapButton
+        icon={isOverview ? 'navigate-outline' : 'map-outline'}
+        label={isOverview ? 'Follow the car' : 'Show the whole route'}
+        onPress={() => setOverviewStatus(isOverview ? null : trip.status)}
+      />
+    </>
+  );
   return (
     <RideMap
       {...insets}
-      position={position}
+      position={car}
       pickup={isPickup ? stop : null}
       dropOff={isPickup ? null : stop}
-      route={isDriving ? route : null}
+      route={isDriving ? line : null}
+      tracksCar={isDriving && !isOverview}
+      controls={isDriving && controls}
     />
   );
 }

@@ -1,117 +1,142 @@
-import * as leaflet from 'leaflet';
-import 'leaflet/dist/leaflet.css';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { TRACKING_INTERVAL_MS } from '@flagfall/app/components/map/camera.js';
+import { MAP_THEMES } from '@flagfall/app/constants/mapThemes.js';
+import { linear } from 'ol/easing.js';
+import LineString from 'ol/geom/LineString.js';
+import VectorLayer from 'ol/layer/Vector.js';
+import OpenLayersMap from 'ol/Map.js';
+import Overlay from 'ol/Overlay.js';
+import { fromLonLat } from 'ol/proj.js';
+import VectorSource from 'ol/source/Vector.js';
+import { Stroke, Style } from 'ol/style.js';
+import View from 'ol/View.js';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { START_POSITION } from '../../seed/network.js';
-import { createAnchorIcon, drawStreets, toLatLngs } from './streetLayers.js';
+import { createFeature, createStreetLayer } from './streetLayers.js';
 
-const MIN_VISIBLE_HEIGHT = 60;
+const INITIAL_ZOOM = 14;
 
-function RouteLine({ map, coordinates, color, isDashed }) {
+function useLayer(map, layer) {
   useEffect(() => {
-    const latLngs = toLatLngs(coordinates);
-    const glow = leaflet.polyline(latLngs, {
-      color,
-      weight: 14,
-      opacity: 0.15,
-      interactive: false,
-    });
-    const line = leaflet.polyline(latLngs, {
-      color,
-      weight: 5,
-      dashArray: isDashed ? '2 12' : null,
-      interactive: false,
-    });
-    const layer = leaflet.layerGroup([glow, line]).addTo(map);
-    return () => layer.remove();
-  }, [map, coordinates, color, isDashed]);
+    map.addLayer(layer);
+    return () => map.removeLayer(layer);
+  }, [map, layer]);
+}
+
+function createLineFeature({ coordinates, color, width, dotSpacing }, zIndex) {
+  const feature = createFeature(new LineString(coordinates));
+  const stroke = new Stroke({ color, width, lineDash: dotSpacing && [1, dotSpacing] });
+  feature.setStyle(new Style({ stroke, zIndex }));
+  return feature;
+}
+
+function Streets({ map, theme }) {
+  const [layer] = useState(() => createStreetLayer(MAP_THEMES[theme]));
+  useLayer(map, layer);
   return null;
 }
 
-function MapMarker({ map, coordinate: [lng, lat], element, zIndex }) {
-  const [container] = useState(() => document.createElement('div'));
-  const [marker] = useState(() =>
-    leaflet.marker([lat, lng], { icon: createAnchorIcon(), interactive: false, keyboard: false }),
+function RouteLines({ map, lines }) {
+  const [layer] = useState(
+    () => new VectorLayer({ source: new VectorSource(), updateWhileAnimating: true, zIndex: 1 }),
   );
+  const linesJson = JSON.stringify(lines);
+  useLayer(map, layer);
   useEffect(() => {
-    marker.addTo(map).getElement()?.append(container);
-    return () => marker.remove();
-  }, [map, marker, container]);
-  useEffect(() => {
-    marker.setLatLng([lat, lng]).setZIndexOffset(1000 * zIndex);
-  }, [marker, lat, lng, zIndex]);
-  return createPortal(element, container);
+    layer.getSource().addFeatures(JSON.parse(linesJson).map(createLineFeature));
+    return () => layer.getSource().clear();
+  }, [layer, linesJson]);
+  return null;
 }
 
-function Camera({ map, bounds, padding, onUserMove }) {
+function MapMarker({ map, coordinate: [lng, lat], element }) {
+  const [overlay] = useState(
+    () =>
+      new Overlay({
+        element: Object.assign(document.createElement('div'), { className: 'marker-anchor' }),
+        stopEvent: false,
+        insertFirst: false,
+      }),
+  );
+  useEffect(() => {
+    map.addOverlay(overlay);
+    return () => map.removeOverlay(overlay);
+  }, [map, overlay]);
+  useEffect(() => overlay.setPosition(fromLonLat([lng, lat])), [overlay, lng, lat]);
+  return createPortal(element, overlay.getElement());
+}
+
+function moveView(view, { center, metersPerPoint, heading, offsetY }, durationMs) {
+  view.cancelAnimations();
+  view.padding = [Math.max(0, 2 * offsetY), 0, Math.max(0, -2 * offsetY), 0];
+  view.animate({
+    center: fromLonLat(center),
+    resolution: metersPerPoint / Math.cos((center[1] * Math.PI) / 180),
+    rotation: (-heading * Math.PI) / 180,
+    duration: durationMs,
+    easing: linear,
+  });
+}
+
+function Camera({ map, camera, onUserMove }) {
+  const wasTracking = useRef(false);
   const reportMove = useEffectEvent(onUserMove);
-  const fitBounds = useEffectEvent(() => {
-    const { top, bottom, left, right } = padding;
-    const height = map.invalidateSize().getSize().y;
-    if (!bounds || height === 0) return;
-    const scale = Math.min(1, (height - MIN_VISIBLE_HEIGHT) / (top + bottom));
-    const options = {
-      paddingTopLeft: [left, top * scale],
-      paddingBottomRight: [right, bottom * scale],
-      animate: false,
-    };
-    map.fitBounds(toLatLngs([bounds.southWest, bounds.northEast]), options);
+  const applyCamera = useEffectEvent(() => {
+    const isMotionReduced = matchMedia('(prefers-reduced-motion: reduce)').matches;
+    const isGliding = camera?.isTracking && wasTracking.current && !isMotionReduced;
+    wasTracking.current = camera?.isTracking;
+    if (camera) moveView(map.getView(), camera, isGliding ? TRACKING_INTERVAL_MS : 0);
   });
 
-  const viewKey = JSON.stringify([bounds, padding]);
-  useEffect(() => fitBounds(), [viewKey]);
+  const cameraJson = JSON.stringify(camera);
+  useEffect(() => applyCamera(), [cameraJson]);
   useEffect(() => {
-    const observer = new ResizeObserver(() => fitBounds());
-    observer.observe(map.getContainer());
     const handleDrag = () => reportMove();
-    map.on('dragstart', handleDrag);
-    return () => {
-      observer.disconnect();
-      map.off('dragstart', handleDrag);
-    };
+    map.on('pointerdrag', handleDrag);
+    return () => map.un('pointerdrag', handleDrag);
   }, [map]);
   return null;
 }
 
-/** A MapView that draws Montevideo with Leaflet, in place of Mapbox and its tiles. */
-export function StreetMap({ lines, markers, attributionBottom, isInteractive, ...cameraProps }) {
-  const [map, setMap] = useState(null);
+function createMap() {
+  const center = fromLonLat([START_POSITION.lng, START_POSITION.lat]);
+  const view = new View({ center, zoom: INITIAL_ZOOM, constrainRotation: false });
+  return new OpenLayersMap({ view, controls: [] });
+}
 
-  const mountMap = useCallback((container) => {
-    const options = {
-      zoomControl: false,
-      attributionControl: false,
-      keyboard: false,
-      zoomAnimation: false,
-      zoomSnap: 0.25,
-    };
-    const newMap = leaflet.map(container, options).setView(START_POSITION, 14);
-    const unmountController = new AbortController();
-    drawStreets(newMap, unmountController.signal);
-    setMap(newMap);
-    return () => {
-      unmountController.abort();
-      // The children's effects still use the map during this commit.
-      setTimeout(() => newMap.remove());
-    };
-  }, []);
+/** A MapView that draws Montevideo with OpenLayers, in place of Mapbox and its tiles. */
+export function StreetMap(props) {
+  const { theme, lines, markers, camera, attributionBottom, isInteractive, onUserMove } = props;
+  const { land, label } = MAP_THEMES[theme];
+  const [map] = useState(createMap);
+  const mountMap = useCallback(
+    (container) => {
+      map.setTarget(container);
+      return () => map.setTarget(undefined);
+    },
+    [map],
+  );
 
   return (
     <>
       <div
         ref={mountMap}
         className="street-map"
+        data-theme={theme}
         style={{ pointerEvents: isInteractive ? 'auto' : 'none' }}
       />
-      <div className="map-credit" style={{ bottom: attributionBottom }}>
+      <div
+        className="map-credit"
+        style={{ bottom: attributionBottom, background: land, color: label }}
+      >
         © OpenStreetMap contributors
       </div>
-      {map && <Camera map={map} {...cameraProps} />}
-      {map && lines.map((line) => <RouteLine key={line.id} map={map} {...line} />)}
-      {map &&
-        markers.map((marker, index) => (
-          <MapMarker key={marker.id} map={map} zIndex={index} {...marker} />
-        ))}
+      <Camera map={map} camera={camera} onUserMove={onUserMove} />
+      <Streets key={theme} map={map} theme={theme} />
+      <RouteLines map={map} lines={lines} />
+      {markers.map((marker) => (
+        <MapMarker key={marker.id} map={map} {...marker} />
+      ))}
     </>
   );
 }

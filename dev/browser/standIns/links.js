@@ -1,3 +1,4 @@
+import { MAPS_APPS } from '@flagfall/app/constants/mapsApps.js';
 import { showSystemDialog } from './systemDialog.js';
 
 export const links = {
@@ -8,6 +9,10 @@ export const links = {
   openWebPage: (url) => showSystemDialog(`The phone’s browser would open ${url}.`),
   callNumber: (phone) => showSystemDialog(`The phone would call ${phone}.`),
   shareText: (text) => showSystemDialog(`The phone would share: ${text}`),
-  openNavigation: ({ lat, lng }) =>
-    showSystemDialog(`The phone’s maps app would navigate to ${lat}, ${lng}.`),
+  mapsAppIds: ['google', 'waze', 'apple'],
+
+  openNavigation(mapsAppId, { position, address }) {
+    const destination = position ? `${position.lat}, ${position.lng}` : address;
+    return showSystemDialog(`${MAPS_APPS[mapsAppId].name} would navigate to ${destination}.`);
+  },
 };

@@ -61,31 +61,19 @@ html {
   white-space: pre-line;
 }
 
-.street-map.leaflet-container {
+.street-map {
   position: absolute;
   inset: 0;
   z-index: 0;
-  background: #07090c;
+  touch-action: none;
 }
 
 .street-map .marker-anchor {
   display: flex;
+  width: 0;
+  height: 0;
   align-items: center;
   justify-content: center;
-}
-
-.street-map .district {
-  color: #8b929a;
-  font:
-    11px Barlow_500Medium,
-    sans-serif;
-  letter-spacing: 1px;
-  text-transform: uppercase;
-  white-space: nowrap;
-}
-
-.street-map .district::before {
-  content: attr(data-name);
 }
 
 .map-credit {
@@ -94,8 +82,6 @@ html {
   margin-bottom: 4px;
   padding: 1px 4px;
   border-radius: 4px;
-  background: #07090c;
-  color: #8b929a;
   font:
     10px Barlow_500Medium,
     sans-serif;

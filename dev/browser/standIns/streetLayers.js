@@ -1,65 +1,81 @@
-import { colors } from '@flagfall/app/constants/theme.js';
-import * as leaflet from 'leaflet';
+import { fonts } from '@flagfall/app/constants/theme.js';
+import Feature from 'ol/Feature.js';
+import LineString from 'ol/geom/LineString.js';
+import Point from 'ol/geom/Point.js';
+import Polygon from 'ol/geom/Polygon.js';
+import VectorLayer from 'ol/layer/Vector.js';
+import VectorSource from 'ol/source/Vector.js';
+import { Fill, Stroke, Style, Text } from 'ol/style.js';
 
-const MIN_LABEL_ZOOM = 13;
+// A resolution is in Web Mercator metres per pixel.
+const MAX_STREET_NAME_RESOLUTION = 2.6;
+const MAX_AVENUE_NAME_RESOLUTION = 5;
+const MAX_EDGE_RESOLUTION = 6;
+const MAX_DISTRICT_RESOLUTION = 20;
 
+const source = new VectorSource();
 let streetDataRequest;
 
-export function toLatLngs(coordinates) {
-  return coordinates.map(([lng, lat]) => [lat, lng]);
+export function createFeature(geometry, properties) {
+  return new Feature({ ...properties, geometry: geometry.transform('EPSG:4326', 'EPSG:3857') });
 }
 
-export function createAnchorIcon(className = '') {
-  return leaflet.divIcon({ className: `marker-anchor ${className}`, iconSize: [0, 0] });
+async function loadStreetData() {
+  const { parks, streets, districts } = await (await fetch('/dev/streets')).json();
+  source.addFeatures([
+    ...parks.map((ring) => createFeature(new Polygon([ring]), { kind: 'park' })),
+    ...streets.map(({ coordinates, name, isAvenue }) =>
+      createFeature(new LineString(coordinates), { kind: isAvenue ? 'avenue' : 'street', name }),
+    ),
+    ...districts.map(({ coordinate, name }) =>
+      createFeature(new Point(coordinate), { kind: 'district', name: name.toUpperCase() }),
+    ),
+  ]);
 }
 
-/** Draws Montevideo's parks, streets and district names on a Leaflet `map`. */
-export async function drawStreets(map, signal) {
-  streetDataRequest ??= fetch('/dev/streets').then((response) => response.json());
-  const data = await streetDataRequest;
-  if (signal.aborted) return;
+function createLabelStyle(feature, palette, { size, placement }) {
+  const text = new Text({
+    text: feature.get('name'),
+    font: `${size}px ${fonts.medium}`,
+    fill: new Fill({ color: palette.label }),
+    stroke: new Stroke({ color: palette.labelHalo, width: 3 }),
+    placement,
+    repeat: 320,
+  });
+  return new Style({ text, zIndex: 4 });
+}
 
-  const listLines = (isListed) =>
-    data.streets.filter(isListed).map((street) => toLatLngs(street.coordinates));
-  const base = { renderer: leaflet.canvas({ pane: 'tilePane', padding: 0.3 }), interactive: false };
-  leaflet
-    .polygon(
-      data.parks.map((ring) => [toLatLngs(ring)]),
-      { ...base, stroke: false, fillColor: colors.mapPark, fillOpacity: 1, fillRule: 'nonzero' },
-    )
-    .addTo(map);
-  const streets = leaflet
-    .polyline(
-      listLines((street) => !street.isAvenue),
-      { ...base, color: colors.mapStreet },
-    )
-    .addTo(map);
-  const avenues = leaflet
-    .polyline(
-      listLines((street) => street.isAvenue),
-      { ...base, color: colors.mapAvenue },
-    )
-    .addTo(map);
-
-  function scaleStreets() {
-    const weight = Math.min(7, Math.max(0.7, 1.8 ** (map.getZoom() - 13.8)));
-    map.getPane('shadowPane').hidden = map.getZoom() < MIN_LABEL_ZOOM;
-    streets.setStyle({ weight });
-    avenues.setStyle({ weight: weight * 1.8 });
+function listRoadStyles(feature, resolution, palette) {
+  const isAvenue = feature.get('kind') === 'avenue';
+  const width = (isAvenue ? 19 : 12) / resolution ** 0.85;
+  const maxNameResolution = isAvenue ? MAX_AVENUE_NAME_RESOLUTION : MAX_STREET_NAME_RESOLUTION;
+  const surface = new Stroke({ color: isAvenue ? palette.avenue : palette.street, width });
+  const styles = [new Style({ stroke: surface, zIndex: isAvenue ? 3 : 2 })];
+  if (resolution < MAX_EDGE_RESOLUTION) {
+    const edge = new Stroke({ color: palette.streetEdge, width: width + 1.5 });
+    styles.push(new Style({ stroke: edge, zIndex: 1 }));
   }
-  scaleStreets();
-  map.on('zoomend', scaleStreets);
-
-  for (const { name, coordinate } of data.districts) {
-    const options = {
-      icon: createAnchorIcon('district'),
-      pane: 'shadowPane',
-      interactive: false,
-      keyboard: false,
-    };
-    leaflet
-      .marker(toLatLngs([coordinate])[0], options)
-      .addTo(map)
-      .getElement().dataset.name = name;
+  if (resolution < maxNameResolution) {
+    styles.push(createLabelStyle(feature, palette, { size: 13, placement: 'line' }));
   }
+  return styles;
+}
+
+function getFeatureStyle(feature, resolution, palette) {
+  const kind = feature.get('kind');
+  if (kind === 'park') return new Style({ fill: new Fill({ color: palette.park }) });
+  if (kind !== 'district') return listRoadStyles(feature, resolution, palette);
+  const isShown = resolution > MAX_STREET_NAME_RESOLUTION && resolution < MAX_DISTRICT_RESOLUTION;
+  return isShown ? createLabelStyle(feature, palette, { size: 11 }) : null;
+}
+
+/** Returns an OpenLayers layer of Montevideo's parks, streets and names in `palette`'s colours. */
+export function createStreetLayer(palette) {
+  streetDataRequest ??= loadStreetData();
+  return new VectorLayer({
+    source,
+    declutter: true,
+    updateWhileAnimating: true,
+    style: (feature, resolution) => getFeatureStyle(feature, resolution, palette),
+  });
 }

@@ -10,15 +10,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@rnmapbox/maps', () => ({
-  Camera: 'MapboxCamera',
-  LineLayer: 'MapboxLineLayer',
-  MapView: 'MapboxMapView',
-  MarkerView: 'MapboxMarkerView',
-  ShapeSource: 'MapboxShapeSource',
-  setAccessToken: jest.fn(),
-  setTelemetryEnabled: jest.fn(),
-}));
+jest.mock('@rnmapbox/maps', () => jest.requireActual('./mapboxViews.js').MAPBOX_VIEWS);
 jest.mock('@shopify/flash-list', () => ({ FlashList: 'FlashList' }));
 jest.mock('react-native-chart-kit/v2', () => ({ BarChart: 'BarChart' }));
 jest.mock('react-native-drawer-layout', () => ({ Drawer: 'Drawer' }));

@@ -28,6 +28,7 @@ export function createDevice() {
     trackingStartCount: 0,
     isBackgroundStartRejected: false,
     alertCalls: [],
+    spokenTexts: [],
     pushChannel: null,
   };
 }
@@ -52,6 +53,7 @@ export function createTestPlatform({ device, network, clock, killSignal }) {
     pushChannel: device.pushChannel,
     storage: device.storage.createAsyncStorage(killSignal),
     alerts: Object.fromEntries(ALERT_METHOD_NAMES.map(createAlertMethod)),
+    speech: { speak: (text) => device.spokenTexts.push(text), stop() {} },
     files: { deleteKeptFiles: async () => {} },
     deviceClock: {
       getWallMs: () => clock.now().getTime() + device.clockErrorMs,

@@ -1,0 +1,55 @@
+import { toEpochMs } from '@flagfall/rules/time.js';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card.js';
+import { Column, Row } from '../../../components/Layout.js';
+import { Text } from '../../../components/Text.js';
+import { formatRoute, formatTimer } from '../../../format/units.js';
+import { useServerTimeValue } from '../../../hooks/useServerTime.js';
+
+const MAX_SHORT_ADDRESS_LENGTH = 44;
+const STAGE_LABELS = { assigned: 'Pickup', arrived: 'At pickup', in_progress: 'Drop-off' };
+
+function WaitingTime({ arrivedAt }) {
+  return useServerTimeValue(
+    (nowMs) => `Waiting ${formatTimer((nowMs - toEpochMs(arrivedAt)) / 1000)}`,
+  );
+}
+
+function describeRoute({ stop, route }) {
+  if (!stop) return 'Your maps app can find it.';
+  return route ? formatRoute(route) : 'Finding your position…';
+}
+
+/** The next stop without a turn: at the pickup, without GPS, or on a route that has no steps. */
+export function AddressCard({ trip, nextStop, accessory }) {
+  const { address } = nextStop;
+  // A long address gets smaller type, because cutting it would hide the house number.
+  const addressVariant = address.length > MAX_SHORT_ADDRESS_LENGTH ? 'label' : 'subheading';
+  return (
+    <Card background="navy" style={styles.card}>
+      <Row>
+        <Column isFlexible>
+          <Text variant="overline" color="muted">
+            {STAGE_LABELS[trip.status]}
+          </Text>
+          <Text role="heading" variant={addressVariant} numberOfLines={4}>
+            {address}
+          </Text>
+          <Text variant="label" color="amber" style={styles.progress}>
+            {trip.status === 'arrived' ? (
+              <WaitingTime arrivedAt={trip.arrivedAt} />
+            ) : (
+              describeRoute(nextStop)
+            )}
+          </Text>
+        </Column>
+        {accessory}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 13 },
+  progress: { fontVariant: ['tabular-nums'] },
+});

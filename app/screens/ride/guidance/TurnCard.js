@@ -1,0 +1,92 @@
+import { MINUTE_MS } from '@flagfall/rules/time.js';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Icon } from '../../../components/Icon.js';
+import { Column, Row } from '../../../components/Layout.js';
+import { Text } from '../../../components/Text.js';
+import { colors, radii } from '../../../constants/theme.js';
+import { useCity, useIsDisconnected } from '../../../context/SessionContext.js';
+import { formatClockTime } from '../../../format/dates.js';
+import { describeTurn, roundTurnDistanceM } from '../../../format/turns.js';
+import { formatDistance, formatMinutes } from '../../../format/units.js';
+import { useServerTimeValue } from '../../../hooks/useServerTime.js';
+import { TurnArrow } from './TurnArrow.js';
+
+const MAX_COMPACT_WINDOW_HEIGHT = 700;
+const MAX_SHORT_NAME_LENGTH = 30;
+
+function NextTurn({ turn, isCompact }) {
+  const instruction = describeTurn(turn);
+  const distanceM = roundTurnDistanceM(turn.distanceM);
+  const street = (turn.maneuver !== 'arrive' && turn.name) || instruction;
+  const isSmall = isCompact || street.length > MAX_SHORT_NAME_LENGTH;
+  return (
+    <>
+      <TurnArrow turn={turn} label={instruction} />
+      <Column isFlexible>
+        <Text variant={isCompact ? 'title' : 'hero'} style={styles.figures}>
+          {distanceM > 0 ? formatDistance(distanceM / 1000) : 'Now'}
+        </Text>
+        <Text role="heading" variant={isSmall ? 'strong' : 'heading'} numberOfLines={2}>
+          {street}
+        </Text>
+      </Column>
+    </>
+  );
+}
+
+function OffRouteNotice() {
+  const isDisconnected = useIsDisconnected();
+  return (
+    <>
+      <Icon name="warning" size={36} />
+      <Column isFlexible>
+        <Text role="heading" variant="heading">
+          Off the route
+        </Text>
+        <Text variant="caption" color="muted">
+          {isDisconnected ? 'A new one needs signal.' : 'Finding a new one…'}
+        </Text>
+      </Column>
+    </>
+  );
+}
+
+function Arrival({ isPickup, route: { distanceKm, durationMin } }) {
+  const city = useCity();
+  const currentMinute = useServerTimeValue((nowMs) => Math.floor(nowMs / MINUTE_MS));
+  const time = formatClockTime((currentMinute + durationMin) * MINUTE_MS, city);
+  return (
+    <Text variant="label" color="amber" style={styles.arrival}>
+      {`${time} · ${isPickup ? formatMinutes(durationMin) : formatDistance(distanceKm)}`}
+    </Text>
+  );
+}
+
+/** Takes the result of `useNextStop`, which has a `turn` unless the car is off the route. */
+export function TurnCard({ nextStop, accessory }) {
+  const { isPickup, address, route, turn } = nextStop;
+  const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
+  return (
+    <Column style={styles.card}>
+      <Row style={[styles.turn, isCompact && styles.compactTurn]}>
+        {turn ? <NextTurn turn={turn} isCompact={isCompact} /> : <OffRouteNotice />}
+        {accessory}
+      </Row>
+      <Row isSpread style={styles.stop}>
+        <Text variant={isCompact ? 'caption' : 'label'} numberOfLines={3}>
+          {isPickup ? `Pickup · ${address}` : `Drop-off · ${address}`}
+        </Text>
+        {turn && <Arrival isPickup={isPickup} route={route} />}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.navy },
+  turn: { paddingHorizontal: 14, paddingVertical: 12 },
+  compactTurn: { paddingHorizontal: 10, paddingVertical: 6 },
+  stop: { paddingHorizontal: 14, paddingVertical: 7, backgroundColor: colors.shade },
+  figures: { fontVariant: ['tabular-nums'] },
+  arrival: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+});
