@@ -12,11 +12,21 @@ import { EarningsChart } from './EarningsChart.js';
 import { FittedAmount } from './FittedAmount.js';
 import { PeriodBreakdown, PeriodFigures } from './PeriodFigures.js';
 
+/** Either total is negative in a period that corrects an earlier one. */
+function describeTotals({ commission, bonuses }, city) {
+  const formatAbsolute = (amount) => formatMoney(Math.abs(amount), city);
+  const notes = [
+    commission >= 0 && `after ${formatAbsolute(commission)} commission`,
+    commission < 0 && `with ${formatAbsolute(commission)} commission returned`,
+    bonuses > 0 && `with ${formatAbsolute(bonuses)} in bonuses`,
+    bonuses < 0 && `after ${formatAbsolute(bonuses)} in bonuses taken back`,
+  ];
+  return notes.filter(Boolean).join(',\n');
+}
+
 function PeriodTotal({ summary: { period, totals } }) {
   const city = useCity();
   const today = useToday();
-  const bonusNote =
-    totals.bonuses !== 0 ? `,\nwith ${formatMoney(totals.bonuses, city)} in bonuses` : '';
   return (
     <Column accessible isCentered>
       <Text variant="caption" color="muted">
@@ -24,7 +34,7 @@ function PeriodTotal({ summary: { period, totals } }) {
       </Text>
       <FittedAmount variant="hero" text={formatMoney(totals.earnings, city)} />
       <Text variant="caption" color="muted" align="center">
-        {`after ${formatMoney(totals.commission, city)} commission${bonusNote}`}
+        {describeTotals(totals, city)}
       </Text>
     </Column>
   );
