@@ -4,6 +4,7 @@ import { positionSchema } from './schemas/fields.js';
 import {
   actionSchema,
   cancelSchema,
+  collectCashSchema,
   completeSchema,
   meterStopSchema,
   startHereSchema,
@@ -14,6 +15,7 @@ import {
   canReportNoShow,
   clampToPreviousStage,
   findPickupRefusalCode,
+  getCashDue,
   isAwaitingCash,
   isBeforeStart,
   isRemoteStart,
@@ -125,13 +127,15 @@ export const TRIP_ACTIONS = {
 
   'collect-cash': {
     summary: 'Confirm that the cash was collected',
-    bodySchema: actionSchema,
+    bodySchema: collectCashSchema,
     isAllowed: isAwaitingCash,
     getChanges: (trip) => ({
       paymentState: 'cash_collected',
       isReportedUnpaid: false,
       cashKept: trip.status === 'completed' ? trip.amountDue : trip.cashKept,
     }),
+    findFlagReason: (trip, { shownAmount }) =>
+      shownAmount !== undefined && shownAmount !== getCashDue(trip) ? 'cash_mismatch' : null,
     paymentReport: 'collected',
     recordsWork: true,
   },

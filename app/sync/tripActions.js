@@ -1,5 +1,5 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
-import { NO_SHOW_REASON } from '@flagfall/rules/stages.js';
+import { getCashDue, NO_SHOW_REASON } from '@flagfall/rules/stages.js';
 import {
   applyTripAction,
   describeAction,
@@ -75,10 +75,15 @@ export function createTripActions(
       await dismissTrip();
     },
 
-    confirmCash: () => queueTripAction('collect-cash'),
+    async confirmCash() {
+      const { trip } = store.getState();
+      if (trip) await queueTripAction('collect-cash', { shownAmount: getCashDue(trip) });
+    },
 
-    confirmLatePayment(tripId) {
-      return actionQueue.queueAction(actionQueue.createTripAction('collect-cash', tripId));
+    confirmLatePayment(tripId, shownAmount) {
+      return actionQueue.queueAction(
+        actionQueue.createTripAction('collect-cash', tripId, { shownAmount }),
+      );
     },
 
     async reportUnpaid() {

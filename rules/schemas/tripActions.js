@@ -34,9 +34,11 @@ export const meterStopSchema = meterActionSchema.extend({
   isAtDropOff: z.boolean().optional().describe('The driver’s answer, when GPS cannot tell'),
 });
 
-export const completeSchema = meterStopSchema.extend({
-  shownAmount: amountSchema.optional().describe('What the phone showed, for comparison only'),
-});
+const shownAmount = amountSchema.optional().describe('What the phone showed, for comparison only');
+
+export const completeSchema = meterStopSchema.extend({ shownAmount });
+
+export const collectCashSchema = actionSchema.extend({ shownAmount });
 
 export const cancelSchema = addOptionalPosition(
   actionSchema.extend({ reason: createLineSchema(200, 'Choose a reason.') }),

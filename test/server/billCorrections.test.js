@@ -16,6 +16,7 @@ import {
   createArrivedRide,
   createCompletedRide,
   createStartedRide,
+  getDispatchView,
   performAction,
 } from '../support/trips.js';
 
@@ -76,6 +77,15 @@ for (const [receivedBy, balance] of [
     assert.deepEqual(await getBooks(ride), { balance, earnings: 16_800 });
   });
 }
+
+test('a late payment closes the trip’s unpaid flag', async () => {
+  const ride = await createReportedRide('report-unpaid');
+
+  await performAction(server, ride, 'collect-cash');
+
+  const { flags } = await getDispatchView(server, ride.trip);
+  assertProperties(flags[0], { reason: 'unpaid', answer: 'The fare has been paid.' });
+});
 
 test('a late payment without receivedBy is refused', async () => {
   const ride = await createReportedRide('report-unpaid');

@@ -110,6 +110,19 @@ test('a correction made during a signal cut reaches the open summary', async (t)
   assert.equal(ride.phone.state.trip.amountDue, 4000);
 });
 
+test('cash that is confirmed for a bill that has changed meanwhile is flagged', async (t) => {
+  const ride = await createStartedPhone(t, server);
+  await ride.phone.actions.completeTrip();
+  await ride.phone.synchronize();
+  ride.phone.network.setSignal(false);
+  await correctBill(server, ride, { finalFare: 4000 });
+
+  await ride.phone.actions.confirmCash();
+  await ride.phone.synchronize();
+
+  assert.equal((await ride.getServerView()).flags[0].reason, 'cash_mismatch');
+});
+
 test('a late payment recorded without signal survives a restart', async (t) => {
   const { phone, trip, getServerView } = await createStartedPhone(t, server);
   await phone.actions.completeTrip();
@@ -117,7 +130,7 @@ test('a late payment recorded without signal survives a restart', async (t) => {
   await phone.synchronize();
   phone.network.setSignal(false);
 
-  await phone.actions.confirmLatePayment(trip.id);
+  await phone.actions.confirmLatePayment(trip.id, 6000);
   await phone.restartApp();
   await phone.synchronize();
 

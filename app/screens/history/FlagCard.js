@@ -7,6 +7,7 @@ const FLAG_TITLES = {
   estimated_fare: 'Estimated fare',
   high_fare: 'Fare far above the estimate',
   amount_mismatch: 'Amount changed after syncing',
+  cash_mismatch: 'Cash differs from the bill',
   implausible_speed: 'Unusual speed',
   mocked_location: 'Mock location',
   stage_mismatch: 'Trip doesn’t match GPS',

@@ -12,7 +12,7 @@ export function LatePayment({ trip }) {
 
   function confirmPayment() {
     dialog.close();
-    confirmLatePayment(trip.id);
+    confirmLatePayment(trip.id, getCashDue(trip));
   }
 
   return (

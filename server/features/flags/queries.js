@@ -22,6 +22,12 @@ export function updateFlagAnswer(db, flagId, answer, answeredAt) {
     where id = ${flagId} returning *`);
 }
 
+export function answerOpenFlag(db, { tripId, reason }, answer, answeredAt) {
+  return db.execute(sql`
+    update trip_flags set answer = ${answer}, answered_at = ${answeredAt}
+    where trip_id = ${tripId} and reason = ${reason} and answered_at is null`);
+}
+
 export function listTripFlags(db, tripId) {
   return db.queryRows(sql`select * from trip_flags where trip_id = ${tripId} order by created_at`);
 }

@@ -6,6 +6,7 @@ export const FLAG_NOTES = {
   estimated_fare: 'GPS was missing, so over a tenth of the fare is an estimate.',
   high_fare: 'The fare is over twice its estimate.',
   amount_mismatch: 'The phone showed another amount than was booked.',
+  cash_mismatch: 'The cash was confirmed while the phone showed another amount than the bill’s.',
   implausible_speed: 'The distance is more than a car drives in the trip’s time.',
   mocked_location: 'The phone marked its positions as coming from a mock location app.',
   stage_mismatch: 'The time or place of Arrived, Start or Complete doesn’t match the car’s GPS.',

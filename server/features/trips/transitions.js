@@ -1,7 +1,8 @@
 import { totalBill } from '@flagfall/rules/bill.js';
-import { isTripActive } from '@flagfall/rules/stages.js';
+import { getCashDue, isTripActive } from '@flagfall/rules/stages.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
+import { answerOpenFlag } from '../flags/queries.js';
 import { postTripEntries } from '../ledger/tripEntries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { withdrawTripOffers } from '../offers/closing.js';
@@ -25,6 +26,14 @@ async function applyStatusEffects(tx, previousTrip, trip, options) {
   });
 }
 
+/** Once an unpaid fare is paid or written off, dispatch has nothing left to collect. */
+async function closeUnpaidFlag({ db, now }, previousTrip, trip) {
+  const wasUnpaid = previousTrip.isReportedUnpaid && getCashDue(previousTrip) > 0;
+  if (!wasUnpaid || getCashDue(trip) > 0) return;
+  const answer = trip.isReportedUnpaid ? 'The fare was written off.' : 'The fare has been paid.';
+  await answerOpenFlag(db, { tripId: trip.id, reason: 'unpaid' }, answer, now);
+}
+
 /**
  * Stores a change to a locked trip. Every change goes through here, with all of its effects.
  * `options.isDriverAction` says that the phone made the change, and so has sent its pings.
@@ -37,6 +46,7 @@ export async function saveTransition(tx, previousTrip, changedTrip, options = {}
     await applyStatusEffects(tx, previousTrip, trip, options);
   }
   await postTripEntries(tx, previousTrip, trip, options.note);
+  await closeUnpaidFlag(tx, previousTrip, trip);
   return trip;
 }
 
