@@ -103,7 +103,8 @@ export function collapseStationaryDrift(allFixes) {
     while (startIndex > nextIndex && isNearby(fixes[startIndex - 1])) startIndex--;
     while (endIndex < fixes.length && isNearby(fixes[endIndex])) endIndex++;
     for (let index = nextIndex; index < startIndex; index++) pathFixes.push(fixes[index]);
-    pathFixes.push(cluster.centroid);
+    const { lat, lng, timeMs } = cluster.centroid;
+    pathFixes.push({ lat, lng, timeMs, speedKmh: 0 });
     nextIndex = endIndex;
   }
   return pathFixes.concat(fixes.slice(nextIndex));

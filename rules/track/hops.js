@@ -41,6 +41,11 @@ export function isSamePosition(first, second) {
   return first.lat === second.lat && first.lng === second.lng;
 }
 
+/** Returns a position with a time. All of them share one shape, which keeps `getHop` fast. */
+export function toPoint({ lat, lng }, timeMs = 0) {
+  return { lat, lng, timeMs };
+}
+
 /** Returns the position and time at `ratio` along the line from `from` (0) through `to` (1). */
 export function interpolateFix(from, to, ratio) {
   return {
@@ -76,7 +81,11 @@ export function getSpeedMps(hop) {
   return hop.distanceM / hop.durationS;
 }
 
+export function getDotProduct(firstHop, secondHop) {
+  return firstHop.eastM * secondHop.eastM + firstHop.northM * secondHop.northM;
+}
+
 export function isReversal(firstHop, secondHop) {
-  const dotProduct = firstHop.eastM * secondHop.eastM + firstHop.northM * secondHop.northM;
+  const dotProduct = getDotProduct(firstHop, secondHop);
   return dotProduct < MAX_REVERSAL_COSINE * firstHop.distanceM * secondHop.distanceM;
 }

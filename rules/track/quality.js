@@ -12,8 +12,12 @@ export function dropInaccurateFixes(fixes) {
   return fixes.filter(isAccurateFix);
 }
 
+export function isMoving(fix) {
+  return (fix.speedKmh ?? 0) > MIN_MOVING_SPEED_KMH;
+}
+
 function isFrozen(fix, previousFix) {
-  return isSamePosition(fix, previousFix) && (fix.speedKmh ?? 0) > MIN_MOVING_SPEED_KMH;
+  return isSamePosition(fix, previousFix) && isMoving(fix);
 }
 
 /** A receiver without satellites can repeat its last fix, with the speed that the car had then. */

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { measureTrack } from '@flagfall/rules/meter.js';
+import { measureTrack, measureTrip } from '@flagfall/rules/meter.js';
 import fc from 'fast-check';
 import seedrandom from 'seedrandom';
 import { shufflePings } from '../../bench/meter/faults.js';
 import { createUniformJitter } from '../../bench/meter/noise.js';
 import { toTimestamp } from '../support/meterTracks.js';
+import { CORNER_RIDE } from '../support/meterTrips.js';
 import { offsetPosition, ORIGIN } from '../support/tracks.js';
 
 const HOPS_MODULE_URL = import.meta.resolve('@flagfall/rules/track/hops.js');
@@ -66,6 +67,21 @@ test('any pings give a finite distance and a finite path', () => {
     assert.ok([distanceKm, ...path.flatMap(({ lat, lng }) => [lat, lng])].every(Number.isFinite));
   });
 });
+
+for (const [name, changes] of Object.entries({
+  'no answer': {},
+  'a confirmed drop-off': { isAtDropOff: true },
+  'an unknown pickup': { isPickupUnknown: true },
+  'no route': { route: null, dropLat: null, dropLng: null },
+})) {
+  test(`any pings give a trip with ${name} a finite, non-negative distance`, () => {
+    assertForAnyPings((pings) => {
+      const trip = { ...CORNER_RIDE.trip, ...changes, startedAt: toTimestamp(10) };
+      const { distanceKm } = measureTrip(trip, pings, pings.at(-1)?.recordedAt ?? toTimestamp(60));
+      assert.ok(distanceKm >= 0 && distanceKm < Infinity, `distanceKm is ${distanceKm}`);
+    });
+  });
+}
 
 test('the order and repetition of pings change nothing', () => {
   const random = seedrandom(1);

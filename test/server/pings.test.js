@@ -64,29 +64,37 @@ test('a trip’s pings are returned once each, in order and with their exact val
   );
 });
 
-const TRACK_FAULTS = {
-  'a first fix at (0, 0) and a later one 3 km off': (pings) =>
-    pings
-      .with(0, { ...pings[0], lat: 0, lng: 0 })
-      .with(90, { ...pings[90], ...offsetPosition(pings[90], { northM: 3000 }) }),
-  'no fixes through a 2 km tunnel': (pings) => pings.toSpliced(100, 48),
-};
+const TRACK_FAULTS = [
+  {
+    fault: 'a first fix at (0, 0) and a later one 3 km off',
+    addFault: (pings) =>
+      pings
+        .with(0, { ...pings[0], lat: 0, lng: 0 })
+        .with(90, { ...pings[90], ...offsetPosition(pings[90], { northM: 3000 }) }),
+    isEstimated: false,
+  },
+  {
+    fault: 'no fixes through a 2 km tunnel',
+    addFault: (pings) => pings.toSpliced(100, 48),
+    isEstimated: true,
+  },
+];
 
-for (const [fault, addFault] of Object.entries(TRACK_FAULTS)) {
+for (const { fault, addFault, isEstimated } of TRACK_FAULTS) {
   test(`a track with ${fault} gives the same fare`, async () => {
     const ride = await createDrivenRide();
 
     await ride.driver.api.post('/pings', { pings: addFault(ride.pings) });
 
     const trip = await performAction(server, ride, 'complete');
-    assertProperties(trip, { finalFare: 21_000, isEstimated: false });
+    assertProperties(trip, { finalFare: 21_000, isEstimated });
   });
 }
 
-test('a trip without pings is billed on its estimate and flagged', async () => {
+test('a trip without pings that ends at the drop-off is billed on its route and flagged', async () => {
   const ride = await createDrivenRide();
 
-  await performAction(server, ride, 'complete');
+  await performAction(server, ride, 'complete', { isAtDropOff: true });
 
   const { trip, flags } = await getDispatchView(server, ride.trip);
   assertProperties(trip, { isEstimated: true, distanceKm: 13, durationMin: 20 });
