@@ -2,7 +2,7 @@ import { parseInput } from '@flagfall/rules/refusals.js';
 import express from 'express';
 import { getAddressLimitKey } from '../../infrastructure/ipAddresses.js';
 import { ACCESS_CHECKS } from './access.js';
-import { createMultipartParser } from './multipart.js';
+import { createMultipartParser, queueUploads } from './multipart.js';
 import { createUnknownFieldCheck } from './unknownFields.js';
 
 // A body with another Content-Type would be ignored, and its fields would take their defaults.
@@ -49,5 +49,6 @@ export function createRouteHandlers(context, route) {
   // A newer app may send fields that this server does not know, so only dispatch is held to them.
   const isDispatchRoute = ['dispatch', 'accountOrDispatch'].includes(route.access);
   const inputChecks = isDispatchRoute ? [createUnknownFieldCheck(route)] : [];
-  return [checkAccess, parseBody, ...inputChecks, handleRequest];
+  const respond = route.multipart ? queueUploads(handleRequest) : handleRequest;
+  return [checkAccess, parseBody, ...inputChecks, respond];
 }
