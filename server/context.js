@@ -1,4 +1,5 @@
 import { createPingBatcher } from './features/pings/pingBatcher.js';
+import { createPingThrottle } from './features/pings/pingThrottle.js';
 import { createAttemptLimits } from './infrastructure/attemptLimits.js';
 import { createCipher } from './infrastructure/cipher.js';
 import { openDatabase } from './infrastructure/database/database.js';
@@ -12,6 +13,7 @@ export async function createContext(dependencies) {
   const db = openDatabase(settings.databaseUrl, logger);
   const cipher = createCipher(settings.dataKey);
   const webhookQueue = await startWebhookQueue({ db, settings, logger });
+  const pingBatcher = createPingBatcher(db, clock);
 
   const context = {
     ...dependencies,
@@ -21,7 +23,8 @@ export async function createContext(dependencies) {
     attemptLimits: createAttemptLimits(db, cipher),
     failedRows: createFailedRows(dependencies),
     uptime: createUptime(clock),
-    pingBatcher: createPingBatcher(db, clock),
+    pingBatcher,
+    pingThrottle: createPingThrottle(pingBatcher),
 
     /** Calls `work` with `tx`: a context whose `db` is one transaction and whose `now` is fixed. */
     runTransaction(work) {

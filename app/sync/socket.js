@@ -1,4 +1,5 @@
 import { HEARTBEAT_INTERVAL_MS, SOCKET_PATH } from '@flagfall/rules/protocol.js';
+import { SECOND_MS } from '@flagfall/rules/time.js';
 import ReconnectingWebSocket from 'partysocket/ws';
 
 const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS + 1000;
@@ -9,7 +10,7 @@ export function createSocket({ platform, store, events, signal }, { getToken }) 
   let token;
   let socket;
   let silenceTimer;
-  let lastActivityMs = getMonotonicMs();
+  let silenceDeadlineMs = getMonotonicMs() + SILENCE_TIMEOUT_MS;
 
   async function prepareUrl() {
     token = await getToken();
@@ -27,10 +28,12 @@ export function createSocket({ platform, store, events, signal }, { getToken }) 
     events.emit(connection);
   }
 
-  function restartSilenceTimer() {
-    lastActivityMs = getMonotonicMs();
+  /** A busy server sends no heartbeat during the `holdS` for which it wants no pings. */
+  function restartSilenceTimer(holdS = 0) {
+    const timeoutMs = SILENCE_TIMEOUT_MS + holdS * SECOND_MS;
+    silenceDeadlineMs = getMonotonicMs() + timeoutMs;
     clearTimeout(silenceTimer);
-    silenceTimer = setTimeout(reconnect, SILENCE_TIMEOUT_MS);
+    silenceTimer = setTimeout(reconnect, timeoutMs);
   }
 
   function handleOpen() {
@@ -44,13 +47,14 @@ export function createSocket({ platform, store, events, signal }, { getToken }) 
   }
 
   function handleMessage(message) {
-    restartSilenceTimer();
     const { type, data } = JSON.parse(message.data);
+    restartSilenceTimer(data?.holdS);
     events.emit(type, data);
+    if (type === 'pings.ack') events.emit('heartbeat', data);
   }
 
   function connect() {
-    lastActivityMs = getMonotonicMs();
+    silenceDeadlineMs = getMonotonicMs() + SILENCE_TIMEOUT_MS;
     socket = new ReconnectingWebSocket(prepareUrl, null, {
       WebSocket: AuthenticatedWebSocket,
       // The random part spreads the reconnections after a server restart.
@@ -92,7 +96,7 @@ export function createSocket({ platform, store, events, signal }, { getToken }) 
 
     /** Android stops timers in the background, so each location fix runs this check too. */
     checkLiveness() {
-      if (getMonotonicMs() - lastActivityMs > SILENCE_TIMEOUT_MS) reconnect();
+      if (getMonotonicMs() > silenceDeadlineMs) reconnect();
     },
   };
 }

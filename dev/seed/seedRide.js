@@ -13,6 +13,7 @@ import { acceptOffer, declineOffer } from '@flagfall/server/features/matching/re
 import { expireOffers } from '@flagfall/server/features/offers/closing.js';
 import { markOfferDelivered } from '@flagfall/server/features/offers/queries.js';
 import { recordPings } from '@flagfall/server/features/pings/pings.js';
+import { hashToken } from '@flagfall/server/features/sessions/sessions.js';
 import { cancelBooking, recordRating } from '@flagfall/server/features/trips/dispatchActions.js';
 import { performTripAction } from '@flagfall/server/features/trips/driverActions.js';
 import { recordPayment } from '@flagfall/server/features/trips/payments.js';
@@ -34,6 +35,10 @@ function performAction({ context, driverId }, trip, type, fields) {
   return performTripAction(context, driverId, trip.id, action);
 }
 
+function sendPings({ context, token }, pings) {
+  return recordPings(context, { tokenHash: hashToken(token) }, { pings, isUrgent: true });
+}
+
 function createPing({ context }, position) {
   return { ...position, recordedAt: context.clock.now().toISOString() };
 }
@@ -49,7 +54,7 @@ async function driveRoute(work, { coordinates, durationMin }) {
     pings.push(createPing(work, toPosition(ruler.along(coordinates, step * stepLengthM))));
     work.context.clock.advance(PING_INTERVAL_MS);
   }
-  await recordPings(work.context, work.token, pings);
+  await sendPings(work, pings);
 }
 
 async function seedCompletedTrip(work, trip) {
@@ -91,8 +96,8 @@ async function driveToPickup(work, trip) {
  * `work` is {context, driverId, token, random}, and the context's clock is manual.
  */
 export async function seedRide(work, booking) {
-  const { context, driverId, token, random } = work;
-  await recordPings(context, token, [createPing(work, getPickup(booking))]);
+  const { context, driverId, random } = work;
+  await sendPings(work, [createPing(work, getPickup(booking))]);
   const trip = await bookTrip(context, booking);
   const offer = await getPendingOffer(context, driverId);
   if (random() < 0.12) return seedUnacceptedOffer(work, offer);

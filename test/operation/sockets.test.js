@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { test } from 'node:test';
 import { SESSION_ENDED_CLOSE_CODE, SOCKET_PATH } from '@flagfall/rules/protocol.js';
 import { createConnectionRegistry } from '@flagfall/server/api/socket/connectionRegistry.js';
-import { LIVENESS_INTERVAL_MS } from '@flagfall/server/api/socket/driverConnection.js';
+import { LIVENESS_INTERVAL_MS } from '@flagfall/server/api/socket/keepAlive.js';
 import { authenticateToken } from '@flagfall/server/features/sessions/sessions.js';
 import { WebSocket } from 'ws';
 import { registerDriver } from '../support/drivers.js';

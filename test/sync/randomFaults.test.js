@@ -13,7 +13,7 @@ import { FAULTS } from './support/faultyNetwork.js';
 import { createOnlinePhone, offerTrip } from './support/phones.js';
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
-const TRIP_COUNT = 200;
+const TRIP_COUNT = Number(process.env.FAULT_TRIP_COUNT ?? 200);
 
 /** Yields one of `values` once in `period` samples, and otherwise null. */
 function createRareArbitrary(period, values) {

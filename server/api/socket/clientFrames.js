@@ -5,22 +5,32 @@ import * as z from 'zod';
 import { sendDriverMessage } from '../../features/chat/messages.js';
 import { messageSchema } from '../../features/chat/schemas.js';
 import { acceptOffer, declineOffer } from '../../features/matching/responses.js';
+import { recordPings } from '../../features/pings/pings.js';
+import { pingRequestSchema } from '../../features/pings/schemas.js';
 
 export const MAX_FRAME_BYTES = 8192;
 
 const frameSchema = z.object({ type: z.string(), data: z.looseObject({}).default({}) });
+const pingFrameSchema = pingRequestSchema.extend({ id: idSchema });
 
 // Each handler may return a frame to send in reply.
 const FRAME_HANDLERS = {
-  async 'offer.accept'(context, driverId, data) {
+  async 'pings.send'(context, { tokenHash }, data) {
+    const input = parseInput(pingFrameSchema, data);
+    const result = await recordPings(context, { tokenHash, transport: 'socket' }, input);
+    const serverTime = context.clock.now().toISOString();
+    return { type: 'pings.ack', data: { id: input.id, serverTime, ...result } };
+  },
+
+  async 'offer.accept'(context, { driverId }, data) {
     await acceptOffer(context, driverId, parseInput(offerResponseSchema, data).offerId);
   },
 
-  async 'offer.decline'(context, driverId, data) {
+  async 'offer.decline'(context, { driverId }, data) {
     await declineOffer(context, driverId, parseInput(offerResponseSchema, data).offerId);
   },
 
-  async 'message.send'(context, driverId, data) {
+  async 'message.send'(context, { driverId }, data) {
     const input = parseInput(outgoingMessageSchema, data);
     const message = await sendDriverMessage(context, driverId, input);
     return { type: 'message.ack', data: messageSchema.parse(message) };
@@ -40,9 +50,10 @@ export function parseFrame(buffer) {
   return parseInput(frameSchema, frame);
 }
 
-export function handleFrame(context, driverId, { type, data }) {
+/** `session` is the sender's {driverId, tokenHash}. */
+export function handleFrame(context, session, { type, data }) {
   if (!Object.hasOwn(FRAME_HANDLERS, type)) throw new Refusal('unknown_frame');
-  return FRAME_HANDLERS[type](context, driverId, data);
+  return FRAME_HANDLERS[type](context, session, data);
 }
 
 /** Returns the ids in `frame` by which the app matches an error frame to its request. */

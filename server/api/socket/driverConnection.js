@@ -1,10 +1,10 @@
-import { HEARTBEAT_INTERVAL_MS, SESSION_ENDED_CLOSE_CODE } from '@flagfall/rules/protocol.js';
+import { SESSION_ENDED_CLOSE_CODE } from '@flagfall/rules/protocol.js';
 import { markOfferDelivered } from '../../features/offers/queries.js';
 import { toRefusal } from '../http/errors.js';
 import { getCorrelationIds, handleFrame, parseFrame } from './clientFrames.js';
 import { EVENT_DATA_LOADERS } from './eventFrames.js';
+import { startHeartbeats, terminateWhenSilent } from './keepAlive.js';
 
-export const LIVENESS_INTERVAL_MS = 30_000;
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
@@ -12,26 +12,24 @@ const INTERNAL_ERROR_CLOSE_CODE = 1011;
 export class DriverConnection {
   #context;
   #socket;
+  #session;
+  #postponeHeartbeat;
   #frameQueue = Promise.resolve();
   #eventQueue = Promise.resolve();
-  #isAwaitingPong = false;
   #unconfirmedOfferId = null;
   #refreshTimer = null;
 
-  constructor(context, socket, { driverId, sessionId }) {
+  /** `session` is {driverId, sessionId, tokenHash}. */
+  constructor(context, socket, session) {
     this.#context = context;
     this.#socket = socket;
-    this.driverId = driverId;
-    this.sessionId = sessionId;
+    this.#session = session;
+    this.driverId = session.driverId;
+    this.sessionId = session.sessionId;
 
-    // A timer per socket spreads the heartbeats; one shared timer would block the event loop.
-    const heartbeatTimer = setInterval(() => this.#sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
-    const livenessTimer = setInterval(() => this.#checkLiveness(), LIVENESS_INTERVAL_MS);
-    socket.on('close', () => {
-      clearInterval(heartbeatTimer);
-      clearInterval(livenessTimer);
-      clearTimeout(this.#refreshTimer);
-    });
+    this.#postponeHeartbeat = startHeartbeats(socket, () => this.#sendHeartbeat());
+    terminateWhenSilent(socket);
+    socket.on('close', () => clearTimeout(this.#refreshTimer));
     socket.on('pong', (payload) => this.#receivePong(payload));
     socket.on('error', (error) => context.logger.debug({ error }, 'socket failed'));
     socket.on('message', (buffer) => this.#receiveFrame(buffer));
@@ -68,19 +66,13 @@ export class DriverConnection {
   }
 
   #sendFrame(frame) {
-    if (this.#socket.bufferedAmount > MAX_BUFFERED_BYTES) this.terminate();
-    else this.#socket.send(JSON.stringify(frame));
+    if (this.#socket.bufferedAmount > MAX_BUFFERED_BYTES) return this.terminate();
+    this.#socket.send(JSON.stringify(frame));
+    this.#postponeHeartbeat(frame);
   }
 
   #sendHeartbeat() {
     this.#sendFrame({ type: 'heartbeat', data: { serverTime: this.#context.clock.now() } });
-  }
-
-  /** A phone that loses its signal sends no close frame, and a proxy keeps accepting writes. */
-  #checkLiveness() {
-    if (this.#isAwaitingPong) return this.terminate();
-    this.#isAwaitingPong = true;
-    this.#socket.ping();
   }
 
   /** A WebSocket client echoes a ping's payload by itself, after reading the frames before it. */
@@ -91,7 +83,6 @@ export class DriverConnection {
 
   #receivePong(payload) {
     const offerId = this.#unconfirmedOfferId;
-    this.#isAwaitingPong = false;
     if (payload.toString() !== offerId) return;
     this.#unconfirmedOfferId = null;
     markOfferDelivered(this.#context.db, offerId).catch((error) => this.closeAfterError(error));
@@ -108,6 +99,15 @@ export class DriverConnection {
     }
   }
 
+  #handleFrame(frame) {
+    const handle = () => handleFrame(this.#context, this.#session, frame);
+    // Pings wait for their batch, and an accept must not wait behind them.
+    if (frame.type === 'pings.send') return handle();
+    const result = this.#frameQueue.then(handle);
+    this.#frameQueue = result.catch(() => {});
+    return result;
+  }
+
   async #receiveFrame(buffer) {
     // ws emits messages until the peer confirms the close, also after a session has ended.
     if (this.#socket.readyState !== this.#socket.OPEN) return;
@@ -115,9 +115,7 @@ export class DriverConnection {
     try {
       frame = parseFrame(buffer);
       await this.#context.attemptLimits.consume('socketFrame', this.driverId);
-      const result = this.#frameQueue.then(() => handleFrame(this.#context, this.driverId, frame));
-      this.#frameQueue = result.catch(() => {});
-      const reply = await result;
+      const reply = await this.#handleFrame(frame);
       if (reply) this.#sendFrame(reply);
     } catch (error) {
       const refusal = toRefusal(error, this.#context.logger.child({ driverId: this.driverId }));

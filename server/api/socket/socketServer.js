@@ -3,7 +3,7 @@ import { STATUS_CODES } from 'node:http';
 import { SOCKET_PATH } from '@flagfall/rules/protocol.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { WebSocketServer } from 'ws';
-import { authenticateToken } from '../../features/sessions/sessions.js';
+import { authenticateToken, hashToken } from '../../features/sessions/sessions.js';
 import { startEventListener } from '../../infrastructure/events/eventListener.js';
 import { ACCESS_CHECKS, getBearerToken } from '../http/access.js';
 import { toRefusal } from '../http/errors.js';
@@ -43,7 +43,8 @@ export async function startSocketServer(context, httpServer) {
   });
 
   async function registerSocket(socket, token, { id: driverId, sessionId }) {
-    const connection = new DriverConnection(context, socket, { driverId, sessionId });
+    const session = { driverId, sessionId, tokenHash: hashToken(token) };
+    const connection = new DriverConnection(context, socket, session);
     registry.addConnection(connection);
     socket.on('close', () => registry.removeConnection(connection));
     try {

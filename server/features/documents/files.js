@@ -1,7 +1,4 @@
-import {
-  DOCUMENT_NAMES,
-  MAX_MEGAPIXELS,
-} from '@flagfall/rules/documents.js';
+import { DOCUMENT_NAMES, MAX_MEGAPIXELS } from '@flagfall/rules/documents.js';
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { fileTypeFromBuffer } from 'file-type';
 import { normalizeImage } from './images.js';

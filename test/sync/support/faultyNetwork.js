@@ -50,13 +50,34 @@ export async function startFaultyNetwork(server) {
   await once(proxy.listen(0, LOOPBACK_HOST), 'listening');
 
   class FaultyWebSocket extends WebSocket {
-    send(frame) {
-      if (!network.isFrameLost(JSON.parse(frame).type)) super.send(frame);
+    #replyResolvers = new Map();
+
+    send(text) {
+      const { type, data } = JSON.parse(text);
+      if (network.isFrameLost(type)) return;
+      if (type === 'pings.send') this.#sendPings(text, data);
+      else super.send(text);
+    }
+
+    /** Counts as a request to /pings. A fault that drops or alters the reply gives an error frame. */
+    async #sendPings(text, { id, ...body }) {
+      network.requests.push({ path: '/pings', body });
+      const fault = network.pickFault('/pings');
+      if (!fault) return super.send(text);
+      const forward = () => {
+        super.send(text);
+        return new Promise((resolve) => this.#replyResolvers.set(id, resolve));
+      };
+      const reply = await fault(forward);
+      const errorFrame = JSON.stringify({ type: 'error', data: { id, code: 'unavailable' } });
+      super.emit('message', Buffer.isBuffer(reply) ? reply : Buffer.from(errorFrame), false);
     }
 
     emit(eventName, ...args) {
-      const isLost = eventName === 'message' && network.isFrameLost(JSON.parse(args[0]).type);
-      return !isLost && super.emit(eventName, ...args);
+      if (eventName !== 'message') return super.emit(eventName, ...args);
+      const { type, data } = JSON.parse(args[0]);
+      if (this.#replyResolvers.has(data.id)) return this.#replyResolvers.get(data.id)(args[0]);
+      return !network.isFrameLost(type) && super.emit(eventName, ...args);
     }
   }
 
