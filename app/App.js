@@ -9,8 +9,9 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { EmptyState } from './components/EmptyState.js';
 import { colors } from './constants/theme.js';
-import { RuntimeContext, useRuntimeState } from './context/RuntimeContext.js';
+import { RuntimeContext, useRuntime, useRuntimeState } from './context/RuntimeContext.js';
 import { SessionProvider } from './context/SessionContext.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 import { CrashScreen } from './screens/CrashScreen.js';
@@ -20,6 +21,8 @@ const FONTS = { Barlow_500Medium, Barlow_600SemiBold, Barlow_700Bold, ...Ionicon
 function AppContent({ onReady }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = useRuntimeState((state) => state.isReady);
+  const { restoreSession } = useRuntime();
+  const hasStartupFailed = useRuntimeState((state) => state.hasStartupFailed);
   const session = useRuntimeState((state) => state.session);
   const canRender = isReady && (areFontsLoaded || Boolean(fontError));
 
@@ -28,6 +31,17 @@ function AppContent({ onReady }) {
   }, [canRender, onReady]);
 
   if (!canRender) return null;
+  if (hasStartupFailed) {
+    return (
+      <EmptyState
+        icon="construct-outline"
+        title="Flagfall couldn’t start"
+        message="If this keeps happening, restart your phone and free some storage."
+        actionTitle="Reopen"
+        onAction={restoreSession}
+      />
+    );
+  }
   return (
     <SessionProvider key={session?.driverId} session={session}>
       <RootNavigator />
@@ -37,12 +51,17 @@ function AppContent({ onReady }) {
 
 /** Calls `onReady` once there is a screen to show, even if that is the crash screen. */
 export function App({ runtime, onReady }) {
+  function handleRenderError(error) {
+    runtime.reportError(error, 'screen');
+    onReady?.();
+  }
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="light" />
       <SafeAreaProvider>
         <RuntimeContext value={runtime}>
-          <ErrorBoundary FallbackComponent={CrashScreen} onError={onReady}>
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={handleRenderError}>
             <AppContent onReady={onReady} />
           </ErrorBoundary>
         </RuntimeContext>

@@ -3,13 +3,15 @@ import { createContext, use, useState } from 'react';
 import { useStore } from 'zustand';
 import { createQueryCache } from '../services/queryCache.js';
 import { createSessionStore } from '../sync/sessionStore.js';
+import { useRuntime } from './RuntimeContext.js';
 
 const SessionContext = createContext(null);
 const signedOutStore = createSessionStore();
 
 /** Provides `session`, which is null while signed out. Key it by driver, so that no cache is shared. */
 export function SessionProvider({ session, children }) {
-  const [{ client, persistOptions }] = useState(() => createQueryCache(session));
+  const { reportError } = useRuntime();
+  const [{ client, persistOptions }] = useState(() => createQueryCache(session, reportError));
   return (
     <SessionContext value={session}>
       <PersistQueryClientProvider client={client} persistOptions={persistOptions}>

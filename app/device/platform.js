@@ -13,6 +13,7 @@ import { network } from './network.js';
 import { sharing } from './sharing.js';
 import { speech } from './speech.js';
 import { tokenStore } from './tokenStore.js';
+import { setUncaughtErrorHandler } from './uncaughtErrors.js';
 import { createWebSocket } from './webSocket.js';
 
 /** Everything that the app needs from the phone. An entry point passes it to `startApp`. */
@@ -34,6 +35,7 @@ export const platform = {
   location,
   network,
   setScreenAwake,
+  setUncaughtErrorHandler,
   sharing,
   speech,
   tokenStore,

@@ -1,6 +1,6 @@
 import { DAY_MS, SECOND_MS } from '@flagfall/rules/time.js';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
 // The cache shares Android's 6 MB of AsyncStorage with the outbox.
@@ -40,8 +40,13 @@ export async function refetchServerData(client) {
 }
 
 /** Creates the react-query client of `session`, persisted among its data. `session` may be null. */
-export function createQueryCache(session) {
+export function createQueryCache(session, reportError) {
+  function onError(error) {
+    reportError(error, 'request');
+  }
   const client = new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
     defaultOptions: {
       // Screens offer their own Retry, and everything is fetched again on reconnection.
       queries: {

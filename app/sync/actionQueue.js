@@ -9,7 +9,7 @@ const MIN_UNBILLED_DISTANCE_KM = 0.15;
 
 /** Queues actions, and applies the server's answers to the outbox and the driver's state. */
 export function createActionQueue(environment, { outbox, driverState, refreshState }) {
-  const { api, clock, events, platform, showNotice, signal } = environment;
+  const { clock, events, platform, showNotice } = environment;
 
   function createTripAction(type, tripId, fields) {
     const body = { actionId: platform.createId(), at: toIsoString(clock.now()), ...fields };
@@ -86,7 +86,7 @@ export function createActionQueue(environment, { outbox, driverState, refreshSta
   }
 
   const { flushOutbox } = createOutboxSender(
-    { outbox, api, signal },
+    { ...environment, outbox },
     {
       /** Withdraws `isTimeUncertain` if the server's time shows that the clock was right. */
       async getActionBody({ body }) {

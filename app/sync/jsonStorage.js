@@ -1,5 +1,7 @@
+const QUARANTINE_PREFIX = 'quarantine/';
+
 /** Wraps AsyncStorage for JSON values under `prefix`. Writes reach the disk in call order. */
-export function createJsonStorage(asyncStorage, prefix) {
+export function createJsonStorage(asyncStorage, prefix, reportError) {
   let lastWrite = Promise.resolve();
 
   function queueWrite(write) {
@@ -29,17 +31,55 @@ export function createJsonStorage(asyncStorage, prefix) {
     }
   }
 
+  /** Returns undefined for damaged JSON, and for a value that `validate` throws on. */
+  function parseValue(json, validate) {
+    try {
+      const value = JSON.parse(json);
+      validate?.(value);
+      return value;
+    } catch (error) {
+      reportError(error, 'storage');
+      return undefined;
+    }
+  }
+
+  const removeValue = (key) => queueWrite(() => asyncStorage.removeItem(prefix + key));
+
+  /** Moves a value to a key that nothing reads. On a full disk it stays until the next launch. */
+  function quarantineValue(key) {
+    return queueWrite(async () => {
+      const json = await asyncStorage.getItem(prefix + key);
+      await asyncStorage.setItem(
+        `${prefix}${QUARANTINE_PREFIX}${Date.now()}-${key.replaceAll('/', '-')}`,
+        json,
+      );
+      await asyncStorage.removeItem(prefix + key);
+    }).catch(() => {});
+  }
+
   return {
+    /** Drops a damaged value, and resolves to null as for a missing one. */
     async readValue(key) {
-      return JSON.parse(await asyncStorage.getItem(prefix + key));
+      const value = parseValue(await asyncStorage.getItem(prefix + key));
+      if (value === undefined) await removeValue(key);
+      return value ?? null;
     },
 
-    async readValues(keyPrefix) {
+    /** Resolves to {values, quarantinedCount}. `validate` throws on a value of the wrong shape. */
+    async readValues(keyPrefix, validate) {
       const keys = await listKeys(keyPrefix);
       const pairs = keys.length > 0 ? await asyncStorage.multiGet(keys) : [];
-      return pairs.map(([, json]) => JSON.parse(json));
+      const values = [];
+      for (const [fullKey, json] of pairs) {
+        const value = parseValue(json, validate);
+        if (value === undefined) await quarantineValue(fullKey.slice(prefix.length));
+        else values.push(value);
+      }
+      return { values, quarantinedCount: pairs.length - values.length };
     },
 
+    quarantineValue,
+    removeValue,
     writeValue,
 
     /**
@@ -56,8 +96,6 @@ export function createJsonStorage(asyncStorage, prefix) {
 
     /** Writes a value that can be fetched again, so a full disk is not an error. */
     cacheValue: (key, value) => writeValue(key, value).catch(() => {}),
-
-    removeValue: (key) => queueWrite(() => asyncStorage.removeItem(prefix + key)),
 
     removeValues(keyPrefix) {
       return queueWrite(async () => {

@@ -1,39 +1,25 @@
 import { describeAction } from '@flagfall/rules/tripActions.js';
+import {
+  getKey,
+  hasUnsentPings,
+  KEY_PREFIX,
+  parseStoredEntry,
+  storedEntrySchema,
+  toStoredEntry,
+} from './outboxEntries.js';
 
-// Later releases must read this format; docs/trips.md describes it.
-// An entry is stored under `outbox/<sequence>`, as one of:
-//   {sequence, action: {type, tripId, body}, isPinRefused}
-//   {sequence, tripId, pings, sentCount}
-// Sent pings of the current trip stay stored, because they are also the meter's track.
-//
-// In memory, an action that carries a PIN may have a `pinState`:
-//   'checking':   the driver awaits the server's response, and the meter has not started;
-//   'refused':    the meter is running on a wrong PIN, and later actions are held;
-//   'rechecking': the driver awaits the response to a retyped PIN.
-// Nobody awaits a response after a restart, so only 'refused' is stored.
-
-const KEY_PREFIX = 'outbox/';
 const MAX_PINGS_PER_ENTRY = 100;
-
-function getKey(entry) {
-  return KEY_PREFIX + entry.sequence;
-}
-
-function toStoredEntry({ pinState, ...entry }) {
-  return pinState === 'refused' ? { ...entry, isPinRefused: true } : entry;
-}
-
-function parseStoredEntry({ isPinRefused, ...entry }) {
-  return isPinRefused ? { ...entry, pinState: 'refused' } : entry;
-}
-
-function hasUnsentPings(entry) {
-  return Boolean(entry.pings) && entry.sentCount < entry.pings.length;
-}
+const QUARANTINE_NOTICE =
+  'Part of your saved work was damaged. Check your last trip, and report a problem if it’s wrong.';
 
 /** Opens one driver's durable, ordered queue of actions and pings. */
-export async function loadOutbox(storage) {
-  let entries = (await storage.readValues(KEY_PREFIX))
+export async function loadOutbox({ storage, showNotice }) {
+  const { values, quarantinedCount } = await storage.readValues(
+    KEY_PREFIX,
+    storedEntrySchema.parse,
+  );
+  if (quarantinedCount > 0) showNotice(QUARANTINE_NOTICE);
+  let entries = values
     .map(parseStoredEntry)
     .sort((first, second) => first.sequence - second.sequence);
   let lastSequence = entries.at(-1)?.sequence ?? 0;
@@ -136,6 +122,13 @@ export async function loadOutbox(storage) {
 
     updateEntry(entry, changes) {
       return saveEntry(Object.assign(entry, changes));
+    },
+
+    /** Takes an entry that cannot be sent out of the queue, and keeps it on the phone. */
+    async quarantineEntry(entry) {
+      await storage.quarantineValue(getKey(entry));
+      await removeEntry(entry);
+      showNotice(QUARANTINE_NOTICE);
     },
 
     removeSentPings({ exceptTripId }) {

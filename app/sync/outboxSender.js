@@ -1,7 +1,9 @@
+import { Refusal } from '@flagfall/rules/refusals.js';
 import { createCoalescedRunner } from './coalescedRunner.js';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+const MAX_UNEXPECTED_ERRORS = 3;
 
 function getActionPath({ type, tripId }) {
   return tripId ? `/trips/${tripId}/${type}` : `/shifts/${type}`;
@@ -13,11 +15,12 @@ function getActionPath({ type, tripId }) {
  * hold its entry.
  */
 export function createOutboxSender(
-  { outbox, api, signal },
+  { outbox, api, reportError, signal },
   { getActionBody, onActionSettled, onPingsSettled },
 ) {
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer;
+  let unexpectedErrorCount = 0;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
 
   async function postForOutcome(path, body) {
@@ -45,14 +48,26 @@ export function createOutboxSender(
     await onPingsSettled(outcome);
   }
 
+  /** An entry that keeps failing for a cause other than the network would block the rest for ever. */
+  async function handleUnexpectedError(error, entry) {
+    reportError(error, 'outbox');
+    unexpectedErrorCount = entry === outbox.getNextEntry() ? unexpectedErrorCount + 1 : 0;
+    if (unexpectedErrorCount < MAX_UNEXPECTED_ERRORS) return;
+    unexpectedErrorCount = 0;
+    await outbox.quarantineEntry(entry);
+  }
+
   async function sendEntries() {
     clearTimeout(retryTimer);
+    let entry;
     try {
-      while (!signal.aborted && outbox.getNextEntry()) {
-        await sendEntry(outbox.getNextEntry());
+      while (!signal.aborted && (entry = outbox.getNextEntry())) {
+        await sendEntry(entry);
+        unexpectedErrorCount = 0;
         retryDelayMs = MIN_RETRY_DELAY_MS;
       }
-    } catch {
+    } catch (error) {
+      if (!(error instanceof Refusal)) await handleUnexpectedError(error, entry);
       if (!signal.aborted) retryTimer = setTimeout(flushOutbox, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     }

@@ -9,7 +9,7 @@ const RETRY_DELAY_MS = 5000;
  * attempt, keeps retrying in the background, and never rejects.
  */
 export function createRefresher(environment, { outbox, driverState, chat, offers }) {
-  const { api, clock, events, platform, signal, store } = environment;
+  const { api, clock, events, platform, reportError, signal, store } = environment;
   let mergedTrackTripId = null;
   let retryTimer;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
@@ -78,6 +78,7 @@ export function createRefresher(environment, { outbox, driverState, chat, offers
       await fetchSnapshot();
       store.setState({ refreshError: null });
     } catch (refreshError) {
+      reportError(refreshError, 'refresh');
       store.setState({ refreshError });
       if (!signal.aborted) retryTimer = setTimeout(refreshState, RETRY_DELAY_MS);
     }

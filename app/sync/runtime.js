@@ -2,6 +2,7 @@ import { Refusal } from '@flagfall/rules/refusals.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { createStore } from 'zustand/vanilla';
 import { createApiClient } from '../services/apiClient.js';
+import { createErrorReporter } from './errorReporter.js';
 import { createJsonStorage } from './jsonStorage.js';
 import { loadServerClock } from './serverClock.js';
 import { startSession } from './session.js';
@@ -16,9 +17,12 @@ export const REGISTRATION_DRAFT_KEY = 'registrationDraft';
  */
 export function createRuntime(platform) {
   const { tokenStore, location, files } = platform;
-  const storage = createJsonStorage(platform.storage, 'v1/');
+  const publicApi = createApiClient({ apiUrl: platform.apiUrl });
+  const storage = createJsonStorage(platform.storage, 'v1/', (...args) => reportError(...args));
+  const { reportError, flushErrorReports } = createErrorReporter({ storage, publicApi, platform });
   const store = createStore(() => ({
     isReady: false,
+    hasStartupFailed: false,
     session: null,
     signOutReason: null,
     notice: null,
@@ -60,6 +64,7 @@ export function createRuntime(platform) {
       clock,
       showNotice,
       dismissNotice,
+      reportError,
       // Reading fails while an iPhone is locked; the request then fails as retryable.
       getToken: async () => (token ??= await tokenStore.readToken()),
       onUnauthorized({ message }) {
@@ -68,14 +73,29 @@ export function createRuntime(platform) {
         }
       },
     });
+    session.events.on('connected', flushErrorReports);
     return session;
   }
 
+  /** A cache that stops the session from opening is dropped, since the server can refill it. */
+  function reopenSession(driverId) {
+    return openSession(driverId).catch(async (error) => {
+      reportError(error, 'startup');
+      await storage.removeValues(`drivers/${driverId}/cache/`);
+      return openSession(driverId);
+    });
+  }
+
   async function restoreSession() {
-    clock = await loadServerClock(storage, platform.deviceClock);
-    const driverId = await storage.readValue(DRIVER_ID_KEY);
-    const session = driverId ? await openSession(driverId) : null;
-    store.setState({ isReady: true, session });
+    try {
+      clock = await loadServerClock(storage, platform.deviceClock);
+      const driverId = await storage.readValue(DRIVER_ID_KEY);
+      const session = driverId ? await reopenSession(driverId) : null;
+      store.setState({ isReady: true, hasStartupFailed: false, session });
+    } catch (error) {
+      reportError(error, 'startup');
+      store.setState({ isReady: true, hasStartupFailed: true });
+    }
   }
 
   /** Sends the request that ends the session on the server, then clears the phone. */
@@ -92,6 +112,7 @@ export function createRuntime(platform) {
   }
 
   const ready = restoreSession();
+  flushErrorReports();
 
   return {
     platform,
@@ -100,7 +121,9 @@ export function createRuntime(platform) {
     ready,
     showNotice,
     dismissNotice,
-    publicApi: createApiClient({ apiUrl: platform.apiUrl }),
+    publicApi,
+    reportError,
+    restoreSession,
 
     /** Takes the {token, driver} that a sign-in or a registration returns. */
     async signIn({ token, driver }) {

@@ -35,6 +35,7 @@ export async function startSession({
   clock,
   showNotice,
   dismissNotice,
+  reportError,
   getToken,
   onUnauthorized,
 }) {
@@ -45,20 +46,24 @@ export async function startSession({
     clock,
     showNotice,
     dismissNotice,
+    reportError,
     signal: stopController.signal,
     events: mitt(),
     store: createSessionStore(),
-    storage: createJsonStorage(platform.storage, `v1/drivers/${driverId}/`),
+    storage: createJsonStorage(platform.storage, `v1/drivers/${driverId}/`, reportError),
     api: createApiClient({ apiUrl: platform.apiUrl, getToken, onUnauthorized }),
   };
 
-  const outbox = await loadOutbox(environment.storage);
+  const outbox = await loadOutbox(environment);
   // The device's clock may have been changed while the app was not running.
   clock.resumeAfterPing(outbox.getLastPing());
 
   const driverState = await loadDriverState(environment, { outbox });
   const socket = createSocket(environment, { getToken });
   const chat = await loadChat(environment, { socket });
+  const guidance = await loadGuidance(environment);
+
+  // Stored data is loaded above, so that a failure to read it leaves nothing running.
   const offers = createOffers(environment, { socket });
   const refreshState = createRefresher(environment, { outbox, driverState, chat, offers });
   const actionQueue = createActionQueue(environment, { outbox, driverState, refreshState });
@@ -71,7 +76,6 @@ export async function startSession({
     tracking,
   });
   const shiftActions = createShiftActions(environment, { driverState, refreshState, actionQueue });
-  const guidance = await loadGuidance(environment);
   startNotices(environment);
   startAlerts(environment);
   startCompleteReminder(environment);

@@ -25,6 +25,10 @@ export const browserPlatform = {
   createWebSocket: (url, token) => new WebSocket(url, [token]),
   setScreenAwake: (isAwake) =>
     document.documentElement.toggleAttribute('data-screen-awake', isAwake),
+  setUncaughtErrorHandler(handleError) {
+    window.addEventListener('error', (event) => handleError(event.error));
+    window.addEventListener('unhandledrejection', (event) => handleError(event.reason));
+  },
   tokenStore: {
     readToken: async () => localStorage.getItem(TOKEN_KEY),
     writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),

@@ -16,12 +16,14 @@ import { driverRoutes } from '../features/profiles/routes.js';
 import { shiftRoutes } from '../features/shifts/routes.js';
 import { tripDispatchRoutes } from '../features/trips/dispatchRoutes.js';
 import { tripRoutes } from '../features/trips/routes.js';
+import { errorReportRoutes } from './http/errorReportRoutes.js';
 import { healthRoutes } from './http/healthRoutes.js';
 
 // Express tries routes in order, so the most frequent request comes first.
 export const routes = [
   ...pingRoutes,
   ...healthRoutes,
+  ...errorReportRoutes,
   ...cityRoutes,
   ...accountRoutes,
   ...driverRoutes,

@@ -20,6 +20,7 @@ const SHARED_LIMITS = {
 // room for a phone that sends hours of queued work at once.
 export const PER_PROCESS_LIMITS = {
   driverRequest: { points: 6000, duration: 60 },
+  addressErrorReport: { points: 60, duration: HOUR_S },
   socketFrame: { points: 600, duration: 60 },
 };
 

@@ -40,6 +40,7 @@ function createTripSample(createRide) {
 // Each prepares a valid request as {params, data}. A call that is not listed takes no input.
 const SAMPLES = {
   'POST /sessions': () => ({ data: { identifier, password } }),
+  'POST /error-reports': () => ({ data: { reports: [] } }),
   'POST /codes': () => ({ data: { identifier } }),
   'POST /password-resets': async (fake) => ({
     data: { identifier, password, code: await requestCode(fake, fake.publicApi, '/codes') },

@@ -19,6 +19,7 @@ const PUBLIC_ROUTES = [
   'POST /codes',
   'POST /password-resets',
   'POST /drivers',
+  'POST /error-reports',
 ];
 // The status screen's routes, and those that drain a queue from before the restriction.
 const RESTRICTED_DRIVER_ROUTES = [

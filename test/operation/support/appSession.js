@@ -27,6 +27,7 @@ export async function startAppSession(apiUrl, driver) {
     platform,
     clock: await loadServerClock(createJsonStorage(platform.storage, ''), systemClock),
     getToken: async () => driver.token,
+    reportError: (error) => Promise.reject(error),
     showNotice: () => {},
     dismissNotice: () => {},
     onUnauthorized: () => session.stop(),
