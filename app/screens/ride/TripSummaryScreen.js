@@ -77,5 +77,5 @@ export function TripSummaryScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  links: { flexWrap: 'wrap', justifyContent: 'space-around' },
+  links: { flexWrap: 'wrap', justifyContent: 'space-around', columnGap: 16 },
 });
