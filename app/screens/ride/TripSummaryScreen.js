@@ -1,5 +1,5 @@
 import { isTripActive, needsCashConfirmation } from '@flagfall/rules/stages.js';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Column, Row } from '../../components/Layout.js';
@@ -32,13 +32,13 @@ function SummaryActions({ trip }) {
       ) : (
         <StageButton title="Back to Home" isDisabled={isPinRefused} onPress={dismissTrip} />
       )}
-      <Row gap={0} style={styles.links}>
+      <View style={styles.links}>
         {needsCash && <UnpaidReport />}
         {needsCash && trip.status === 'cancelled' && (
           <Button isTapGuarded variant="quiet" title="Back to Home" onPress={dismissTrip} />
         )}
         <ProblemReport tripId={trip.id} />
-      </Row>
+      </View>
     </>
   );
 }
@@ -77,5 +77,5 @@ export function TripSummaryScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  links: { flexWrap: 'wrap', justifyContent: 'space-around', columnGap: 16 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', columnGap: 16 },
 });
