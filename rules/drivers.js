@@ -2,3 +2,7 @@
 export function isDriverRestricted({ status }) {
   return status !== 'pending_review' && status !== 'approved';
 }
+
+export function isContactConfirmed(driver, channel) {
+  return channel === 'email' ? driver.isEmailConfirmed : driver.isPhoneConfirmed;
+}

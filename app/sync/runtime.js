@@ -67,9 +67,12 @@ export function createRuntime(platform) {
       reportError,
       // Reading fails while an iPhone is locked; the request then fails as retryable.
       getToken: async () => (token ??= await tokenStore.readToken()),
-      onUnauthorized({ message }) {
+      onUnauthorized({ message, details }) {
         if (!session.signal.aborted) {
-          endSession(session, { signOutReason: message, keepsOutbox: true });
+          endSession(session, {
+            signOutReason: message,
+            keepsOutbox: details.reason !== 'deletion',
+          });
         }
       },
     });

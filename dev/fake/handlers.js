@@ -51,6 +51,9 @@ export const ROUTE_HANDLERS = {
     account.vehicle = body;
     account.driver.status = 'pending_review';
   },
+  'POST /me/application'({ account }) {
+    Object.assign(account.driver, { status: 'pending_review', statusReason: null });
+  },
   'GET /documents/:id/file'({ account, params }) {
     const { type, contentType } = findById(account.documents, params.id);
     return { fileName: type, contentType, content: SAMPLE_DOCUMENTS[type] };

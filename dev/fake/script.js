@@ -15,7 +15,8 @@ function offerTrip(context, account, trip, sentAt) {
   const ids = { id: randomUUID(), tripId: trip.id, driverId: account.driver.id };
   const expiresAt = addMs(sentAt, OFFER_DURATION_MS).toISOString();
   const pickupRoute = findRoute(account.pings.at(-1), getPickup(trip));
-  const offer = { ...trip, ...ids, trip, response: 'pending', sentAt, expiresAt, pickupRoute };
+  const state = { response: 'pending', isDelivered: true, sentAt, expiresAt };
+  const offer = { ...trip, ...ids, ...state, trip, pickupRoute };
   trip.offers.push(offer);
   account.offers.push(offer);
   context.socket.sendFrame(offer.driverId, 'offer.new', offer);

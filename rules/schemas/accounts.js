@@ -85,7 +85,10 @@ export function createVehicleSchema(currentYear) {
 }
 
 export function createRegistrationSchema({ currentYear, ...options }) {
-  return createPersonalDetailsSchema(options).extend({ vehicle: createVehicleSchema(currentYear) });
+  return createPersonalDetailsSchema(options).extend({
+    vehicle: createVehicleSchema(currentYear),
+    isRetry: z.boolean().optional().describe('An earlier attempt got no response'),
+  });
 }
 
 /** `password` is required by the server only when the phone or the email changes. */

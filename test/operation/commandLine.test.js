@@ -66,6 +66,12 @@ test('`documents save` writes private copies under the caller’s directory', as
   assert.equal((await stat(filePath)).mode & 0o777, 0o600);
 });
 
+test('`drivers delete` records a deletion request', async () => {
+  const driver = await registerDriver(server);
+
+  assert.match(await runCommand(`drivers delete ${driver.id}`), /Status +deletion_requested/);
+});
+
 test('an applicant is approved with the ids that the commands print', async () => {
   const { api, profile } = await registerDriver(server);
 

@@ -106,9 +106,9 @@ test('a repeated registration does not lift a suspension', async () => {
   const driver = await registerDriver(server);
   await setStatus(server, driver, 'suspended');
 
-  const repeated = await registerDriver(server, driver.profile);
+  await assert.rejects(registerDriver(server, driver.profile), { code: 'contact_taken' });
 
-  assert.equal((await getDriverRecord(repeated)).status, 'suspended');
+  assert.equal((await getDriverRecord(driver)).status, 'suspended');
 });
 
 test('a change of vehicle takes the driver offline and back to review', async () => {

@@ -25,6 +25,23 @@ test('addresses that start like a formula stay text', async () => {
   assert.deepEqual([pickup, dropOff], ["'=SUM(A1:A9)", "'-2+3 Main Street"]);
 });
 
+test('no formula starts after a semicolon, where some spreadsheets split a line', async () => {
+  const booking = { pickupAddress: 'Main St;=1+2;x', dropAddress: 'Gate 2; @SUM(A1)' };
+  const { driver } = await createCompletedRide(server, booking);
+
+  const [, { pickup, dropOff }] = await getStatementRows(driver);
+
+  assert.deepEqual([pickup, dropOff], ["Main St;'=1+2;x", "Gate 2;' @SUM(A1)"]);
+});
+
+test('a control character is not written', async () => {
+  const { driver } = await createCompletedRide(server, { pickupAddress: '\u001b=1+2\u001b[2J' });
+
+  const [, { pickup }] = await getStatementRows(driver);
+
+  assert.equal(pickup, "'=1+2 [2J");
+});
+
 test('negative amounts and balances stay numbers', async () => {
   const ride = await createCompletedRide(server, { paymentMethod: 'cash' });
   await performAction(server, ride, 'collect-cash');

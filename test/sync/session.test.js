@@ -63,6 +63,20 @@ test('the phone that was taken over stops tracking and says why', async (t) => {
   assertProperties(phone.device, { isTracking: false, token: null });
 });
 
+test('a deletion that dispatch records clears the phone and says why', async (t) => {
+  const { phone, driver } = await createOnlinePhone(t, server);
+  phone.network.setSignal(false);
+  await phone.driveEast(HALF_TRIP);
+  assert.notDeepEqual(phone.listOutboxKeys(), []);
+
+  await server.dispatchApi.delete(`/dispatch/drivers/${driver.id}`);
+  phone.network.setSignal(true);
+  phone.setForeground(true);
+
+  await waitUntil(() => !phone.session && phone.listOutboxKeys().length === 0);
+  assert.match(phone.runtime.store.getState().signOutReason, /request to delete/);
+});
+
 test('after a 401 the queue is sent when the same driver signs in again', async (t) => {
   const { phone, driver, getServerView } = await createSignedOutRide(t);
 

@@ -1,3 +1,4 @@
+import { isContactConfirmed } from '@flagfall/rules/drivers.js';
 import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { lockDriver } from '../drivers/queries.js';
@@ -23,6 +24,8 @@ export function confirmContact(context, driverId, channel, expectedContact) {
 }
 
 export async function confirmContactByCode(context, driver, channel, code) {
+  // After a lost response, the retry's code is already used.
+  if (isContactConfirmed(driver, channel)) return driver;
   await redeemCode(context, { driver, purpose: 'confirm_contact', channel }, code);
   return confirmContact(context, driver.id, channel, driver[channel]);
 }

@@ -28,6 +28,8 @@ export async function requirePassword(context, driver, password) {
 }
 
 export async function changePassword(context, driver, { password, newPassword }) {
-  await requirePassword(context, driver, password);
+  // After a lost response, the retry's `newPassword` is already the current password.
+  const isRepeat = await argon2.verify(driver.passwordHash, newPassword);
+  await requirePassword(context, driver, isRepeat ? newPassword : password);
   await updatePasswordHash(context.db, driver.id, await hashPassword(newPassword));
 }

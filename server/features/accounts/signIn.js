@@ -1,3 +1,4 @@
+import { isContactConfirmed } from '@flagfall/rules/drivers.js';
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { openSession } from '../sessions/sessions.js';
 import { checkCodeRequest, issueCode, redeemCode } from './codes.js';
@@ -13,8 +14,7 @@ export async function requestSignInCode(context, identifier) {
   if (!driver || driver.status === 'deletion_requested') return;
 
   // An unconfirmed contact may be a typo that belongs to a stranger.
-  const isConfirmed = channel === 'email' ? driver.isEmailConfirmed : driver.isPhoneConfirmed;
-  if (isConfirmed) await issueCode(context, target);
+  if (isContactConfirmed(driver, channel)) await issueCode(context, target);
   else sendToContact(context, driver, channel, UNCONFIRMED_CONTACT_MESSAGE);
 }
 

@@ -6,6 +6,6 @@ export function signOut(context, driverId) {
   return context.runTransaction(async (tx) => {
     await declineOfferOnLeaving(tx, driverId);
     await closeShift(tx, driverId);
-    await endSession(tx, driverId);
+    await endSession(tx, driverId, 'sign_out');
   });
 }

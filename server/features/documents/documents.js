@@ -16,14 +16,26 @@ import {
 
 const FILE_EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png', 'application/pdf': 'pdf' };
 
+/** Stores a prepared `file` for review beside any approved one, and returns the document's id. */
+export async function submitDocument(tx, driverId, file) {
+  const documentId = await replaceUnapprovedDocument(tx.db, driverId, file, tx.now);
+  await queueWebhook(tx, 'document.submitted', { documentId, driverId, type: file.type });
+  return documentId;
+}
+
+async function hasRejectedDocument({ db, now }, driverId) {
+  return (await listDocuments(db, driverId, now)).some(({ state }) => state === 'rejected');
+}
+
 export async function uploadDocument(context, driverId, type, upload) {
   const file = await prepareDocumentFile(type, upload);
   return context.runTransaction(async (tx) => {
     const { status } = await lockDriver(tx.db, driverId);
     if (status === 'deletion_requested') throw new Refusal('account_deleted');
-    if (status === 'rejected') await updateDriverStatus(tx.db, driverId, 'pending_review');
-    const documentId = await replaceUnapprovedDocument(tx.db, driverId, file, tx.now);
-    await queueWebhook(tx, 'document.submitted', { documentId, driverId, type });
+    const documentId = await submitDocument(tx, driverId, file);
+    if (status === 'rejected' && !(await hasRejectedDocument(tx, driverId))) {
+      await updateDriverStatus(tx.db, driverId, 'pending_review');
+    }
     return findDocument(tx.db, documentId, tx.now);
   });
 }

@@ -9,6 +9,14 @@ function toAmountCell(amount, city) {
   return (amount / toMinorUnits(1, city)).toFixed(city.currencyDecimals);
 }
 
+/** Where the comma is the decimal mark, a spreadsheet starts a new cell at each semicolon. */
+function toTextCell(text) {
+  return text
+    .replace(/\p{Cc}/gu, ' ')
+    .trim()
+    .replace(/;(?=[\s"]*[=+@＝＋－＠-])/g, ";'");
+}
+
 function toCsv(rows, city) {
   return stringify(rows, {
     // Excel needs the BOM to read UTF-8.
@@ -26,7 +34,7 @@ function toCsv(rows, city) {
     },
     // This leaves the minus sign of a number alone, so amounts stay numbers until `cast`.
     escape_formulas: true,
-    cast: { number: (amount) => toAmountCell(amount, city) },
+    cast: { number: (amount) => toAmountCell(amount, city), string: toTextCell },
   });
 }
 

@@ -18,7 +18,7 @@ export function requestDeletion(context, driverId) {
     const storedDriver = requireFound(await lockDriver(tx.db, driverId));
     if (storedDriver.status === 'deletion_requested') return storedDriver;
     await closeShift(tx, driverId);
-    await endSession(tx, driverId);
+    await endSession(tx, driverId, 'deletion');
     const driver = await markDeletionRequested(tx.db, driverId, tx.now);
     await queueWebhook(tx, 'driver.deletion_requested', { driverId, balance: driver.balance });
     return driver;

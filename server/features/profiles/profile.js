@@ -1,21 +1,21 @@
+import {
+  isRegistrationRenewal,
+  listChangedContacts,
+  needsNameReview,
+} from '@flagfall/rules/profileChanges.js';
 import { createFieldRefusal, parseInput, Refusal } from '@flagfall/rules/refusals.js';
 import {
   createDetailsUpdateSchema,
   createVehicleSchema,
 } from '@flagfall/rules/schemas/accounts.js';
-import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
 import { requirePassword } from '../accounts/passwords.js';
 import { toLocalDate } from '../cities/calendar.js';
 import { findCity } from '../cities/queries.js';
+import { submitDocument } from '../documents/documents.js';
 import { prepareDocumentFile } from '../documents/files.js';
 import { deleteApprovedDocument, replaceUnapprovedDocument } from '../documents/queries.js';
-import {
-  lockDriver,
-  updateDriverStatus,
-  updatePersonalDetails,
-  upsertVehicle,
-} from '../drivers/queries.js';
-import { closeShift } from '../shifts/shifts.js';
+import { findVehicle, updatePersonalDetails, upsertVehicle } from '../drivers/queries.js';
+import { lockEditableDriver, submitForReview } from './application.js';
 
 const CONTACT_FIELDS_BY_CONSTRAINT = { drivers_phone_key: 'phone', drivers_email_key: 'email' };
 
@@ -28,34 +28,53 @@ export function getValidationOptions({ clock, smsGateway }, city) {
   };
 }
 
-export async function changePersonalDetails(context, driver, input) {
-  const options = getValidationOptions(context, await findCity(context.db, driver.city));
-  const details = parseInput(createDetailsUpdateSchema(options), input);
-  if (details.phone !== driver.phone || details.email !== driver.email) {
-    await requirePassword(context, driver, details.password);
-  }
-  return updatePersonalDetails(context.db, driver.id, details).catch((error) => {
+export function savePersonalDetails(db, driverId, details) {
+  return updatePersonalDetails(db, driverId, details).catch((error) => {
     const field = CONTACT_FIELDS_BY_CONSTRAINT[error.constraint];
     if (!field) throw error;
     throw createFieldRefusal('contact_taken', field, 'Another account already uses this.');
   });
 }
 
-/** Replaces the vehicle and its registration, and returns the driver to review. */
+export async function changePersonalDetails(context, driver, input) {
+  const options = getValidationOptions(context, await findCity(context.db, driver.city));
+  const details = parseInput(createDetailsUpdateSchema(options), input);
+  if (needsNameReview(driver, details) && !details.password) {
+    // The 1.0.0 app shows no password field for a name, so the name carries a message too.
+    const fields = {
+      password: 'Enter your password.',
+      fullName: 'A new name needs your password.',
+    };
+    throw new Refusal('invalid_input', { fields });
+  }
+  if (needsNameReview(driver, details) || listChangedContacts(driver, details).length > 0) {
+    await requirePassword(context, driver, details.password);
+  }
+  return context.runTransaction(async (tx) => {
+    const storedDriver = await lockEditableDriver(tx, driver.id);
+    if (needsNameReview(storedDriver, details)) await submitForReview(tx, storedDriver);
+    return savePersonalDetails(tx.db, driver.id, details);
+  });
+}
+
+/**
+ * Replaces the vehicle and its registration, and returns the driver to review. If an approved
+ * driver's vehicle is unchanged, the registration is a renewal and the driver keeps working.
+ */
 export async function changeVehicle(context, driver, input, upload) {
   const { currentYear } = getValidationOptions(context, await findCity(context.db, driver.city));
   const vehicle = parseInput(createVehicleSchema(currentYear), input);
   const file = await prepareDocumentFile('registration', upload);
 
   return context.runTransaction(async (tx) => {
-    // A suspension during the upload must not be overwritten.
-    const { status } = await lockDriver(tx.db, driver.id);
-    if (status !== driver.status) throw new Refusal('account_restricted');
-    await closeShift(tx, driver.id);
+    const storedDriver = await lockEditableDriver(tx, driver.id);
+    if (isRegistrationRenewal(storedDriver, await findVehicle(tx.db, driver.id), vehicle)) {
+      await submitDocument(tx, driver.id, file);
+      return storedDriver;
+    }
     await upsertVehicle(tx.db, driver.id, vehicle);
     await deleteApprovedDocument(tx.db, driver.id, 'registration');
     await replaceUnapprovedDocument(tx.db, driver.id, file, tx.now);
-    await queueWebhook(tx, 'driver.applied', { driverId: driver.id, city: driver.city });
-    return updateDriverStatus(tx.db, driver.id, 'pending_review');
+    return submitForReview(tx, storedDriver);
   });
 }

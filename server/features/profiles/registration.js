@@ -1,29 +1,52 @@
 import { DOCUMENT_TYPES } from '@flagfall/rules/documents.js';
 import { createFieldRefusal, parseInput } from '@flagfall/rules/refusals.js';
 import { createRegistrationSchema } from '@flagfall/rules/schemas/accounts.js';
-import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
 import { hashPassword, verifyPassword } from '../accounts/passwords.js';
 import { listDriversByContacts } from '../accounts/queries.js';
 import { requireCity } from '../cities/cities.js';
 import { prepareDocumentFile } from '../documents/files.js';
-import { replaceUnapprovedDocument } from '../documents/queries.js';
+import { deleteApprovedDocument, replaceUnapprovedDocument } from '../documents/queries.js';
 import { insertDriver, upsertVehicle } from '../drivers/queries.js';
 import { openSession } from '../sessions/sessions.js';
-import { getValidationOptions } from './profile.js';
+import { submitForReview } from './application.js';
+import { getValidationOptions, savePersonalDetails } from './profile.js';
+import { updateApplicantCity } from './queries.js';
 
 const CONTACT_TAKEN_MESSAGES = {
   phone: 'This phone number already has an account. Sign in instead.',
   email: 'This email already has an account. Sign in instead.',
 };
 
-/** A retry after a lost response finds its own account, and counts as a sign-in. */
-async function signInRepeatedRegistration(context, { phone, password }) {
-  const [driver] = await listDriversByContacts(context.db, [phone]);
-  if (driver && (await verifyPassword(context, { driver, limitKey: driver.id }, password))) {
-    return context.runTransaction((tx) => openSession(tx, driver.id));
+/** Stores the vehicle and the documents in place of any earlier ones, and signs the applicant in. */
+async function saveApplication(tx, driver, { vehicle }, files) {
+  await upsertVehicle(tx.db, driver.id, vehicle);
+  for (const file of files) {
+    await deleteApprovedDocument(tx.db, driver.id, file.type);
+    await replaceUnapprovedDocument(tx.db, driver.id, file, tx.now);
   }
-  const field = driver ? 'phone' : 'email';
-  throw createFieldRefusal('contact_taken', field, CONTACT_TAKEN_MESSAGES[field]);
+  await submitForReview(tx, driver);
+  return openSession(tx, driver.id);
+}
+
+/**
+ * A registration repeated after a lost response finds its own account, and may carry corrections.
+ * The phone identifies the account. The email does so only for a retry, which corrects the phone.
+ */
+async function repeatRegistration(context, profile, files) {
+  const drivers = await listDriversByContacts(context.db, [profile.phone, profile.email]);
+  const field = drivers.some(({ phone }) => phone === profile.phone) ? 'phone' : 'email';
+  const driver = drivers.find((candidate) => candidate[field] === profile[field]);
+  const refusal = createFieldRefusal('contact_taken', field, CONTACT_TAKEN_MESSAGES[field]);
+  if (!driver || (field === 'email' && !profile.isRetry)) throw refusal;
+  const isOwner = await verifyPassword(context, { driver, limitKey: driver.id }, profile.password);
+  if (!isOwner) throw refusal;
+
+  return context.runTransaction(async (tx) => {
+    const applicant = await updateApplicantCity(tx.db, driver.id, profile.city);
+    if (!applicant) throw refusal;
+    await savePersonalDetails(tx.db, driver.id, profile);
+    return saveApplication(tx, applicant, profile, files);
+  });
 }
 
 export async function registerDriver(context, input, uploads) {
@@ -35,11 +58,7 @@ export async function registerDriver(context, input, uploads) {
 
   const session = await context.runTransaction(async (tx) => {
     const driver = await insertDriver(tx.db, { ...profile, passwordHash, createdAt: tx.now });
-    if (!driver) return null;
-    await upsertVehicle(tx.db, driver.id, profile.vehicle);
-    for (const file of files) await replaceUnapprovedDocument(tx.db, driver.id, file, tx.now);
-    await queueWebhook(tx, 'driver.applied', { driverId: driver.id, city: city.id });
-    return openSession(tx, driver.id);
+    return driver && saveApplication(tx, driver, profile, files);
   });
-  return session ?? signInRepeatedRegistration(context, profile);
+  return session ?? repeatRegistration(context, profile, files);
 }

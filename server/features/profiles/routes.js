@@ -4,6 +4,7 @@ import { cityIdSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 import { updatePreferences } from '../drivers/queries.js';
 import { driverResponseSchema, sessionResponseSchema } from '../drivers/schemas.js';
+import { resubmitApplication } from './application.js';
 import { changePersonalDetails, changeVehicle } from './profile.js';
 import { registerDriver } from './registration.js';
 import { snapshotSchema } from './schemas.js';
@@ -24,7 +25,7 @@ export const driverRoutes = [
   {
     method: 'post',
     path: '/drivers',
-    summary: 'Register, with the vehicle and three documents',
+    summary: 'Register, with the vehicle and three documents; an applicant may repeat it',
     access: 'public',
     addressLimit: 'addressRegistration',
     multipart: { jsonField: 'profile', fileFields: DOCUMENT_TYPES },
@@ -47,8 +48,8 @@ export const driverRoutes = [
   {
     method: 'put',
     path: '/me/details',
-    summary: 'Change the name, phone or email; the last two take the password',
-    access: 'driver',
+    summary: 'Change the name, phone or email; a contact or an approved name takes the password',
+    access: 'account',
     body: cityDependentBodySchema,
     response: driverResponseSchema,
     handle: async (context, { driver, body }) => ({
@@ -58,14 +59,24 @@ export const driverRoutes = [
   {
     method: 'put',
     path: '/me/vehicle',
-    summary: 'Replace the vehicle and its registration, and return to review',
-    access: 'driver',
+    summary: 'Send the vehicle and its registration; a changed vehicle returns to review',
+    access: 'account',
     driverLimit: 'upload',
     multipart: { jsonField: 'vehicle', fileFields: ['registration'] },
     body: cityDependentBodySchema,
     response: driverResponseSchema,
     handle: async (context, { driver, body, files }) => ({
       driver: await changeVehicle(context, driver, body, files.registration),
+    }),
+  },
+  {
+    method: 'post',
+    path: '/me/application',
+    summary: 'Resubmit a rejected application',
+    access: 'account',
+    response: driverResponseSchema,
+    handle: async (context, { driver }) => ({
+      driver: await resubmitApplication(context, driver.id),
     }),
   },
 ];

@@ -16,7 +16,17 @@ export function insertSession(db, { driverId, tokenHash, createdAt }) {
 export function deleteSession(db, driverId) {
   return db.queryRow(sql`
     with cleared as (update drivers set push_token = null where id = ${driverId})
-    delete from sessions where driver_id = ${driverId} returning id`);
+    delete from sessions where driver_id = ${driverId} returning id, token_hash`);
+}
+
+export function insertEndedSession(db, { tokenHash, reason, endedAt }) {
+  return db.execute(sql`
+    insert into ended_sessions (token_hash, reason, ended_at)
+    values (${tokenHash}, ${reason}, ${endedAt})`);
+}
+
+export function findEndedSession(db, tokenHash) {
+  return db.queryRow(sql`select reason from ended_sessions where token_hash = ${tokenHash}`);
 }
 
 export async function listSessionIds(db, driverIds) {

@@ -2,7 +2,18 @@ import { hash, randomBytes } from 'node:crypto';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { lockDriver } from '../drivers/queries.js';
-import { deleteSession, findDriverByTokenHash, insertSession } from './queries.js';
+import {
+  deleteSession,
+  findDriverByTokenHash,
+  findEndedSession,
+  insertEndedSession,
+  insertSession,
+} from './queries.js';
+
+const MESSAGES_BY_END_REASON = {
+  sign_out: 'You’re signed out.',
+  deletion: 'We’ve received your request to delete your account.',
+};
 
 export function hashToken(token) {
   return hash('sha256', token, 'buffer');
@@ -10,13 +21,17 @@ export function hashToken(token) {
 
 export async function authenticateToken({ db }, token) {
   const driver = await findDriverByTokenHash(db, hashToken(token));
-  if (!driver) throw new Refusal('signed_out');
-  return driver;
+  if (driver) return driver;
+  const reason = (await findEndedSession(db, hashToken(token)))?.reason;
+  throw new Refusal('signed_out', { reason, message: MESSAGES_BY_END_REASON[reason] });
 }
 
-export async function endSession(tx, driverId) {
+/** `reason` is a key of MESSAGES_BY_END_REASON. Without one, another sign-in has taken over. */
+export async function endSession(tx, driverId, reason) {
   const session = await deleteSession(tx.db, driverId);
-  if (session) await publishEvent(tx, driverId, 'session.ended', session.id);
+  if (!session) return;
+  if (reason) await insertEndedSession(tx.db, { ...session, reason, endedAt: tx.now });
+  await publishEvent(tx, driverId, 'session.ended', session.id);
 }
 
 /** Replaces the driver's session. The shift and the trip carry over to the new phone. */
