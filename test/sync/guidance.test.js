@@ -57,6 +57,11 @@ async function driveEastThrough(phone, distancesM) {
   }
 }
 
+function receiveTripChanges(phone, changes) {
+  const { trip } = phone.state;
+  phone.session.events.emit('trip.updated', { ...trip, ...changes, version: trip.version + 1 });
+}
+
 async function sendPassengerMessage({ phone, trip }, body) {
   await server.dispatchApi.post(`/dispatch/trips/${trip.id}/messages`, { body });
   await phone.waitForState((state) => state.unreadMessageCount === 1);
@@ -133,6 +138,27 @@ test('an inaccurate fix does not take the car off the route', async (t) => {
   }
 
   assert.equal(phone.state.guidance.progress.isOffRoute, false);
+});
+
+test('a drop-off that moves gets a route of its own', async (t) => {
+  const { phone } = await startRide(t);
+  await phone.synchronize();
+  const previousRoute = phone.state.guidance.plan.route;
+
+  receiveTripChanges(phone, { dropLat: DROP_OFF.lat + 0.01, route: null });
+
+  await phone.waitForState(({ guidance }) => guidance);
+  assert.notEqual(phone.state.guidance.plan.route, previousRoute);
+});
+
+test('a destination without coordinates ends the guidance', async (t) => {
+  const { phone, spokenTexts } = await startRide(t);
+  await phone.synchronize();
+
+  receiveTripChanges(phone, { dropLat: null, dropLng: null, route: null });
+
+  await driveEastThrough(phone, [200, 400]);
+  assert.deepEqual([phone.state.guidance, spokenTexts], [null, []]);
 });
 
 test('a muted voice stays muted after a restart', async (t) => {
