@@ -11,6 +11,7 @@ import {
   createAssignedRide,
   createStartedRide,
   getDispatchView,
+  getWrongPin,
   performAction,
 } from '../support/trips.js';
 
@@ -92,6 +93,28 @@ test('a Start backdated over a wait at the pickup is flagged', async () => {
   await driveTrack(ride, { distanceM: 0, durationMs: 5 * MINUTE_MS });
 
   await performAction(server, ride, 'start', { pin: ride.trip.pin, at });
+
+  assert.deepEqual(await listFlagReasons(server, ride.trip), ['stage_mismatch']);
+});
+
+test('a wrong PIN does not hide a Start that is then backdated', async () => {
+  const ride = await createArrivedRide(server);
+  const at = server.clock.now();
+  await driveTrack(ride, { distanceM: 0, durationMs: 5 * MINUTE_MS });
+  await assert.rejects(performAction(server, ride, 'start', { pin: getWrongPin(ride.trip) }));
+
+  await performAction(server, ride, 'start', { pin: ride.trip.pin, at });
+
+  assert.deepEqual(await listFlagReasons(server, ride.trip), ['stage_mismatch']);
+});
+
+test('a start-here backdated over a wait away from the pickup is flagged', async () => {
+  const ride = await createAssignedRide(server);
+  const at = server.clock.now();
+  const from = offsetPosition(ORIGIN, { northM: 270 });
+  await driveTrack(ride, { from, distanceM: 0, durationMs: 5 * MINUTE_MS });
+
+  await performAction(server, ride, 'start-here', { pin: ride.trip.pin, at, ...from });
 
   assert.deepEqual(await listFlagReasons(server, ride.trip), ['stage_mismatch']);
 });

@@ -8,11 +8,11 @@ export function findAcceptedMeterStop(db, tripId) {
     where trip_id = ${tripId} and type = any(${listActionTypes('stopsMeter')}) and refusal is null`);
 }
 
-export async function hasRefusedMeterStart(db, tripId) {
+export async function hasRefusedMeterStart(db, tripId, latestTime) {
   const action = await db.queryRow(sql`
     select id from trip_actions
     where trip_id = ${tripId} and type = any(${listActionTypes('startsMeter')})
-      and refusal is not null
+      and refusal is not null and performed_at <= ${latestTime}
     limit 1`);
   return Boolean(action);
 }

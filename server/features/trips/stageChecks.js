@@ -3,7 +3,7 @@ import { isAtDropOff } from '@flagfall/rules/meter.js';
 import { MAX_FIX_AGE_MS, parseAccurateFixes } from '@flagfall/rules/pings.js';
 import { ARRIVAL_RADIUS_M, isAtPickup } from '@flagfall/rules/stages.js';
 import { addMs, MINUTE_MS, SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
-import { describeAction } from '@flagfall/rules/tripActions.js';
+import { applyTripAction, describeAction } from '@flagfall/rules/tripActions.js';
 import { flagTrip } from '../flags/flags.js';
 import { findDriverPosition, listPings } from '../pings/queries.js';
 import { hasRefusedMeterStart } from './actionQueries.js';
@@ -47,8 +47,8 @@ async function isBackdated(db, trip, action) {
   const hasLaterPing =
     position && toEpochMs(position.recordedAt) - toEpochMs(action.at) > TIME_TOLERANCE_MS;
   // A refused PIN holds back a trip's actions, but not its pings.
-  if (!hasLaterPing || (await hasRefusedMeterStart(db, trip.id))) return false;
-  if (describeAction(action).startsMeter) return isAtPickup(trip, position);
+  if (!hasLaterPing || (await hasRefusedMeterStart(db, trip.id, action.at))) return false;
+  if (describeAction(action).startsMeter) return isAtPickup(applyTripAction(trip, action), position);
   const endPosition = await findPositionAt(db, trip.driverId, action.at);
   return Boolean(endPosition) && !isAtDropOff(trip, endPosition);
 }
