@@ -41,8 +41,8 @@ for (const viewport of [
     }) => {
       const auditScreen = createScreenAuditor(page);
       const trip = await app.startRide({ dropLng: offsetPosition(ORIGIN, { eastM: 900 }).lng });
+      await app.advanceTime(1.5 * MINUTE_MS);
       stack.car.setPosition(getDropOff(trip));
-      await app.advanceTime(2 * MINUTE_MS);
       await expect
         .poll(async () => (await getDispatchView(stack, trip)).driverPosition)
         .toMatchObject(getDropOff(trip));
@@ -60,3 +60,27 @@ for (const viewport of [
     });
   });
 }
+
+test('a 440 m trip asks before it is completed at its pickup', async ({ app }) => {
+  await app.startRide({ dropLng: offsetPosition(ORIGIN, { eastM: 440 }).lng });
+
+  await app.getButton('Complete').click();
+
+  await expect(app.getText('End the trip here?')).toBeVisible();
+});
+
+test('Complete with a frozen position asks for the drop-off', async ({ app, page, stack }) => {
+  const auditScreen = createScreenAuditor(page);
+  const trip = await app.startRide({ dropLng: offsetPosition(ORIGIN, { eastM: 900 }).lng, passengerPhone: '+59899000000' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.advanceTime(4 * MINUTE_MS);
+  await auditScreen('trip-shortcuts');
+
+  await app.getButton('Complete').click();
+  await auditScreen('trip-drop-off-question');
+  await app.getButton('No, end trip here').click();
+
+  await expect
+    .poll(async () => (await getDispatchView(stack, trip)).trip)
+    .toMatchObject({ status: 'completed', isAtDropOff: false });
+});

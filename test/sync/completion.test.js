@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@flagfall/rules/time.js';
+import { assertProperties } from '../support/assertProperties.js';
 import { listFlagReasons } from '../support/flags.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { createAssignedPhone, createStartedPhone } from './support/phones.js';
@@ -69,4 +70,16 @@ test('a forgotten trip that is completed as of the drop-off books 210, unflagged
 
   const { trip, flags } = await getServerView();
   assert.deepEqual([trip.finalFare, flags], [21_000, []]);
+});
+
+test('a position frozen at km 2 with the answer isAtDropOff is estimated and flagged', async (t) => {
+  const { phone, trip, getServerView } = await createStartedPhone(t, server);
+  await phone.driveEast({ distanceM: 2000, durationMs: 4 * MINUTE_MS });
+  await park(phone, 16 * MINUTE_MS);
+
+  await phone.actions.completeTrip({ isAtDropOff: true });
+  await phone.synchronize();
+
+  assertProperties((await getServerView()).trip, { isAtDropOff: true, isEstimated: true });
+  assert.deepEqual(await listFlagReasons(server, trip), ['estimated_fare']);
 });

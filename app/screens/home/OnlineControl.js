@@ -68,7 +68,7 @@ export function OnlineControl() {
         <Banner
           tone="bad"
           message={getErrorMessage(error)}
-          actionTitle="Retry"
+          actionTitle={error.code === 'update_required' ? null : 'Retry'}
           onAction={beginGoingOnline}
         />
       )}
