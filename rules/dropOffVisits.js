@@ -10,6 +10,8 @@ const MAX_STOP_MS = 3 * MINUTE_MS;
 const MAX_DISTANT_STOP_MS = 10 * MINUTE_MS;
 const STOP_SEARCH_MARGIN_M = 60;
 const MAX_STOPPED_HOP_M = 10;
+// One-way streets can lead a car this far around the drop-off.
+const DEPARTURE_DISTANCE_M = 500;
 // Fewer fixes outside the area can be a GPS spike.
 const MIN_DEPARTURE_FIX_COUNT = 3;
 
@@ -18,14 +20,15 @@ function listVisits(trip, fixes) {
   const visits = [];
   let outsideCount = isAtDropOff(trip, getPickup(trip)) ? 0 : MIN_DEPARTURE_FIX_COUNT;
   for (const fix of fixes) {
+    const distanceM = getDistanceM(fix, getDropOff(trip));
     if (isAtDropOff(trip, fix)) {
       if (outsideCount >= MIN_DEPARTURE_FIX_COUNT) visits.push({ fixes: [], hasLeft: false });
-      visits.at(-1)?.fixes.push({ ...fix, distanceM: getDistanceM(fix, getDropOff(trip)) });
+      visits.at(-1)?.fixes.push({ ...fix, distanceM });
       outsideCount = 0;
     } else {
       outsideCount += 1;
-      if (outsideCount === MIN_DEPARTURE_FIX_COUNT && visits.length > 0)
-        visits.at(-1).hasLeft = true;
+      const isDeparture = outsideCount >= MIN_DEPARTURE_FIX_COUNT && distanceM > DEPARTURE_DISTANCE_M;
+      if (isDeparture && visits.length > 0) visits.at(-1).hasLeft = true;
     }
   }
   return visits;

@@ -43,6 +43,7 @@ const CASES = [
   ['five minutes in traffic 400 m short', 5000, [[4600, 10], [0, 5]], null],
   ['ten minutes parked 400 m short', 5000, [[4600, 10], [0, 10]], 10],
   ['a return after driving past the drop-off', 5000, [[6000, 12], [-1000, 2]], null],
+  ['a detour around the block on a short trip', 440, [[300, 1], [-250, 1]], null],
   ['a wait at the start of a round trip', 0, [[0, 5], [2000, 4]], null],
   ['three minutes at the end of a round trip', 0, [[2000, 4], [-2000, 4], [0, 3]], 8],
 ];
