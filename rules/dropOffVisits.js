@@ -27,7 +27,8 @@ function listVisits(trip, fixes) {
       outsideCount = 0;
     } else {
       outsideCount += 1;
-      const isDeparture = outsideCount >= MIN_DEPARTURE_FIX_COUNT && distanceM > DEPARTURE_DISTANCE_M;
+      const isDeparture =
+        outsideCount >= MIN_DEPARTURE_FIX_COUNT && distanceM > DEPARTURE_DISTANCE_M;
       if (isDeparture && visits.length > 0) visits.at(-1).hasLeft = true;
     }
   }

@@ -71,7 +71,10 @@ test('a 440 m trip asks before it is completed at its pickup', async ({ app }) =
 
 test('Complete with a frozen position asks for the drop-off', async ({ app, page, stack }) => {
   const auditScreen = createScreenAuditor(page);
-  const trip = await app.startRide({ dropLng: offsetPosition(ORIGIN, { eastM: 900 }).lng, passengerPhone: '+59899000000' });
+  const trip = await app.startRide({
+    dropLng: offsetPosition(ORIGIN, { eastM: 900 }).lng,
+    passengerPhone: '+59899000000',
+  });
   await page.setViewportSize({ width: 320, height: 568 });
   await app.advanceTime(4 * MINUTE_MS);
   await auditScreen('trip-shortcuts');

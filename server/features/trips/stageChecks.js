@@ -48,7 +48,8 @@ async function isBackdated(db, trip, action) {
     position && toEpochMs(position.recordedAt) - toEpochMs(action.at) > TIME_TOLERANCE_MS;
   // A refused PIN holds back a trip's actions, but not its pings.
   if (!hasLaterPing || (await hasRefusedMeterStart(db, trip.id, action.at))) return false;
-  if (describeAction(action).startsMeter) return isAtPickup(applyTripAction(trip, action), position);
+  if (describeAction(action).startsMeter)
+    return isAtPickup(applyTripAction(trip, action), position);
   const endPosition = await findPositionAt(db, trip.driverId, action.at);
   return Boolean(endPosition) && !isAtDropOff(trip, endPosition);
 }
