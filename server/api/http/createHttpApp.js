@@ -2,6 +2,7 @@ import { Refusal } from '@flagfall/rules/refusals.js';
 import express from 'express';
 import helmet from 'helmet';
 import { isLocalAddress } from '../../infrastructure/ipAddresses.js';
+import { createDeletionPage } from './deletionPage.js';
 import { createErrorHandler } from './errors.js';
 import { createRequestLogger } from './requestLogger.js';
 import { createRouteHandlers } from './routeHandlers.js';
@@ -20,6 +21,7 @@ export function createHttpApp(context, routes) {
   for (const route of routes) {
     app[route.method](route.path, createRouteHandlers(context, route));
   }
+  app.use('/delete-account', createDeletionPage(context));
 
   app.use(() => {
     throw new Refusal('not_found');

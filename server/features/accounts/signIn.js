@@ -18,7 +18,8 @@ export async function requestSignInCode(context, identifier) {
   else sendToContact(context, driver, channel, UNCONFIRMED_CONTACT_MESSAGE);
 }
 
-export async function signIn(context, { identifier, password, code }) {
+/** Resolves to the driver whose password or one-time code this is. */
+export async function authenticateCredentials(context, { identifier, password, code }) {
   const account = await resolveIdentifier(context, identifier);
   if (code) {
     await redeemCode(context, { ...account, purpose: 'sign_in' }, code);
@@ -27,7 +28,12 @@ export async function signIn(context, { identifier, password, code }) {
     const message = `That ${contactName} and password don’t match.`;
     throw createFieldRefusal('wrong_credentials', 'password', message);
   }
-  return context.runTransaction((tx) => openSession(tx, account.driver.id));
+  return account.driver;
+}
+
+export async function signIn(context, credentials) {
+  const driver = await authenticateCredentials(context, credentials);
+  return context.runTransaction((tx) => openSession(tx, driver.id));
 }
 
 export async function resetPassword(context, { identifier, code, password }) {
