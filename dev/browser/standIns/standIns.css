@@ -7,6 +7,11 @@ html {
   scrollbar-width: none;
 }
 
+/* A browser can scroll hidden overflow, such as the closed drawer, into view. A phone cannot. */
+#root > div {
+  overflow: clip;
+}
+
 /* react-native-safe-area-context reads the insets from this probe element's padding. */
 .notch [style*='safe-area-inset'] {
   padding: 44px 0 20px !important;
