@@ -1,16 +1,19 @@
 // A trip's bill is a set of properties stored on the trip. docs/money.md describes them.
-import { calculateCommission, calculateFare, COMMISSION_PERCENT } from './fare.js';
+import { calculateCommission, calculateFare, DEFAULT_COMMISSION_PERCENT } from './fare.js';
+import { DEFAULT_FEES, DRIVER_EXTRA_KINDS } from './fees.js';
 import { sumAmounts } from './money.js';
 import { isAwaitingCash, isTripEnded } from './stages.js';
 
-export const EXTRA_KINDS = ['toll', 'parking', 'other'];
+export const EXTRA_KINDS = [...DRIVER_EXTRA_KINDS, 'other'];
 
-/** The bill of a trip that has just been booked. */
+/** The bill of a trip that has just been booked, in a city that sets no options. */
 export const EMPTY_BILL = {
+  fees: DEFAULT_FEES,
   finalFare: null,
   fareLines: [],
-  commissionPercent: COMMISSION_PERCENT,
+  commissionPercent: DEFAULT_COMMISSION_PERCENT,
   commission: 0,
+  waitingMin: 0,
   waitingFee: 0,
   extras: [],
   cancellationFee: 0,
@@ -20,16 +23,18 @@ export const EMPTY_BILL = {
   corrections: [],
 };
 
-/** Returns the lines of the fare formula for the distance and duration of `trip`. */
-function listMeteredLines(trip) {
+/** Returns the fixed fare of `trip`, or the formula's lines for its distance and duration. */
+function listFareLines(trip) {
+  if (trip.fixedFare) return [{ kind: 'fixed', amount: trip.fixedFare }];
   const { base, distance, time, adjustment, isMinimum } = calculateFare(trip);
   const lines = [
     { kind: 'base', amount: base },
     { kind: 'distance', amount: distance },
     { kind: 'time', amount: time },
   ];
-  if (adjustment !== 0)
+  if (adjustment !== 0) {
     lines.push({ kind: isMinimum ? 'minimum' : 'rounding', amount: adjustment });
+  }
   return lines;
 }
 
@@ -39,7 +44,7 @@ function listMeteredLines(trip) {
  */
 export function billFare(trip, finalFare) {
   const originalLines = trip.fareLines.filter(({ kind }) => kind !== 'correction');
-  const fareLines = originalLines.length > 0 ? originalLines : listMeteredLines(trip);
+  const fareLines = originalLines.length > 0 ? originalLines : listFareLines(trip);
   const difference = finalFare - sumAmounts(fareLines);
   if (difference !== 0) fareLines.push({ kind: 'correction', amount: difference });
   const commission = calculateCommission(finalFare, trip.commissionPercent);

@@ -1,10 +1,11 @@
 import { formatMoney, toMinorUnits } from './money.js';
 import { Refusal } from './refusals.js';
 
-const MINIMUM_PAYOUT_MAJOR_UNITS = 500;
+const DEFAULT_MINIMUM_PAYOUT_MAJOR_UNITS = 500;
 
 export function getMinimumPayout(city) {
-  return toMinorUnits(MINIMUM_PAYOUT_MAJOR_UNITS, city);
+  // With a minimum of 0 there must still be something to pay.
+  return Math.max(1, city.minimumPayout ?? toMinorUnits(DEFAULT_MINIMUM_PAYOUT_MAJOR_UNITS, city));
 }
 
 /** Keeps the provider of a name@provider ID, else the last four characters, and at most half. */

@@ -42,6 +42,7 @@ const REFUSALS = {
   wrong_pin: [403, 'Wrong PIN. Ask the passenger again.'],
   pin_locked: [423, 'Too many wrong PINs. Start is locked for 60 seconds.'],
   no_show_too_early: [409, 'Wait five minutes at the pickup before reporting a no-show.'],
+  extras_over_limit: [400, 'That is more than you can add to one trip in tolls and parking.'],
   chat_closed: [409, 'Chat is closed because the trip has ended.'],
 
   balance_below_minimum: [409, 'Your balance is below the minimum payout.'],

@@ -1,5 +1,6 @@
 import { billFare, totalBill } from './bill.js';
 import { priceTrip } from './fare.js';
+import { billCancellation, billWaiting, getRemainingExtrasLimit } from './fees.js';
 import { positionSchema } from './schemas/fields.js';
 import {
   actionSchema,
@@ -7,6 +8,7 @@ import {
   collectCashSchema,
   completeSchema,
   meterStopSchema,
+  setExtrasSchema,
   startHereSchema,
   startSchema,
 } from './schemas/tripActions.js';
@@ -19,9 +21,16 @@ import {
   isAwaitingCash,
   isBeforeStart,
   isRemoteStart,
+  isTripActive,
   NO_SHOW_REASON,
   PIN_UNAVAILABLE_REASON,
 } from './stages.js';
+
+/** Returns the properties of `trip` that change when it is cancelled, by anyone. */
+export function getCancellationChanges(trip, { at, cancelledBy, reason }) {
+  const bill = billCancellation(trip, cancelledBy, at);
+  return { ...bill, status: 'cancelled', cancelledAt: at, cancelledBy, cancelReason: reason };
+}
 
 /**
  * Everything that a driver can do to a trip, by the last segment of `POST /trips/:id/<type>`.
@@ -55,7 +64,11 @@ export const TRIP_ACTIONS = {
     summary: 'Start the trip with the passenger’s PIN',
     bodySchema: startSchema,
     isAllowed: (trip) => trip.status === 'arrived',
-    getChanges: (trip, { at }) => ({ status: 'in_progress', startedAt: at }),
+    getChanges: (trip, { at }) => ({
+      ...billWaiting(trip, at),
+      status: 'in_progress',
+      startedAt: at,
+    }),
     startsMeter: true,
     recordsWork: true,
   },
@@ -72,6 +85,16 @@ export const TRIP_ACTIONS = {
     }),
     findFlagReason: (trip, action) => (isRemoteStart(trip, action) ? 'remote_start' : null),
     startsMeter: true,
+    recordsWork: true,
+  },
+
+  'set-extras': {
+    summary: 'Set the tolls and parking that the passenger repays',
+    bodySchema: setExtrasSchema,
+    isAllowed: isTripActive,
+    findRefusalCode: (trip, { extras }) =>
+      getRemainingExtrasLimit(trip, extras) < 0 ? 'extras_over_limit' : null,
+    getChanges: (trip, { extras }) => ({ extras }),
     recordsWork: true,
   },
 
@@ -98,12 +121,10 @@ export const TRIP_ACTIONS = {
       if (!canReportNoShow(trip, action.at)) return 'no_show_too_early';
       return findPickupRefusalCode(trip, action);
     },
-    getChanges: (trip, { at, reason }) => ({
-      status: 'cancelled',
-      cancelledAt: at,
-      cancelledBy: reason === NO_SHOW_REASON ? 'passenger' : 'driver',
-      cancelReason: reason,
-    }),
+    getChanges(trip, { at, reason }) {
+      const cancelledBy = reason === NO_SHOW_REASON ? 'passenger' : 'driver';
+      return getCancellationChanges(trip, { at, cancelledBy, reason });
+    },
     usesStoredPosition: true,
     endsTrip: true,
   },
@@ -112,12 +133,8 @@ export const TRIP_ACTIONS = {
     summary: 'End a trip whose queued PIN was refused, for dispatch to review',
     bodySchema: meterStopSchema,
     isAllowed: isBeforeStart,
-    getChanges: (trip, { at }) => ({
-      status: 'cancelled',
-      cancelledAt: at,
-      cancelledBy: 'dispatch',
-      cancelReason: PIN_UNAVAILABLE_REASON,
-    }),
+    getChanges: (trip, { at }) =>
+      getCancellationChanges(trip, { at, cancelledBy: 'dispatch', reason: PIN_UNAVAILABLE_REASON }),
     flagReason: 'pin_unavailable',
     requiresRefusedPin: true,
     stopsMeter: true,

@@ -11,9 +11,11 @@ const EXTRA_LABELS = {
 
 const hasAmount = ({ amount }) => amount !== 0;
 
-function listFareLines({ fareLines, rates, distanceKm, durationMin, finalFare }, city) {
+function listFareLines(trip, city) {
+  const { fareLines, rates, tariffName, distanceKm, durationMin, finalFare } = trip;
   const labels = {
-    base: 'Base fare',
+    fixed: 'Fixed fare',
+    base: tariffName ? `Base fare · ${tariffName}` : 'Base fare',
     distance: `${distanceKm?.toFixed(2)} km × ${formatMoney(rates.perKm, city)}`,
     time: `${durationMin} min × ${formatMoney(rates.perMin, city)}`,
     rounding: 'Rounding',
@@ -23,10 +25,18 @@ function listFareLines({ fareLines, rates, distanceKm, durationMin, finalFare },
   return fareLines.map(({ kind, amount }) => ({ label: labels[kind], amount }));
 }
 
+/** A fee that dispatch has corrected is no longer its minutes at the rate. */
+function describeWaiting({ waitingMin, waitingFee, fees }, city) {
+  return waitingFee === waitingMin * fees.waitPerMin
+    ? `Waiting, ${waitingMin} paid min × ${formatMoney(fees.waitPerMin, city)}`
+    : 'Waiting';
+}
+
 /** What the passenger pays beside the fare. */
-function listChargeLines({ waitingFee, cancellationFee, extras }) {
+function listChargeLines(trip, city) {
+  const { waitingFee, cancellationFee, extras } = trip;
   return [
-    { label: 'Waiting', amount: waitingFee },
+    { label: describeWaiting(trip, city), amount: waitingFee },
     { label: 'Cancellation fee', amount: cancellationFee },
     ...extras.map(({ kind, amount }) => ({ label: EXTRA_LABELS[kind].charge, amount })),
   ].filter(hasAmount);
@@ -53,11 +63,11 @@ function createEarningsLine(trip) {
 
 /** Returns the stored bill of an ended `trip` as sections of lines. */
 export function listBillSections(trip, city) {
-  const fareLabel = trip.isEstimated ? 'Fare, estimated' : 'Fare';
+  const fareLabel = trip.isEstimated && !trip.fixedFare ? 'Fare, estimated' : 'Fare';
   const fareTotal =
     trip.finalFare === null ? [] : [{ label: fareLabel, amount: trip.finalFare, isTotal: true }];
   const passengerTotal = { label: 'Passenger pays', amount: trip.amountDue, isTotal: true };
-  const chargeLines = listChargeLines(trip);
+  const chargeLines = listChargeLines(trip, city);
   const hasCharges = chargeLines.length > 0;
   const driverLines = listDriverLines(trip, hasCharges);
   const totalSections = hasCharges

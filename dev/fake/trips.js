@@ -1,17 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { EMPTY_BILL } from '@flagfall/rules/bill.js';
-import { calculateFare } from '@flagfall/rules/fare.js';
+import { getTripFare } from '@flagfall/rules/fare.js';
 import { getDropOff, getPickup, toCoordinate } from '@flagfall/rules/geo.js';
 import { findPinFailure } from '@flagfall/rules/pin.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { buildRoute, buildStraightRoute } from '@flagfall/rules/routes.js';
 import { PIN_LENGTH } from '@flagfall/rules/stages.js';
 import { applyTripAction, describeAction, findRefusalCode } from '@flagfall/rules/tripActions.js';
+import { resolveCityOptions } from '@flagfall/server/features/cities/options.js';
 import { generateDigits } from '@flagfall/server/infrastructure/randomDigits.js';
 import { CITY, CITY_ID } from '../seed/network.js';
 import { streetRouter } from '../streets/streetRouter.js';
 
-export const FAKE_CITY = { ...CITY, id: CITY_ID, currencyDecimals: 2, currencySymbol: '$' };
+export const FAKE_CITY = resolveCityOptions({
+  ...CITY,
+  id: CITY_ID,
+  currencyDecimals: 2,
+  currencySymbol: '$',
+});
 
 export function findRoute(from, to) {
   const roadRoute = streetRouter.findRoute(from, to);
@@ -22,7 +28,7 @@ export function createTrip(booking, requestedAt) {
   const route = findRoute(getPickup(booking), getDropOff(booking));
   const trip = { ...FAKE_CITY, ...booking, id: randomUUID(), route, requestedAt, version: 1 };
   return Object.assign(trip, EMPTY_BILL, {
-    estFare: calculateFare({ ...trip, ...route }).total,
+    estFare: getTripFare(trip, route),
     status: 'requested',
     paymentState: 'pending',
     pin: generateDigits(PIN_LENGTH),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DRIVER_EXTRA_KINDS, MAX_EXTRA_COUNT } from '../fees.js';
 import { PIN_LENGTH } from '../stages.js';
 import {
   amountSchema,
@@ -39,6 +40,12 @@ const shownAmount = amountSchema.optional().describe('What the phone showed, for
 export const completeSchema = meterStopSchema.extend({ shownAmount });
 
 export const collectCashSchema = actionSchema.extend({ shownAmount });
+
+const extraSchema = z.object({ kind: z.enum(DRIVER_EXTRA_KINDS), amount: amountSchema.min(1) });
+
+export const setExtrasSchema = actionSchema.extend({
+  extras: z.array(extraSchema).max(MAX_EXTRA_COUNT).describe('Replaces all of the trip’s extras'),
+});
 
 export const cancelSchema = addOptionalPosition(
   actionSchema.extend({ reason: createLineSchema(200, 'Choose a reason.') }),

@@ -1,29 +1,25 @@
-import { cityInputSchema, ratesSchema } from '../features/cities/schemas.js';
+import { cityInputSchema } from '../features/cities/schemas.js';
 import { callApi, fetchCitiesById } from './api.js';
+import { formatCities, formatCity } from './cityOutput.js';
 import { createUsageError } from './errors.js';
-import { parseAmount } from './input.js';
-import { createAction, formatAmount, formatRecord, formatTable } from './output.js';
+import { parseAmounts, parseNumber } from './input.js';
+import { createAction } from './output.js';
+import { parseTariff } from './tariffInput.js';
 
-const OPTIONAL_FIELDS = ['supportPhone', 'emergencyPhone'];
-
-function toCityRow({ rates, currency, ...city }) {
-  return {
-    City: city.id,
-    Name: city.name,
-    Country: city.country,
-    'Time zone': city.timeZone,
-    Base: formatAmount(rates.base, currency),
-    'Per km': formatAmount(rates.perKm, currency),
-    'Per min': formatAmount(rates.perMin, currency),
-    Minimum: formatAmount(rates.minimum, currency),
-    Support: city.supportPhone,
-    Emergency: city.emergencyPhone,
-  };
-}
+const REQUIRED_OPTIONS = [
+  'name',
+  'country',
+  'timeZone',
+  'currency',
+  'base',
+  'perKm',
+  'perMin',
+  'minimum',
+];
 
 function requireAllOptions(command) {
   const missingFlags = command.options
-    .filter((option) => !OPTIONAL_FIELDS.includes(option.attributeName()))
+    .filter((option) => REQUIRED_OPTIONS.includes(option.attributeName()))
     .filter((option) => command.getOptionValue(option.attributeName()) === undefined)
     .map((option) => option.long);
   if (missingFlags.length > 0) {
@@ -31,32 +27,43 @@ function requireAllOptions(command) {
   }
 }
 
-/** The API replaces the whole city, so options that are not given keep their stored values. */
+/** Returns the API's fields that hold amounts. One that is undefined keeps its value. */
+function parsePrices(options, { rates: storedRates, currency }) {
+  const { base, perKm, perMin, minimum, minimumPayout, fareStep } = options;
+  const { waitPerMin, freeWaitMin, cancellationFee: cancellation, maxExtras } = options;
+  const rates = { ...storedRates, ...parseAmounts({ base, perKm, perMin, minimum }, currency) };
+  const tariffTexts = options.tariffs?.filter((text) => text.trim());
+  return {
+    rates,
+    fees: { ...parseAmounts({ waitPerMin, cancellation, maxExtras }, currency), freeWaitMin },
+    tariffs: tariffTexts?.map((text) => parseTariff(text, { rates, currency })),
+    ...parseAmounts({ minimumPayout, fareStep }, currency),
+  };
+}
+
+/** The API replaces these fields on every call, so their stored values are sent again. */
+function pickReplacedFields(city) {
+  const { name, country, timeZone, currency, rates, supportPhone, emergencyPhone } = city;
+  return { name, country, timeZone, currency, rates, supportPhone, emergencyPhone };
+}
+
 async function setCity(cityId, options, command) {
   const storedCity = (await fetchCitiesById()).get(cityId);
-  const city = { ...storedCity, ...options };
+  const city = { ...(storedCity && pickReplacedFields(storedCity)), ...options };
   if (!storedCity || city.currency !== storedCity.currency) requireAllOptions(command);
 
-  const rates = { ...storedCity?.rates };
-  for (const name of Object.keys(ratesSchema.shape)) {
-    if (options[name] !== undefined) rates[name] = parseAmount(options[name], city.currency);
-  }
-  for (const name of OPTIONAL_FIELDS) city[name] ||= null;
-  const path = `/dispatch/cities/${encodeURIComponent(cityId)}`;
+  city.supportPhone ||= null;
+  city.emergencyPhone ||= null;
   const fields = Object.entries(city).filter(([name]) => name in cityInputSchema.shape);
-  return callApi('put', path, { data: { ...Object.fromEntries(fields), rates } });
+  const data = { ...Object.fromEntries(fields), ...parsePrices(options, city) };
+  return callApi('put', `/dispatch/cities/${encodeURIComponent(cityId)}`, { data });
 }
 
 export function addCityCommands(group) {
   group
     .command('list')
     .description('list the cities')
-    .action(
-      createAction(
-        () => callApi('get', '/cities'),
-        ({ cities }) => formatTable(cities.map(toCityRow), 'No cities.'),
-      ),
-    );
+    .action(createAction(() => callApi('get', '/cities'), formatCities));
 
   group
     .command('set')
@@ -72,5 +79,20 @@ export function addCityCommands(group) {
     .option('--minimum <amount>', 'the minimum fare')
     .option('--support-phone <number>', 'optional; "" removes it')
     .option('--emergency-phone <number>', 'optional; "" removes it')
-    .action(createAction(setCity, ({ city }) => formatRecord(toCityRow(city))));
+    .option('--wait-per-min <amount>', 'the waiting fee for each minute beyond the free ones')
+    .option('--free-wait-min <minutes>', 'at first 2', parseNumber)
+    .option('--cancellation-fee <amount>', 'for a no-show, or cancelling a waiting car')
+    .option('--max-extras <amount>', 'the most that a driver may add in tolls and parking')
+    .option(
+      '--tariffs <tariff...>',
+      'replaces all of them, such as "Night; from=22:00; to=06:00; per-km=15"; "" removes them',
+    )
+    .option('--commission-percent <percent>', 'at first 20', parseNumber)
+    .option('--minimum-payout <amount>', 'at first 500')
+    .option('--fare-step <amount>', 'fares are rounded to a multiple of it; at first 1')
+    .option('--rematch-on-cancel', 'find another driver when one cancels')
+    .option('--no-rematch-on-cancel', 'end the booking when its driver cancels')
+    .option('--search-radius-km <km>', 'at first 7', parseNumber)
+    .option('--match-timeout-min <minutes>', 'at first 3', parseNumber)
+    .action(createAction(setCity, formatCity));
 }

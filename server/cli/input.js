@@ -34,6 +34,21 @@ export function parseAmount(text, currency) {
   return toMinorUnits(Number(text), { currencyDecimals });
 }
 
+/** Applies `parseAmount` to each value of `textsByName` that was given. */
+export function parseAmounts(textsByName, currency) {
+  const givenEntries = Object.entries(textsByName).filter(([, text]) => text !== undefined);
+  return Object.fromEntries(
+    givenEntries.map(([name, text]) => [name, parseAmount(text, currency)]),
+  );
+}
+
+export function parseNumber(text) {
+  if (!/^\d+(\.\d+)?$/.test(text.trim())) {
+    throw new InvalidArgumentError('Expected a number such as 5 or 12.5.');
+  }
+  return Number(text);
+}
+
 function parseRowLimit(text) {
   if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('Expected a positive integer.');
   return Number(text);

@@ -1,19 +1,33 @@
 import { Argument, Option } from 'commander';
 import { paymentMethodSchema, tripStatusSchema } from '../features/trips/schemas.js';
-import { callApi, fetchList } from './api.js';
+import { callApi, fetchCitiesById, fetchList } from './api.js';
 import { addBillCommands } from './billCommands.js';
-import { createEnumOption, createLimitOption, parseId, parsePosition } from './input.js';
+import { createUsageError } from './errors.js';
+import {
+  createEnumOption,
+  createLimitOption,
+  parseAmount,
+  parseId,
+  parsePosition,
+} from './input.js';
 import { createAction, formatRecord, formatTable } from './output.js';
 import { formatTrip, formatTrips, toMessageRow } from './tripOutput.js';
 
-function bookTrip({ pickup, drop, ...booking }) {
+async function parseFixedFare(text, cityId) {
+  const city = (await fetchCitiesById()).get(cityId);
+  if (!city) throw createUsageError(`There is no city "${cityId}".`);
+  return parseAmount(text, city.currency);
+}
+
+async function bookTrip({ pickup, drop, ...booking }) {
+  const fixedFare = booking.fixedFare && (await parseFixedFare(booking.fixedFare, booking.city));
   const stops = {
     pickupLat: pickup.lat,
     pickupLng: pickup.lng,
     dropLat: drop.lat,
     dropLng: drop.lng,
   };
-  return callApi('post', '/dispatch/trips', { data: { ...booking, ...stops } });
+  return callApi('post', '/dispatch/trips', { data: { ...booking, ...stops, fixedFare } });
 }
 
 function listTrips({ driver, ...options }) {
@@ -40,6 +54,7 @@ export function addTripCommands(group) {
     .requiredOption('--drop <lat,lng>', 'the drop-off', parsePosition)
     .requiredOption('--drop-address <text>', 'shown to the driver')
     .addOption(createEnumOption('--payment-method <method>', paymentMethodSchema).default('cash'))
+    .option('--fixed-fare <amount>', 'optional; an agreed fare in place of the meter’s')
     .action(createAction(bookTrip, formatTrip));
 
   group

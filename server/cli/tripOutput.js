@@ -48,6 +48,8 @@ export async function formatTrip({ trip, offers = [], flags = [], driverPosition
     'Drop-off': trip.dropAddress,
     Driver: trip.driverId,
     Position: position && `${position.lat},${position.lng} at ${position.recordedAt}`,
+    Tariff: trip.tariffName,
+    'Fixed fare': formatAmount(trip.fixedFare, currency),
     Estimate: formatAmount(trip.estFare, currency),
     Fare: formatAmount(trip.finalFare, currency),
     ...toBillRecord(trip, currency),

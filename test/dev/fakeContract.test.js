@@ -29,11 +29,14 @@ async function requestCode(fake, api, path) {
   return /\d{6}/.exec(fake.inbox.messages[0].text)[0];
 }
 
-function createTripSample(createRide) {
+function createTripSample(createRide, otherFields) {
   return async (fake, driver) => {
     const { id, pin } = (await createRide(fake, { driver })).trip;
     const fields = { ...ORIGIN, pin, stop: 'drop', reason: 'Flat tyre', note: 'A bag was left' };
-    return { params: { id }, data: { ...fields, actionId: randomUUID(), at: fake.clock.now() } };
+    return {
+      params: { id },
+      data: { ...fields, ...otherFields, actionId: randomUUID(), at: fake.clock.now() },
+    };
   };
 }
 
@@ -77,6 +80,7 @@ const SAMPLES = {
   'POST /trips/:id/start': createTripSample(createArrivedRide),
   'POST /trips/:id/start-here': createTripSample(createAssignedRide),
   'POST /trips/:id/abandon': createTripSample(createArrivedRide),
+  'POST /trips/:id/set-extras': createTripSample(createStartedRide, { extras: [] }),
   'POST /trips/:id/complete': createTripSample(createStartedRide),
   'POST /trips/:id/collect-cash': createTripSample(createCompletedRide),
   'POST /trips/:id/report-unpaid': createTripSample(createCompletedRide),

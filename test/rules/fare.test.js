@@ -31,7 +31,7 @@ for (const currencyDecimals of [0, 2, 3]) {
 
     const { total } = calculateFare({ ...STANDARD_TRIP, rates, currencyDecimals });
 
-    assert.deepEqual([total, calculateCommission(total)], [210 * unit, 42 * unit]);
+    assert.deepEqual([total, calculateCommission(total, 20)], [210 * unit, 42 * unit]);
   });
 }
 
@@ -85,19 +85,36 @@ test('any rounding line is at most half a currency unit', () => {
 
 test('commission is rounded to the nearest minor unit', () => {
   assert.deepEqual(
-    [0, 211, 212, 213, 214].map((fare) => calculateCommission(fare)),
+    [0, 211, 212, 213, 214].map((fare) => calculateCommission(fare, 20)),
     [0, 42, 42, 43, 43],
   );
 });
 
 test('hourly pay is net of commission, and counts the way to the pickup', () => {
-  const offer = { estFare: 21_000, route: { durationMin: 20 } };
+  const offer = { estFare: 21_000, commissionPercent: 20, route: { durationMin: 20 } };
 
   assert.equal(estimateHourlyPay(offer, { durationMin: 10 }), 33_600);
 });
 
 test('hourly pay is a whole number of minor units', () => {
-  const offer = { estFare: 21_000, route: { durationMin: 20 } };
+  const offer = { estFare: 21_000, commissionPercent: 20, route: { durationMin: 20 } };
 
   assert.equal(estimateHourlyPay(offer, { durationMin: 3 }), 43_826);
+});
+
+test('hourly pay uses the offer’s own commission', () => {
+  const offer = { estFare: 21_000, commissionPercent: 10, route: { durationMin: 20 } };
+
+  assert.equal(estimateHourlyPay(offer, { durationMin: 10 }), 37_800);
+});
+
+test('a fare step of 0.050 rounds dinar fares to the nearest 50 fils', () => {
+  const rates = { base: 500, perKm: 150, perMin: 0, minimum: 0 };
+  const trip = { rates, currencyDecimals: 3, fareStep: 50, durationMin: 5 };
+
+  const fares = [1, 1.16, 1.17, 6, 7].map(
+    (distanceKm) => calculateFare({ ...trip, distanceKm }).total,
+  );
+
+  assert.deepEqual(fares, [650, 650, 700, 1400, 1550]);
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { EMPTY_BILL } from '@flagfall/rules/bill.js';
 import {
   applyTripAction,
   findRefusalCode,
@@ -8,15 +9,16 @@ import {
 } from '@flagfall/rules/tripActions.js';
 
 const ARRIVED_TRIP = {
+  ...EMPTY_BILL,
   status: 'arrived',
   acceptedAt: '2027-01-13T15:00:00.000Z',
   arrivedAt: '2027-01-13T15:04:00.000Z',
 };
 
 const ALLOWED_ACTION_CASES = [
-  [{ status: 'assigned' }, ['arrive', 'cancel']],
-  [{ status: 'arrived' }, ['start', 'cancel', 'abandon']],
-  [{ status: 'in_progress' }, ['complete']],
+  [{ status: 'assigned' }, ['arrive', 'start-here', 'set-extras', 'cancel', 'abandon']],
+  [{ status: 'arrived' }, ['start', 'set-extras', 'cancel', 'abandon']],
+  [{ status: 'in_progress' }, ['set-extras', 'complete']],
   [{ status: 'cancelled' }, []],
   [{ status: 'completed' }, ['collect-cash', 'report-unpaid']],
   [{ status: 'completed', paymentState: 'cash_collected' }, []],

@@ -5,6 +5,7 @@ import { Text } from '../../components/Text.js';
 
 const FLAG_TITLES = {
   estimated_fare: 'Estimated fare',
+  early_end: 'Fixed fare ended early',
   high_fare: 'Fare far above the estimate',
   amount_mismatch: 'Amount changed after syncing',
   cash_mismatch: 'Cash differs from the bill',

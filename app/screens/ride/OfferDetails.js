@@ -13,6 +13,11 @@ import { formatRoute } from '../../format/units.js';
 import { useOfferPickupRoute } from '../../services/trips.service.js';
 import { OfferCountdown } from './OfferCountdown.js';
 
+function describeFareBasis({ fixedFare, tariffName }) {
+  if (fixedFare) return 'fixed fare';
+  return tariffName ? `estimated fare · ${tariffName}` : 'estimated fare';
+}
+
 export function OfferDetails({ offer }) {
   const city = useCity();
   const pickupRoute = useOfferPickupRoute(offer);
@@ -31,7 +36,7 @@ export function OfferDetails({ offer }) {
             <Text variant="money" color="amber">
               {formatMoney(offer.estFare, city)}
             </Text>
-            <Text color="muted">estimated fare</Text>
+            <Text color="muted">{describeFareBasis(offer)}</Text>
           </Row>
         </Column>
         <OfferCountdown expiresAt={offer.expiresAt} />
@@ -40,8 +45,7 @@ export function OfferDetails({ offer }) {
         <Row gap={10}>
           <Icon name="wallet-outline" size={20} />
           <Text>
-            You keep{' '}
-            <Text variant="strong">{formatMoney(calculateNetFare(offer.estFare), city)}</Text>
+            You keep <Text variant="strong">{formatMoney(calculateNetFare(offer), city)}</Text>
           </Text>
         </Row>
         <Text variant="caption" color="muted">

@@ -5,7 +5,8 @@ import {
 } from '@flagfall/rules/schemas/accounts.js';
 import * as z from 'zod';
 import { messageSchema } from '../../features/chat/schemas.js';
-import { citySchema, ratesSchema } from '../../features/cities/schemas.js';
+import { ratesSchema } from '../../features/cities/optionSchemas.js';
+import { citySchema } from '../../features/cities/schemas.js';
 import { documentSchema } from '../../features/documents/schemas.js';
 import {
   driverSchema,

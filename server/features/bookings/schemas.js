@@ -13,6 +13,7 @@ import {
   positionSchema,
 } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
+import { priceSchema } from '../cities/optionSchemas.js';
 import { paymentMethodSchema } from '../trips/schemas.js';
 
 const MAX_ROUTE_POINTS = 5000;
@@ -63,6 +64,7 @@ export const bookingSchema = z
     dropLat: latitudeSchema,
     dropLng: longitudeSchema,
     paymentMethod: paymentMethodSchema,
+    fixedFare: priceSchema.min(1).nullish().describe('The `finalFare`, in place of the meter’s'),
     route: z.array(coordinateSchema).min(2).max(MAX_ROUTE_POINTS).nullish(),
   })
   .refine((booking) => !isNearZeroPosition(getPickup(booking)), {

@@ -8,9 +8,18 @@ function getOffsetMs(timeMs, city) {
   return tzOffset(city.timeZone, new Date(timeMs)) * MINUTE_MS;
 }
 
-export function toLocalDate(time, city) {
+function toLocalIsoString(time, city) {
   const timeMs = toEpochMs(time);
-  return toIsoString(timeMs + getOffsetMs(timeMs, city)).slice(0, 10);
+  return toIsoString(timeMs + getOffsetMs(timeMs, city));
+}
+
+export function toLocalDate(time, city) {
+  return toLocalIsoString(time, city).slice(0, 10);
+}
+
+/** Returns what the city's clocks show at `time`, as HH:MM. */
+export function toLocalClockTime(time, city) {
+  return toLocalIsoString(time, city).slice(11, 16);
 }
 
 export function addLocalDays(localDate, dayCount) {

@@ -1,6 +1,7 @@
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { findCurrencyDecimals } from './currencies.js';
-import { findCity, isTimeZoneKnown, upsertCity } from './queries.js';
+import { resolveCityOptions } from './options.js';
+import { findCity, isTimeZoneKnown, lockCity, upsertCity } from './queries.js';
 
 // Resolved here because Hermes does not support narrow symbols on every platform.
 function getCurrencySymbol(currency) {
@@ -9,18 +10,21 @@ function getCurrencySymbol(currency) {
   return parts.find((part) => part.type === 'currency').value;
 }
 
-export async function saveCity({ db }, cityId, input) {
+export async function saveCity(context, cityId, input) {
   // Some systems omit legacy names that Node accepts, such as Asia/Calcutta.
-  if (!(await isTimeZoneKnown(db, input.timeZone))) {
+  if (!(await isTimeZoneKnown(context.db, input.timeZone))) {
     const message = `PostgreSQL does not know the zone ${input.timeZone}. Use its current name.`;
     throw createFieldRefusal('invalid_input', 'timeZone', message);
   }
-  const city = await upsertCity(db, {
+  const givenCity = {
     ...input,
     id: cityId,
     currencyDecimals: findCurrencyDecimals(input.currency),
     currencySymbol: getCurrencySymbol(input.currency),
-  });
+  };
+  const city = await context.runTransaction(async ({ db }) =>
+    upsertCity(db, resolveCityOptions(givenCity, await lockCity(db, cityId))),
+  );
   if (!city) throw createFieldRefusal('currency_locked', 'currency');
   return city;
 }

@@ -21,7 +21,7 @@ export const cityRoutes = [
   {
     method: 'put',
     path: '/dispatch/cities/:id',
-    summary: 'Create or replace a city and its rates',
+    summary: 'Create or replace a city and its rates; an omitted option keeps its value',
     access: 'dispatch',
     params: z.object({ id: slugSchema }),
     body: cityInputSchema,

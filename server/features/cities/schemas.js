@@ -1,6 +1,7 @@
-import { amountSchema, createLineSchema } from '@flagfall/rules/schemas/fields.js';
+import { createLineSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 import { findCurrencyDecimals } from './currencies.js';
+import { cityOptionsSchema, feesSchema, ratesSchema } from './optionSchemas.js';
 
 function isTimeZoneName(timeZone) {
   try {
@@ -11,14 +12,6 @@ function isTimeZoneName(timeZone) {
   // PostgreSQL reads offsets and abbreviations differently from JavaScript.
   return timeZone === 'UTC' || timeZone.includes('/');
 }
-
-const rateSchema = amountSchema.min(0).max(1e9);
-export const ratesSchema = z.object({
-  base: rateSchema,
-  perKm: rateSchema,
-  perMin: rateSchema,
-  minimum: rateSchema,
-});
 
 const diallableNumberSchema = z
   .string()
@@ -44,6 +37,7 @@ export const cityInputSchema = z.object({
   rates: ratesSchema,
   supportPhone: diallableNumberSchema.nullable().default(null),
   emergencyPhone: diallableNumberSchema.nullable().default(null),
+  ...cityOptionsSchema.extend({ fees: feesSchema.partial() }).partial().shape,
 });
 
 export const citySchema = z.object({
@@ -57,4 +51,5 @@ export const citySchema = z.object({
   rates: ratesSchema,
   supportPhone: z.string().nullable(),
   emergencyPhone: z.string().nullable(),
+  ...cityOptionsSchema.shape,
 });

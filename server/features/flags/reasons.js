@@ -4,6 +4,7 @@
  */
 export const FLAG_NOTES = {
   estimated_fare: 'GPS was missing, so over a tenth of the fare is an estimate.',
+  early_end: 'The trip had a fixed fare, and GPS doesn’t show it ending at the drop-off.',
   high_fare: 'The fare is over twice its estimate.',
   amount_mismatch: 'The phone showed another amount than was booked.',
   cash_mismatch: 'The cash was confirmed while the phone showed another amount than the bill’s.',

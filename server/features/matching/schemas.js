@@ -11,6 +11,9 @@ export const offerSchema = tripSchema
     dropLng: true,
     route: true,
     estFare: true,
+    commissionPercent: true,
+    tariffName: true,
+    fixedFare: true,
     paymentMethod: true,
   })
   .extend({ ...offerRecordSchema.shape, pickupRoute: routeSchema });

@@ -1,15 +1,16 @@
 import { EXTRA_KINDS } from '@flagfall/rules/bill.js';
 import { CORRECTABLE_FIELDS } from '@flagfall/rules/corrections.js';
+import { MAX_EXTRA_COUNT } from '@flagfall/rules/fees.js';
 import { createLineSchema, timestampSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
+import { feesSchema } from '../cities/optionSchemas.js';
 
 const MAX_AMOUNT = 1e11;
-const MAX_EXTRA_COUNT = 20;
 
 const billAmountSchema = z.int().min(0).max(MAX_AMOUNT);
 const extraSchema = z.object({ kind: z.enum(EXTRA_KINDS), amount: billAmountSchema });
 const fareLineSchema = z.object({
-  kind: z.enum(['base', 'distance', 'time', 'rounding', 'minimum', 'correction']),
+  kind: z.enum(['fixed', 'base', 'distance', 'time', 'rounding', 'minimum', 'correction']),
   amount: z.int(),
 });
 const correctionSchema = z.object({
@@ -27,9 +28,14 @@ export const amountDueSchema = z
 
 /** The properties of a whole trip that make up its bill, beside `finalFare` and `amountDue`. */
 export const billFields = {
+  fees: feesSchema,
+  fareStep: z.int().nullable().describe('Null is one unit of the currency'),
+  tariffName: z.string().nullable().describe('The tariff that `rates` came from'),
+  fixedFare: z.int().nullable(),
   fareLines: z.array(fareLineSchema).describe('They add up to `finalFare`'),
   commissionPercent: z.number(),
   commission: z.int(),
+  waitingMin: z.int().describe('The paid minutes of waiting'),
   waitingFee: z.int(),
   extras: z.array(extraSchema),
   cancellationFee: z.int(),

@@ -1,4 +1,4 @@
-import { needsEstimateReview } from '@flagfall/rules/meter.js';
+import { isAtDropOff, measureTrip, needsEstimateReview } from '@flagfall/rules/meter.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { HOUR_MS, toEpochMs } from '@flagfall/rules/time.js';
 import { findCity } from '../cities/queries.js';
@@ -18,9 +18,19 @@ function isSpeedImplausible({ distanceKm, startedAt, completedAt }) {
   return distanceKm > MAX_AVERAGE_SPEED_KMH * hours + DISTANCE_TOLERANCE_KM;
 }
 
+/** The passenger pays a fixed fare in full, however short the ride was. */
+function isFixedFareEndedEarly(trip, pings) {
+  if (!trip.fixedFare) return false;
+  const lastPosition = measureTrip(trip, pings, trip.completedAt).path.at(-1);
+  return !lastPosition || !isAtDropOff(trip, lastPosition);
+}
+
 const CHECKS_BY_FLAG_REASON = {
   estimated_fare: (trip, pings) =>
-    trip.isEstimated && needsEstimateReview(trip, pings, trip.completedAt, trip.finalFare),
+    trip.isEstimated &&
+    !trip.fixedFare &&
+    needsEstimateReview(trip, pings, trip.completedAt, trip.finalFare),
+  early_end: isFixedFareEndedEarly,
   high_fare: isFareHigh,
   implausible_speed: isSpeedImplausible,
   mocked_location: (trip, pings) => pings.some((ping) => ping.isMocked),

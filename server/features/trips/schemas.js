@@ -1,6 +1,6 @@
 import { timestampSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
-import { ratesSchema } from '../cities/schemas.js';
+import { ratesSchema } from '../cities/optionSchemas.js';
 import { amountDueSchema, billFields } from './billSchemas.js';
 
 const coordinatesSchema = z.array(z.array(z.number())).describe('[lng, lat] pairs');

@@ -1,5 +1,6 @@
 import { totalBill } from '@flagfall/rules/bill.js';
 import { getCashDue, isTripActive } from '@flagfall/rules/stages.js';
+import { getCancellationChanges } from '@flagfall/rules/tripActions.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
 import { answerOpenFlag } from '../flags/queries.js';
@@ -52,7 +53,7 @@ export async function saveTransition(tx, previousTrip, changedTrip, options = {}
 
 /** Cancels a locked trip for the passenger or for dispatch, and tells its driver. */
 export async function cancelTrip(tx, trip, { cancelledBy, reason }) {
-  const changes = { status: 'cancelled', cancelledAt: tx.now, cancelledBy, cancelReason: reason };
+  const changes = getCancellationChanges(trip, { at: tx.now, cancelledBy, reason });
   const cancelledTrip = await saveTransition(tx, trip, { ...trip, ...changes });
   if (trip.driverId) {
     await notifyDriver(tx, trip.driverId, {
