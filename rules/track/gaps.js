@@ -6,6 +6,7 @@ import { STANDSTILL_RADIUS_M } from './standstill.js';
 // A car averages over 90 km/h only where the straight line or the route's pace suggests a highway.
 const MAX_STREET_SPEED_MPS = 25;
 const MAX_HIGHWAY_FACTOR = 2;
+const MIN_LOOP_PACE_RATIO = 0.25;
 const PROBE_DISTANCES_M = [80, 300, 900];
 
 /** Samples `fixes`, which lead away from a gap. `sign` is -1 if they go back in time. */
@@ -58,7 +59,9 @@ function getBridgeM(line, gap, drivenM) {
   });
   const roadM = (toM ?? fromM) - fromM;
   // What looks like a wait was a loop of the route if the car drives on beyond it, and in good time.
-  return isWait && roadM < pacedM / 2 ? gap.straightM : Math.max(roadM, gap.straightM);
+  return isWait && roadM < MIN_LOOP_PACE_RATIO * pacedM
+    ? gap.straightM
+    : Math.max(roadM, gap.straightM);
 }
 
 /**
