@@ -8,7 +8,7 @@ const PIN_REFUSAL_CODES = ['wrong_pin', 'pin_locked'];
 const MIN_UNBILLED_DISTANCE_KM = 0.15;
 
 /** Queues actions, and applies the server's answers to the outbox and the driver's state. */
-export function createActionQueue(environment, { outbox, driverState, refreshState }) {
+export function createActionQueue(environment, { outbox, driverState, refreshState, pingSender }) {
   const { clock, events, platform, showNotice } = environment;
 
   function createTripAction(type, tripId, fields) {
@@ -86,7 +86,7 @@ export function createActionQueue(environment, { outbox, driverState, refreshSta
   }
 
   const { flushOutbox } = createOutboxSender(
-    { ...environment, outbox },
+    { ...environment, outbox, pingSender },
     {
       /** Withdraws `isTimeUncertain` if the server's time shows that the clock was right. */
       async getActionBody({ body }) {

@@ -15,7 +15,7 @@ function getActionPath({ type, tripId }) {
  * hold its entry.
  */
 export function createOutboxSender(
-  { outbox, api, reportError, signal },
+  { outbox, api, pingSender, reportError, signal },
   { getActionBody, onActionSettled, onPingsSettled },
 ) {
   let retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -23,9 +23,9 @@ export function createOutboxSender(
   let unexpectedErrorCount = 0;
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
 
-  async function postForOutcome(path, body) {
+  async function getOutcome(request) {
     try {
-      return { response: await api.post(path, body) };
+      return { response: await request };
     } catch (refusal) {
       // After a 401 the entry waits for this driver's next sign-in.
       if (refusal.isTransient || refusal.status === 401) throw refusal;
@@ -33,16 +33,21 @@ export function createOutboxSender(
     }
   }
 
+  function isActionWaiting() {
+    return outbox.listActionEntries().length > 0;
+  }
+
   async function sendEntry(entry) {
     if (entry.action) {
       const body = await getActionBody(entry.action);
-      const outcome = await postForOutcome(getActionPath(entry.action), body);
+      const outcome = await getOutcome(api.post(getActionPath(entry.action), body));
       if (!signal.aborted) await onActionSettled(entry, outcome);
       return;
     }
     // More pings may be appended to the entry while the request is in flight.
     const sentCount = entry.pings.length;
-    const outcome = await postForOutcome('/pings', { pings: entry.pings.slice(entry.sentCount) });
+    const pings = entry.pings.slice(entry.sentCount);
+    const outcome = await getOutcome(pingSender.sendPings(pings, { isUrgent: isActionWaiting() }));
     if (signal.aborted) return;
     await outbox.setSentCount(entry, sentCount);
     await onPingsSettled(outcome);
@@ -62,6 +67,11 @@ export function createOutboxSender(
     let entry;
     try {
       while (!signal.aborted && (entry = outbox.getNextEntry())) {
+        const holdMs = isActionWaiting() ? 0 : pingSender.getRemainingHoldMs();
+        if (holdMs > 0) {
+          retryTimer = setTimeout(flushOutbox, holdMs);
+          return;
+        }
         await sendEntry(entry);
         unexpectedErrorCount = 0;
         retryDelayMs = MIN_RETRY_DELAY_MS;

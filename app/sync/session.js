@@ -10,6 +10,7 @@ import { createJsonStorage } from './jsonStorage.js';
 import { startNotices } from './notices.js';
 import { createOffers } from './offers.js';
 import { loadOutbox } from './outbox.js';
+import { createPingSender } from './pingSender.js';
 import { connectPushChannel } from './pushChannel.js';
 import { createRefresher } from './refresher.js';
 import { createSessionStore } from './sessionStore.js';
@@ -66,7 +67,8 @@ export async function startSession({
   // Stored data is loaded above, so that a failure to read it leaves nothing running.
   const offers = createOffers(environment, { socket });
   const refreshState = createRefresher(environment, { outbox, driverState, chat, offers });
-  const actionQueue = createActionQueue(environment, { outbox, driverState, refreshState });
+  const pingSender = createPingSender(environment, { socket });
+  const actionQueue = createActionQueue(environment, { outbox, driverState, refreshState, pingSender });
   const tracking = createTracking(environment, { outbox, socket, actionQueue });
   const tripActions = createTripActions(environment, {
     outbox,

@@ -127,6 +127,12 @@ export const ROUTE_HANDLERS = {
 
 /** The frames that the app sends, by type. */
 export const FRAME_HANDLERS = {
+  'pings.send'({ account, data: { id, pings }, now: serverTime }, { socket }) {
+    const { onlineState } = describeAccount(account);
+    account.pings.push(...pings);
+    const ack = { id, serverTime, onlineState, acceptedCount: pings.length };
+    socket.sendFrame(account.driver.id, 'pings.ack', ack);
+  },
   'offer.accept'({ account, data, now }, context) {
     const offer = findById(account.offers, data.offerId);
     if (offer?.response !== 'pending') throw new Refusal('ride_unavailable');

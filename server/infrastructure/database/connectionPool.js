@@ -4,6 +4,8 @@ import { rowTypes } from './rows.js';
 export const CONNECT_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 10_000;
 const POOL_SIZE = 10;
+// A new connection must prepare every statement again, so the pool outlasts lulls between bursts.
+const IDLE_TIMEOUT_MS = 120_000;
 
 const SESSION_SETTINGS = {
   statement_timeout: STATEMENT_TIMEOUT_MS,
@@ -58,6 +60,7 @@ export function createConnectionPool(databaseUrl, logger) {
     connectionString: databaseUrl,
     types: rowTypes,
     max: POOL_SIZE,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     onConnect: applySessionSettings,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // Client-side backstop for a server that has stopped responding.
