@@ -49,6 +49,21 @@ const JOBS = {
     delayMs: 10 * DAY_MS,
     rows: { table: 'documents', column: 'id', isWaiting: 'warned_days is null' },
   },
+  'ping retention': {
+    createId: createDriverId,
+    delayMs: 31 * DAY_MS,
+    rows: { table: 'location_pings', column: 'driver_id', isWaiting: 'true' },
+  },
+  erasure: {
+    async createId() {
+      const { id, api } = await createOnlineDriver(server);
+      await server.db.execute(sql`update drivers set balance = 1 where id = ${id}`);
+      await api.delete('/me');
+      return id;
+    },
+    delayMs: 31 * DAY_MS,
+    rows: { table: 'vehicles', column: 'driver_id', isWaiting: 'true' },
+  },
 };
 
 function waitUntilProcessed({ table, column, isWaiting }, id) {

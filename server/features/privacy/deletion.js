@@ -1,6 +1,6 @@
 import { requireFound } from '@flagfall/rules/refusals.js';
 import { addMs, DAY_MS } from '@flagfall/rules/time.js';
-import { runInBatches } from '../../infrastructure/tasks/batches.js';
+import { runForEachRow } from '../../infrastructure/tasks/batches.js';
 import {
   deletePersonalWebhooks,
   queueWebhook,
@@ -8,7 +8,8 @@ import {
 import { lockDriver } from '../drivers/queries.js';
 import { endSession } from '../sessions/sessions.js';
 import { closeShift } from '../shifts/shifts.js';
-import { erasePersonalData, lockDriversToAnonymize, markDeletionRequested } from './queries.js';
+import { eraseDriverHistory, eraseDriverRecords } from './erasure.js';
+import { listDriversToAnonymize, markDeletionRequested } from './queries.js';
 
 const GRACE_PERIOD_MS = 30 * DAY_MS;
 
@@ -25,12 +26,19 @@ export function requestDeletion(context, driverId) {
   });
 }
 
-export function anonymizeDeletedDrivers(context) {
-  const lockBatch = (tx) => lockDriversToAnonymize(tx.db, addMs(tx.now, -GRACE_PERIOD_MS));
-  return runInBatches(context, lockBatch, async (tx, driver) => {
-    await deletePersonalWebhooks(tx.db, driver.id);
-    await erasePersonalData(tx.db, driver.id, tx.now);
+/** Every step can be repeated, so an erasure that is interrupted goes on at the next run. */
+async function anonymizeDriver(context, { id: driverId }) {
+  await eraseDriverHistory(context, driverId);
+  await context.runTransaction(async (tx) => {
+    if ((await lockDriver(tx.db, driverId)).anonymizedAt) return;
+    await deletePersonalWebhooks(tx.db, driverId);
+    await eraseDriverRecords(tx, driverId);
     // pg-boss requeues a failed job as a new row, which a concurrent delete does not see.
-    await deletePersonalWebhooks(tx.db, driver.id);
+    await deletePersonalWebhooks(tx.db, driverId);
   });
+}
+
+export async function anonymizeDeletedDrivers(context) {
+  const graceCutoff = addMs(context.clock.now(), -GRACE_PERIOD_MS);
+  await runForEachRow(context, await listDriversToAnonymize(context.db, graceCutoff), anonymizeDriver);
 }

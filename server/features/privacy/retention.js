@@ -1,5 +1,6 @@
 import { addMs, DAY_MS } from '@flagfall/rules/time.js';
 import sql from 'sql-template-tag';
+import { runForEachRow } from '../../infrastructure/tasks/batches.js';
 import {
   deleteInBatches,
   erasePassengerPhones,
@@ -9,14 +10,18 @@ import {
 
 const RETENTION_MS = 30 * DAY_MS;
 
-export async function deleteExpiredData({ db, clock }) {
+function deleteExpiredPings({ db, clock }, driver) {
+  const cutoff = addMs(clock.now(), -RETENTION_MS);
+  const isExpired = sql`driver_id = ${driver.id} and recorded_at < ${cutoff}`;
+  return deleteInBatches(db, sql`location_pings`, isExpired);
+}
+
+export async function deleteExpiredData(context) {
+  const { db, clock } = context;
   const now = clock.now();
   const cutoff = addMs(now, -RETENTION_MS);
   // One driver at a time uses the primary key. A scan of all pings would exceed the timeout.
-  for (const { id } of await listDriversWithPingsBefore(db, cutoff)) {
-    const isExpired = sql`driver_id = ${id} and recorded_at < ${cutoff}`;
-    await deleteInBatches(db, sql`location_pings`, isExpired);
-  }
+  await runForEachRow(context, await listDriversWithPingsBefore(db, cutoff), deleteExpiredPings);
   await deleteInBatches(db, sql`driver_positions`, sql`recorded_at < ${cutoff}`);
   await eraseUnassignedTrips(db, cutoff);
   await erasePassengerPhones(db, cutoff);
