@@ -2,6 +2,7 @@ import { TRIP_PING_INTERVAL_MS } from './pings.js';
 import { SECOND_MS } from './time.js';
 
 export const APP_VERSION_HEADER = 'Flagfall-App-Version';
+export const DEVICE_TOKENS_HEADER = 'Flagfall-Device-Tokens';
 export const SOCKET_PATH = '/socket';
 export const HEARTBEAT_INTERVAL_MS = 4 * SECOND_MS;
 /** WebSocket close code for a token that is no longer valid. */

@@ -53,7 +53,7 @@ export function createRefresher(environment, { outbox, driverState, chat, offers
     const revision = driverState.getRevision();
     const offerBeforeRequest = offers.getOffer();
     const sentAtMs = platform.deviceClock.getMonotonicMs();
-    const { serverTime, offer, ...snapshot } = await api.get('/me');
+    const { serverTime, offer, deviceToken, ...snapshot } = await api.get('/me');
     clock.synchronize(serverTime, platform.deviceClock.getMonotonicMs() - sentAtMs);
     const trip = await resolveCurrentTrip(snapshot.trip, snapshot.driver);
     // The track comes first, so that the trip cannot be completed on part of it.
@@ -68,6 +68,7 @@ export function createRefresher(environment, { outbox, driverState, chat, offers
     if (trip?.status === 'completed') events.emit('completedTripFetched', trip);
     offers.reconcileOffer(offer, trip);
     await driverState.updateSnapshot({ ...snapshot, trip, refreshedAt: serverTime });
+    await environment.saveDeviceToken(deviceToken);
     await chat.fetchMessages();
     if (!signal.aborted) events.emit('refreshed');
   }

@@ -2,6 +2,7 @@ import { Refusal } from '@flagfall/rules/refusals.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { createStore } from 'zustand/vanilla';
 import { createApiClient } from '../services/apiClient.js';
+import { createDeviceTokens } from './deviceTokens.js';
 import { createErrorReporter } from './errorReporter.js';
 import { createJsonStorage } from './jsonStorage.js';
 import { loadServerClock } from './serverClock.js';
@@ -20,6 +21,7 @@ export function createRuntime(platform) {
   const publicApi = createApiClient({ apiUrl: platform.apiUrl });
   const storage = createJsonStorage(platform.storage, 'v1/', (...args) => reportError(...args));
   const { reportError, flushErrorReports } = createErrorReporter({ storage, publicApi, platform });
+  const { saveDeviceToken } = createDeviceTokens({ storage, publicApi });
   const store = createStore(() => ({
     isReady: false,
     hasStartupFailed: false,
@@ -65,6 +67,7 @@ export function createRuntime(platform) {
       showNotice,
       dismissNotice,
       reportError,
+      saveDeviceToken,
       // Reading fails while an iPhone is locked; the request then fails as retryable.
       getToken: async () => (token ??= await tokenStore.readToken()),
       onUnauthorized({ message, details }) {

@@ -37,6 +37,7 @@ export async function startSession({
   showNotice,
   dismissNotice,
   reportError,
+  saveDeviceToken,
   getToken,
   onUnauthorized,
 }) {
@@ -48,6 +49,7 @@ export async function startSession({
     showNotice,
     dismissNotice,
     reportError,
+  saveDeviceToken,
     signal: stopController.signal,
     events: mitt(),
     store: createSessionStore(),

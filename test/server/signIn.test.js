@@ -65,8 +65,8 @@ test('ten concurrent passwords are checked, whether or not the account exists', 
   }
 });
 
-test('the password limit covers every route that checks the account’s password', async () => {
-  const { api, profile } = await registerDriver(server);
+test('the password limit covers every public route that checks the password', async () => {
+  const { profile } = await registerDriver(server);
   const { phone, password } = profile;
 
   await sendWrongPasswords(profile.email, MAX_PASSWORD_ATTEMPTS);
@@ -74,7 +74,17 @@ test('the password limit covers every route that checks the account’s password
   const expected = { status: 429, message: /Try again in \d+ min/ };
   await assert.rejects(signIn(phone, password), expected);
   await assert.rejects(registerDriver(server, profile), expected);
-  await assert.rejects(api.put('/me/password', { password, newPassword: password }), expected);
+});
+
+test('a signed-in driver’s password checks have the same limit', async () => {
+  const { api, profile } = await registerDriver(server);
+  const changePassword = (password) => api.put('/me/password', { password, newPassword: 'a new one' });
+
+  for (let count = 0; count < MAX_PASSWORD_ATTEMPTS; count++) {
+    await assert.rejects(changePassword('wrong'), { code: 'wrong_password' });
+  }
+
+  await assert.rejects(changePassword(profile.password), { status: 429 });
 });
 
 test('the password limit ends after 15 minutes', async () => {

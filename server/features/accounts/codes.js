@@ -17,7 +17,7 @@ function hashCode({ cipher }, { driver, purpose, channel }, code) {
 
 // The key covers the contact, so a corrected contact is sent its code at once.
 function getResendLimitKey(accountKey, { driver, purpose, channel }) {
-  return [accountKey, purpose, driver?.[channel]].join(':');
+  return [driver?.id ?? accountKey, purpose, driver?.[channel]].join(':');
 }
 
 export async function checkCodeRequest({ attemptLimits, smsGateway }, accountKey, target) {

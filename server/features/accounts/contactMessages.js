@@ -1,5 +1,5 @@
 export function createCodeMessage(purpose, code) {
-  const action = purpose === 'sign_in' ? 'sign in' : 'confirm this contact';
+  const action = purpose === 'confirm_contact' ? 'confirm this contact' : 'sign in';
   return {
     subject: 'Your Flagfall code',
     text: `${code} is your Flagfall code to ${action}. It works once, for 10 minutes. Never share it.`,

@@ -19,10 +19,15 @@ export async function verifyPassword({ attemptLimits }, { driver, limitKey }, pa
   return isCorrect;
 }
 
+/** A signed-in driver's tries are counted apart from those at sign-in, which anyone can make. */
+export function getSignedInLimitKey(driver) {
+  return `${driver.id}:session`;
+}
+
 /** Re-authenticates a signed-in driver before a sensitive change. */
 export async function requirePassword(context, driver, password) {
   if (!password) throw createFieldRefusal('invalid_input', 'password', 'Enter your password.');
-  if (!(await verifyPassword(context, { driver, limitKey: driver.id }, password))) {
+  if (!(await verifyPassword(context, { driver, limitKey: getSignedInLimitKey(driver) }, password))) {
     throw createFieldRefusal('wrong_password', 'password');
   }
 }

@@ -1,3 +1,4 @@
+import { DEVICE_TOKENS_HEADER } from '@flagfall/rules/protocol.js';
 import {
   codeRequestSchema,
   contactConfirmationSchema,
@@ -19,6 +20,19 @@ import { signOut } from './signOut.js';
 
 const channelParamsSchema = z.object({ channel: z.enum(['phone', 'email']) });
 
+const DEVICE_TOKENS_KEY = DEVICE_TOKENS_HEADER.toLowerCase();
+const deviceHeadersSchema = z.object({
+  [DEVICE_TOKENS_KEY]: z
+    .string()
+    .max(1000)
+    .default('')
+    .describe('The `deviceToken` of each account that the phone has had, separated by commas'),
+});
+
+function withDeviceTokens({ body, headers }) {
+  return { ...body, deviceTokens: headers[DEVICE_TOKENS_KEY].split(/, */) };
+}
+
 export const accountRoutes = [
   {
     method: 'post',
@@ -26,10 +40,11 @@ export const accountRoutes = [
     summary: 'Sign in with a password or a one-time code',
     access: 'public',
     addressLimit: 'addressSignIn',
+    headers: deviceHeadersSchema,
     body: signInSchema,
     status: 201,
     response: sessionResponseSchema,
-    handle: (context, { body }) => signIn(context, body),
+    handle: (context, input) => signIn(context, withDeviceTokens(input)),
   },
   {
     method: 'delete',
@@ -45,10 +60,11 @@ export const accountRoutes = [
     summary: 'Send a one-time sign-in code, if the account exists',
     access: 'public',
     addressLimit: 'addressSignIn',
+    headers: deviceHeadersSchema,
     body: codeRequestSchema,
     status: 202,
     response: emptyResponseSchema,
-    handle: (context, { body }) => requestSignInCode(context, body.identifier),
+    handle: (context, input) => requestSignInCode(context, withDeviceTokens(input)),
   },
   {
     method: 'post',
@@ -56,10 +72,11 @@ export const accountRoutes = [
     summary: 'Set a new password with a one-time code, and sign in',
     access: 'public',
     addressLimit: 'addressSignIn',
+    headers: deviceHeadersSchema,
     body: passwordResetSchema,
     status: 201,
     response: sessionResponseSchema,
-    handle: (context, { body }) => resetPassword(context, body),
+    handle: (context, input) => resetPassword(context, withDeviceTokens(input)),
   },
   {
     method: 'put',

@@ -3,13 +3,15 @@ import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { openSession } from '../sessions/sessions.js';
 import { checkCodeRequest, issueCode, redeemCode } from './codes.js';
 import { sendToContact, UNCONFIRMED_CONTACT_MESSAGE } from './contactMessages.js';
-import { resolveIdentifier } from './identifiers.js';
-import { hashPassword, verifyPassword } from './passwords.js';
+import { resolveAccount } from './knownDevices.js';
+import { getSignedInLimitKey, hashPassword, verifyPassword } from './passwords.js';
 import { updatePasswordHash } from './queries.js';
 
-export async function requestSignInCode(context, identifier) {
-  const { driver, channel, limitKey } = await resolveIdentifier(context, identifier);
-  const target = { driver, purpose: 'sign_in', channel };
+// A `claim` is {identifier, deviceTokens}.
+
+export async function requestSignInCode(context, claim) {
+  const target = await resolveAccount(context, claim);
+  const { driver, channel, limitKey } = target;
   await checkCodeRequest(context, limitKey, target);
   if (!driver || driver.status === 'deletion_requested') return;
 
@@ -19,10 +21,10 @@ export async function requestSignInCode(context, identifier) {
 }
 
 /** Resolves to the driver whose password or one-time code this is. */
-export async function authenticateCredentials(context, { identifier, password, code }) {
-  const account = await resolveIdentifier(context, identifier);
+export async function authenticateCredentials(context, { password, code, ...claim }) {
+  const account = await resolveAccount(context, claim);
   if (code) {
-    await redeemCode(context, { ...account, purpose: 'sign_in' }, code);
+    await redeemCode(context, account, code);
   } else if (!(await verifyPassword(context, account, password))) {
     const contactName = account.channel === 'email' ? 'email' : 'phone number';
     const message = `That ${contactName} and password don’t match.`;
@@ -36,11 +38,14 @@ export async function signIn(context, credentials) {
   return context.runTransaction((tx) => openSession(tx, driver.id));
 }
 
-export async function resetPassword(context, { identifier, code, password }) {
-  const { driver, channel } = await resolveIdentifier(context, identifier);
-  await redeemCode(context, { driver, purpose: 'sign_in', channel }, code);
+export async function resetPassword(context, { code, password, ...claim }) {
+  const account = await resolveAccount(context, claim);
+  await redeemCode(context, account, code);
+  const { driver, limitKey } = account;
   const passwordHash = await hashPassword(password);
-  await context.attemptLimits.reset('password', driver.id);
+  for (const key of [limitKey, getSignedInLimitKey(driver)]) {
+    await context.attemptLimits.reset('password', key);
+  }
   return context.runTransaction(async (tx) => {
     await updatePasswordHash(tx.db, driver.id, passwordHash);
     return openSession(tx, driver.id);

@@ -1,4 +1,4 @@
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 
 // Small enough for rows that each lie on a page of their own, on a cold disk.
 export const BATCH_SIZE = 1000;

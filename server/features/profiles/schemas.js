@@ -21,5 +21,6 @@ export const snapshotSchema = profileSchema.extend({
   unreadNotificationCount: z.int().describe('Capped at 100'),
   isSmsEnabled: z.boolean(),
   minAppVersion: appVersionSchema.describe('An older app cannot go online'),
+  deviceToken: z.string().describe('Kept by the phone, and sent with its later sign-ins'),
   serverTime: timestampSchema,
 });

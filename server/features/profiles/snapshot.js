@@ -1,4 +1,5 @@
 import { isTripActive } from '@flagfall/rules/stages.js';
+import { getDeviceToken } from '../accounts/knownDevices.js';
 import { findCity } from '../cities/queries.js';
 import { listDocuments } from '../documents/queries.js';
 import { findVehicle } from '../drivers/queries.js';
@@ -37,6 +38,7 @@ export async function getSnapshot(context, driver) {
     unreadNotificationCount,
     isSmsEnabled: Boolean(smsGateway),
     minAppVersion: settings.minAppVersion,
+    deviceToken: getDeviceToken(context, driver.id),
     serverTime: clock.now().toISOString(),
   };
 }
