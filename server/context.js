@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { createPingBatcher } from './features/pings/pingBatcher.js';
 import { createPingThrottle } from './features/pings/pingThrottle.js';
 import { createAttemptLimits } from './infrastructure/attemptLimits.js';
 import { createCipher } from './infrastructure/cipher.js';
 import { openDatabase } from './infrastructure/database/database.js';
+import { createEventRecords } from './infrastructure/events/eventRecords.js';
 import { createFailedRows } from './infrastructure/tasks/failedRows.js';
 import { createUptime } from './infrastructure/uptime.js';
 import { startWebhookQueue } from './infrastructure/webhooks/webhookQueue.js';
@@ -21,6 +23,7 @@ export async function createContext(dependencies) {
     cipher,
     webhookQueue,
     attemptLimits: createAttemptLimits(db, cipher),
+    eventRecords: createEventRecords(),
     failedRows: createFailedRows(dependencies),
     uptime: createUptime(clock),
     pingBatcher,
@@ -28,7 +31,9 @@ export async function createContext(dependencies) {
 
     /** Calls `work` with `tx`: a context whose `db` is one transaction and whose `now` is fixed. */
     runTransaction(work) {
-      return db.runTransaction((txDb) => work({ ...context, db: txDb, now: clock.now() }));
+      return db.runTransaction((txDb) =>
+        work({ ...context, id: randomUUID(), db: txDb, now: clock.now() }),
+      );
     },
 
     async close() {

@@ -49,7 +49,7 @@ export async function startSession({
     showNotice,
     dismissNotice,
     reportError,
-  saveDeviceToken,
+    saveDeviceToken,
     signal: stopController.signal,
     events: mitt(),
     store: createSessionStore(),
@@ -70,7 +70,12 @@ export async function startSession({
   const offers = createOffers(environment, { socket });
   const refreshState = createRefresher(environment, { outbox, driverState, chat, offers });
   const pingSender = createPingSender(environment, { socket });
-  const actionQueue = createActionQueue(environment, { outbox, driverState, refreshState, pingSender });
+  const actionQueue = createActionQueue(environment, {
+    outbox,
+    driverState,
+    refreshState,
+    pingSender,
+  });
   const tracking = createTracking(environment, { outbox, socket, actionQueue });
   const tripActions = createTripActions(environment, {
     outbox,

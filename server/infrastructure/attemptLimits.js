@@ -4,6 +4,7 @@ import { CODE_RESEND_INTERVAL_S } from '@flagfall/rules/schemas/accounts.js';
 import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
 
 const HOUR_S = 3600;
+const MAX_MEMORY_KEY_LENGTH = 64;
 
 // `points` attempts per `duration` seconds, counted in PostgreSQL across all processes.
 const SHARED_LIMITS = {
@@ -51,9 +52,11 @@ export function createAttemptLimits(db, cipher) {
   }
 
   // A keyed hash keeps contacts and IP addresses out of the table. A key in memory only needs
-  // a bounded size, so it gets a cheaper hash.
-  const hashKey = (name, key) =>
-    name in SHARED_LIMITS ? cipher.hashText(key) : hash('sha256', key, 'base64');
+  // a bounded size.
+  function hashKey(name, key) {
+    if (name in SHARED_LIMITS) return cipher.hashText(key);
+    return key.length > MAX_MEMORY_KEY_LENGTH ? hash('sha256', key, 'base64') : key;
+  }
 
   return {
     /** Counts one attempt, and throws `rate_limited` when the limit is exceeded. */

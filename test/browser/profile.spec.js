@@ -16,7 +16,10 @@ test('acceptance 12: deletion signs out, is recorded and stops the pings', async
   await page.clock.install();
   const pingFrames = [];
   page.on('websocket', (socket) =>
-    socket.on('framesent', ({ payload }) => payload.includes('pings.send') && pingFrames.push(payload)),
+    socket.on(
+      'framesent',
+      ({ payload }) => payload.includes('pings.send') && pingFrames.push(payload),
+    ),
   );
   await app.signIn(LOGINS.experienced);
   await app.goOnline();

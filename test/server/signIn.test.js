@@ -78,7 +78,8 @@ test('the password limit covers every public route that checks the password', as
 
 test('a signed-in driver’s password checks have the same limit', async () => {
   const { api, profile } = await registerDriver(server);
-  const changePassword = (password) => api.put('/me/password', { password, newPassword: 'a new one' });
+  const changePassword = (password) =>
+    api.put('/me/password', { password, newPassword: 'a new one' });
 
   for (let count = 0; count < MAX_PASSWORD_ATTEMPTS; count++) {
     await assert.rejects(changePassword('wrong'), { code: 'wrong_password' });

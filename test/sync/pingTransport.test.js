@@ -15,7 +15,9 @@ async function createWatchedRide(t) {
   await ride.phone.synchronize();
   const { mock: storeMock } = t.mock.method(server.context.pingBatcher, 'storeRequest');
   const listRequests = () =>
-    storeMock.calls.map(({ arguments: [{ pings, transport }] }) => `${pings.length} by ${transport}`);
+    storeMock.calls.map(
+      ({ arguments: [{ pings, transport }] }) => `${pings.length} by ${transport}`,
+    );
   return { ...ride, storeMock, listRequests };
 }
 

@@ -88,9 +88,13 @@ export class DriverConnection {
     markOfferDelivered(this.#context.db, offerId).catch((error) => this.closeAfterError(error));
   }
 
-  async #sendEvent({ type, id }) {
+  async #sendEvent({ type, id, record }) {
     try {
-      const data = await EVENT_DATA_LOADERS[type](this.#context, { driverId: this.driverId, id });
+      const data = await EVENT_DATA_LOADERS[type](this.#context, {
+        driverId: this.driverId,
+        id,
+        record,
+      });
       if (!data) return;
       this.#sendFrame({ type, data });
       if (type === 'offer.new') this.#requestDeliveryProof(data.id);

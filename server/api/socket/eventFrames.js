@@ -5,7 +5,7 @@ import { offerSchema } from '../../features/matching/schemas.js';
 import { findNotification } from '../../features/notifications/queries.js';
 import { notificationSchema } from '../../features/notifications/schemas.js';
 import { findOffer } from '../../features/offers/queries.js';
-import { getDriverTrip } from '../../features/trips/driverTrips.js';
+import { getDriverTrip, toDriverTrip } from '../../features/trips/driverTrips.js';
 import { tripSchema } from '../../features/trips/schemas.js';
 
 /** Loads the `data` of the frame for each event type. Null means that the event is obsolete. */
@@ -20,8 +20,9 @@ export const EVENT_DATA_LOADERS = {
     return { id, offerId: id, tripId, reason: response };
   },
 
-  async 'trip.updated'(context, { driverId, id }) {
-    return tripSchema.parse(await getDriverTrip(context, driverId, id));
+  async 'trip.updated'(context, { driverId, id, record }) {
+    const trip = record ? toDriverTrip(record) : await getDriverTrip(context, driverId, id);
+    return tripSchema.parse(trip);
   },
 
   async 'message.new'({ db }, { id: { tripId, messageId } }) {

@@ -27,7 +27,9 @@ export function getSignedInLimitKey(driver) {
 /** Re-authenticates a signed-in driver before a sensitive change. */
 export async function requirePassword(context, driver, password) {
   if (!password) throw createFieldRefusal('invalid_input', 'password', 'Enter your password.');
-  if (!(await verifyPassword(context, { driver, limitKey: getSignedInLimitKey(driver) }, password))) {
+  if (
+    !(await verifyPassword(context, { driver, limitKey: getSignedInLimitKey(driver) }, password))
+  ) {
     throw createFieldRefusal('wrong_password', 'password');
   }
 }

@@ -40,5 +40,9 @@ async function anonymizeDriver(context, { id: driverId }) {
 
 export async function anonymizeDeletedDrivers(context) {
   const graceCutoff = addMs(context.clock.now(), -GRACE_PERIOD_MS);
-  await runForEachRow(context, await listDriversToAnonymize(context.db, graceCutoff), anonymizeDriver);
+  await runForEachRow(
+    context,
+    await listDriversToAnonymize(context.db, graceCutoff),
+    anonymizeDriver,
+  );
 }

@@ -42,7 +42,7 @@ async function closeUnpaidFlag({ db, now }, previousTrip, trip) {
  */
 export async function saveTransition(tx, previousTrip, changedTrip, options = {}) {
   const trip = await updateTrip(tx.db, previousTrip, totalBill(changedTrip));
-  if (trip.driverId) await publishEvent(tx, trip.driverId, 'trip.updated', trip.id);
+  if (trip.driverId) await publishEvent(tx, trip.driverId, 'trip.updated', trip.id, trip);
   if (trip.status !== previousTrip.status) {
     await applyStatusEffects(tx, previousTrip, trip, options);
   }

@@ -5,12 +5,20 @@ import { toRowObjects } from './rows.js';
 
 const NOTIFY_RETRY_DELAY_MS = 1000;
 
+const statementNamesByText = new Map();
+
+function getStatementName(text) {
+  if (!statementNamesByText.has(text))
+    statementNamesByText.set(text, hash('sha256', text, 'base64url'));
+  return statementNamesByText.get(text);
+}
+
 /**
  * A statement is {text, values}, as the `sql` tag returns it. It is prepared once per connection,
  * unless `isPrepared` is false because its best plan depends on its values.
  */
 function toQueryConfig({ text, values, isPrepared = true }) {
-  const name = isPrepared ? hash('sha256', text, 'base64url') : undefined;
+  const name = isPrepared ? getStatementName(text) : undefined;
   return { name, text, values, rowMode: 'array' };
 }
 

@@ -11,21 +11,28 @@ rowTypes.setTypeParser(builtins.NUMERIC, Number);
 rowTypes.setTypeParser(builtins.DATE, String);
 rowTypes.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
-const keysByColumnName = new Map();
+const shapesByColumnList = new Map();
 
 function toCamelCase(columnName) {
-  if (!keysByColumnName.has(columnName)) {
-    const key = columnName.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
-    keysByColumnName.set(columnName, key);
+  return columnName.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
+}
+
+function getRowShape(fields) {
+  const columnList = fields.map((field) => field.name).join();
+  if (!shapesByColumnList.has(columnList)) {
+    const keys = fields.map((field) => toCamelCase(field.name));
+    const emptyRow = Object.fromEntries(keys.map((key) => [key, null]));
+    shapesByColumnList.set(columnList, { keys, emptyRow });
   }
-  return keysByColumnName.get(columnName);
+  return shapesByColumnList.get(columnList);
 }
 
 /** Converts a pg result in array row mode to objects with camelCase keys. */
 export function toRowObjects({ fields, rows }) {
-  const keys = fields.map((field) => toCamelCase(field.name));
+  const { keys, emptyRow } = getRowShape(fields);
   return rows.map((values) => {
-    const row = {};
+    // V8 turns an object that gains many keys one by one into a hash table, which is slow to copy.
+    const row = { ...emptyRow };
     keys.forEach((key, index) => (row[key] = values[index]));
     return row;
   });

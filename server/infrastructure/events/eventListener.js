@@ -6,7 +6,8 @@ import { EVENT_CHANNEL } from './events.js';
 const PROBE_INTERVAL_MS = 500;
 
 /** Holds a LISTEN connection. Events are lost while it is down, so `onReconnect` must replay. */
-export async function startEventListener({ settings, logger }, { onEvent, onReconnect }) {
+export async function startEventListener(context, { onEvent, onReconnect }) {
+  const { settings, logger, eventRecords } = context;
   const stopController = new AbortController();
   let client;
   let isDisconnected = false;
@@ -16,6 +17,11 @@ export async function startEventListener({ settings, logger }, { onEvent, onReco
     isDisconnected = true;
   }
 
+  function receiveNotification({ payload }) {
+    const { driverId, type, id, recordKey } = JSON.parse(payload);
+    onEvent({ driverId, type, id, record: eventRecords.takeRecord(recordKey) });
+  }
+
   async function connect() {
     client = new pg.Client({
       connectionString: settings.databaseUrl,
@@ -23,7 +29,7 @@ export async function startEventListener({ settings, logger }, { onEvent, onReco
       query_timeout: CONNECT_TIMEOUT_MS,
     });
     client.on('error', reportDisconnection);
-    client.on('notification', ({ payload }) => onEvent(JSON.parse(payload)));
+    client.on('notification', receiveNotification);
     await client.connect();
     await client.query(`listen ${EVENT_CHANNEL}`);
   }
