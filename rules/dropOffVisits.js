@@ -55,7 +55,9 @@ function findArrivalFix(fixes) {
  * long that Complete is overdue. Otherwise returns null.
  */
 export function findOverdueDropOffTime(trip, pings, time) {
-  const startMs = toEpochMs(trip.startedAt);
+  // The car may have passed a place before it became the drop-off.
+  const dropOffSetAt = trip.previousDropOffs?.at(-1)?.replacedAt ?? trip.startedAt;
+  const startMs = Math.max(toEpochMs(trip.startedAt), toEpochMs(dropOffSetAt));
   const tripFixes = parseAccurateFixes(pings).filter((fix) => fix.timeMs >= startMs);
   const arrival = listVisits(trip, tripFixes)
     .map(({ fixes, hasLeft }) => ({ ...findArrivalFix(fixes), hasLeft }))

@@ -8,6 +8,8 @@ export const MAX_PIN_ATTEMPTS = 3;
 export const PIN_LOCK_MS = 60 * SECOND_MS;
 export const NO_SHOW_WAIT_MS = 5 * MINUTE_MS;
 export const NO_SHOW_REASON = 'no_show';
+export const PASSENGER_ASKED_REASON = 'passenger_asked';
+export const UNSAFE_REASON = 'unsafe';
 export const PIN_UNAVAILABLE_REASON = 'pin_unavailable';
 
 const REMOTE_START_DISTANCE_M = 500;
@@ -62,8 +64,13 @@ export function isRemoteStart(trip, action) {
   );
 }
 
+/** A driver who is early for an advance booking waits from its `pickupAt`. */
+export function getWaitStartMs({ arrivedAt, pickupAt }) {
+  return Math.max(toEpochMs(arrivedAt), toEpochMs(pickupAt ?? arrivedAt));
+}
+
 export function getNoShowTime(trip) {
-  return addMs(trip.arrivedAt, NO_SHOW_WAIT_MS);
+  return addMs(getWaitStartMs(trip), NO_SHOW_WAIT_MS);
 }
 
 export function canReportNoShow(trip, time) {

@@ -1,6 +1,13 @@
 import { billFare, totalBill } from './bill.js';
+import { getRestoredDropOff, getTypedDestinationChanges, hasEndedEarly } from './destinations.js';
 import { priceTrip } from './fare.js';
 import { billCancellation, billWaiting, getRemainingExtrasLimit } from './fees.js';
+import {
+  findPreviousArrival,
+  findPreviousPickup,
+  getArrivalChanges,
+  getRestoredPickup,
+} from './pickups.js';
 import { positionSchema } from './schemas/fields.js';
 import {
   actionSchema,
@@ -12,7 +19,7 @@ import {
   startHereSchema,
   startSchema,
 } from './schemas/tripActions.js';
-import { problemReportSchema } from './schemas/trips.js';
+import { destinationSchema, problemReportSchema } from './schemas/trips.js';
 import {
   canReportNoShow,
   clampToPreviousStage,
@@ -23,13 +30,32 @@ import {
   isRemoteStart,
   isTripActive,
   NO_SHOW_REASON,
+  PASSENGER_ASKED_REASON,
   PIN_UNAVAILABLE_REASON,
+  UNSAFE_REASON,
 } from './stages.js';
+
+const REASONS_WITHOUT_REMATCH = [NO_SHOW_REASON, PASSENGER_ASKED_REASON, UNSAFE_REASON];
 
 /** Returns the properties of `trip` that change when it is cancelled, by anyone. */
 export function getCancellationChanges(trip, { at, cancelledBy, reason }) {
   const bill = billCancellation(trip, cancelledBy, at);
   return { ...bill, status: 'cancelled', cancelledAt: at, cancelledBy, cancelReason: reason };
+}
+
+function getCompletionChanges(trip, action, pings) {
+  const { at, isAtDropOff = null } = action;
+  const ending = { ...getRestoredDropOff(trip, pings, action), isAtDropOff };
+  const { fare, ...measurement } = priceTrip({ ...trip, ...ending }, pings, at);
+  const measuredTrip = { ...trip, ...ending, ...measurement };
+  return {
+    ...ending,
+    ...measurement,
+    ...billFare(measuredTrip, fare),
+    isEndedEarly: hasEndedEarly(measuredTrip, pings, at),
+    status: 'completed',
+    completedAt: at,
+  };
 }
 
 /**
@@ -46,6 +72,7 @@ export function getCancellationChanges(trip, { at, cancelledBy, reason }) {
  * - `startsMeter`: it carries the PIN, and billing begins at its time.
  * - `stopsMeter`: billing ends at its time, so it must follow the trip's pings.
  * - `endsTrip`: the trip is no longer active after it.
+ * - `permitsRematch(action)`: the passenger still needs a car after it.
  * - `requiresRefusedPin`: the server accepts it only after refusing a PIN.
  * - `paymentReport`: what it says about the cash, "collected" or "unpaid".
  * - `recordsWork`: it is evidence for dispatch if someone else has cancelled the trip.
@@ -56,19 +83,21 @@ export const TRIP_ACTIONS = {
     summary: 'Arrive at the pickup',
     bodySchema: actionSchema.extend(positionSchema.shape),
     isAllowed: (trip) => trip.status === 'assigned',
-    findRefusalCode: findPickupRefusalCode,
-    getChanges: (trip, { at }) => ({ status: 'arrived', arrivedAt: at }),
+    findRefusalCode: (trip, action) =>
+      findPreviousPickup(trip, action) ? null : findPickupRefusalCode(trip, action),
+    getChanges: getArrivalChanges,
   },
 
   start: {
     summary: 'Start the trip with the passenger’s PIN',
     bodySchema: startSchema,
-    isAllowed: (trip) => trip.status === 'arrived',
-    getChanges: (trip, { at }) => ({
-      ...billWaiting(trip, at),
-      status: 'in_progress',
-      startedAt: at,
-    }),
+    isAllowed: (trip) =>
+      trip.status === 'arrived' || (isBeforeStart(trip) && Boolean(findPreviousArrival(trip))),
+    getChanges(trip, { at }) {
+      const pickup = getRestoredPickup(trip, at);
+      const waiting = billWaiting({ ...trip, ...pickup }, at);
+      return { ...pickup, ...waiting, status: 'in_progress', startedAt: at };
+    },
     startsMeter: true,
     recordsWork: true,
   },
@@ -78,6 +107,7 @@ export const TRIP_ACTIONS = {
     bodySchema: startHereSchema,
     isAllowed: (trip) => trip.status === 'assigned',
     getChanges: (trip, { at, lat, lng }) => ({
+      ...findPreviousPickup(trip, { lat, lng }),
       status: 'in_progress',
       arrivedAt: at,
       startedAt: at,
@@ -85,6 +115,14 @@ export const TRIP_ACTIONS = {
     }),
     findFlagReason: (trip, action) => (isRemoteStart(trip, action) ? 'remote_start' : null),
     startsMeter: true,
+    recordsWork: true,
+  },
+
+  'change-destination': {
+    summary: 'Replace the drop-off and its route with an address; a fixed fare becomes metered',
+    bodySchema: actionSchema.extend(destinationSchema.shape),
+    isAllowed: (trip) => trip.status === 'in_progress',
+    getChanges: getTypedDestinationChanges,
     recordsWork: true,
   },
 
@@ -102,11 +140,7 @@ export const TRIP_ACTIONS = {
     summary: 'Complete the trip and bill its fare',
     bodySchema: completeSchema,
     isAllowed: (trip) => trip.status === 'in_progress',
-    getChanges(trip, { at, isAtDropOff = null }, pings) {
-      const { fare, ...measurement } = priceTrip({ ...trip, isAtDropOff }, pings, at);
-      const bill = billFare({ ...trip, ...measurement }, fare);
-      return { ...measurement, ...bill, isAtDropOff, status: 'completed', completedAt: at };
-    },
+    getChanges: getCompletionChanges,
     stopsMeter: true,
     endsTrip: true,
     recordsWork: true,
@@ -125,6 +159,8 @@ export const TRIP_ACTIONS = {
       const cancelledBy = reason === NO_SHOW_REASON ? 'passenger' : 'driver';
       return getCancellationChanges(trip, { at, cancelledBy, reason });
     },
+    findFlagReason: (trip, { reason }) => (reason === UNSAFE_REASON ? 'unsafe' : null),
+    permitsRematch: ({ reason }) => !REASONS_WITHOUT_REMATCH.includes(reason),
     usesStoredPosition: true,
     endsTrip: true,
   },

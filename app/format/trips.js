@@ -1,15 +1,20 @@
 import { isWrittenOff } from '@flagfall/rules/bill.js';
-import { NO_SHOW_REASON, PIN_UNAVAILABLE_REASON } from '@flagfall/rules/stages.js';
+import {
+  NO_SHOW_REASON,
+  PASSENGER_ASKED_REASON,
+  PIN_UNAVAILABLE_REASON,
+  UNSAFE_REASON,
+} from '@flagfall/rules/stages.js';
 
 export const PAYMENT_METHOD_NAMES = { cash: 'Cash', online: 'Online' };
 
 export const DRIVER_CANCEL_REASONS = {
   [NO_SHOW_REASON]: 'Passenger didn’t show',
-  passenger_asked: 'Passenger asked me to cancel',
+  [PASSENGER_ASKED_REASON]: 'Passenger asked me to cancel',
   pickup_unreachable: 'I can’t reach the pickup',
   vehicle_problem: 'Problem with my vehicle',
   over_capacity: 'Too many people or bags',
-  unsafe: 'I don’t feel safe',
+  [UNSAFE_REASON]: 'I don’t feel safe',
 };
 
 const CANCEL_REASONS = new Map([

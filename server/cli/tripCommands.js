@@ -1,34 +1,11 @@
 import { Argument, Option } from 'commander';
-import { paymentMethodSchema, tripStatusSchema } from '../features/trips/schemas.js';
-import { callApi, fetchCitiesById, fetchList } from './api.js';
+import { tripStatusSchema } from '../features/trips/schemas.js';
+import { callApi, fetchList } from './api.js';
 import { addBillCommands } from './billCommands.js';
-import { createUsageError } from './errors.js';
-import {
-  createEnumOption,
-  createLimitOption,
-  parseAmount,
-  parseId,
-  parsePosition,
-} from './input.js';
+import { addBookingCommands } from './bookingCommands.js';
+import { createEnumOption, createLimitOption, parseId } from './input.js';
 import { createAction, formatRecord, formatTable } from './output.js';
 import { formatTrip, formatTrips, toMessageRow } from './tripOutput.js';
-
-async function parseFixedFare(text, cityId) {
-  const city = (await fetchCitiesById()).get(cityId);
-  if (!city) throw createUsageError(`There is no city "${cityId}".`);
-  return parseAmount(text, city.currency);
-}
-
-async function bookTrip({ pickup, drop, ...booking }) {
-  const fixedFare = booking.fixedFare && (await parseFixedFare(booking.fixedFare, booking.city));
-  const stops = {
-    pickupLat: pickup.lat,
-    pickupLng: pickup.lng,
-    dropLat: drop.lat,
-    dropLng: drop.lng,
-  };
-  return callApi('post', '/dispatch/trips', { data: { ...booking, ...stops, fixedFare } });
-}
 
 function listTrips({ driver, ...options }) {
   return fetchList('/dispatch/trips', 'trips', { ...options, driverId: driver });
@@ -42,20 +19,7 @@ export function addTripCommands(group) {
   const addTripCommand = (name, description) =>
     group.command(name).description(description).argument('<trip>', 'the trip’s id', parseId);
 
-  group
-    .command('book')
-    .description('book a ride, and print the PIN for the passenger')
-    .requiredOption('--reference <text>', 'your own id; repeating it books nothing new')
-    .requiredOption('--city <city>', 'the city’s id')
-    .requiredOption('--passenger-name <name>', 'the driver sees the first name')
-    .option('--passenger-phone <number>', 'optional; the driver can call it during the trip')
-    .requiredOption('--pickup <lat,lng>', 'such as -34.9035,-56.188', parsePosition)
-    .requiredOption('--pickup-address <text>', 'shown to the driver')
-    .requiredOption('--drop <lat,lng>', 'the drop-off', parsePosition)
-    .requiredOption('--drop-address <text>', 'shown to the driver')
-    .addOption(createEnumOption('--payment-method <method>', paymentMethodSchema).default('cash'))
-    .option('--fixed-fare <amount>', 'optional; an agreed fare in place of the meter’s')
-    .action(createAction(bookTrip, formatTrip));
+  addBookingCommands(group, addTripCommand);
 
   group
     .command('list')

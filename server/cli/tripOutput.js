@@ -1,3 +1,4 @@
+import { describeDropOff } from '@flagfall/rules/destinations.js';
 import { fetchCitiesById } from './api.js';
 import { toFlagRow } from './flagCommands.js';
 import { formatAmount, formatRecord, formatTable } from './output.js';
@@ -45,7 +46,11 @@ export async function formatTrip({ trip, offers = [], flags = [], driverPosition
     PIN: trip.pin,
     Passenger: trip.passengerName,
     Pickup: trip.pickupAddress,
-    'Drop-off': trip.dropAddress,
+    'Pickup at': trip.pickupAt,
+    'Drop-off': describeDropOff(trip),
+    Passengers: trip.passengerCount,
+    Language: trip.passengerLanguage,
+    Note: trip.note,
     Driver: trip.driverId,
     Position: position && `${position.lat},${position.lng} at ${position.recordedAt}`,
     Tariff: trip.tariffName,
@@ -63,6 +68,7 @@ export async function formatTrip({ trip, offers = [], flags = [], driverPosition
     Ended: trip.completedAt ?? trip.cancelledAt,
     'Cancelled by': trip.cancelledBy,
     Reason: trip.cancelReason,
+    'Next trip': trip.nextTripId,
   };
   const sections = [
     formatRecord(record),

@@ -81,6 +81,7 @@ const SAMPLES = {
   'POST /trips/:id/start-here': createTripSample(createAssignedRide),
   'POST /trips/:id/abandon': createTripSample(createArrivedRide),
   'POST /trips/:id/set-extras': createTripSample(createStartedRide, { extras: [] }),
+  'POST /trips/:id/change-destination': createTripSample(createStartedRide, { address: 'Airport' }),
   'POST /trips/:id/complete': createTripSample(createStartedRide),
   'POST /trips/:id/collect-cash': createTripSample(createCompletedRide),
   'POST /trips/:id/report-unpaid': createTripSample(createCompletedRide),

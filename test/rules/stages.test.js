@@ -18,7 +18,7 @@ const ARRIVED_TRIP = {
 const ALLOWED_ACTION_CASES = [
   [{ status: 'assigned' }, ['arrive', 'start-here', 'set-extras', 'cancel', 'abandon']],
   [{ status: 'arrived' }, ['start', 'set-extras', 'cancel', 'abandon']],
-  [{ status: 'in_progress' }, ['set-extras', 'complete']],
+  [{ status: 'in_progress' }, ['change-destination', 'set-extras', 'complete']],
   [{ status: 'cancelled' }, []],
   [{ status: 'completed' }, ['collect-cash', 'report-unpaid']],
   [{ status: 'completed', paymentState: 'cash_collected' }, []],

@@ -14,6 +14,7 @@ const FLAG_TITLES = {
   stage_mismatch: 'Trip doesn’t match GPS',
   uncertain_time: 'Trip time unconfirmed',
   remote_start: 'Started away from the pickup',
+  unsafe: 'You didn’t feel safe',
   late_stage: 'Ended while you had no signal',
   pin_unavailable: 'Driven without a PIN',
   unpaid: 'Passenger didn’t pay',

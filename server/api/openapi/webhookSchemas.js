@@ -37,6 +37,7 @@ export const webhooks = [
       amountDue: true,
       cancelledBy: true,
     }).shape,
+    nextTripId: z.guid().optional().describe('The trip that replaces one whose driver cancelled'),
   }),
   defineWebhook('trip.bill_changed', 'Dispatch has corrected a bill', billChangeSchema.shape),
   defineWebhook('trip.unmatched', 'No driver was found, and the trip is cancelled', tripFields),

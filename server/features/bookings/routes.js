@@ -1,6 +1,8 @@
+import { idParamsSchema } from '../../infrastructure/routeSchemas.js';
 import { dispatchTripResponseSchema } from '../trips/schemas.js';
 import { bookTrip } from './bookings.js';
-import { bookingSchema } from './schemas.js';
+import { editTrip } from './edits.js';
+import { bookingSchema, tripEditSchema } from './schemas.js';
 
 export const bookingRoutes = [
   {
@@ -12,5 +14,17 @@ export const bookingRoutes = [
     status: 201,
     response: dispatchTripResponseSchema,
     handle: async (context, { body }) => ({ trip: await bookTrip(context, body) }),
+  },
+  {
+    method: 'patch',
+    path: '/dispatch/trips/:id',
+    summary: 'Move the pickup until Start or the drop-off until the end, or change the note',
+    access: 'dispatch',
+    params: idParamsSchema,
+    body: tripEditSchema,
+    response: dispatchTripResponseSchema,
+    handle: async (context, { params, body }) => ({
+      trip: await editTrip(context, params.id, body),
+    }),
   },
 ];

@@ -36,3 +36,12 @@ export function getLocalDayStart(localDate, city, dayOffset = 0) {
     .filter((timeMs) => toLocalDate(timeMs, city) >= date);
   return new Date(Math.min(...candidatesMs));
 }
+
+/** Returns when the city's clocks show YYYY-MM-DDTHH:MM. At a clock change, that is never or twice. */
+export function listInstantsAt(localTime, city) {
+  const utcMs = toEpochMs(`${localTime}Z`);
+  const offsetsMs = new Set([-DAY_MS, DAY_MS].map((deltaMs) => getOffsetMs(utcMs + deltaMs, city)));
+  return [...offsetsMs]
+    .map((offsetMs) => new Date(utcMs - offsetMs))
+    .filter((time) => toLocalIsoString(time, city).startsWith(localTime));
+}

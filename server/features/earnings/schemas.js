@@ -53,6 +53,7 @@ export const entrySchema = z.object({
   note: z.string().nullable(),
   pickupAddress: z.string().nullable(),
   dropAddress: z.string().nullable(),
+  isEndedEarly: z.boolean().nullable(),
   paymentState: paymentStateSchema.nullable(),
   commissionPercent: z.number().nullable(),
   createdAt: timestampSchema,

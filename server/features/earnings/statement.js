@@ -1,3 +1,4 @@
+import { describeDropOff } from '@flagfall/rules/destinations.js';
 import { describeEntry, getStatementFileName } from '@flagfall/rules/entries.js';
 import { toMinorUnits } from '@flagfall/rules/money.js';
 import { stringify } from 'csv-stringify/sync';
@@ -49,7 +50,8 @@ export async function getStatement({ db, clock }, driver, periodQuery) {
   let balance = openingBalance;
   const rows = [{ time: period.startsOn, description: 'Opening balance', balance }];
   for (const entry of entries) {
-    const { localTime: time, pickupAddress, dropAddress, note, amount } = entry;
+    const { localTime: time, pickupAddress, note, amount } = entry;
+    const dropAddress = describeDropOff(entry);
     balance += amount;
     const description = describeEntry(entry);
     rows.push({ time, description, pickupAddress, dropAddress, note, amount, balance });

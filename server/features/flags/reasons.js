@@ -13,6 +13,7 @@ export const FLAG_NOTES = {
   stage_mismatch: 'The time or place of Arrived, Start or Complete doesn’t match the car’s GPS.',
   uncertain_time: 'The phone’s clock may have jumped, so the trip’s duration may be wrong.',
   remote_start: 'The trip was started over 500 m from the booked pickup, or without GPS.',
+  unsafe: 'The trip was cancelled because the driver did not feel safe.',
   late_stage: null,
   pin_unavailable: null,
   unpaid: null,

@@ -4,7 +4,9 @@ import { queryPage } from '../../infrastructure/database/pagination.js';
 const ENTRIES_WITH_TRIPS = sql`
   earning_entries
   left join (
-    select id as trip_id, pickup_address, drop_address, payment_state, commission_percent from trips
+    select id as trip_id, pickup_address, drop_address, is_ended_early, payment_state,
+      commission_percent
+    from trips
   ) as trip using (trip_id)`;
 const SELECT_ENTRIES = sql`select * from ${ENTRIES_WITH_TRIPS}`;
 
@@ -45,7 +47,8 @@ export function listEntries(db, driverId, page) {
 export function listEntriesInRange(db, driverId, { start, end }, timeZone) {
   return db.queryRows(sql`
     select to_char(created_at at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI') as local_time,
-      type, amount, cause, note, pickup_address, drop_address, payment_state, commission_percent
+      type, amount, cause, note, pickup_address, drop_address, is_ended_early, payment_state,
+      commission_percent
     from ${ENTRIES_WITH_TRIPS}
     where driver_id = ${driverId} and created_at >= ${start} and created_at < ${end}
     order by created_at, sequence`);

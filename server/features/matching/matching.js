@@ -2,6 +2,7 @@ import { formatMoney } from '@flagfall/rules/money.js';
 import { MAX_FIX_AGE_MS } from '@flagfall/rules/pings.js';
 import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 import { addMs, MINUTE_MS, SECOND_MS } from '@flagfall/rules/time.js';
+import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { runInBatches } from '../../infrastructure/tasks/batches.js';
@@ -21,11 +22,20 @@ const SEARCH_RADII_M = [250, 750, 2500, 7000];
 const MAX_PENDING_OFFERS = 3;
 export const NEXT_DRIVER_DELAY_MS = 5 * SECOND_MS;
 const SEARCH_RETRY_DELAY_MS = SECOND_MS;
-const MATCHING_TIMEOUT_MS = 3 * MINUTE_MS;
+const ADVANCE_MATCHING_MS = 15 * MINUTE_MS;
 
-async function offerToNearestDriver(tx, trip) {
+function listSearchRadiiM({ searchRadiusKm }) {
+  const maxRadiusM = searchRadiusKm * 1000;
+  return [...SEARCH_RADII_M.filter((radiusM) => radiusM < maxRadiusM), maxRadiusM];
+}
+
+async function offerToNearestDriver(tx, trip, city) {
   const { db, now } = tx;
-  const search = { radiiM: SEARCH_RADII_M, oldestFixTime: addMs(now, -MAX_FIX_AGE_MS), now };
+  const search = {
+    radiiM: listSearchRadiiM(city),
+    oldestFixTime: addMs(now, -MAX_FIX_AGE_MS),
+    now,
+  };
   const driver = await lockNearestAvailableDriver(db, trip, search);
   if (!driver) return false;
 
@@ -37,21 +47,28 @@ async function offerToNearestDriver(tx, trip) {
     refId: offer.id,
     read: true,
     title: 'Ride offer',
-    body: `${formatMoney(trip.estFare, await findCity(db, trip.city))} · ${trip.pickupAddress}`,
+    body: `${formatMoney(trip.estFare, city)} · ${trip.pickupAddress}`,
   });
   return true;
 }
 
 /** Offers a locked, requested trip to one more driver, and schedules the next attempt. */
 export async function matchTrip(tx, trip) {
-  if (tx.now >= addMs(trip.requestedAt, MATCHING_TIMEOUT_MS)) {
+  const pickupTime = max([trip.requestedAt, trip.pickupAt ?? trip.requestedAt]);
+  const firstMatchAt = addMs(pickupTime, -ADVANCE_MATCHING_MS);
+  if (tx.now < firstMatchAt) {
+    await updateNextMatchTime(tx.db, trip.id, firstMatchAt);
+    return;
+  }
+  const city = await findCity(tx.db, trip.city);
+  if (tx.now >= addMs(pickupTime, city.matchTimeoutMin * MINUTE_MS)) {
     await cancelTrip(tx, trip, { cancelledBy: 'dispatch', reason: 'no_driver' });
     await queueWebhook(tx, 'trip.unmatched', { tripId: trip.id, reference: trip.reference });
     return;
   }
   const pendingOffers = await listPendingTripOffers(tx.db, trip.id);
   const isOffered =
-    pendingOffers.length < MAX_PENDING_OFFERS && (await offerToNearestDriver(tx, trip));
+    pendingOffers.length < MAX_PENDING_OFFERS && (await offerToNearestDriver(tx, trip, city));
   const nextMatchAt = addMs(tx.now, isOffered ? NEXT_DRIVER_DELAY_MS : SEARCH_RETRY_DELAY_MS);
   if (nextMatchAt.toISOString() !== trip.nextMatchAt) {
     await updateNextMatchTime(tx.db, trip.id, nextMatchAt);

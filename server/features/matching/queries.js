@@ -1,5 +1,5 @@
 import { createRuler } from '@flagfall/rules/geo.js';
-import sql, { join } from 'sql-template-tag';
+import sql, { empty, join } from 'sql-template-tag';
 import { hasValidDocuments } from '../documents/validity.js';
 
 /** Returns the pickup's longitude, and its equivalent across the 180th meridian if that is in range. */
@@ -22,6 +22,15 @@ function selectNearbyPositions({ pickupLat, pickupLng }, radiusM, oldestFixTime)
       and ${distanceM} <= ${radiusM} and recorded_at > ${oldestFixTime}`;
 }
 
+function filterBySeats({ passengerCount }) {
+  if (!passengerCount) return empty;
+  return sql`and (select seats from vehicles where driver_id = nearby.driver_id) >= ${passengerCount}`;
+}
+
+function filterExcludedDrivers({ excludedDriverIds }) {
+  return excludedDriverIds.length > 0 ? sql`and id <> all (${excludedDriverIds})` : empty;
+}
+
 /**
  * Locks the nearest driver who can take `trip`, trying each of the ascending `radiiM` in turn.
  * SKIP LOCKED sends a concurrent booking to the next nearest driver, and a driver who has just been
@@ -32,8 +41,8 @@ export function lockNearestAvailableDriver(db, trip, { radiiM, oldestFixTime, no
   const nearbySelects = listSearchLongitudes(trip, radiiM.at(-1)).map((pickupLng) =>
     selectNearbyPositions({ ...trip, pickupLng }, sql`radius_m`, oldestFixTime),
   );
-  // An offer that never arrived may be made again, once the phone has been heard from.
-  const isRepeatable = sql`not is_delivered and sent_at < nearby.received_at`;
+  // A withdrawn offer may be made again: if it never arrived, once the phone has been heard from.
+  const isRepeatable = sql`response = 'withdrawn' and (is_delivered or sent_at < nearby.received_at)`;
   const lockDriverIfAvailable = sql`
     select id from drivers
     where id = nearby.driver_id
@@ -41,7 +50,7 @@ export function lockNearestAvailableDriver(db, trip, { radiiM, oldestFixTime, no
       and not exists (
         select from ride_offers
         where trip_id = ${trip.id} and driver_id = nearby.driver_id and not (${isRepeatable}))
-      and ${hasValidDocuments(now)}
+      and ${hasValidDocuments(now)} ${filterBySeats(trip)} ${filterExcludedDrivers(trip)}
     for no key update skip locked`;
   return db.queryRow(sql`
     select nearest.*

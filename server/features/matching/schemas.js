@@ -3,6 +3,8 @@ import { routeSchema, tripSchema } from '../trips/schemas.js';
 
 export const offerSchema = tripSchema
   .pick({
+    pickupAt: true,
+    passengerCount: true,
     pickupAddress: true,
     pickupLat: true,
     pickupLng: true,

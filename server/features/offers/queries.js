@@ -45,7 +45,8 @@ export function findOffer(db, driverId, offerId) {
 export async function findPendingOfferWithTrip(db, driverId, now) {
   const offer = await db.queryRow(sql`
     select ride_offers.*, pickup_address, pickup_lat, pickup_lng, drop_address, drop_lat, drop_lng,
-           route, est_fare, payment_method, commission_percent, tariff_name, fixed_fare
+           route, est_fare, payment_method, commission_percent, tariff_name, fixed_fare,
+           pickup_at, passenger_count
     from ride_offers join trips on trips.id = trip_id
     where ride_offers.driver_id = ${driverId} and response = 'pending'`);
   return offer && new Date(offer.expiresAt) > now ? offer : null;

@@ -10,6 +10,7 @@ import { settleLateAction } from './lateActions.js';
 import { meterAndReviewTrip, meterUnstartedTrip } from './metering.js';
 import { checkPin } from './pin.js';
 import { lockTrip } from './queries.js';
+import { bookSuccessor } from './rematching.js';
 import { findPositionAt, reviewActionTime } from './stageChecks.js';
 import { saveTransition } from './transitions.js';
 
@@ -35,7 +36,8 @@ function getChangedTrip(tx, trip, action) {
 }
 
 async function executeAction(tx, trip, action) {
-  const { startsMeter, stopsMeter, flagReason, findFlagReason } = describeAction(action);
+  const { startsMeter, stopsMeter, flagReason, findFlagReason, permitsRematch } =
+    describeAction(action);
   const lateOutcome = await settleLateAction(tx, trip, action);
   if (lateOutcome) return lateOutcome;
   await checkPreconditions(tx, trip, action);
@@ -46,6 +48,7 @@ async function executeAction(tx, trip, action) {
   const reason = flagReason ?? findFlagReason?.(trip, action);
   if (reason) await flagTrip(tx, trip, reason, action.note);
   const changedTrip = await getChangedTrip(tx, trip, action);
+  if (permitsRematch?.(action)) changedTrip.nextTripId = await bookSuccessor(tx, trip);
   return { trip: await saveTransition(tx, trip, changedTrip, { isDriverAction: true }) };
 }
 

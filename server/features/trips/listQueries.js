@@ -7,7 +7,7 @@ const SUMMARY_COLUMNS = sql`
   est_fare, final_fare, distance_km, duration_min, payment_method, payment_state,
   amount_due, metered_fare, is_reported_unpaid, cancelled_by,
   cancel_reason, rating_by_passenger, requested_at, accepted_at, arrived_at, started_at,
-  completed_at, cancelled_at, ended_at`;
+  completed_at, cancelled_at, ended_at, pickup_at, is_ended_early, next_trip_id`;
 
 // Without statistics the planner takes `status = 'completed'` for rare, and sorts a whole history.
 function hasStatus(status) {

@@ -48,8 +48,11 @@ export const tripSummarySchema = z.object({
   isReportedUnpaid: z.boolean(),
   cancelledBy: z.enum(['driver', 'passenger', 'dispatch']).nullable(),
   cancelReason: z.string().nullable(),
+  nextTripId: z.guid().nullable().describe('The trip that replaces one whose driver cancelled'),
+  isEndedEarly: z.boolean().describe('It was completed without reaching the drop-off'),
   ratingByPassenger: z.int().nullable(),
   requestedAt: timestampSchema,
+  pickupAt: optionalTimestampSchema,
   acceptedAt: optionalTimestampSchema,
   arrivedAt: optionalTimestampSchema,
   startedAt: optionalTimestampSchema,
@@ -57,15 +60,40 @@ export const tripSummarySchema = z.object({
   cancelledAt: optionalTimestampSchema,
 });
 
+const previousPickupSchema = z.object({
+  pickupAddress: z.string(),
+  pickupLat: z.number(),
+  pickupLng: z.number(),
+  arrivedAt: optionalTimestampSchema,
+});
+
+// They are also null for a destination that the driver typed.
+const dropOffFields = {
+  dropLat: z.number().nullable(),
+  dropLng: z.number().nullable(),
+  route: routeSchema.nullable(),
+};
+
+const previousDropOffSchema = z.object({
+  ...dropOffFields,
+  dropAddress: z.string(),
+  estFare: z.int(),
+  fixedFare: billFields.fixedFare,
+  replacedAt: timestampSchema,
+});
+
 /** A trip as the phone receives it. It must never declare the PIN. */
 export const tripSchema = tripSummarySchema.extend({
   version: z.int(),
   passengerPhone: z.string().nullable(),
+  passengerCount: z.int().nullable(),
+  passengerLanguage: z.string().nullable(),
+  note: z.string().nullable(),
   pickupLat: z.number().nullable(),
   pickupLng: z.number().nullable(),
-  dropLat: z.number().nullable(),
-  dropLng: z.number().nullable(),
-  route: routeSchema.nullable(),
+  ...dropOffFields,
+  previousPickups: z.array(previousPickupSchema).describe('Replaced since the acceptance'),
+  previousDropOffs: z.array(previousDropOffSchema).describe('Replaced since the acceptance'),
   track: coordinatesSchema.nullable(),
   rates: ratesSchema,
   currencyDecimals: z.int(),

@@ -24,6 +24,7 @@ async function applyStatusEffects(tx, previousTrip, trip, options) {
     finalFare,
     amountDue,
     cancelledBy,
+    ...(trip.nextTripId && { nextTripId: trip.nextTripId }),
   });
 }
 

@@ -1,0 +1,96 @@
+import { getMovedDropOffChanges } from '@flagfall/rules/destinations.js';
+import { getTripFare } from '@flagfall/rules/fare.js';
+import { getPickup } from '@flagfall/rules/geo.js';
+import { getMovedPickupChanges } from '@flagfall/rules/pickups.js';
+import { createFieldRefusal, requireFound } from '@flagfall/rules/refusals.js';
+import { matchTrip } from '../matching/matching.js';
+import { notifyDriver } from '../notifications/notifications.js';
+import { withdrawTripOffers } from '../offers/closing.js';
+import { changeTrip, requireStatus } from '../trips/dispatchChanges.js';
+import { findTrip } from '../trips/queries.js';
+import { saveTransition } from '../trips/transitions.js';
+import { getBookingRoute } from './bookings.js';
+import { stopsSchema } from './schemas.js';
+
+const STATUSES_BEFORE_START = ['requested', 'assigned', 'arrived'];
+
+function compareTrips(trip, editedTrip) {
+  const isChanged = (...names) => names.some((name) => trip[name] !== editedTrip[name]);
+  return {
+    isPickupMoved: isChanged('pickupLat', 'pickupLng'),
+    isDropOffMoved: isChanged('dropLat', 'dropLng'),
+    isPickupChanged: isChanged('pickupLat', 'pickupLng', 'pickupAddress'),
+    isDropOffChanged: isChanged('dropLat', 'dropLng', 'dropAddress'),
+    isNoteChanged: isChanged('note'),
+  };
+}
+
+function getCheckedRoute(context, stops) {
+  const [issue] = stopsSchema.safeParse(stops).error?.issues ?? [];
+  if (issue) throw createFieldRefusal('invalid_input', issue.path[0], issue.message);
+  return getBookingRoute(context, stops);
+}
+
+function describeNewDropOff(trip, { dropAddress, fixedFare }) {
+  if (trip.fixedFare === fixedFare) return dropAddress;
+  return `${dropAddress}. The meter replaces the fixed fare.`;
+}
+
+/** One edit is one alert, because the phone shows only the latest. */
+function describeEdit(trip, editedTrip) {
+  const { isPickupChanged, isDropOffChanged, isNoteChanged } = compareTrips(trip, editedTrip);
+  const lines = [
+    isPickupChanged && `New pickup: ${editedTrip.pickupAddress}`,
+    isDropOffChanged && `New drop-off: ${describeNewDropOff(trip, editedTrip)}`,
+    isNoteChanged && (editedTrip.note ? `Note: ${editedTrip.note}` : 'The note was removed.'),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
+async function saveEdit(tx, trip, editedTrip) {
+  const { isPickupMoved, isDropOffMoved } = compareTrips(trip, editedTrip);
+  const changedTrip = {
+    ...editedTrip,
+    ...(isPickupMoved && getMovedPickupChanges(trip, getPickup(editedTrip))),
+    ...(isDropOffMoved && getMovedDropOffChanges(trip, tx.now)),
+  };
+  const isRerouted = isPickupMoved || isDropOffMoved;
+  if (isRerouted) changedTrip.estFare = getTripFare(changedTrip, changedTrip.route);
+  const savedTrip = await saveTransition(tx, trip, changedTrip);
+
+  if (trip.driverId) {
+    await notifyDriver(tx, trip.driverId, {
+      kind: 'trip_update',
+      refId: trip.id,
+      title: 'Dispatch changed your trip',
+      body: describeEdit(trip, savedTrip),
+    });
+  } else if (isRerouted) {
+    // Nobody may accept one ride and get another.
+    await withdrawTripOffers(tx, trip.id);
+    await matchTrip(tx, savedTrip);
+  }
+  return savedTrip;
+}
+
+/** Changes a trip's stops or note. A repeated edit returns the trip unchanged. */
+export async function editTrip(context, tripId, input) {
+  const { route, ...fields } = input;
+  const trip = requireFound(await findTrip(context.db, tripId));
+  const editedTrip = { ...trip, ...fields };
+  const changes = compareTrips(trip, editedTrip);
+  if (!Object.values(changes).includes(true)) return trip;
+  requireStatus(trip, [
+    ...STATUSES_BEFORE_START,
+    ...(changes.isPickupChanged ? [] : ['in_progress']),
+  ]);
+  if (changes.isPickupMoved || changes.isDropOffMoved) {
+    editedTrip.route = await getCheckedRoute(context, { ...editedTrip, route });
+  }
+
+  // The router is called without the lock, so the edit starts again if the trip changed meanwhile.
+  const savedTrip = await changeTrip(context, tripId, (tx, { version }) =>
+    version === trip.version ? saveEdit(tx, trip, editedTrip) : null,
+  );
+  return savedTrip ?? editTrip(context, tripId, input);
+}
