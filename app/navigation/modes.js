@@ -60,6 +60,12 @@ export const SCREENS_BY_MODE = {
   },
   loading: { Loading: LoadingScreen },
   restricted: { Status: StatusScreen, DeleteAccount: DeleteAccountScreen },
+  rejected: {
+    Status: StatusScreen,
+    PersonalDetails: PersonalDetailsScreen,
+    Vehicle: VehicleScreen,
+    DeleteAccount: DeleteAccountScreen,
+  },
   inReview: { Status: StatusScreen, ...WORK_SCREENS },
   approved: WORK_SCREENS,
   onTrip: { ActiveTrip: ActiveTripScreen, ...ALERT_SCREENS },
@@ -69,6 +75,7 @@ export const SCREENS_BY_MODE = {
 export function getSignedInMode({ driver, trip }) {
   if (!driver) return 'loading';
   if (driver.status === 'pending_review') return 'inReview';
+  if (driver.status === 'rejected') return 'rejected';
   if (driver.status !== 'approved') return 'restricted';
   if (!trip) return 'approved';
   return isTripActive(trip) ? 'onTrip' : 'tripEnded';

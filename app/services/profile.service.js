@@ -27,6 +27,10 @@ export function useVehicleChange() {
   );
 }
 
+export function useResubmission() {
+  return useDriverMutation((api) => api.post('/me/application'));
+}
+
 export function useConfirmationCodeRequest() {
   return useDriverMutation((api, channel) => api.post(`/me/contacts/${channel}/codes`));
 }

@@ -50,18 +50,26 @@ export function useFailedQueryRetry() {
   return () => queryClient.refetchQueries({ type: 'active', predicate });
 }
 
+function useRefreshingMutation(send, refresh) {
+  const { api } = useSession();
+  return useMutation({
+    mutationFn: (input) => send(api, input),
+    onSuccess: () => refresh(),
+    onError(error) {
+      // The change may be stored although its response was lost. The error does not wait for this.
+      if (error.code === 'no_connection') refresh();
+    },
+  });
+}
+
 /** Calls `send(api, input)` for a change that no list shows, and settles once the driver's state has it. */
 export function useDriverMutation(send) {
-  const { api, refreshState } = useSession();
-  return useMutation({ mutationFn: (input) => send(api, input), onSuccess: () => refreshState() });
+  return useRefreshingMutation(send, useSession().refreshState);
 }
 
 /** Calls `send(api, input)`, and settles once the driver's state and the lists show the change. */
 export function useApiMutation(send) {
-  const { api, refreshState } = useSession();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (input) => send(api, input),
-    onSuccess: () => Promise.all([refreshState(), refetchServerData(queryClient)]),
-  });
+  const { refreshState } = useSession();
+  const refetchLists = useServerDataRefetch();
+  return useRefreshingMutation(send, () => Promise.all([refreshState(), refetchLists()]));
 }

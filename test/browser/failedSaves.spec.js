@@ -31,9 +31,9 @@ const FORMS = {
   'Personal details': {
     call: 'PUT /me/details',
     controlNames: [...TO_PROFILE, 'Personal details'],
-    valuesByLabel: { 'Full name': 'Lucía Ferreira Sosa' },
-    submitTitle: 'Save',
-    confirmation: 'Your details are saved.',
+    valuesByLabel: { 'Full name': 'Lucía Ferreira Sosa', Password: TEST_PASSWORD },
+    submitTitle: 'Submit for review',
+    confirmation: 'Your new name is in review.',
   },
   Password: {
     call: 'PUT /me/password',

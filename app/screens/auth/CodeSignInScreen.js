@@ -9,6 +9,7 @@ import {
   useSignIn,
 } from '../../services/auth.service.js';
 import { AuthShell } from './AuthShell.js';
+import { MissingCodeHelp } from './MissingCodeHelp.js';
 
 export function CodeSignInScreen({ route }) {
   const { identifier, isPasswordReset, resendAtMs } = route.params;
@@ -25,6 +26,7 @@ export function CodeSignInScreen({ route }) {
     <AuthShell
       title={isPasswordReset ? 'Reset your password' : 'Enter your code'}
       subtitle={`If ${identifier} is a confirmed contact, we’ve sent it a 6-digit code.`}
+      footer={<MissingCodeHelp />}
     >
       <CodeField form={form} />
       {isPasswordReset && <PasswordField form={form} label="New password" isNew />}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/Banner.js';
+import { UnconfirmedContactBanner } from '../../components/UnconfirmedContacts.js';
 import { useSessionState } from '../../context/SessionContext.js';
 import { describeDocumentProblem } from '../../format/documents.js';
 import { useOfferBlockers } from '../../hooks/useOfferBlockers.js';
@@ -29,7 +30,8 @@ export function HomeWarnings() {
       />
     );
   }
-  if (!documentProblem || (isOnline && !blockers.documents)) return null;
+  if (!documentProblem) return isOnline ? null : <UnconfirmedContactBanner />;
+  if (isOnline && !blockers.documents) return null;
   return (
     <Banner
       icon="document-text"

@@ -1,27 +1,43 @@
 import { isAwaitingCash } from '@flagfall/rules/stages.js';
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { StoredDocuments } from '../../components/documents/StoredDocuments.js';
+import { MutationButton } from '../../components/forms/MutationButton.js';
 import { Row } from '../../components/Layout.js';
 import { Logo } from '../../components/Logo.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
+import { SupportRow } from '../../components/SupportRow.js';
 import { UnconfirmedContacts } from '../../components/UnconfirmedContacts.js';
 import { useCity, useDriver, useSession, useSessionState } from '../../context/SessionContext.js';
+import { useContactStatus } from '../../hooks/useContactStatus.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
-import { useLinks } from '../../hooks/useLinks.js';
+import { useResubmission } from '../../services/profile.service.js';
 import { SignOutDialog } from '../profile/SignOutDialog.js';
 import { PaymentCard } from '../ride/PaymentCard.js';
+import { ApplicationDetails } from './ApplicationDetails.js';
+import { BalanceCard } from './BalanceCard.js';
 import { StatusSummary } from './StatusSummary.js';
+
+function LookAroundButton() {
+  const navigation = useNavigation();
+  const openApp = () => navigation.navigate('Main');
+  return <Button variant="outline" title="Look around the app" onPress={openApp} />;
+}
+
+function ResubmitButton() {
+  return <MutationButton mutation={useResubmission()} variant="outline" title="Ask for a new review" />;
+}
+
+const FOOTERS = { pending_review: <LookAroundButton />, rejected: <ResubmitButton /> };
 
 export function StatusScreen({ navigation }) {
   const { refreshState } = useSession();
   const { supportPhone } = useCity();
-  const links = useLinks();
-  const { make, model, plate } = useSessionState((state) => state.vehicle);
-  const isInReview = useDriver().status === 'pending_review';
+  const { status } = useDriver();
+  const { canResetPassword } = useContactStatus();
   const isOutOfDate = useSessionState(
     (state) => Boolean(state.refreshError) && state.connection !== 'disconnected',
   );
@@ -34,48 +50,42 @@ export function StatusScreen({ navigation }) {
     }, [refreshState]),
   );
 
+  const support = supportPhone && (
+    <RowGroup>
+      <SupportRow phone={supportPhone} />
+    </RowGroup>
+  );
   const header = (
     <Row isSpread>
       <Logo size={30} />
       <Button variant="quiet" title="Sign out" onPress={signOutDialog.open} />
     </Row>
   );
-  const footer = isInReview && (
-    <Button
-      variant="outline"
-      title="Look around the app"
-      onPress={() => navigation.navigate('Main')}
-    />
-  );
   return (
-    <Screen header={header} footer={footer} onRefresh={refreshState}>
+    <Screen header={header} footer={FOOTERS[status]} onRefresh={refreshState}>
       {isOutOfDate && (
         <Banner message="This may be out of date." actionTitle="Retry" onAction={refreshState} />
       )}
       {trip && isAwaitingCash(trip) && <PaymentCard trip={trip} />}
       <StatusSummary />
-      <StoredDocuments />
-      {isInReview ? (
+      {status === 'suspended' ? (
         <>
-          <UnconfirmedContacts />
-          <RowGroup>
-            <GroupRow
-              icon="car-outline"
-              title={`${make} ${model} · ${plate}`}
-              subtitle="Correct your vehicle’s details"
-              onPress={() => navigation.navigate('Vehicle')}
-            />
-          </RowGroup>
+          {support}
+          <BalanceCard />
+          <StoredDocuments />
         </>
       ) : (
+        <>
+          {!canResetPassword && <UnconfirmedContacts />}
+          <StoredDocuments />
+          {canResetPassword && <UnconfirmedContacts />}
+          <ApplicationDetails />
+          {support}
+          {status === 'rejected' && <BalanceCard />}
+        </>
+      )}
+      {status !== 'pending_review' && (
         <RowGroup>
-          {supportPhone && (
-            <GroupRow
-              icon="headset-outline"
-              title="Call support"
-              onPress={() => links.callNumber(supportPhone)}
-            />
-          )}
           <GroupRow
             icon="trash-outline"
             color="bad"

@@ -14,7 +14,7 @@ const STATUS_TEXTS = {
   },
   rejected: {
     title: 'We couldn’t approve you',
-    message: 'Tap a document and upload it again to be reviewed once more.',
+    message: 'Correct your documents, name or vehicle below, and we’ll look again.',
   },
   suspended: {
     title: 'Your account is suspended',

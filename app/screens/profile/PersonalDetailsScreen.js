@@ -1,41 +1,66 @@
-import { formatPhone, normalizeEmail, normalizePhone } from '@flagfall/rules/contacts.js';
+import { formatPhone } from '@flagfall/rules/contacts.js';
+import { listChangedContacts, needsNameReview } from '@flagfall/rules/profileChanges.js';
 import { createDetailsUpdateSchema } from '@flagfall/rules/schemas/accounts.js';
-import { useWatch } from 'react-hook-form';
+import { Banner } from '../../components/Banner.js';
 import { FormScreen } from '../../components/forms/FormScreen.js';
 import { ContactFields } from '../../components/forms/ProfileFields.js';
 import { PasswordField } from '../../components/forms/TextField.js';
+import { RejectionReason } from '../../components/RejectionReason.js';
 import { UnconfirmedContacts } from '../../components/UnconfirmedContacts.js';
+import { useRuntime } from '../../context/RuntimeContext.js';
 import { useCity, useDriver, useSessionState } from '../../context/SessionContext.js';
-import { useFinishEditing } from '../../hooks/useFinishEditing.js';
+import { useContactStatus } from '../../hooks/useContactStatus.js';
+import { useParsedValues } from '../../hooks/useParsedValues.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useDetailsUpdate } from '../../services/profile.service.js';
 
-export function PersonalDetailsScreen() {
+export function PersonalDetailsScreen({ navigation }) {
   const driver = useDriver();
-  const { country } = useCity();
+  const { showNotice } = useRuntime();
+  const { codeChannels } = useContactStatus();
   const isSmsEnabled = useSessionState((state) => state.isSmsEnabled);
   const update = useDetailsUpdate();
-  const finishEditing = useFinishEditing('Your details are saved.');
+  const schema = createDetailsUpdateSchema({ country: useCity().country, isSmsEnabled });
+
+  async function saveDetails(details) {
+    const channel = listChangedContacts(driver, details).find(
+      (candidate) => details[candidate] && codeChannels.includes(candidate),
+    );
+    await update.mutateAsync(details);
+    const isInReview = needsNameReview(driver, details);
+    showNotice(isInReview ? 'Your new name is in review.' : 'Your details are saved.', 'good');
+    if (!navigation.isFocused()) return;
+    if (channel) navigation.replace('ConfirmContact', { channel });
+    else navigation.goBack();
+  }
+
   const form = useSchemaForm({
-    schema: createDetailsUpdateSchema({ country, isSmsEnabled }),
+    schema,
     defaultValues: {
       fullName: driver.fullName,
       phone: formatPhone(driver.phone),
       email: driver.email ?? '',
       password: '',
     },
-    onSubmit: (details) => update.mutateAsync(details).then(finishEditing),
+    onSubmit: saveDetails,
   });
-  const [phone, email] = useWatch({ control: form.control, name: ['phone', 'email'] });
-  const isContactChanged =
-    normalizePhone(phone, country) !== driver.phone ||
-    normalizeEmail(email) !== (driver.email ?? '');
+  const typedDetails = useParsedValues(form, schema);
+  const needsReview = needsNameReview(driver, typedDetails);
+  const needsPassword = needsReview || listChangedContacts(driver, typedDetails).length > 0;
 
   return (
-    <FormScreen form={form} title="Personal details">
+    <FormScreen
+      form={form}
+      title="Personal details"
+      submitTitle={needsReview ? 'Submit for review' : 'Save'}
+    >
+      <RejectionReason />
       <ContactFields form={form} isSmsEnabled={isSmsEnabled} />
-      {isContactChanged ? (
-        <PasswordField form={form} hint="Needed to change your phone or email." />
+      {needsReview && (
+        <Banner message="A new name goes to review, and you can’t go online until it’s approved." />
+      )}
+      {needsPassword ? (
+        <PasswordField form={form} hint="Needed to make this change." />
       ) : (
         <UnconfirmedContacts />
       )}

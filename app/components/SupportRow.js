@@ -1,0 +1,15 @@
+import { formatPhone } from '@flagfall/rules/contacts.js';
+import { useLinks } from '../hooks/useLinks.js';
+import { GroupRow } from './RowGroup.js';
+
+export function SupportRow({ title = 'Call support', phone }) {
+  const links = useLinks();
+  return (
+    <GroupRow
+      icon="headset-outline"
+      title={title}
+      subtitle={formatPhone(phone)}
+      onPress={() => links.callNumber(phone)}
+    />
+  );
+}

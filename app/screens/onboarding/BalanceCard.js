@@ -1,0 +1,61 @@
+import { formatMoney } from '@flagfall/rules/money.js';
+import { useState } from 'react';
+import { Card } from '../../components/Card.js';
+import { DetailLine } from '../../components/DetailLine.js';
+import { MutationButton } from '../../components/forms/MutationButton.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Divider, Row } from '../../components/Layout.js';
+import { LoadFailureBanner } from '../../components/QueryState.js';
+import { Text } from '../../components/Text.js';
+import { useCity, useDriver } from '../../context/SessionContext.js';
+import { formatPeriod } from '../../format/dates.js';
+import { describeBalance } from '../../format/payouts.js';
+import { NO_DATA } from '../../format/units.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useBrowsedEarnings, useStatementSharing } from '../../services/earnings.service.js';
+
+/** The money of a driver who has only the status screen: the balance, and any month's statement. */
+export function BalanceCard() {
+  const city = useCity();
+  const today = useToday();
+  const { label, amount } = describeBalance(useDriver().balance, city);
+  const [offset, setOffset] = useState(0);
+  const query = useBrowsedEarnings('month', offset);
+  const sharing = useStatementSharing();
+  const { period, pendingPayout } = query.data ?? {};
+  return (
+    <Card gap={8}>
+      <DetailLine isTotal label={label} value={amount} />
+      {pendingPayout && (
+        <DetailLine label="Payout on its way" value={formatMoney(pendingPayout.amount, city)} />
+      )}
+      <Divider />
+      <Row isSpread>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          background="transparent"
+          isDisabled={!period?.hasEarlier}
+          onPress={() => setOffset(offset + 1)}
+        />
+        <Text>{period ? formatPeriod(period, today) : NO_DATA}</Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          background="transparent"
+          isDisabled={offset === 0}
+          onPress={() => setOffset(offset - 1)}
+        />
+      </Row>
+      <LoadFailureBanner query={query} message="We couldn’t load this month." />
+      <MutationButton
+        mutation={sharing}
+        variant="outline"
+        icon="download-outline"
+        title="Share the statement"
+        isDisabled={!period}
+        onPress={() => sharing.mutate(period)}
+      />
+    </Card>
+  );
+}
