@@ -15,7 +15,7 @@ const REFUSALS = {
   invalid_dispatch_key: [401, 'The bearer token is not the dispatch API key.'],
   wrong_credentials: [403, 'That phone or email and password don’t match.'],
   wrong_password: [403, 'That isn’t your password.'],
-  wrong_code: [403, 'That code is wrong or has expired. Check it, or ask for a new one.'],
+  wrong_code: [403, 'That code is wrong, used or expired. Check it, or ask for a new one.'],
   sms_unavailable: [409, 'We can’t send text messages. Use your email instead.'],
   contact_taken: [409, 'An account already uses these details. Sign in instead.'],
   contact_missing: [409, 'The account has no email address.'],

@@ -77,7 +77,7 @@ test('a new name and email are saved with the password', async ({ app, stack }) 
   await app.getField('Email (optional)').fill(' Mateo.Ruiz@Example.com');
   await app.getField('Password').fill(TEST_PASSWORD);
 
-  await app.getButton('Save').click();
+  await app.getButton('Submit for review').click();
 
   await expect(app.getText('Mateo Silva Ruiz')).toBeVisible();
   expect((await findSeededDriver(stack)).email).toBe('mateo.ruiz@example.com');

@@ -28,7 +28,9 @@ function LookAroundButton() {
 }
 
 function ResubmitButton() {
-  return <MutationButton mutation={useResubmission()} variant="outline" title="Ask for a new review" />;
+  return (
+    <MutationButton mutation={useResubmission()} variant="outline" title="Ask for a new review" />
+  );
 }
 
 const FOOTERS = { pending_review: <LookAroundButton />, rejected: <ResubmitButton /> };
