@@ -1,16 +1,16 @@
+import { fork } from 'node:child_process';
 import { DAMAGED_FILE_MESSAGE, describePixelLimit } from '@flagfall/rules/documents.js';
 import sharp from 'sharp';
+import { encodeImage } from './imageEncoding.js';
 
-const MAX_STORED_SIZE_PX = 3000;
-const THUMBNAIL_SIZE_PX = 240;
 // A progressive JPEG or an interlaced PNG is held whole in memory, at up to 8 bytes a pixel.
 const MAX_PROGRESSIVE_MEGAPIXELS = 17;
 // Any other image is decoded some hundreds of rows at a time.
 const MAX_WIDTH_PX = 17_000;
 const TOO_WIDE_MESSAGE = 'That image is too wide. Crop it to the document, or take a photo.';
-
-// The cache would keep decoded images, and none is ever used twice.
-sharp.cache(false);
+// The app shrinks its photos to less than this.
+const MAX_IN_PROCESS_MEGAPIXELS = 5;
+const CHILD_PROCESS_TIMEOUT_MS = 30_000;
 
 function findSizeProblem({ width, height, isProgressive }, maxMegapixels) {
   const limit = isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : maxMegapixels;
@@ -18,27 +18,32 @@ function findSizeProblem({ width, height, isProgressive }, maxMegapixels) {
   return width > MAX_WIDTH_PX ? TOO_WIDE_MESSAGE : null;
 }
 
-/** Re-encoding applies the EXIF rotation and drops all metadata, including GPS tags. */
-async function encodeImage(buffer) {
-  const content = await sharp(buffer, { failOn: 'error' })
-    .autoOrient()
-    .resize(MAX_STORED_SIZE_PX, MAX_STORED_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
-    .toBuffer();
-  const thumbnail = await sharp(content)
-    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX)
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
-  return { content, thumbnail };
+/** glibc keeps a large decode's memory for each thread that ran one, so only an exit returns it. */
+function encodeInChildProcess(buffer) {
+  const child = fork(new URL('./imageProcess.js', import.meta.url), {
+    execArgv: [],
+    serialization: 'advanced',
+    timeout: CHILD_PROCESS_TIMEOUT_MS,
+  });
+  return new Promise((resolve, reject) => {
+    child.on('message', ({ image }) => resolve(image));
+    child.on('error', reject);
+    child.on('close', (code, signal) => {
+      reject(new Error(`The image process ended with ${signal ?? code} before it answered`));
+    });
+    child.send(buffer);
+  });
 }
 
 /** Resolves to {content, thumbnail}, or to {problem}: a message for the driver. */
 export async function normalizeImage(buffer, maxMegapixels) {
-  try {
-    const header = await sharp(buffer, { failOn: 'error', limitInputPixels: false }).metadata();
-    const problem = findSizeProblem(header, maxMegapixels);
-    return problem ? { problem } : await encodeImage(buffer);
-  } catch {
-    return { problem: DAMAGED_FILE_MESSAGE };
-  }
+  const header = await sharp(buffer, { failOn: 'error', limitInputPixels: false })
+    .metadata()
+    .catch(() => null);
+  const problem = header ? findSizeProblem(header, maxMegapixels) : DAMAGED_FILE_MESSAGE;
+  if (problem) return { problem };
+
+  const isLarge = header.width * header.height > MAX_IN_PROCESS_MEGAPIXELS * 1e6;
+  const image = await (isLarge ? encodeInChildProcess(buffer) : encodeImage(buffer));
+  return image ?? { problem: DAMAGED_FILE_MESSAGE };
 }
