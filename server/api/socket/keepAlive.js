@@ -22,11 +22,16 @@ export function terminateWhenSilent(socket) {
 /** Returns the function to call with every frame that is sent, heartbeats included. */
 export function startHeartbeats(socket, sendHeartbeat) {
   let timer;
+  let timerDelayMs;
 
   function postponeHeartbeat(sentFrame) {
-    clearTimeout(timer);
     if (socket.readyState !== socket.OPEN) return;
-    timer = setTimeout(sendHeartbeat, getHeartbeatDelayMs(sentFrame));
+    const delayMs = getHeartbeatDelayMs(sentFrame);
+    // A new timer for every ping would live long enough to burden the garbage collector.
+    if (delayMs === timerDelayMs) return timer.refresh();
+    clearTimeout(timer);
+    timer = setTimeout(sendHeartbeat, delayMs);
+    timerDelayMs = delayMs;
   }
 
   postponeHeartbeat();

@@ -11,16 +11,18 @@ sharp.cache(false);
  * rotation and drops all metadata, including GPS tags.
  */
 export async function encodeImage(buffer) {
- try {
-  const content = await sharp(buffer, { failOn: 'error' })
-    .autoOrient()
-    .resize(MAX_STORED_SIZE_PX, MAX_STORED_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
-    .toBuffer();
-  const thumbnail = await sharp(content)
-    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX)
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
-  return { content, thumbnail };
-} catch { return null; }
+  try {
+    const content = await sharp(buffer, { failOn: 'error' })
+      .autoOrient()
+      .resize(MAX_STORED_SIZE_PX, MAX_STORED_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
+      .toBuffer();
+    const thumbnail = await sharp(content)
+      .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX)
+      .flatten({ background: 'white' })
+      .jpeg()
+      .toBuffer();
+    return { content, thumbnail };
+  } catch {
+    return null;
+  }
 }

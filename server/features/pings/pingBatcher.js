@@ -5,6 +5,7 @@ import { storePingRequests } from './queries.js';
 
 // The rest of the connection pool stays free for offers and trips.
 const MAX_CONCURRENT_STATEMENTS = 3;
+const BACKLOG_STATEMENT_COUNT = 10;
 export const MAX_WAITING_STATEMENTS = 50;
 const RETRY_AFTER_S = 20;
 const MAX_BATCHED_PING_COUNT = 20;
@@ -61,7 +62,7 @@ export function createPingBatcher(db, clock) {
   };
 
   return {
-    isBacklogged: () => statementQueue.pendingCount > MAX_CONCURRENT_STATEMENTS,
+    isBacklogged: () => statementQueue.pendingCount > BACKLOG_STATEMENT_COUNT,
 
     /** Stores {tokenHash, pings, transport, isUrgent}, and resolves to its sender or null. */
     async storeRequest(request) {

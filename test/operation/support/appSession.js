@@ -29,6 +29,7 @@ export async function startAppSession(apiUrl, driver) {
     getToken: async () => driver.token,
     reportError: (error) => Promise.reject(error),
     showNotice: () => {},
+    saveDeviceToken: () => {},
     dismissNotice: () => {},
     onUnauthorized: () => session.stop(),
   });
