@@ -1,27 +1,32 @@
 import { expect, jest, test } from '@jest/globals';
-import { requireNativeModule } from 'expo';
 import { Linking, Platform } from 'react-native';
 import { links } from '../../app/device/links.js';
 import { speech } from '../../app/device/speech.js';
 
-// The JavaScript of expo-speech is real, and jest-expo replaces its native module.
-const nativeSpeech = requireNativeModule('ExpoSpeech');
+// Only the native module is replaced, so the JavaScript of expo-speech runs.
+jest.mock('expo-speech/build/ExponentSpeech', () => ({
+  speak: jest.fn(),
+  stop: jest.fn(),
+  addListener: jest.fn(),
+  removeAllListeners: jest.fn(),
+  listenerCount: () => 0,
+}));
+
+const nativeSpeech = jest.requireMock('expo-speech/build/ExponentSpeech');
 const STOP = { position: { lat: -34.9, lng: -56.19 }, address: 'Ellauri 650' };
 const TYPED_STOP = { position: null, address: 'Bar & Café #2' };
 
 test('a sentence reaches the native speech module with its language and its own audio session', () => {
-  const speak = jest.spyOn(nativeSpeech, 'speak');
   speech.speak('Turn left.');
-  expect(speak).toHaveBeenCalledWith(expect.any(String), 'Turn left.', {
+  expect(nativeSpeech.speak).toHaveBeenCalledWith(expect.any(String), 'Turn left.', {
     language: 'en',
     useApplicationAudioSession: false,
   });
 });
 
 test('stopping the voice stops the native speech module', async () => {
-  const stop = jest.spyOn(nativeSpeech, 'stop');
   await speech.stop();
-  expect(stop).toHaveBeenCalled();
+  expect(nativeSpeech.stop).toHaveBeenCalled();
 });
 
 test('Apple Maps is offered only on iOS', () => {

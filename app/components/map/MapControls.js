@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../../constants/theme.js';
 import { IconButton } from '../IconButton.js';
 
 const GAP = 8;
 
-export function MapButton(props) {
-  return <IconButton size={46} background="raised" {...props} />;
+export function MapButton({ style, ...props }) {
+  return <IconButton background="sheet" style={[styles.button, style]} {...props} />;
 }
 
 /** A column of buttons at the right of the visible map, which wraps leftwards if that is low. */
@@ -17,6 +18,7 @@ export function MapControls({ insetTop, insetBottom, children }) {
 }
 
 const styles = StyleSheet.create({
+  button: { borderWidth: 1, borderColor: colors.placeholder, borderRadius: radii.pill },
   controls: {
     position: 'absolute',
     left: 16,

@@ -12,10 +12,7 @@ const SLIGHT = { path: 'M16 42V31q0-5 4-9L34 9M22 8h13v13' };
 const SHARP = { path: 'M12 42V13q0-9 7-2l19 21M39 20v13H26' };
 const FORK = { path: 'M21 42V32q0-5 3-9L36 9M25 8h12v12', other: 'M21 32q0-5-3-9L8 11' };
 const EXIT = { path: 'M14 42v-5q0-5 4-9l18-16M25 11h12v12', other: 'M14 37V7' };
-const ROUNDABOUT = {
-  path: 'M24 45v-6a13 13 0 1 0-11-20M10 9l2 11 10-3',
-  other: 'M24 39a13 13 0 0 1-13-13',
-};
+const ROUNDABOUT = { path: 'M8.5 20A17 17 0 1 0 24 10h-5M24 3.5l-6.5 6.5 5.5 5.5' };
 const SHAPES = {
   left: TURN,
   right: TURN,
@@ -75,5 +72,5 @@ export function TurnArrow({ turn, label }) {
 
 const styles = StyleSheet.create({
   box: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
-  exit: { position: 'absolute', top: 17 },
+  exit: { position: 'absolute', top: 20 },
 });

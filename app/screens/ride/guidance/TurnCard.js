@@ -14,17 +14,26 @@ import { TurnArrow } from './TurnArrow.js';
 const MAX_COMPACT_WINDOW_HEIGHT = 700;
 const MAX_SHORT_NAME_LENGTH = 30;
 
+function describeDistance({ maneuver }, distanceM) {
+  if (distanceM > 0) return formatDistance(distanceM / 1000);
+  return maneuver === 'arrive' ? 'Here' : 'Now';
+}
+
+function describeStreet(turn, distanceM) {
+  if (turn.maneuver !== 'arrive') return turn.name || describeTurn(turn);
+  return distanceM > 0 ? 'Your stop is ahead' : 'This is your stop';
+}
+
 function NextTurn({ turn, isCompact }) {
-  const instruction = describeTurn(turn);
   const distanceM = roundTurnDistanceM(turn.distanceM);
-  const street = (turn.maneuver !== 'arrive' && turn.name) || instruction;
+  const street = describeStreet(turn, distanceM);
   const isSmall = isCompact || street.length > MAX_SHORT_NAME_LENGTH;
   return (
     <>
-      <TurnArrow turn={turn} label={instruction} />
+      <TurnArrow turn={turn} label={describeTurn(turn)} />
       <Column isFlexible>
         <Text variant={isCompact ? 'title' : 'hero'} style={styles.figures}>
-          {distanceM > 0 ? formatDistance(distanceM / 1000) : 'Now'}
+          {describeDistance(turn, distanceM)}
         </Text>
         <Text role="heading" variant={isSmall ? 'strong' : 'heading'} numberOfLines={2}>
           {street}
@@ -76,14 +85,14 @@ export function TurnCard({ nextStop, accessory }) {
         <Text variant={isCompact ? 'caption' : 'label'} numberOfLines={3}>
           {isPickup ? `Pickup · ${address}` : `Drop-off · ${address}`}
         </Text>
-        {turn && <Arrival isPickup={isPickup} route={route} />}
+        {turn && route.distanceKm > 0 && <Arrival isPickup={isPickup} route={route} />}
       </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.navy },
+  card: { overflow: 'hidden', borderWidth: 1, borderColor: colors.navy, borderRadius: radii.card, backgroundColor: colors.navy },
   turn: { paddingHorizontal: 14, paddingVertical: 12 },
   compactTurn: { paddingHorizontal: 10, paddingVertical: 6 },
   stop: { paddingHorizontal: 14, paddingVertical: 7, backgroundColor: colors.shade },
