@@ -101,6 +101,7 @@ test('the camera is left alone once the driver has moved the map', async () => {
   await renderRideMap('pk.test');
   const cameraState = { gestures: { isGestureActive: true } };
   fireEvent(screen.UNSAFE_getByType('MapboxMapView'), 'cameraChanged', cameraState);
+  await screen.findByLabelText('Recentre the map');
   expect(getNativeCameraStop()).toBeNull();
 });
 

@@ -92,7 +92,13 @@ export function TurnCard({ nextStop, accessory }) {
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', borderWidth: 1, borderColor: colors.navy, borderRadius: radii.card, backgroundColor: colors.navy },
+  card: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.navy,
+    borderRadius: radii.card,
+    backgroundColor: colors.navy,
+  },
   turn: { paddingHorizontal: 14, paddingVertical: 12 },
   compactTurn: { paddingHorizontal: 10, paddingVertical: 6 },
   stop: { paddingHorizontal: 14, paddingVertical: 7, backgroundColor: colors.shade },
