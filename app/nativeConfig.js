@@ -3,10 +3,13 @@ import path from 'node:path';
 import { colors } from './constants/theme.js';
 import { APP_VERSION } from './constants/version.js';
 
+// Raise it to upload another build of the same version.
+const BUILD_REVISION = 0;
+
 const LOCATION_PURPOSE =
   'Flagfall shows you on the map and, while you are online, shares your precise location with dispatch to send you nearby rides and measure fares.';
 const BACKGROUND_LOCATION_PURPOSE =
-  'While you are online, Flagfall keeps sharing your location with dispatch when the app is closed, so that offers and the meter don’t stop.';
+  'While you are online, Flagfall keeps sharing your location with dispatch while you use other apps, so that offers and the meter don’t stop.';
 const CAMERA_PURPOSE =
   'Flagfall uses the camera to photograph your licence, your vehicle registration and you.';
 // expo-location links Core Motion, and App Store Connect refuses such a build without this text.
@@ -70,6 +73,11 @@ const LIBRARY_PLUGINS = [
   ['expo-secure-store', { faceIDPermission: false }],
 ];
 
+/** The stores need a higher number for each upload. Each part after the first is at most 99. */
+export function getBuildNumber(version, revision = BUILD_REVISION) {
+  return [...version.split('.'), revision].reduce((number, part) => number * 100 + Number(part), 0);
+}
+
 /** Returns the Expo config of a phone build. `appDirectory` is this directory, from the project. */
 export function createNativeConfig({ name, slug, applicationId, appDirectory }) {
   const getAssetPath = (fileName) => `${appDirectory}/assets/${fileName}`;
@@ -85,10 +93,14 @@ export function createNativeConfig({ name, slug, applicationId, appDirectory }) 
     icon: getAssetPath('icon.png'),
     ios: {
       bundleIdentifier: applicationId,
+      buildNumber: String(getBuildNumber(APP_VERSION)),
+      // expo-audio's own option for this would also add an unused media service on Android.
+      infoPlist: { UIBackgroundModes: ['audio'] },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
       package: applicationId,
+      versionCode: getBuildNumber(APP_VERSION),
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
         backgroundColor: colors.amber,
@@ -111,6 +123,7 @@ export function createNativeConfig({ name, slug, applicationId, appDirectory }) 
         },
       ],
       `${appDirectory}/plugins/withAdvanceLineBreaks.js`,
+      `${appDirectory}/plugins/withHttp1Requests.js`,
       `${appDirectory}/plugins/withoutBackgroundFetch.js`,
       `${appDirectory}/plugins/withoutDocumentBackup.js`,
     ],

@@ -1,3 +1,4 @@
+import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { notificationAsync } from 'expo-haptics';
 import { Vibration } from 'react-native';
@@ -8,14 +9,23 @@ const VIBRATION_PATTERN_MS = [0, 500, 1100];
 
 let player = null;
 
-// An offer must be heard with the silent switch on, and over a navigation app.
-setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
+// An offer must be heard with the silent switch on, and from behind a navigation app.
+setAudioModeAsync({
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  interruptionMode: 'duckOthers',
+});
 
 function startRinging() {
   if (player) return;
   Vibration.vibrate(VIBRATION_PATTERN_MS, true);
   player = createAudioPlayer(offerSound);
   player.loop = true;
+  // Android pauses timers in the background, but not the player's events.
+  const deadlineMs = Date.now() + OFFER_DURATION_MS;
+  player.addListener('playbackStatusUpdate', () => {
+    if (Date.now() > deadlineMs) stopRinging();
+  });
   try {
     player.play();
   } catch {
@@ -26,8 +36,8 @@ function startRinging() {
 function stopRinging() {
   if (!player) return;
   Vibration.cancel();
-  // Pausing gives up the audio focus. The player is then destroyed, because expo-audio resumes, on
-  // return to the foreground, every player that was playing when the app left it.
+  // Pausing gives up the audio focus. The player is then destroyed, because after an interruption
+  // such as a call, expo-audio resumes every player that was playing when it began.
   player.pause();
   player.remove();
   player.release();

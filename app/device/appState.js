@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 export const appState = {
   isActive: () => AppState.currentState === 'active',
@@ -7,6 +7,13 @@ export const appState = {
     const subscription = AppState.addEventListener('change', (state) =>
       listener(state === 'active'),
     );
+    return () => subscription.remove();
+  },
+
+  /** Also reports a return from Android's quick settings, behind which the app stays active. */
+  subscribeToFocus(listener) {
+    if (Platform.OS !== 'android') return appState.subscribe((isActive) => isActive && listener());
+    const subscription = AppState.addEventListener('focus', listener);
     return () => subscription.remove();
   },
 };

@@ -1,9 +1,14 @@
 import { TRIP_PING_INTERVAL_MS } from '@flagfall/rules/pings.js';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { colors } from '../constants/theme.js';
+import { detectHeadlessLaunch, retainHeadlessRuntime } from './headlessRuntime.js';
+import { notifications } from './notifications.js';
 
 const TASK_NAME = 'flagfall-location';
+// Android runs each task as a job, and limits the daily total. An upload continues without it.
+const TASK_TIMEOUT_MS = 100;
 
 const UPDATE_OPTIONS = {
   accuracy: Location.Accuracy.BestForNavigation,
@@ -35,8 +40,9 @@ function toFix({ coords, timestamp, mocked }) {
   };
 }
 
-/** Resolves to 'always', 'whileInUse', 'denied' or 'undetermined'. */
+/** Resolves to 'always', 'whileInUse', 'denied', 'undetermined' or 'servicesDisabled'. */
 async function getPermission() {
+  if (!(await Location.hasServicesEnabledAsync())) return 'servicesDisabled';
   const foreground = await Location.getForegroundPermissionsAsync();
   if (!foreground.granted) return foreground.status;
   // An approximate fix is kilometres off, which is useless for matching and for the meter.
@@ -46,12 +52,16 @@ async function getPermission() {
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'always' : 'whileInUse';
 }
 
-/**
- * In the background, Android fires timers only while a task is running. Awaiting a new timer keeps
- * the task running until those that are due, such as a reconnection, have fired.
- */
-function runDueTimers() {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+async function requestForegroundAccess() {
+  const { granted } = await Location.requestForegroundPermissionsAsync();
+  if (granted && Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync())) {
+    // Shows the system's dialog for the Location switch, and rejects if the driver declines.
+    await Location.enableNetworkProviderAsync().catch(() => {});
+  }
+}
+
+function sleep(durationMs) {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
 export const location = {
@@ -59,19 +69,34 @@ export const location = {
 
   async requestPermission({ isBackground = false } = {}) {
     if (isBackground) await Location.requestBackgroundPermissionsAsync();
-    else await Location.requestForegroundPermissionsAsync();
+    else await requestForegroundAccess();
     return getPermission();
   },
 
   setFixHandler(handleFixes) {
-    defineTask(TASK_NAME, async ({ data, error }) => {
-      if (!error) await handleFixes(data.locations.map(toFix));
-      await runDueTimers();
+    async function processFixes({ data, error }) {
+      if (!error) {
+        await Promise.race([handleFixes(data.locations.map(toFix)), sleep(TASK_TIMEOUT_MS)]);
+      }
+      // In the background, Android fires timers only during a task. This lets the due ones fire.
+      await sleep(0);
+    }
+
+    detectHeadlessLaunch();
+    defineTask(TASK_NAME, async (event) => {
+      const retention = retainHeadlessRuntime(notifications.cancelAllNotifications);
+      await processFixes(event).finally(() => retention);
     });
   },
 
   /** Restarts updates that are running. Android rejects it in the background, and leaves them on. */
-  startUpdates: () => Location.startLocationUpdatesAsync(TASK_NAME, UPDATE_OPTIONS),
+  async startUpdates() {
+    await Location.startLocationUpdatesAsync(TASK_NAME, UPDATE_OPTIONS);
+    // Android resolves although it has requested no fixes, and does not request them later.
+    if (!(await Location.hasServicesEnabledAsync())) {
+      throw new Error('Location services are disabled.');
+    }
+  },
 
   // It rejects when updates are not running.
   stopUpdates: () => Location.stopLocationUpdatesAsync(TASK_NAME).catch(() => {}),

@@ -1,9 +1,12 @@
 import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 // notifee is no longer maintained, so no other file imports it.
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
 import { colors } from '../constants/theme.js';
+import { createJsonStorage } from '../sync/jsonStorage.js';
+import { waitForRetainedRuntime } from './headlessRuntime.js';
 
 // Native resources, which plugins/withNotificationResources.js adds.
 const ICON_NAME = 'notification_icon';
@@ -24,14 +27,21 @@ const CHANNELS = {
   },
 };
 
-const pressedIds = new Set();
+const PRESSED_IDS_KEY = 'pressedNotificationIds';
+const MAX_PRESSED_IDS = 100;
+
+const storage = createJsonStorage(AsyncStorage, 'v1/', () => {});
+const loadedPressedIds = storage.readValue(PRESSED_IDS_KEY).then((ids) => new Set(ids));
 let pressListener = null;
 let unhandledPress = null;
 
 // A press that launches the app can arrive as an event, as the initial notification, or as both.
-function handlePress({ id, data }) {
+// Android also repeats the initial notification whenever it recreates the app's activity.
+async function handlePress({ id, data }) {
+  const pressedIds = await loadedPressedIds;
   if (pressedIds.has(id) || !data?.kind) return;
   pressedIds.add(id);
+  storage.cacheValue(PRESSED_IDS_KEY, [...pressedIds].slice(-MAX_PRESSED_IDS));
   if (pressListener) pressListener(data);
   else unhandledPress = data;
 }
@@ -60,6 +70,7 @@ export const notifications = {
 
   async showNotification({ id, kind, title, body, refId, timeoutMs = OFFER_DURATION_MS }) {
     const isOffer = kind === 'offer';
+    await waitForRetainedRuntime();
     await notifee.displayNotification({
       id,
       title: escapeText(title),

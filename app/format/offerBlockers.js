@@ -2,6 +2,12 @@ import { isDocumentTypeValid } from '@flagfall/rules/documents.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { getLatestDocuments } from './documents.js';
 
+const LOCATION_BLOCKERS = {
+  denied: 'No offers until you allow location',
+  undetermined: 'No offers until you allow location',
+  servicesDisabled: 'No offers until you switch Location on',
+};
+
 function describeInvalidDocuments(documents) {
   const replacements = getLatestDocuments(documents).filter(
     ({ type }) => !isDocumentTypeValid(documents, type),
@@ -20,7 +26,7 @@ export function describeOfferBlockers({
   driver,
   documents,
   isUpdateRequired,
-  isLocationMissing,
+  locationPermission,
   isGpsLost,
   isDisconnected,
 }) {
@@ -29,7 +35,7 @@ export function describeOfferBlockers({
     account: isApproved ? null : new Refusal('not_approved').message,
     documents: isApproved ? describeInvalidDocuments(documents) : null,
     update: isUpdateRequired ? new Refusal('update_required').message : null,
-    location: isLocationMissing ? 'No offers until you allow location' : null,
+    location: LOCATION_BLOCKERS[locationPermission] ?? null,
     connection: isDisconnected ? 'Offers resume when you reconnect' : null,
     gps: isGpsLost ? 'No offers until GPS is back' : null,
   };

@@ -3,7 +3,7 @@ import { APP_VERSION } from '../constants/version.js';
 import { useDriver, useIsDisconnected, useSessionState } from '../context/SessionContext.js';
 import { describeOfferBlockers } from '../format/offerBlockers.js';
 import { useIsGpsLost } from './useIsGpsLost.js';
-import { isLocationGranted, usePermission } from './usePermission.js';
+import { usePermission } from './usePermission.js';
 
 /** An old app gets offers until its shift ends. A snapshot that 1.0.0 stored has no minimum. */
 function isUpdateRequired({ shift, minAppVersion = APP_VERSION }) {
@@ -17,7 +17,7 @@ export function useOfferBlockers() {
     driver: useDriver(),
     documents: useSessionState((state) => state.documents),
     isUpdateRequired: useSessionState(isUpdateRequired),
-    isLocationMissing: Boolean(permission) && !isLocationGranted(permission),
+    locationPermission: permission,
     isGpsLost: useIsGpsLost(),
     isDisconnected: useIsDisconnected(),
   });

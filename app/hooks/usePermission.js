@@ -16,7 +16,7 @@ export function usePermission(moduleName) {
   });
 
   // The driver may have changed it in the system settings.
-  useEffect(() => appState.subscribe((isActive) => isActive && refetch()), [appState, refetch]);
+  useEffect(() => appState.subscribeToFocus(() => refetch()), [appState, refetch]);
 
   const { mutateAsync: requestPermission } = useMutation({
     mutationFn: (options) => deviceModule.requestPermission(options),
@@ -26,16 +26,20 @@ export function usePermission(moduleName) {
   const [wasUpgradeRefused, setWasUpgradeRefused] = useState(false);
   async function requestUpgrade() {
     const newPermission = await requestPermission({ isBackground: permission === 'whileInUse' });
-    setWasUpgradeRefused(newPermission === permission);
+    // Android shows its dialog for the Location switch any number of times.
+    setWasUpgradeRefused(newPermission === permission && permission !== 'servicesDisabled');
   }
 
   // notifee reports Android's alerts as denied before their first prompt.
   const isDenialFinal = moduleName !== 'alerts' || Platform.OS !== 'android';
+  const needsSettings =
+    wasUpgradeRefused ||
+    (permission === 'denied' && isDenialFinal) ||
+    (permission === 'servicesDisabled' && Platform.OS === 'ios');
   // App Review rejects an "Allow" button before the prompt, and Settings opening after a refusal.
-  const upgrade =
-    (permission === 'denied' && isDenialFinal) || wasUpgradeRefused
-      ? { title: 'Settings', start: links.openSettings }
-      : { title: 'Continue', start: requestUpgrade };
+  const upgrade = needsSettings
+    ? { title: 'Settings', start: links.openSettings }
+    : { title: 'Continue', start: requestUpgrade, isPrompt: true };
 
   return { permission, requestPermission, upgrade };
 }

@@ -13,7 +13,8 @@ export function startAlerts({ store, clock, events, platform, showNotice, signal
   const alertedIds = new Set();
   // System notifications that would read as news of the next trip.
   const tripNotificationIds = [];
-  let ringingOffer = null;
+  // The ringing offer, until it has a notification.
+  let unnotifiedOffer = null;
 
   function claimAlert(alert) {
     const { driver } = store.getState();
@@ -60,13 +61,14 @@ export function startAlerts({ store, clock, events, platform, showNotice, signal
 
   function ringForOffer(offer) {
     if (!claimAlert({ id: offer.id, kind: 'offer' })) return;
-    if (!appState.isActive()) return showOfferNotification(offer);
-    ringingOffer = offer;
+    if (appState.isActive()) unnotifiedOffer = offer;
+    else showOfferNotification(offer);
+    // Silent mode mutes a notification, but not the app's own sound.
     alerts.startRinging();
   }
 
   function stopRinging() {
-    ringingOffer = null;
+    unnotifiedOffer = null;
     alerts.stopRinging();
   }
 
@@ -94,11 +96,10 @@ export function startAlerts({ store, clock, events, platform, showNotice, signal
       body,
     });
   });
-  // The app's own sound is paused in the background, so a notification takes over.
   const unsubscribeFromAppState = appState.subscribe((isActive) => {
-    if (isActive || !ringingOffer) return;
-    showOfferNotification(ringingOffer);
-    stopRinging();
+    if (isActive || !unnotifiedOffer) return;
+    showOfferNotification(unnotifiedOffer);
+    unnotifiedOffer = null;
   });
   signal.addEventListener('abort', () => {
     unsubscribeFromAppState();

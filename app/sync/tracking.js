@@ -82,6 +82,12 @@ export function createTracking(
     if (appState.isActive()) startUpdates();
   }
 
+  /** After a rejected start, fixes can still arrive, but without Android's foreground service. */
+  function checkUpdates() {
+    checkFixAge();
+    if (wasStartRejected && store.getState().shift && appState.isActive()) startUpdates();
+  }
+
   function setTracking(isTracking) {
     clock.setTracking(isTracking);
     clearInterval(watchdogTimer);
@@ -89,7 +95,7 @@ export function createTracking(
     lastPingMs = -Infinity;
     if (isTracking) {
       startUpdates();
-      watchdogTimer = setInterval(checkFixAge, WATCHDOG_INTERVAL_MS);
+      watchdogTimer = setInterval(checkUpdates, WATCHDOG_INTERVAL_MS);
     } else {
       fixDeadlineMs = Infinity;
       location.stopUpdates();
@@ -105,15 +111,10 @@ export function createTracking(
   });
 
   return {
-    checkFixAge,
+    checkUpdates,
+    resumeInForeground: checkUpdates,
 
-    /** After a rejected start, fixes can still arrive, but without Android's foreground service. */
-    resumeInForeground() {
-      checkFixAge();
-      if (wasStartRejected && store.getState().shift) startUpdates();
-    },
-
-    /** Resolves once a send has been tried, because Android runs timers only during the task. */
+    /** Resolves once a send has been tried. */
     async receiveFixes(fixes) {
       if (signal.aborted || !store.getState().shift) return location.stopUpdates();
       if (fixes.length > 0) clock.observeFixTime(fixes.at(-1).timestamp);

@@ -28,7 +28,11 @@ const CASES = [
   ],
   ['an application in review', { status: 'pending_review', licences: [SUBMITTED] }, ['account']],
   ['an app that is too old', { isUpdateRequired: true }, ['update']],
-  ['a withdrawn permission', { isLocationMissing: true, isGpsLost: true }, ['location', 'gps']],
+  [
+    'a withdrawn permission',
+    { locationPermission: 'denied', isGpsLost: true },
+    ['location', 'gps'],
+  ],
 ];
 
 for (const [title, state, expectedCauses] of CASES) {

@@ -1,10 +1,13 @@
 import { afterEach, describe, expect, jest, test } from '@jest/globals';
-import { EventType } from '@notifee/react-native';
-import { createAudioPlayer } from 'expo-audio';
+import * as notifeeModule from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { DeviceEventEmitter, NativeModules, Platform, Vibration } from 'react-native';
 import { alerts } from '../../app/device/alerts.js';
 
+const { EventType } = notifeeModule;
 const nativeNotifee = NativeModules.NotifeeApiModule;
+const [audioMode] = setAudioModeAsync.mock.lastCall;
 const OFFER_ALERT = {
   id: 'offer-1',
   kind: 'offer',
@@ -20,6 +23,22 @@ describe('ringing', () => {
     alerts.startRinging();
     alerts.stopRinging();
     expect(createAudioPlayer.mock.results[0].value.remove).toHaveBeenCalled();
+  });
+
+  test('plays on silent, behind another app', () => {
+    expect(audioMode).toMatchObject({ playsInSilentMode: true, shouldPlayInBackground: true });
+  });
+
+  test('stops after an offer’s 20 s although timers are paused', () => {
+    alerts.startRinging();
+    const player = createAudioPlayer.mock.results[0].value;
+    const [, emitStatus] = player.addListener.mock.lastCall;
+    jest.setSystemTime(Date.now() + 19_000);
+    emitStatus();
+    expect(player.pause).not.toHaveBeenCalled();
+    jest.setSystemTime(Date.now() + 1500);
+    emitStatus();
+    expect(player.pause).toHaveBeenCalled();
   });
 
   test('starting twice plays one sound', () => {
@@ -89,6 +108,17 @@ describe('presses', () => {
     nativeNotifee.getInitialNotification.mockResolvedValueOnce({ notification: { id, data } });
   }
 
+  /** Evaluates the module again, over the same storage and notifee. */
+  function importAfterRelaunch() {
+    let relaunchedModule;
+    jest.isolateModules(() => {
+      jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
+      jest.doMock('@notifee/react-native', () => notifeeModule);
+      relaunchedModule = jest.requireActual('../../app/device/notifications.js');
+    });
+    return relaunchedModule.notifications;
+  }
+
   async function collectPresses() {
     const presses = [];
     const unsubscribe = alerts.subscribeToPresses((press) => presses.push(press));
@@ -111,6 +141,17 @@ describe('presses', () => {
     emitEvent(EventType.PRESS, 'duplicate');
     setInitialNotification('duplicate');
     expect(await collectPresses()).toEqual([data]);
+  });
+
+  test('the launch notification is not delivered again at a later launch', async () => {
+    setInitialNotification('replayed');
+    await collectPresses();
+    const listener = jest.fn();
+    setInitialNotification('replayed');
+    importAfterRelaunch().subscribeToPresses(listener);
+    await jest.runAllTimersAsync();
+    expect(nativeNotifee.getInitialNotification).toHaveBeenCalledTimes(2);
+    expect(listener).not.toHaveBeenCalled();
   });
 
   test('a dismissal is not a press', async () => {

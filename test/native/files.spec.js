@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
 import { files } from '../../app/device/files.js';
@@ -16,6 +17,8 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+const DECODED_IMAGE = { nativeRefType: 'image' };
+
 function createTemporaryFile() {
   const file = new File(Paths.cache, 'licence.jpg');
   file.write('content');
@@ -26,6 +29,7 @@ function stubImage(size) {
   const image = { ...size, saveAsync: async () => ({ uri: 'file:///shrunk.jpg' }) };
   const context = { resize: jest.fn(), renderAsync: async () => image };
   ImageManipulator.manipulate.mockReturnValue(context);
+  Image.loadAsync.mockResolvedValue(DECODED_IMAGE);
   return context;
 }
 
@@ -48,6 +52,20 @@ test('a large photo is shrunk to 2000 px', async () => {
   const context = stubImage({ width: 3000, height: 4000 });
   await files.shrinkImage(createTemporaryFile());
   expect(context.resize).toHaveBeenCalledWith({ width: 1500, height: 2000 });
+});
+
+test('a photo is downsampled while it is decoded', async () => {
+  stubImage({ width: 1500, height: 2000 });
+  const uri = createTemporaryFile();
+  await files.shrinkImage(uri);
+  expect(Image.loadAsync).toHaveBeenCalledWith(uri, { maxWidth: 2000, maxHeight: 2000 });
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith(DECODED_IMAGE);
+});
+
+test('shrinking leaves no copy in the decoder’s cache', async () => {
+  stubImage({ width: 800, height: 600 });
+  await files.shrinkImage(createTemporaryFile());
+  expect(Image.clearDiskCache).toHaveBeenCalled();
 });
 
 test('shrinking deletes the temporary original', async () => {

@@ -63,3 +63,8 @@ test('a fix keeps Android’s mark for a mock provider', async () => {
   await Promise.all([executeTask(body, handleFixes), jest.runAllTimersAsync()]);
   expect(handleFixes).toHaveBeenCalledWith([expect.objectContaining({ isMocked: true })]);
 });
+
+test('starting updates rejects while location services are disabled', async () => {
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+  await expect(location.startUpdates()).rejects.toThrow('Location services are disabled');
+});

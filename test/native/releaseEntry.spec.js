@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { describe, expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { startLocationUpdatesAsync, stopLocationUpdatesAsync } from 'expo-location';
 import { deleteItemAsync, getItemAsync } from 'expo-secure-store';
 import { hide } from 'expo-splash-screen';
-import { AppState, NativeModules } from 'react-native';
+import { AppState, NativeModules, Platform } from 'react-native';
 import { emitSocketEvent, receiveFrame, serveResponses } from './support/nativeNetwork.js';
 import {
   advanceTime,
@@ -19,7 +20,7 @@ import { createAssignedTrip, createOffer, createSnapshot, START } from './suppor
 import { layOutPlainMap, listRerenderedTexts } from './support/views.js';
 
 const NEXT_POSITION = { ...START, lat: START.lat + 0.001 };
-const { displayNotification } = NativeModules.NotifeeApiModule;
+const { cancelAllNotifications, displayNotification } = NativeModules.NotifeeApiModule;
 
 async function receiveOffer() {
   act(() => {
@@ -63,7 +64,16 @@ describe('a launch in the foreground', () => {
     expect(createAudioPlayer.mock.results[0].value.play).toHaveBeenCalled();
   });
 
-  test('turns a ringing offer into a notification when the app goes to the background', async () => {
+  test('ends the location task without waiting for a stalled upload', async () => {
+    await storeSession(createSnapshot());
+    await launchHeadless();
+    NativeModules.Networking.sendRequest.mockImplementation(() => {});
+    const task = await runLocationTask(START);
+    await advanceTime();
+    expect(task.isFinished).toBe(true);
+  });
+
+  test('adds a notification to a ringing offer when the app goes to the background', async () => {
     await storeSession(createSnapshot());
     await launchHeadless();
     await receiveOffer();
@@ -92,6 +102,7 @@ describe('a launch in the background', () => {
   test('shows a notification for an offer', async () => {
     await storeSession(createSnapshot());
     await launchInBackground();
+    await runLocationTask(START);
     await receiveOffer();
     expect(displayNotification).toHaveBeenCalledWith(expect.objectContaining({ id: 'offer-1' }));
   });
@@ -122,6 +133,48 @@ describe('a launch in the background', () => {
     await launchInBackground();
     await runLocationTask(START);
     expect(stopLocationUpdatesAsync).toHaveBeenCalled();
+  });
+
+  describe('on Android only, where Expo destroys the runtime after its last task', () => {
+    const isAndroid = Platform.OS === 'android';
+
+    async function launchForFix() {
+      await storeSession(createSnapshot());
+      await launchInBackground();
+      const task = await runLocationTask(START);
+      await advanceTime(5000);
+      return task;
+    }
+
+    test('keeps the first task running, and ends later ones', async () => {
+      const firstTask = await launchForFix();
+      const secondTask = await runLocationTask(NEXT_POSITION);
+      await advanceTime();
+      expect([firstTask.isFinished, secondTask.isFinished]).toEqual([!isAndroid, true]);
+    });
+
+    test('ends that task within Expo’s 10 minutes, with no notification left', async () => {
+      const task = await launchForFix();
+      await advanceTime(9 * MINUTE_MS);
+      expect(task.isFinished).toBe(true);
+      expect(cancelAllNotifications).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+    });
+
+    test('ends that task when the app is opened, and keeps the notifications', async () => {
+      const task = await launchForFix();
+      await setAppState('active');
+      expect(task.isFinished).toBe(true);
+      expect(cancelAllNotifications).not.toHaveBeenCalled();
+    });
+
+    test('delays a notification until a task is running', async () => {
+      await storeSession(createSnapshot());
+      await launchInBackground();
+      await receiveOffer();
+      expect(displayNotification).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
+      await runLocationTask(START);
+      expect(displayNotification).toHaveBeenCalledTimes(1);
+    });
   });
 });
 

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { after, before, test } from 'node:test';
 import plistModule from '@expo/plist';
+import { APP_VERSION } from '@flagfall/app/constants/version.js';
+import { getBuildNumber } from '@flagfall/app/nativeConfig.js';
 import configPlugins from 'expo/config-plugins.js';
 import { copyReleaseProject } from './releaseProject.js';
 
@@ -35,6 +37,28 @@ for (const apiUrl of [undefined, 'http://api.example.com', 'api.example.com']) {
     await assert.rejects(project.runPrebuild(apiUrl), /EXPO_PUBLIC_API_URL must be .* https:/);
   });
 }
+
+test('both projects have the build number of the app’s version', async () => {
+  const buildScript = await project.readFile('android/app/build.gradle', 'utf8');
+  const expected = String(getBuildNumber(APP_VERSION));
+  assert.equal(/versionCode (\d+)/.exec(buildScript)[1], expected);
+  assert.equal(infoPlist.CFBundleVersion, expected);
+});
+
+test('the build number grows with the version and the revision', () => {
+  assert.deepEqual(
+    [getBuildNumber('1.1.0', 0), getBuildNumber('1.1.0', 1), getBuildNumber('1.10.2', 0)],
+    [1_010_000, 1_010_001, 1_100_200],
+  );
+});
+
+test('Android’s requests use HTTP/1.1, whose connection a timeout closes', async () => {
+  const sourcePath = 'android/app/src/main/java/app/flagfall/driver/MainApplication.kt';
+  assert.match(
+    await project.readFile(sourcePath, 'utf8'),
+    /super\.onCreate\(\)[^]*setCustomClientBuilder .*Protocol\.HTTP_1_1[^]*loadReactNative\(this\)/,
+  );
+});
 
 test('Android declares only the permissions that the app uses', () => {
   assert.deepEqual(listPermissions({ isBlocked: false }), [
@@ -108,8 +132,8 @@ test('iOS has the app’s own purpose strings, for the camera, location and moti
   for (const key of keys) assert.match(infoPlist[key], /Flagfall/);
 });
 
-test('iOS runs in the background for location only', () => {
-  assert.deepEqual(infoPlist.UIBackgroundModes, ['location']);
+test('iOS runs in the background for audio and location only', () => {
+  assert.deepEqual(infoPlist.UIBackgroundModes, ['audio', 'location']);
 });
 
 test('iOS may show time-sensitive notifications, and has no other entitlement', async () => {

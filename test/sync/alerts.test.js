@@ -55,6 +55,28 @@ test('an offer rings once, however often it is delivered, until it closes', asyn
   );
 });
 
+test('an offer in the background rings, because silent mode mutes a notification', async (t) => {
+  const { phone } = await createOnlinePhone(t, server, { isForeground: false });
+
+  await offerTrip(phone);
+
+  assert.equal(listCalls(phone, 'startRinging').length, 1);
+});
+
+test('an offer keeps ringing when the driver leaves the app, with one notification', async (t) => {
+  const { phone } = await createOnlinePhone(t, server);
+  await offerTrip(phone);
+
+  // iOS reports "inactive" and then "background".
+  phone.setForeground(false);
+  phone.setForeground(false);
+
+  assert.deepEqual(
+    phone.device.alertCalls.map((call) => call.name),
+    ['startRinging', 'showNotification'],
+  );
+});
+
 test('an offer in the background raises a notification that lasts as long as it', async (t) => {
   const { phone } = await createOnlinePhone(t, server, { isForeground: false });
 

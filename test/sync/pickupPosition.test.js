@@ -57,7 +57,7 @@ test('a minute of only inaccurate fixes raises the GPS warning', async (t) => {
   server.clock.advance(MINUTE_MS);
   await deliverInaccurateFix(phone);
 
-  phone.session.tracking.checkFixAge();
+  phone.session.tracking.checkUpdates();
 
   assert.equal(phone.state.isGpsStale, true);
 });

@@ -93,15 +93,15 @@ test('60 s without a fix raises a warning and restarts tracking, until a fix com
   const setIntervalMock = t.mock.method(globalThis, 'setInterval');
   phone.network.setSignal(false);
   await phone.restartApp();
-  const { checkFixAge } = phone.session.tracking;
-  assert.ok(setIntervalMock.mock.calls.some((call) => call.arguments[0] === checkFixAge));
+  const { checkUpdates } = phone.session.tracking;
+  assert.ok(setIntervalMock.mock.calls.some((call) => call.arguments[0] === checkUpdates));
   phone.device.trackingStartCount = 0;
 
   server.clock.advance(MINUTE_MS - 1);
-  checkFixAge();
+  checkUpdates();
   assert.equal(phone.state.isGpsStale, false);
   server.clock.advance(1);
-  checkFixAge();
+  checkUpdates();
   assert.deepEqual([phone.state.isGpsStale, phone.device.trackingStartCount], [true, 1]);
 
   await phone.deliverCurrentFix();
@@ -112,7 +112,7 @@ test('tracking that stalls in the background restarts only in the foreground', a
   const { phone } = await createOnlinePhone(t, server);
   phone.setForeground(false);
   server.clock.advance(2 * MINUTE_MS);
-  phone.session.tracking.checkFixAge();
+  phone.session.tracking.checkUpdates();
   assert.equal(phone.device.trackingStartCount, 1);
 
   phone.setForeground(true);

@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
-import { Dialog } from '../../components/Dialog.js';
 import { Column, Row } from '../../components/Layout.js';
+import { LocationDisclosure } from '../../components/LocationDisclosure.js';
 import { Text } from '../../components/Text.js';
 import { Toggle } from '../../components/Toggle.js';
 import { colors, radii } from '../../constants/theme.js';
-import { usePlatform } from '../../context/RuntimeContext.js';
 import { useSession, useSessionState } from '../../context/SessionContext.js';
 import { getErrorMessage } from '../../format/errors.js';
 import { getShiftBlocker } from '../../format/offerBlockers.js';
 import { useOfferBlockers } from '../../hooks/useOfferBlockers.js';
+import { LocationRefusal } from './locationWarnings.js';
 import { useGoOnline } from './useGoOnline.js';
 
 function describeAvailability(isOnline, blockers) {
@@ -24,7 +24,6 @@ function describeAvailability(isOnline, blockers) {
 
 export function OnlineControl() {
   const navigation = useNavigation();
-  const { links } = usePlatform();
   const { shiftActions } = useSession();
   const isOnline = useSessionState((state) => Boolean(state.shift));
   const blockers = useOfferBlockers();
@@ -72,22 +71,11 @@ export function OnlineControl() {
           onAction={beginGoingOnline}
         />
       )}
-      {isLocationRefused && canGoOnline && (
-        <Banner
-          tone="bad"
-          icon="location"
-          message="You can’t go online without location. Allow precise location in Settings."
-          actionTitle="Settings"
-          onAction={links.openSettings}
-        />
-      )}
-      <Dialog
+      {isLocationRefused && canGoOnline && <LocationRefusal />}
+      <LocationDisclosure
         isOpen={explanation.isOpen}
         onClose={explanation.close}
-        title="Flagfall needs your location"
-        message="We use it to send you nearby rides, show passengers where you are and measure each fare, even when the app is in the background. It is never shared while you’re offline."
-        actions={<Button title="Continue" onPress={continueGoingOnline} />}
-        closeTitle="Not now"
+        onContinue={continueGoingOnline}
       />
     </>
   );

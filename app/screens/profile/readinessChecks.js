@@ -1,16 +1,14 @@
 import { isAccurateFix, MAX_FIX_AGE_MS } from '@flagfall/rules/pings.js';
+import { Platform } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
+import { LocationDisclosure } from '../../components/LocationDisclosure.js';
 import { GroupRow } from '../../components/RowGroup.js';
 import { useDriver, useSession, useSessionState } from '../../context/SessionContext.js';
 import { formatDuration } from '../../format/units.js';
+import { useLocationAccess } from '../../hooks/useLocationAccess.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { useServerTimeValue } from '../../hooks/useServerTime.js';
-
-const LOCATION_DETAILS = {
-  always: 'Allowed all the time',
-  whileInUse: 'Offers stop when the app is closed',
-};
 
 export function CheckRow({ isPassed, fixTitle, onFix, ...row }) {
   const accessory = isPassed ? (
@@ -43,17 +41,21 @@ export function AccountCheck({ blockers: { account, documents }, onOpenDocuments
 }
 
 export function LocationCheck({ blocker }) {
-  const { permission, upgrade } = usePermission('location');
-  const subtitle = blocker ?? LOCATION_DETAILS[permission];
+  const { upgrade, disclosureProps } = useLocationAccess();
+  const runsWhileClosed = !upgrade && Platform.OS !== 'ios';
+  const detail = runsWhileClosed ? 'Allowed all the time' : 'Offers stop when the app is closed';
   return (
-    <CheckRow
-      icon="location-outline"
-      title="Location"
-      subtitle={subtitle}
-      isPassed={permission === 'always'}
-      fixTitle={upgrade.title}
-      onFix={upgrade.start}
-    />
+    <>
+      <CheckRow
+        icon="location-outline"
+        title="Location"
+        subtitle={blocker ?? detail}
+        isPassed={!upgrade}
+        fixTitle={upgrade?.title}
+        onFix={upgrade?.start}
+      />
+      <LocationDisclosure {...disclosureProps} />
+    </>
   );
 }
 

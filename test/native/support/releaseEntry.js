@@ -61,11 +61,17 @@ export async function storeSession(snapshot) {
   serveResponses({});
 }
 
+/** Resolves to {isFinished}, which follows the task's state. */
 export async function runLocationTask({ lat, lng }) {
   const [, executeTask] = defineTask.mock.lastCall;
   const coords = { latitude: lat, longitude: lng, heading: 90, speed: 10, accuracy: 5 };
   const data = { locations: [{ coords, timestamp: Date.now() }] };
-  await act(() => Promise.all([executeTask({ data }), jest.advanceTimersByTimeAsync(100)]));
+  const task = { isFinished: false };
+  await act(() => {
+    executeTask({ data }).then(() => (task.isFinished = true));
+    return jest.advanceTimersByTimeAsync(100);
+  });
+  return task;
 }
 
 export async function setAppState(state) {

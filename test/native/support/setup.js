@@ -12,6 +12,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
   createAudioPlayer: jest.fn(() => ({
+    addListener: jest.fn(),
     play: jest.fn(),
     pause: jest.fn(),
     remove: jest.fn(),
@@ -19,6 +20,7 @@ jest.mock('expo-audio', () => ({
   })),
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('expo-location');
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
@@ -67,6 +69,7 @@ beforeEach(() => {
   const location = jest.requireMock('expo-location');
   location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   location.getBackgroundPermissionsAsync.mockResolvedValue({ granted: true });
+  location.hasServicesEnabledAsync.mockResolvedValue(true);
   location.startLocationUpdatesAsync.mockResolvedValue();
   location.stopLocationUpdatesAsync.mockResolvedValue();
   jest.requireMock('expo-secure-store').getItemAsync.mockResolvedValue('test-token');
