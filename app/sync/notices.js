@@ -1,6 +1,6 @@
 import { isTripActive } from '@flagfall/rules/stages.js';
 
-/** Ends a notice that would read as news of the next ride, and announces the end of a last ride. */
+/** Ends a notice that would read as news of the next ride or shift, and announces a last ride's end. */
 export function startNotices({ store, showNotice, dismissNotice }) {
   let lastActiveTripId = store.getState().trip?.id;
   let wasLastRide = false;
@@ -19,10 +19,9 @@ export function startNotices({ store, showNotice, dismissNotice }) {
     showNotice('That was your last ride. You’re offline now.', 'neutral');
   }
 
-  store.subscribe(
-    (state) => state.offer,
-    (offer) => offer && dismissNotice(),
-  );
+  const dismissOnNewId = (id) => id && dismissNotice();
+  store.subscribe((state) => state.offer?.id, dismissOnNewId);
+  store.subscribe((state) => state.shift?.id, dismissOnNewId);
   store.subscribe((state) => state.trip, handleTripChange);
   store.subscribe(announceLastRide);
 }

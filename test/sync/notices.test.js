@@ -102,3 +102,13 @@ test('leaving the last ride’s summary says that the shift has ended', async (t
 
   assert.equal(getShownNotice(phone), 'That was your last ride. You’re offline now.');
 });
+
+test('"You’re offline" does not stand on the next shift', async (t) => {
+  const { phone } = await createOnlinePhone(t, server);
+  await phone.actions.goOffline();
+  phone.runtime.showNotice('You’re offline.', 'neutral');
+
+  await phone.actions.goOnline();
+
+  assert.equal(getShownNotice(phone), null);
+});

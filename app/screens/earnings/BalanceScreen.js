@@ -5,6 +5,7 @@ import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ListRow } from '../../components/ListRow.js';
 import { PagedList } from '../../components/PagedList.js';
+import { DataAge } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { Text } from '../../components/Text.js';
@@ -49,7 +50,8 @@ function EntryRow({ entry }) {
   );
 }
 
-function BalanceSummary({ balance }) {
+function BalanceSummary({ query }) {
+  const { balance } = query.data;
   const { label, amount } = describeBalance(balance, useCity());
   return (
     <Card accessible background="navy" gap={2}>
@@ -57,6 +59,7 @@ function BalanceSummary({ balance }) {
         {label}
       </Text>
       <Text variant="title">{amount}</Text>
+      <DataAge query={query} />
       <Text variant="caption" color="muted">
         {balance < 0
           ? 'Commission on cash trips comes off your balance. Online fares pay it back.'
@@ -67,13 +70,13 @@ function BalanceSummary({ balance }) {
 }
 
 export function BalanceScreen() {
-  const summary = useEarnings('day').data;
+  const balanceQuery = useEarnings('day');
   return (
     <Screen isScrollable={false} header={<ScreenHeader title="Balance" />}>
       <PagedList
         query={useLedgerEntries()}
         listName="entries"
-        header={summary && <BalanceSummary balance={summary.balance} />}
+        header={balanceQuery.data && <BalanceSummary query={balanceQuery} />}
         getTime={getEntryTime}
         renderItem={(entry) => <EntryRow entry={entry} />}
         emptyState={

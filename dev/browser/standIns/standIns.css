@@ -7,9 +7,10 @@ html {
   scrollbar-width: none;
 }
 
-/* A browser can scroll hidden overflow, such as the closed drawer, into view. A phone cannot. */
+/* As on a phone, the closed drawer cannot be scrolled into view, and a double tap selects no text. */
 #root > div {
   overflow: clip;
+  user-select: none;
 }
 
 /* react-native-safe-area-context reads the insets from this probe element's padding. */
