@@ -92,6 +92,9 @@ export const ROUTE_HANDLERS = {
   ),
 
   'GET /earnings': ({ account, query, now }) => reports.getEarnings(account, query, now),
+  'GET /earnings/transactions': ({ account }) => ({
+    transactions: reports.listTransactions(account),
+  }),
   'GET /performance': ({ account, query }) => ({
     ...(account.trips.length > 0 && reports.CANNED_PERFORMANCE),
     days: Number(query.days),

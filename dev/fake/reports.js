@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listMissingEntries, sumEarnings } from '@flagfall/rules/entries.js';
+import { groupBy } from '@flagfall/rules/groups.js';
+import { sumAmounts } from '@flagfall/rules/money.js';
 import { HOUR_MS } from '@flagfall/rules/time.js';
 import { toLocalDate } from '@flagfall/server/features/cities/calendar.js';
 import { getPeriod } from '@flagfall/server/features/earnings/periods.js';
@@ -31,6 +33,14 @@ export function listEntries({ trips, payouts, bonuses }) {
   ]
     .flatMap((entry) => (entry.amount ? { ...entry, id: randomUUID() } : []))
     .sort((first, second) => second.createdAt.localeCompare(first.createdAt));
+}
+
+export function listTransactions(account) {
+  const groups = groupBy(listEntries(account), (entry) => entry.tripId ?? entry.id);
+  return [...groups].map(([id, lines]) => {
+    const trip = account.trips.find((other) => other.id === id);
+    return { id, createdAt: lines[0].createdAt, amount: sumAmounts(lines), lines, trip };
+  });
 }
 
 export function getEarnings(account, query, now) {

@@ -3,6 +3,7 @@ import { bookingRoutes } from '../features/bookings/routes.js';
 import { chatRoutes } from '../features/chat/routes.js';
 import { cityRoutes } from '../features/cities/routes.js';
 import { documentRoutes } from '../features/documents/routes.js';
+import { reportRoutes } from '../features/earnings/reportRoutes.js';
 import { earningsRoutes } from '../features/earnings/routes.js';
 import { flagRoutes } from '../features/flags/routes.js';
 import { offerRoutes } from '../features/matching/routes.js';
@@ -41,4 +42,5 @@ export const routes = [
   ...bookingRoutes,
   ...tripDispatchRoutes,
   ...flagRoutes,
+  ...reportRoutes,
 ];

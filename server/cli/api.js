@@ -50,8 +50,8 @@ export async function callApi(method, path, input) {
   return (await requestBody(method, path, input)).json();
 }
 
-export async function downloadFile(path) {
-  return Buffer.from(await (await requestBody('get', path)).arrayBuffer());
+export async function downloadFile(path, params) {
+  return Buffer.from(await (await requestBody('get', path, { params })).arrayBuffer());
 }
 
 /** Follows cursors until it has `limit` rows. Resolves to {[listName]: rows, nextCursor}. */

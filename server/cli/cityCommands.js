@@ -52,6 +52,7 @@ async function setCity(cityId, options, command) {
   const city = { ...(storedCity && pickReplacedFields(storedCity)), ...options };
   if (!storedCity || city.currency !== storedCity.currency) requireAllOptions(command);
 
+  if (city.networkName === '') city.networkName = null;
   city.supportPhone ||= null;
   city.emergencyPhone ||= null;
   const fields = Object.entries(city).filter(([name]) => name in cityInputSchema.shape);
@@ -77,6 +78,7 @@ export function addCityCommands(group) {
     .option('--per-km <amount>', 'such as 12.50')
     .option('--per-min <amount>', 'such as 2')
     .option('--minimum <amount>', 'the minimum fare')
+    .option('--network-name <name>', 'optional, heads receipts; "" removes it')
     .option('--support-phone <number>', 'optional; "" removes it')
     .option('--emergency-phone <number>', 'optional; "" removes it')
     .option('--wait-per-min <amount>', 'the waiting fee for each minute beyond the free ones')

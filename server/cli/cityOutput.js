@@ -23,6 +23,7 @@ function toCityRow(city) {
 
 function toOptionsRecord({ fees, currency, ...city }) {
   return {
+    'Network name': city.networkName,
     'Wait per min': formatAmount(fees.waitPerMin, currency),
     'Free wait': `${fees.freeWaitMin} min`,
     'Cancellation fee': formatAmount(fees.cancellation, currency),

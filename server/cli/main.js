@@ -7,6 +7,7 @@ import { addEntryCommands } from './entryCommands.js';
 import { CommandError, EXIT_CODES } from './errors.js';
 import { addFlagCommands } from './flagCommands.js';
 import { addPayoutCommands } from './payoutCommands.js';
+import { addReportCommands } from './reportCommands.js';
 import { addTripCommands } from './tripCommands.js';
 
 const program = new Command('npm run dispatch --')
@@ -22,6 +23,7 @@ addTripCommands(program.command('trips').description('bookings and their trips')
 addFlagCommands(program.command('flags').description('trips flagged for review'));
 addEntryCommands(program.command('entries').description('a driver’s ledger'));
 addPayoutCommands(program.command('payouts').description('payout requests'));
+addReportCommands(program.command('reports').description('the network’s books'));
 
 try {
   await program.parseAsync();

@@ -27,11 +27,14 @@ export function formatRecord(record) {
   return alignColumns(Object.entries(record).filter(([, value]) => (value ?? '') !== ''));
 }
 
+export function formatDecimalAmount(amount, currency) {
+  const digits = findCurrencyDecimals(currency);
+  return (amount / 10 ** digits).toFixed(digits);
+}
+
 /** Formats minor units as "1284.50 UYU", with a number that the commands also accept. */
 export function formatAmount(amount, currency) {
-  if (amount === null) return null;
-  const digits = findCurrencyDecimals(currency);
-  return `${(amount / 10 ** digits).toFixed(digits)} ${currency}`;
+  return amount === null ? null : `${formatDecimalAmount(amount, currency)} ${currency}`;
 }
 
 /**

@@ -18,7 +18,8 @@ function toPayoutRow(payout) {
 }
 
 function listPayouts({ driver, ...options }) {
-  return fetchList('/dispatch/payouts', 'payouts', { ...options, driverId: driver });
+  const state = options.state ?? (options.from || options.to ? undefined : 'requested');
+  return fetchList('/dispatch/payouts', 'payouts', { ...options, state, driverId: driver });
 }
 
 function setPayoutState(payoutId, state, { providerRef }) {
@@ -28,9 +29,13 @@ function setPayoutState(payoutId, state, { providerRef }) {
 export function addPayoutCommands(group) {
   group
     .command('list')
-    .description('list payouts with their complete accounts, by default those that are requested')
-    .addOption(createEnumOption('--state <state>', payoutStateSchema).default('requested'))
+    .description(
+      'list payouts with their complete accounts; without a state or date, the requested ones',
+    )
+    .addOption(createEnumOption('--state <state>', payoutStateSchema))
     .option('--driver <driver>', 'the driver’s id', parseId)
+    .option('--from <date>', 'the first day of request in the city, such as 2027-01-01')
+    .option('--to <date>', 'the last day, inclusive')
     .addOption(createLimitOption())
     .action(
       createAction(listPayouts, ({ payouts }) =>

@@ -27,6 +27,8 @@ export function addTripCommands(group) {
     .addOption(createEnumOption('--status <status>', tripStatusSchema))
     .option('--driver <driver>', 'the driver’s id', parseId)
     .option('--reference <text>', 'the reference given at booking')
+    .option('--from <date>', 'the first day of booking in the city, such as 2027-01-01')
+    .option('--to <date>', 'the last day, inclusive')
     .addOption(createLimitOption())
     .action(createAction(listTrips, formatTrips));
 

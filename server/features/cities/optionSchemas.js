@@ -40,6 +40,9 @@ const tariffSchema = z.object({
 });
 
 export const cityOptionsSchema = z.object({
+  networkName: createLineSchema(100)
+    .nullable()
+    .describe('Heads receipts. Without it they have “Flagfall” and the city’s name'),
   fees: feesSchema,
   tariffs: z
     .array(tariffSchema)

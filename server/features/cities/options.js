@@ -13,6 +13,7 @@ function getDefaultAmountOptions(currencyDecimals) {
 }
 
 const DEFAULT_OPTIONS = {
+  networkName: null,
   commissionPercent: DEFAULT_COMMISSION_PERCENT,
   rematchOnCancel: false,
   searchRadiusKm: 7,

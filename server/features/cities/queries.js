@@ -30,12 +30,13 @@ export function upsertCity(db, city) {
     insert into cities (id, name, country, time_zone, currency, currency_decimals, currency_symbol,
                         rates, support_phone, emergency_phone, fees, tariffs, commission_percent,
                         minimum_payout, fare_step, rematch_on_cancel, search_radius_km,
-                        match_timeout_min)
+                        match_timeout_min, network_name)
     values (${city.id}, ${city.name}, ${city.country}, ${city.timeZone}, ${city.currency},
             ${city.currencyDecimals}, ${city.currencySymbol}, ${city.rates}, ${city.supportPhone},
             ${city.emergencyPhone}, ${city.fees}, ${JSON.stringify(city.tariffs)},
             ${city.commissionPercent}, ${city.minimumPayout}, ${city.fareStep},
-            ${city.rematchOnCancel}, ${city.searchRadiusKm}, ${city.matchTimeoutMin})
+            ${city.rematchOnCancel}, ${city.searchRadiusKm}, ${city.matchTimeoutMin},
+            ${city.networkName})
     on conflict (id) do update set
       name = excluded.name, country = excluded.country, time_zone = excluded.time_zone,
       currency = excluded.currency, currency_decimals = excluded.currency_decimals,
@@ -44,7 +45,8 @@ export function upsertCity(db, city) {
       fees = excluded.fees, tariffs = excluded.tariffs,
       commission_percent = excluded.commission_percent, minimum_payout = excluded.minimum_payout,
       fare_step = excluded.fare_step, rematch_on_cancel = excluded.rematch_on_cancel,
-      search_radius_km = excluded.search_radius_km, match_timeout_min = excluded.match_timeout_min
+      search_radius_km = excluded.search_radius_km, match_timeout_min = excluded.match_timeout_min,
+      network_name = excluded.network_name
     where cities.currency = excluded.currency
       or not exists (select from drivers where city = cities.id
                      union all select from trips where city = cities.id)

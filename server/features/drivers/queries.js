@@ -68,6 +68,12 @@ export function findVehicle(db, driverId) {
   return db.queryRow(sql`select * from vehicles where driver_id = ${driverId}`);
 }
 
+/** Returns what a trip keeps of its car. */
+export function findVehicleDescription(db, driverId) {
+  return db.queryRow(sql`
+    select make, model, colour, plate from vehicles where driver_id = ${driverId}`);
+}
+
 export function upsertVehicle(db, driverId, { make, model, year, colour, plate, seats }) {
   return db.execute(sql`
     insert into vehicles (driver_id, make, model, year, colour, plate, seats)

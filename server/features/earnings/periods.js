@@ -11,8 +11,17 @@ function getMonthStart(date, monthCount) {
   return day.toISOString().slice(0, 10);
 }
 
+function getYearStart(date, yearCount) {
+  return `${Number(date.slice(0, 4)) + yearCount}-01-01`;
+}
+
 // Each returns the first date of the period that is a number of units after the one with `date`.
-const START_FINDERS = { day: addLocalDays, week: getWeekStart, month: getMonthStart };
+const START_FINDERS = {
+  day: addLocalDays,
+  week: getWeekStart,
+  month: getMonthStart,
+  year: getYearStart,
+};
 
 /** Returns the city's day, Monday week or month `offset` units before `now`. `end` is exclusive. */
 export function getPeriod({ period: unit, offset }, now, city) {
@@ -25,4 +34,11 @@ export function getPeriod({ period: unit, offset }, now, city) {
   const start = getLocalDayStart(startsOn, city);
   const end = getLocalDayStart(nextStartsOn, city);
   return { unit, offset, start, end, dates, startsOn, endsOn: dates.at(-1) };
+}
+
+/** Returns the instants between which the city has `month`, which is YYYY-MM. `end` is exclusive. */
+export function getMonthRange(month, city) {
+  const startsOn = `${month}-01`;
+  const nextStartsOn = getMonthStart(startsOn, 1);
+  return { start: getLocalDayStart(startsOn, city), end: getLocalDayStart(nextStartsOn, city) };
 }

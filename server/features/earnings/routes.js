@@ -6,11 +6,16 @@ import {
 import { idParamsSchema } from '../../infrastructure/routeSchemas.js';
 import { postEntry } from '../ledger/ledger.js';
 import { listEntries } from '../ledger/queries.js';
+import { listTransactions } from '../ledger/transactionQueries.js';
+import { listDebtCauses } from './debt.js';
 import {
+  debtSchema,
   earningsSummarySchema,
   entryInputSchema,
   entrySchema,
   periodQuerySchema,
+  statementQuerySchema,
+  transactionSchema,
 } from './schemas.js';
 import { getStatement } from './statement.js';
 import { getEarningsSummary } from './summary.js';
@@ -39,10 +44,27 @@ export const earningsRoutes = [
   },
   {
     method: 'get',
-    path: '/earnings/statement',
-    summary: 'Download a period’s statement',
+    path: '/earnings/transactions',
+    summary: 'List the entries in the groups in which they were posted, such as a trip’s bill',
+    access: 'driver',
+    query: entryPageQuerySchema,
+    response: createPageSchema('transactions', transactionSchema),
+    handle: ({ db }, { driver, query }) => listTransactions(db, driver.id, query),
+  },
+  {
+    method: 'get',
+    path: '/earnings/debt',
+    summary: 'Split a negative balance by cause',
     access: 'account',
-    query: periodQuerySchema,
+    response: debtSchema,
+    handle: async ({ db }, { driver }) => ({ causes: await listDebtCauses(db, driver) }),
+  },
+  {
+    method: 'get',
+    path: '/earnings/statement',
+    summary: 'Download a period’s entries, or a year’s totals by month',
+    access: 'account',
+    query: statementQuerySchema,
     fileTypes: ['text/csv'],
     handle: (context, { driver, query }) => getStatement(context, driver, query),
   },

@@ -8,7 +8,10 @@ import {
 } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 import { payoutMethodSchema, payoutSchema } from '../payouts/schemas.js';
-import { paymentStateSchema } from '../trips/schemas.js';
+import { paymentStateSchema, tripSchema } from '../trips/schemas.js';
+import { DEBT_CAUSES } from './debt.js';
+
+const MAX_YEAR_OFFSET = 100;
 
 const periodUnitSchema = z.enum(['day', 'week', 'month']);
 
@@ -16,6 +19,13 @@ export const periodQuerySchema = z.object({
   period: periodUnitSchema.default('day'),
   offset: createIntegerSchema(0, 5000).default(0).describe('Periods before the current one'),
 });
+
+export const statementQuerySchema = periodQuerySchema
+  .extend({ period: z.enum([...periodUnitSchema.options, 'year']).default('day') })
+  .refine(({ period, offset }) => period !== 'year' || offset <= MAX_YEAR_OFFSET, {
+    path: ['offset'],
+    error: `Expected at most ${MAX_YEAR_OFFSET} for a year.`,
+  });
 
 const sumsSchema = z.object({
   tripCount: z.int(),
@@ -57,6 +67,28 @@ export const entrySchema = z.object({
   paymentState: paymentStateSchema.nullable(),
   commissionPercent: z.number().nullable(),
   createdAt: timestampSchema,
+});
+
+export const transactionSchema = entrySchema
+  .pick({ id: true, amount: true, cause: true, note: true, createdAt: true })
+  .extend({
+    lines: z.array(entrySchema.pick({ type: true, amount: true })),
+    trip: tripSchema
+      .pick({
+        id: true,
+        pickupAddress: true,
+        dropAddress: true,
+        isEndedEarly: true,
+        paymentMethod: true,
+        paymentState: true,
+        commissionPercent: true,
+      })
+      .nullable(),
+    payout: payoutSchema.pick({ kind: true, accountRef: true, providerRef: true }).nullable(),
+  });
+
+export const debtSchema = z.object({
+  causes: z.array(z.object({ cause: z.enum(DEBT_CAUSES), amount: z.int() })),
 });
 
 export const entryInputSchema = z.object({

@@ -5,7 +5,7 @@ const ENTRIES_WITH_TRIPS = sql`
   earning_entries
   left join (
     select id as trip_id, pickup_address, drop_address, is_ended_early, payment_state,
-      commission_percent
+      commission_percent, is_reported_unpaid
     from trips
   ) as trip using (trip_id)`;
 const SELECT_ENTRIES = sql`select * from ${ENTRIES_WITH_TRIPS}`;
@@ -54,15 +54,19 @@ export function listEntriesInRange(db, driverId, { start, end }, timeZone) {
     order by created_at, sequence`);
 }
 
-export async function getBalanceAt(db, driverId, time) {
+/** Returns a query for the balance at `time`. `driverId` is a value or an SQL expression. */
+export function buildBalanceQuery(driverId, time) {
   const monthStart = sql`date_trunc('month', ${time}::timestamptz, 'UTC')`;
-  const { balance } = await db.queryRow(sql`
+  return sql`
     select coalesce(sum(amount), 0) as balance from (
       select amount from monthly_entry_totals
       where driver_id = ${driverId} and month_start < ${monthStart}
       union all
       select amount from earning_entries
       where driver_id = ${driverId} and created_at >= ${monthStart} and created_at < ${time}
-    ) as amounts`);
-  return balance;
+    ) as amounts`;
+}
+
+export async function getBalanceAt(db, driverId, time) {
+  return (await db.queryRow(buildBalanceQuery(driverId, time))).balance;
 }

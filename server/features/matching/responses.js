@@ -1,7 +1,7 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
-import { updateOnlineState } from '../drivers/queries.js';
+import { findVehicleDescription, updateOnlineState } from '../drivers/queries.js';
 import { closeDriverOffer, isOfferOverdue } from '../offers/closing.js';
 import { findOffer } from '../offers/queries.js';
 import { lockTrip } from '../trips/queries.js';
@@ -29,7 +29,9 @@ export function acceptOffer(context, driverId, offerId) {
       throw new Refusal('ride_unavailable');
     }
     await updateOnlineState(tx.db, driverId, 'on_trip');
-    await saveTransition(tx, trip, { ...trip, status: 'assigned', driverId, acceptedAt: tx.now });
+    const vehicle = await findVehicleDescription(tx.db, driverId);
+    const assignment = { status: 'assigned', driverId, vehicle, acceptedAt: tx.now };
+    await saveTransition(tx, trip, { ...trip, ...assignment });
   });
 }
 
@@ -37,7 +39,8 @@ export function declineOffer(context, driverId, offerId) {
   return context.runTransaction(async (tx) => {
     const { trip, isOverdue } = await lockOfferedTrip(tx, driverId, offerId);
     const response = isOverdue ? 'expired' : 'declined';
-    if (await closeDriverOffer(tx, driverId, response, { offerId, isAnswered: true }))
+    if (await closeDriverOffer(tx, driverId, response, { offerId, isAnswered: true })) {
       await matchTrip(tx, trip);
+    }
   });
 }

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { filterIfDefined, queryPage } from '../../infrastructure/database/pagination.js';
+import { buildDateFilter } from '../cities/dateFilter.js';
 
 const SELECT_PAYOUTS = sql`
   select payouts.*, masked_account_ref as account_ref,
@@ -37,9 +38,11 @@ export function findPendingPayout(db, driverId) {
     ${SELECT_PAYOUTS} where driver_id = ${driverId} and state in ('requested', 'processing')`);
 }
 
-export function listPayouts(db, { driverId, state, ...page }) {
+export async function listPayouts(db, { driverId, state, from, to, ...page }) {
+  const cityId = sql`(select city from drivers where drivers.id = driver_id)`;
   const statement = sql`
     ${SELECT_PAYOUTS} where true
+      ${await buildDateFilter(db, { from, to }, cityId)}
       ${filterIfDefined(driverId, sql`driver_id = ${driverId}`)}
       ${filterIfDefined(state, sql`state = ${state}`)}`;
   return queryPage(db, statement, { ...page, listName: 'payouts', timeColumn: sql`requested_at` });

@@ -3,6 +3,7 @@ import { payoutMethodInputSchema } from '@flagfall/rules/schemas/payouts.js';
 import * as z from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/database/pagination.js';
 import { idParamsSchema } from '../../infrastructure/routeSchemas.js';
+import { dateFilterFields } from '../cities/dateFilter.js';
 import { revealAccountRef, savePayoutMethod } from './methods.js';
 import { advancePayout, requestPayout } from './payouts.js';
 import { listPayouts } from './queries.js';
@@ -55,6 +56,7 @@ export const payoutRoutes = [
     query: pageQuerySchema.extend({
       state: payoutStateSchema.optional(),
       driverId: idSchema.optional(),
+      ...dateFilterFields,
     }),
     response: payoutPageSchema,
     async handle(context, { query }) {

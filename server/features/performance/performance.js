@@ -11,15 +11,11 @@ function sumBy(rows, getValue) {
   return rows.reduce((sum, row) => sum + getValue(row), 0);
 }
 
-/** Returns the metrics of the city's last `dayCount` days, today included. No data gives null. */
-export async function getPerformance({ db, clock }, driver, dayCount) {
-  const now = clock.now();
-  const city = await findCity(db, driver.city);
-  const start = getLocalDayStart(toLocalDate(now, city), city, 1 - dayCount);
+async function getMetrics(db, driverId, range, now) {
   const [offers, tripGroups, onlineMs] = await Promise.all([
-    countOfferOutcomes(db, driver.id, start),
-    countCompletedTripsByRating(db, driver.id, start),
-    sumOnlineMs(db, driver.id, { start, end: now }, now),
+    countOfferOutcomes(db, driverId, range),
+    countCompletedTripsByRating(db, driverId, range),
+    sumOnlineMs(db, driverId, range, now),
   ]);
 
   const { acceptedCount, declinedCount, expiredCount, cancelledCount } = offers;
@@ -30,7 +26,6 @@ export async function getPerformance({ db, clock }, driver, dayCount) {
   const starTotal = sumBy(ratings, ({ stars, count }) => stars * count);
   return {
     ...offers,
-    days: dayCount,
     acceptanceRate: divideOrNull(acceptedCount, acceptedCount + declinedCount + expiredCount),
     cancellationRate: divideOrNull(cancelledCount, acceptedCount),
     averageRating: divideOrNull(starTotal, ratingCount),
@@ -39,4 +34,22 @@ export async function getPerformance({ db, clock }, driver, dayCount) {
     completedTripCount: sumBy(tripGroups, ({ count }) => count),
     onlineMs,
   };
+}
+
+/**
+ * Returns the metrics of the city's last `dayCount` days, today included, and as `previous` those of
+ * the same number of days before them. No data gives null.
+ */
+export async function getPerformance({ db, clock }, driver, dayCount) {
+  const now = clock.now();
+  const city = await findCity(db, driver.city);
+  const today = toLocalDate(now, city);
+  const end = getLocalDayStart(today, city, 1);
+  const start = getLocalDayStart(today, city, 1 - dayCount);
+  const previousStart = getLocalDayStart(today, city, 1 - 2 * dayCount);
+  const [metrics, previous] = await Promise.all([
+    getMetrics(db, driver.id, { start, end }, now),
+    getMetrics(db, driver.id, { start: previousStart, end: start }, now),
+  ]);
+  return { ...metrics, days: dayCount, previous };
 }

@@ -2,6 +2,7 @@ import { createLineSchema, idSchema, timestampSchema } from '@flagfall/rules/sch
 import * as z from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/database/pagination.js';
 import { idParamsSchema } from '../../infrastructure/routeSchemas.js';
+import { dateFilterFields } from '../cities/dateFilter.js';
 import { flagSchema } from '../flags/schemas.js';
 import { dispatchOfferSchema } from '../offers/schemas.js';
 import { driverPositionSchema } from '../pings/schemas.js';
@@ -46,6 +47,7 @@ export const tripDispatchRoutes = [
       status: tripStatusSchema.optional(),
       driverId: idSchema.optional(),
       reference: createLineSchema(200).optional(),
+      ...dateFilterFields,
     }),
     response: createPageSchema('trips', dispatchTripSummarySchema),
     handle: ({ db }, { query }) => listTripsForDispatch(db, query),

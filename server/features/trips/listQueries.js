@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { filterIfDefined, queryPage } from '../../infrastructure/database/pagination.js';
+import { buildDateFilter } from '../cities/dateFilter.js';
 
 // Lists leave out the route and the track, which are most of a row's size.
 const SUMMARY_COLUMNS = sql`
@@ -36,9 +37,10 @@ export function countEndedTripsByDay(db, filters, timeZone) {
     group by 1 order by 1 desc`);
 }
 
-export function listTripsForDispatch(db, { status, driverId, reference, ...page }) {
+export async function listTripsForDispatch(db, { status, driverId, reference, from, to, ...page }) {
   const statement = sql`
     select ${SUMMARY_COLUMNS} from trips where true
+      ${await buildDateFilter(db, { from, to }, sql`city`)}
       ${filterIfDefined(status, hasStatus(status))}
       ${filterIfDefined(driverId, sql`driver_id = ${driverId} and accepted_at is not null`)}
       ${filterIfDefined(reference, sql`reference = ${reference}`)}`;

@@ -1,6 +1,7 @@
 import { timestampSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 import { ratesSchema } from '../cities/optionSchemas.js';
+import { vehicleSchema } from '../drivers/schemas.js';
 import { amountDueSchema, billFields } from './billSchemas.js';
 
 const coordinatesSchema = z.array(z.array(z.number())).describe('[lng, lat] pairs');
@@ -95,6 +96,10 @@ export const tripSchema = tripSummarySchema.extend({
   previousPickups: z.array(previousPickupSchema).describe('Replaced since the acceptance'),
   previousDropOffs: z.array(previousDropOffSchema).describe('Replaced since the acceptance'),
   track: coordinatesSchema.nullable(),
+  vehicle: vehicleSchema
+    .pick({ make: true, model: true, colour: true, plate: true })
+    .nullable()
+    .describe('The car, as it was when the driver accepted'),
   rates: ratesSchema,
   currencyDecimals: z.int(),
   ...billFields,
