@@ -1,7 +1,7 @@
 import { prepareDevDatabase } from './database.js';
 import { startDevStack } from './devStack.js';
 import { requireFreePort } from './ports.js';
-import { LOGINS, TEST_PASSWORD } from './seed/network.js';
+import { CITY_OPTIONS, LOGINS, TEST_PASSWORD } from './seed/network.js';
 import { seedDatabase } from './seed/seedDatabase.js';
 import { DEV_DISPATCH_API_KEY } from './settings.js';
 
@@ -29,7 +29,7 @@ export async function startDevelopment({ host, startBundler, hasRealGps = false 
 
   console.log('Building the app and preparing its data. The first run takes about a minute.');
   const bundler = await startBundler({ host, apiUrl: `http://${host}:${port}` });
-  await seedDatabase(databaseUrl);
+  await seedDatabase(databaseUrl, CITY_OPTIONS);
   const stack = await startDevStack({
     serverSettings: { databaseUrl, host, port },
     gatewayPort,

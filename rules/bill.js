@@ -57,11 +57,14 @@ function getCashKept(trip, amountDue) {
   return trip.isReportedUnpaid ? 0 : amountDue;
 }
 
+export function sumBill({ finalFare, waitingFee, extras, cancellationFee }) {
+  return (finalFare ?? 0) + waitingFee + sumAmounts(extras) + cancellationFee;
+}
+
 /** Returns `trip` with the `amountDue` and `cashKept` that follow from the rest of its bill. */
 export function totalBill(trip) {
   if (!isTripEnded(trip)) return trip;
-  const { finalFare, waitingFee, extras, cancellationFee } = trip;
-  const amountDue = (finalFare ?? 0) + waitingFee + sumAmounts(extras) + cancellationFee;
+  const amountDue = sumBill(trip);
   return { ...trip, amountDue, cashKept: getCashKept(trip, amountDue) };
 }
 

@@ -1,16 +1,12 @@
 // What a trip pays beside its fare, from the `fees` that it copied from its city at booking.
 import { sumAmounts } from './money.js';
+import { getWaitStartMs } from './stages.js';
 import { addMs, MINUTE_MS, toEpochMs } from './time.js';
 
 export const DEFAULT_FEES = { waitPerMin: 0, freeWaitMin: 2, cancellation: 0, maxExtras: 0 };
 export const MAX_PAID_WAIT_MIN = 30;
 export const DRIVER_EXTRA_KINDS = ['toll', 'parking'];
 export const MAX_EXTRA_COUNT = 20;
-
-/** A driver who is early for an advance booking waits from its `pickupAt`. */
-function getWaitStartMs({ arrivedAt, pickupAt }) {
-  return Math.max(toEpochMs(arrivedAt), toEpochMs(pickupAt ?? arrivedAt));
-}
 
 export function getFreeWaitEnd(trip) {
   return addMs(getWaitStartMs(trip), trip.fees.freeWaitMin * MINUTE_MS);
@@ -33,7 +29,7 @@ export function billCancellation(trip, cancelledBy, time) {
     trip.status === 'arrived' && toEpochMs(time) >= toEpochMs(trip.pickupAt ?? time);
   return cancelledBy === 'passenger' && wasWaiting
     ? { cancellationFee: trip.fees.cancellation }
-    : { extras: [] };
+    : { extras: [], unbilledExtras: trip.extras };
 }
 
 /** Returns how much more the driver may add beside `extras`. It is negative over the cap. */

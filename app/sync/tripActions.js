@@ -1,3 +1,4 @@
+import { formatMoney } from '@flagfall/rules/money.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { getCashDue, NO_SHOW_REASON } from '@flagfall/rules/stages.js';
 import {
@@ -6,7 +7,14 @@ import {
   findRefusalCode,
   isActionAllowed,
 } from '@flagfall/rules/tripActions.js';
+import { createExtraActions } from './extraActions.js';
 import { createPinActions } from './pinActions.js';
+
+function describeRecordedNoShow({ trip, city }) {
+  return trip.fees.cancellation > 0
+    ? `No-show recorded. ${formatMoney(trip.fees.cancellation, city)} goes to your earnings.`
+    : 'No-show recorded. It doesn’t count against you.';
+}
 
 export function createTripActions(
   environment,
@@ -56,6 +64,7 @@ export function createTripActions(
 
   return {
     ...createPinActions(environment, { outbox, actionQueue, tracking, queueTripAction }),
+    ...createExtraActions(environment, { queueTripAction }),
     dismissTrip,
     getAmountDue,
 
@@ -65,13 +74,11 @@ export function createTripActions(
     completeTrip: (fields) => queueTripAction('complete', fields),
 
     async cancelTrip(reason) {
+      const state = store.getState();
       const isNoShow = reason === NO_SHOW_REASON;
       const position = isNoShow ? tracking.getGoodPosition() : null;
       if (!(await queueTripAction('cancel', { reason, ...position }))) return;
-      showNotice(
-        isNoShow ? 'No-show recorded. It doesn’t count against you.' : 'You cancelled the trip.',
-        'neutral',
-      );
+      showNotice(isNoShow ? describeRecordedNoShow(state) : 'You cancelled the trip.', 'neutral');
       await dismissTrip();
     },
 

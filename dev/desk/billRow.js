@@ -1,5 +1,6 @@
 import { ActionButton, formatAmount, html, sendRequest, useState } from './shared.js';
 
+const TIP = 2000;
 const FIELD_OPTIONS = Object.entries({
   finalFare: 'Fare',
   waitingFee: 'Waiting fee',
@@ -55,6 +56,7 @@ export function BillRow({ trip }) {
       action=${() => sendRequest('POST', `/dispatch/trips/${trip.id}/${action}`, body)}
       >${title}<//
     >`;
+  const sendTip = () => sendRequest('PATCH', `/dispatch/trips/${trip.id}/bill`, { tip: TIP });
   const isUnbooked = trip.status === 'cancelled' && trip.meteredFare !== null;
   return html`
     <div class="row" role="group" aria-label=${describeTrip(trip)}>
@@ -62,6 +64,7 @@ export function BillRow({ trip }) {
       ${trip.status === 'in_progress' && renderAction('End as dispatch', 'complete')}
       ${isUnbooked && renderAction(`Book ${formatAmount(trip.meteredFare)}`, 'complete')}
       ${trip.isReportedUnpaid && trip.amountDue > 0 && ['network', 'driver'].map((receivedBy) => renderAction(`Paid to the ${receivedBy}`, 'payment', { receivedBy }))}
+      ${trip.status === 'completed' && html`<${ActionButton} action=${sendTip}>Tip ${formatAmount(TIP)}<//>`}
       <button
         aria-expanded=${isOpen}
         disabled=${trip.amountDue === null || !trip.driverId}

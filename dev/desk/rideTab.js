@@ -14,6 +14,7 @@ const OPEN_STATUS_NAMES = {
   arrived: 'Driver at the pickup',
   in_progress: 'On the trip',
 };
+const FIXED_FARE_BOOKING = { paymentMethod: 'cash', fixedFare: 15_000 };
 const ON_OFF = [
   [true, 'On'],
   [false, 'Off'],
@@ -63,6 +64,7 @@ function BookingButtons() {
       <${ActionButton} action=${() => runCommand('book', { paymentMethod: 'online' })}
         >Book an online ride<//
       >
+      <${ActionButton} action=${() => runCommand('book', FIXED_FARE_BOOKING)}>Book a fixed fare<//>
     </div>
   `;
 }

@@ -10,7 +10,7 @@ export function createControlRouter({ dispatchApi, dispatcher, car, inbox, giveR
   const router = express.Router();
 
   const commands = {
-    book: ({ paymentMethod }) => dispatcher.bookRide(paymentMethod),
+    book: ({ paymentMethod, ...overrides }) => dispatcher.bookRide(paymentMethod, overrides),
     setAutomatic: ({ isAutomatic }) => (dispatcher.isAutomatic = isAutomatic),
     setPace: ({ pace }) => car.setPace(pace),
     takeWrongTurn: () => car.takeWrongTurn(),

@@ -8,6 +8,18 @@ export const CITY = {
   supportPhone: '+59820000000',
   emergencyPhone: '911',
 };
+/** What `npm run dev` adds to the city. Tests omit it, so their fares are the same at any hour. */
+export const CITY_OPTIONS = {
+  fees: { waitPerMin: 200, freeWaitMin: 2, cancellation: 4000, maxExtras: 50_000 },
+  tariffs: [
+    {
+      name: 'Night',
+      from: '22:00',
+      to: '06:00',
+      rates: { base: 6000, perKm: 1450, perMin: 250, minimum: 7200 },
+    },
+  ],
+};
 export const START_POSITION = { lat: -34.9035, lng: -56.188 };
 
 export const TEST_PASSWORD = 'flagfall-dev';

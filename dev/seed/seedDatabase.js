@@ -89,7 +89,7 @@ function runAtomically(context, work) {
  * Adds the city and the test logins that are missing, by running the server's logic in the past.
  * An account is stored whole or not at all, so the next run completes an interrupted one.
  */
-export async function seedDatabase(databaseUrl) {
+export async function seedDatabase(databaseUrl, cityOptions) {
   const logger = createLogger({ level: 'warn' });
   await migrateDatabase(databaseUrl, logger);
   const settings = createDevSettings({ databaseUrl });
@@ -100,7 +100,9 @@ export async function seedDatabase(databaseUrl) {
     router: streetRouter,
   });
   try {
-    if (!(await findCity(context.db, CITY_ID))) await saveCity(context, CITY_ID, CITY);
+    if (!(await findCity(context.db, CITY_ID))) {
+      await saveCity(context, CITY_ID, { ...CITY, ...cityOptions });
+    }
     for (const account of ACCOUNTS) {
       await runAtomically(context, (atomicContext) => seedAccount(atomicContext, account));
     }

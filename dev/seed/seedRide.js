@@ -14,6 +14,7 @@ import { expireOffers } from '@flagfall/server/features/offers/closing.js';
 import { markOfferDelivered } from '@flagfall/server/features/offers/queries.js';
 import { recordPings } from '@flagfall/server/features/pings/pings.js';
 import { hashToken } from '@flagfall/server/features/sessions/sessions.js';
+import { correctBill } from '@flagfall/server/features/trips/corrections.js';
 import { cancelBooking, recordRating } from '@flagfall/server/features/trips/dispatchActions.js';
 import { performTripAction } from '@flagfall/server/features/trips/driverActions.js';
 import { recordPayment } from '@flagfall/server/features/trips/payments.js';
@@ -23,6 +24,13 @@ const PING_INTERVAL_MS = 15 * SECOND_MS;
 const MAX_PICKUP_DURATION_MS = 9 * MINUTE_MS;
 const MAX_TRAFFIC_FACTOR = 1.4;
 const RATINGS = [5, 5, 5, 5, 5, 5, 5, 5, 5, 5, 5, 4, 4, 3];
+const PAID_WAIT_MS = 4 * MINUTE_MS;
+const FIXED_FARE = 18_000;
+const TIPS = [1000, 2000, 5000];
+const EXTRAS = [
+  { kind: 'toll', amount: 4200 },
+  { kind: 'parking', amount: 2500 },
+];
 const PASSENGER_REPLIES = [
   'Great. I’m by the main door.',
   'Thanks, coming down now.',
@@ -33,6 +41,11 @@ const PASSENGER_REPLIES = [
 function performAction({ context, driverId }, trip, type, fields) {
   const action = { type, actionId: randomUUID(), at: context.clock.now(), ...fields };
   return performTripAction(context, driverId, trip.id, action);
+}
+
+/** Decides at random whether a ride gets a bill line that only a city with fees is seeded with. */
+function shouldAddBillLine({ hasFees, random }, probability) {
+  return hasFees && random() < probability;
 }
 
 function sendPings({ context, token }, pings) {
@@ -61,8 +74,14 @@ async function seedCompletedTrip(work, trip) {
   const { context, random } = work;
   await performAction(work, trip, 'start', { pin: trip.pin });
   await driveRoute(work, trip.route);
+  if (shouldAddBillLine(work, 0.1)) {
+    await performAction(work, trip, 'set-extras', { extras: [pickRandom(EXTRAS, random)] });
+  }
   await performAction(work, trip, 'complete');
   await recordPayment(context, trip.id);
+  if (trip.paymentMethod === 'online' && shouldAddBillLine(work, 0.2)) {
+    await correctBill(context, trip.id, { tip: pickRandom(TIPS, random) });
+  }
   if (random() < 0.75) await recordRating(context, trip.id, pickRandom(RATINGS, random));
 }
 
@@ -93,12 +112,13 @@ async function driveToPickup(work, trip) {
 
 /**
  * Plays `booking` through the server's own logic, from its offer to its end.
- * `work` is {context, driverId, token, random}, and the context's clock is manual.
+ * `work` is {context, driverId, token, random, hasFees}, and the context's clock is manual.
  */
 export async function seedRide(work, booking) {
   const { context, driverId, random } = work;
   await sendPings(work, [createPing(work, getPickup(booking))]);
-  const trip = await bookTrip(context, booking);
+  const fixedFare = shouldAddBillLine(work, 0.06) ? FIXED_FARE : null;
+  const trip = await bookTrip(context, { ...booking, fixedFare });
   const offer = await getPendingOffer(context, driverId);
   if (random() < 0.12) return seedUnacceptedOffer(work, offer);
 
@@ -110,7 +130,7 @@ export async function seedRide(work, booking) {
     return performAction(work, trip, 'cancel', { reason, ...getPickup(trip) });
   }
 
-  context.clock.advance(MINUTE_MS);
+  context.clock.advance(shouldAddBillLine(work, 0.2) ? PAID_WAIT_MS : MINUTE_MS);
   return seedCompletedTrip(work, trip);
 }
 

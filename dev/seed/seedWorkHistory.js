@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@flagfall/rules/time.js';
+import { findCity } from '@flagfall/server/features/cities/queries.js';
 import { updatePreferences } from '@flagfall/server/features/drivers/queries.js';
 import { postEntry } from '@flagfall/server/features/ledger/ledger.js';
 import { markNotificationsRead } from '@flagfall/server/features/notifications/queries.js';
@@ -10,7 +11,7 @@ import { goOffline, goOnline } from '@flagfall/server/features/shifts/shifts.js'
 import seedrandom from 'seedrandom';
 import { createBooking } from '../simulation/bookings.js';
 import { streetRouter } from '../streets/streetRouter.js';
-import { START_POSITION, TEST_PASSWORD } from './network.js';
+import { CITY_ID, START_POSITION, TEST_PASSWORD } from './network.js';
 import { getMaxRideDurationMs, seedRide } from './seedRide.js';
 
 export const HISTORY_DAYS = 42;
@@ -64,7 +65,15 @@ async function seedWeeklyPayout({ context, driverId }) {
 /** Gives a driver HISTORY_DAYS of shifts, trips and payouts, up to the present. */
 export async function seedWorkHistory(context, { driver, token }) {
   const random = seedrandom('flagfall');
-  const work = { context, token, driverId: driver.id, random, bookings: generateBookings(random) };
+  const { fees } = await findCity(context.db, CITY_ID);
+  const work = {
+    context,
+    token,
+    driverId: driver.id,
+    random,
+    hasFees: fees.waitPerMin > 0,
+    bookings: generateBookings(random),
+  };
   const method = { holderName: driver.fullName, kind: 'bank', accountRef: '001234564821' };
   await savePayoutMethod(context, driver, { ...method, password: TEST_PASSWORD });
   await updatePreferences(context.db, driver.id, { dailyGoal: 120_000 });

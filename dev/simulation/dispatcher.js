@@ -34,11 +34,11 @@ export function createDispatcher({ dispatchApi, car, clock, logger, findPhonePos
     return createOffsetBooking(position, options);
   }
 
-  async function bookRide(paymentMethod) {
+  async function bookRide(paymentMethod, overrides) {
     const booking = findPhonePosition
       ? await createPhoneBooking({ paymentMethod })
       : createBooking(car.getFix(), { paymentMethod });
-    return dispatchApi.post('/dispatch/trips', booking);
+    return dispatchApi.post('/dispatch/trips', { ...booking, ...overrides });
   }
 
   async function getLatestRide() {

@@ -1,21 +1,32 @@
 import * as z from 'zod';
 import { normalizeTypedCode } from '../contacts.js';
-import { toMinorUnits } from '../money.js';
+import { formatMoney, toMinorUnits } from '../money.js';
 
 const MESSAGE = 'Enter a whole amount, such as 2000.';
 const MAX_GOAL_MAJOR_UNITS = 99_999_999;
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 const GROUPED_DIGITS_PATTERN = /^\d{1,3}([.,]\d{2,3})*[.,]\d{3}$/;
+const DECIMAL_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
+// Two different separators settle which is which, as in "1.250,50".
+const GROUPED_DECIMAL_PATTERN = /^\d{1,3}([.,])\d{3}(?:\1\d{3})*(?!\1)[.,]\d+$/;
+// A space between digits must group thousands: "42 50" is not 4250.
+const MISPLACED_SPACE_PATTERN = /\d[\s'’]+(?!\d{3}(?!\d))\d/;
 
-/** Reads "2000", "$2,000", "2.000", "2 000" and "2000.00" alike. Returns NaN for anything else. */
-function parseWholeAmount(text, { currency, currencyDecimals, currencySymbol }) {
-  const number = normalizeTypedCode(text)
+/** Returns `text` with ASCII digits, and without spaces or the currency's code and symbol. */
+function normalizeTypedAmount(text, { currency, currencySymbol }) {
+  return normalizeTypedCode(text)
     .toUpperCase()
     .replace(currency, '')
     .replace(currencySymbol.toUpperCase(), '')
-    .replace(/[\s'’]/g, '')
-    .replace(/[.,]00?$/, '');
+    .replace(ARABIC_DECIMAL_SEPARATOR, '.')
+    .replace(/[\s'’]/g, '');
+}
+
+/** Reads "2000", "$2,000", "2.000", "2 000" and "2000.00" alike. Returns NaN for anything else. */
+function parseWholeAmount(text, city) {
+  const number = normalizeTypedAmount(text, city).replace(/[.,]00?$/, '');
   // With three decimals, "2.500" could be two and a half.
-  const isGrouped = currencyDecimals !== 3 && GROUPED_DIGITS_PATTERN.test(number);
+  const isGrouped = city.currencyDecimals !== 3 && GROUPED_DIGITS_PATTERN.test(number);
   const digits = isGrouped ? number.replace(/[.,]/g, '') : number;
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
@@ -33,5 +44,39 @@ export function createDailyGoalSchema(city) {
           .max(MAX_GOAL_MAJOR_UNITS, 'That amount is too large.'),
       )
       .transform((majorUnits) => toMinorUnits(majorUnits, city)),
+  });
+}
+
+/**
+ * Reads "42.50" and "42,50" alike, as minor units. Returns NaN for more decimals than the currency
+ * has, and so for "1,250", which is a thousand to some and one to others.
+ */
+function parseDecimalAmount(text, city) {
+  if (MISPLACED_SPACE_PATTERN.test(normalizeTypedCode(text))) return NaN;
+  const number = normalizeTypedAmount(text, city);
+  const groupSeparator = GROUPED_DECIMAL_PATTERN.exec(number)?.[1] ?? '';
+  const match = DECIMAL_PATTERN.exec(number.replaceAll(groupSeparator, ''));
+  if (!match) return NaN;
+  const [, units, decimals = ''] = match;
+  if (decimals.length > city.currencyDecimals) return NaN;
+  return toMinorUnits(Number(`${units}.${decimals}`), city);
+}
+
+/** A toll or parking fee as typed, parsed to minor units of at most `maxAmount`. */
+export function createExtraFormSchema(city, maxAmount) {
+  const example = city.currencyDecimals > 0 ? (42.5).toFixed(city.currencyDecimals) : '1200';
+  const formatMessage = `Enter an amount such as ${example}, with no sign or thousands separator.`;
+  return z.object({
+    amount: z
+      .string()
+      .trim()
+      .min(1, 'Enter the amount that you paid.')
+      .transform((text) => parseDecimalAmount(text, city))
+      .pipe(
+        z
+          .number(formatMessage)
+          .positive('Enter an amount above zero.')
+          .max(maxAmount, `You can add up to ${formatMoney(maxAmount, city)} more to this trip.`),
+      ),
   });
 }

@@ -27,5 +27,7 @@ alter table trips
   add fare_step bigint check (fare_step > 0),
   add tariff_name text,
   add fixed_fare bigint check (fixed_fare > 0),
+  -- The extras that a cancellation left unbilled, in case dispatch completes the trip.
+  add unbilled_extras jsonb not null default '[]',
   -- The paid minutes of waiting.
   add waiting_min integer not null default 0 check (waiting_min >= 0);

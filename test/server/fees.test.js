@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { createCity, createOnlineDriver } from '../support/drivers.js';
 import { listFlagReasons } from '../support/flags.js';
-import { getBalance, getEarnings } from '../support/money.js';
+import { correctBill, getBalance, getEarnings } from '../support/money.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { offsetPosition, ORIGIN } from '../support/tracks.js';
 import {
@@ -151,4 +151,37 @@ test('a fixed fare that ends short of the drop-off is flagged', async () => {
   const ride = await createCompletedRide(server, { fixedFare: 30_000, dropLat, dropLng });
 
   assert.deepEqual(await listFlagReasons(server, ride.trip), ['early_end']);
+});
+
+test('a trip that was driven after its cancellation is booked with its waiting and extras', async () => {
+  const ride = await createArrivedRide(server, { driver: await createDriver() });
+  const refusal = { code: 'trip_cancelled' };
+  await cancelBooking(ride, 'passenger');
+  server.clock.advance(8 * MINUTE_MS);
+  await assert.rejects(performAction(server, ride, 'start', { pin: ride.trip.pin }), refusal);
+  await assert.rejects(setExtras(ride, [TOLL]), refusal);
+  await driveStandardTrack(server, ride);
+  await assert.rejects(performAction(server, ride, 'complete'), refusal);
+
+  const { trip } = await server.dispatchApi.post(`/dispatch/trips/${ride.trip.id}/complete`, {});
+
+  assertProperties(trip, {
+    waitingFee: 1200,
+    extras: [TOLL],
+    cancellationFee: 0,
+    amountDue: 26_400,
+  });
+});
+
+test('a tip arrives as its own notification, and is not listed as a correction', async () => {
+  const ride = await createCompletedRide(server);
+
+  const trip = await correctBill(server, ride, { tip: 2000 });
+
+  const { notifications } = await ride.driver.api.get('/notifications');
+  const titles = notifications
+    .filter(({ kind }) => kind === 'trip_update')
+    .map(({ title }) => title);
+  assert.deepEqual(titles, ['Martín tipped you $20']);
+  assert.deepEqual(trip.corrections, []);
 });

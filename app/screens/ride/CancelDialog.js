@@ -1,9 +1,11 @@
+import { formatMoney } from '@flagfall/rules/money.js';
 import { getNoShowTime, NO_SHOW_REASON } from '@flagfall/rules/stages.js';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { Dialog } from '../../components/Dialog.js';
 import { RadioRow, RowGroup } from '../../components/RowGroup.js';
-import { useSession } from '../../context/SessionContext.js';
+import { Text } from '../../components/Text.js';
+import { useCity, useSession } from '../../context/SessionContext.js';
 import { DRIVER_CANCEL_REASONS } from '../../format/trips.js';
 import { formatTimer } from '../../format/units.js';
 import { useSecondsUntil } from '../../hooks/useServerTime.js';
@@ -14,7 +16,14 @@ const SUBTITLES_BY_REFUSAL_CODE = {
   too_far_from_pickup: 'Only available at the pickup',
 };
 
+function describeNoShow({ fees }, city) {
+  return fees.cancellation > 0
+    ? `Pays you ${formatMoney(fees.cancellation, city)}, and doesn’t count against you`
+    : 'Doesn’t count against you';
+}
+
 function NoShowRow({ trip, ...props }) {
+  const city = useCity();
   const secondsLeft = useSecondsUntil(getNoShowTime(trip));
   const refusalCode = usePickupRefusalCode(trip);
   const disabledReason =
@@ -23,7 +32,16 @@ function NoShowRow({ trip, ...props }) {
       : SUBTITLES_BY_REFUSAL_CODE[refusalCode];
   return (
     <RadioRow
-      subtitle={disabledReason ?? 'Doesn’t count against you'}
+      subtitle={disabledReason ?? describeNoShow(trip, city)}
+      accessory={
+        disabledReason &&
+        trip.fees.cancellation > 0 && (
+          <Text
+            variant="label"
+            color="muted"
+          >{`Pays ${formatMoney(trip.fees.cancellation, city)}`}</Text>
+        )
+      }
       isDisabled={Boolean(disabledReason)}
       {...props}
     />

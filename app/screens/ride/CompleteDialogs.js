@@ -13,7 +13,11 @@ export function EarlyEndDialog({ trip, onClose }) {
       isOpen
       onClose={onClose}
       title="End the trip here?"
-      message={`You haven’t reached ${trip.dropAddress}. The fare covers what you’ve driven so far.`}
+      message={
+        trip.fixedFare
+          ? `You haven’t reached ${trip.dropAddress}. The fixed fare stays, and dispatch will review it.`
+          : `You haven’t reached ${trip.dropAddress}. The fare covers what you’ve driven so far.`
+      }
       actions={<StageButton title="End trip here" onPress={() => completeTrip()} />}
       closeTitle="Keep driving"
     />
@@ -27,7 +31,11 @@ export function DropOffQuestionDialog({ trip, onClose }) {
       isOpen
       onClose={onClose}
       title="Are you at the drop-off?"
-      message={`GPS can’t confirm where you are. If you’re at ${trip.dropAddress}, the fare includes an estimate of the way there.`}
+      message={
+        trip.fixedFare
+          ? `GPS can’t confirm that you’re at ${trip.dropAddress}. The fixed fare stays the same.`
+          : `GPS can’t confirm where you are. If you’re at ${trip.dropAddress}, the fare includes an estimate of the way there.`
+      }
       actions={
         <>
           <StageButton

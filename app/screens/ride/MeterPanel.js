@@ -6,6 +6,7 @@ import { StageButton } from '../../components/StageButton.js';
 import { useSession, useSessionState } from '../../context/SessionContext.js';
 import { DropOffQuestionDialog, EarlyEndDialog, EndTimeDialog } from './CompleteDialogs.js';
 import { LiveMeter } from './LiveMeter.js';
+import { LiveTotal } from './LiveTotal.js';
 import { TripShortcuts } from './TripShortcuts.js';
 
 const DIALOGS_BY_QUESTION = {
@@ -28,6 +29,7 @@ export function MeterPanel({ trip, onLayout }) {
   const isCompleteOverdue = useSessionState((state) => Boolean(state.overdueDropOffAt));
   const [question, setQuestion] = useState(null);
   const QuestionDialog = DIALOGS_BY_QUESTION[question];
+  const isMeteredFareOnly = !trip.fixedFare && trip.waitingFee === 0 && trip.extras.length === 0;
 
   function handleComplete() {
     const nextQuestion = findCompleteQuestion(session);
@@ -40,7 +42,7 @@ export function MeterPanel({ trip, onLayout }) {
       {isCompleteOverdue && (
         <Banner icon="time" message="You reached the drop-off, and the meter is still running." />
       )}
-      <LiveMeter trip={trip} />
+      {isMeteredFareOnly ? <LiveMeter trip={trip} /> : <LiveTotal trip={trip} />}
       <TripShortcuts trip={trip} />
       {QuestionDialog && <QuestionDialog trip={trip} onClose={() => setQuestion(null)} />}
     </Panel>

@@ -43,6 +43,14 @@ export function MoreDialog({ trip, onOpenDialog, onClose }) {
             onPress={() => openDialog('startHere')}
           />
         )}
+        {trip.fees.maxExtras > 0 && (
+          <GroupRow
+            icon="cash"
+            title="Tolls and parking"
+            subtitle="Add what you paid to the bill"
+            onPress={() => openDialog('extras')}
+          />
+        )}
         {supportPhone && (
           <GroupRow
             icon="headset"

@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable.js';
 import { useSessionState } from '../../context/SessionContext.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { CancelDialog } from './CancelDialog.js';
+import { ExtrasDialog } from './ExtrasDialog.js';
 import { MoreDialog } from './MoreDialog.js';
 import { ProblemDialog } from './ProblemReport.js';
 import { SafetyDialog } from './SafetyDialog.js';
@@ -21,6 +22,7 @@ const DIALOGS = {
   cancel: CancelDialog,
   more: MoreDialog,
   startHere: StartHereDialog,
+  extras: ExtrasDialog,
   problem: ProblemDialog,
 };
 

@@ -1,11 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { billFare, isWrittenOff, totalBill } from '@flagfall/rules/bill.js';
+import { getFirstName } from '@flagfall/rules/contacts.js';
 import {
   applyCorrection,
   CORRECTABLE_FIELDS,
   describeBillChange,
   listBillChanges,
 } from '@flagfall/rules/corrections.js';
+import { billWaiting } from '@flagfall/rules/fees.js';
+import { formatMoney } from '@flagfall/rules/money.js';
 import { createFieldRefusal, Refusal } from '@flagfall/rules/refusals.js';
 import { max } from 'date-fns/max';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
@@ -54,6 +57,21 @@ async function saveCorrection(tx, trip, correctedTrip, { title, changes, note = 
   return savedTrip;
 }
 
+/** A first tip is the passenger's thanks, and not a correction of the bill. */
+function isNewTip({ field, from }) {
+  return field === 'tip' && from === 0;
+}
+
+async function notifyOfTip(tx, trip, note) {
+  const tip = formatMoney(trip.tip, await findCity(tx.db, trip.city));
+  await notifyDriver(tx, trip.driverId, {
+    kind: 'trip_update',
+    refId: trip.id,
+    title: `${getFirstName(trip.passengerName)} tipped you ${tip}`,
+    body: note ?? 'It’s in your balance, with no commission.',
+  });
+}
+
 export function correctBill(context, tripId, { note, ...amounts }) {
   return changeTrip(context, tripId, async (tx, trip) => {
     requireStatus(trip, ['completed', 'cancelled']);
@@ -65,11 +83,15 @@ export function correctBill(context, tripId, { note, ...amounts }) {
     // Unconfirmed cash follows the bill, which is no change of its own.
     const fields = CORRECTABLE_FIELDS.filter((field) => field !== 'cashKept' || field in amounts);
     const isWriteOff = isWrittenOff(correctedTrip) && !isWrittenOff(trip);
-    const savedTrip = await saveCorrection(tx, trip, correctedTrip, {
-      title: isWriteOff ? 'Dispatch wrote off a trip' : 'Dispatch changed a trip’s bill',
-      changes: listBillChanges(trip, correctedTrip, fields),
-      note,
-    });
+    const title = isWriteOff ? 'Dispatch wrote off a trip' : 'Dispatch changed a trip’s bill';
+    const allChanges = listBillChanges(trip, correctedTrip, fields);
+    const hasNewTip = allChanges.some(isNewTip);
+    const changes = allChanges.filter((change) => !isNewTip(change));
+    const isOnlyTip = hasNewTip && changes.length === 0;
+    const savedTrip = isOnlyTip
+      ? await saveTransition(tx, trip, correctedTrip, { note })
+      : await saveCorrection(tx, trip, correctedTrip, { title, changes, note });
+    if (hasNewTip) await notifyOfTip(tx, savedTrip, isOnlyTip ? note : null);
     const event = { ...savedTrip, tripId, previousAmountDue: trip.amountDue };
     await queueWebhook(tx, 'trip.bill_changed', billChangeSchema.parse(event));
     return savedTrip;
@@ -86,10 +108,13 @@ async function findDrivenTimes(db, trip) {
 /** Completes a locked trip that was driven but ended as cancelled, at its `meteredFare`. */
 export async function completeDrivenCancellation(tx, trip) {
   requireDriverAccount(trip);
+  const drivenTrip = { ...trip, ...(await findDrivenTimes(tx.db, trip)) };
   const completedTrip = totalBill({
-    ...trip,
-    ...(await findDrivenTimes(tx.db, trip)),
+    ...drivenTrip,
     ...billFare(trip, trip.meteredFare),
+    ...billWaiting(drivenTrip, drivenTrip.startedAt),
+    extras: trip.unbilledExtras.length > 0 ? trip.unbilledExtras : trip.extras,
+    unbilledExtras: [],
     status: 'completed',
     meteredFare: null,
     cancellationFee: 0,

@@ -21,6 +21,7 @@ async function settleAfterCancellation(tx, trip, action) {
   if (stopsMeter) {
     await saveTransition(tx, trip, await meterUnstartedTrip(tx.db, trip, action));
   }
+  if (action.extras) await saveTransition(tx, trip, { ...trip, unbilledExtras: action.extras });
   await flagTrip(tx, trip, 'late_stage');
   const message = 'This trip had already been cancelled. Dispatch will review it.';
   return { refusal: new Refusal('trip_cancelled', { message }) };

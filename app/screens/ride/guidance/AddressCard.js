@@ -1,18 +1,18 @@
-import { toEpochMs } from '@flagfall/rules/time.js';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { Column, Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
-import { formatRoute, formatTimer } from '../../../format/units.js';
+import { useCity } from '../../../context/SessionContext.js';
+import { describeWait } from '../../../format/fees.js';
+import { formatRoute } from '../../../format/units.js';
 import { useServerTimeValue } from '../../../hooks/useServerTime.js';
 
 const MAX_SHORT_ADDRESS_LENGTH = 44;
 const STAGE_LABELS = { assigned: 'Pickup', arrived: 'At pickup', in_progress: 'Drop-off' };
 
-function WaitingTime({ arrivedAt }) {
-  return useServerTimeValue(
-    (nowMs) => `Waiting ${formatTimer((nowMs - toEpochMs(arrivedAt)) / 1000)}`,
-  );
+function WaitingTime({ trip }) {
+  const city = useCity();
+  return useServerTimeValue((nowMs) => describeWait(trip, nowMs, city));
 }
 
 function describeRoute({ stop, route }) {
@@ -36,11 +36,7 @@ export function AddressCard({ trip, nextStop, accessory }) {
             {address}
           </Text>
           <Text variant="label" color="amber" style={styles.progress}>
-            {trip.status === 'arrived' ? (
-              <WaitingTime arrivedAt={trip.arrivedAt} />
-            ) : (
-              describeRoute(nextStop)
-            )}
+            {trip.status === 'arrived' ? <WaitingTime trip={trip} /> : describeRoute(nextStop)}
           </Text>
         </Column>
         {accessory}

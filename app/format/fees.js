@@ -1,0 +1,34 @@
+import { billWaiting, getFreeWaitEnd, MAX_PAID_WAIT_MIN } from '@flagfall/rules/fees.js';
+import { formatMoney, sumAmounts } from '@flagfall/rules/money.js';
+import { SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
+import { formatTimer } from './units.js';
+
+export function describeExtra({ kind, amount }, city) {
+  const price = formatMoney(amount, city);
+  return kind === 'toll' ? `Toll ${price}` : `Parking ${price}`;
+}
+
+/** Where waiting is paid, the free wait counts down and then the fee counts up. */
+export function describeWait(trip, nowMs, city) {
+  const waited = formatTimer((nowMs - toEpochMs(trip.arrivedAt)) / SECOND_MS);
+  if (trip.fees.waitPerMin === 0) return `Waiting ${waited}`;
+  const paidSeconds = Math.floor((nowMs - getFreeWaitEnd(trip).getTime()) / SECOND_MS);
+  if (paidSeconds < 0) return `Paid waiting starts in ${formatTimer(-paidSeconds)}`;
+  const { waitingMin, waitingFee } = billWaiting(trip, nowMs);
+  const fee = formatMoney(waitingFee, city);
+  return waitingMin < MAX_PAID_WAIT_MIN
+    ? `Paid waiting ${formatTimer(paidSeconds)} · ${fee}`
+    : `Paid waiting has reached its limit of ${fee}`;
+}
+
+/** Lists what a running trip's total includes beside its fare. */
+export function listRunningCharges({ waitingFee, extras }, city) {
+  const sumExtras = (kind) => sumAmounts(extras.filter((extra) => extra.kind === kind));
+  const tolls = sumExtras('toll');
+  const parking = sumExtras('parking');
+  return [
+    waitingFee > 0 && `${formatMoney(waitingFee, city)} waiting`,
+    tolls > 0 && `${formatMoney(tolls, city)} toll`,
+    parking > 0 && `${formatMoney(parking, city)} parking`,
+  ].filter(Boolean);
+}

@@ -1,0 +1,50 @@
+import { sumBill } from '@flagfall/rules/bill.js';
+import { formatMoney } from '@flagfall/rules/money.js';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { useCity } from '../../context/SessionContext.js';
+import { listRunningCharges } from '../../format/fees.js';
+import { formatMinutes } from '../../format/units.js';
+import { useLiveFare } from './useLiveFare.js';
+
+function getTotalLabel({ fixedFare }, { isEstimated, hasCharges }) {
+  if (!hasCharges) return 'Fixed fare';
+  return isEstimated && !fixedFare ? 'Estimated total' : 'Total so far';
+}
+
+/** Replaces LiveMeter on a trip with a fixed fare, paid waiting or extras. */
+export function LiveTotal({ trip }) {
+  const city = useCity();
+  const { fare, distanceKm, durationMin, isEstimated } = useLiveFare(trip);
+  const charges = listRunningCharges(trip, city);
+  const hasCharges = charges.length > 0;
+  return (
+    <Row isSpread gap={4} style={styles.total}>
+      <Column accessible>
+        <Text variant="overline" color="muted">
+          {getTotalLabel(trip, { isEstimated, hasCharges })}
+        </Text>
+        <Text variant="money" color="amber">
+          {formatMoney(sumBill({ ...trip, finalFare: fare }), city)}
+        </Text>
+      </Column>
+      <Column accessible isFlexible style={styles.details}>
+        <Text variant="subheading" align="right" style={styles.figures}>
+          {`${distanceKm.toFixed(1)} km · ${formatMinutes(durationMin)}`}
+        </Text>
+        {hasCharges && (
+          <Text variant="caption" color="muted" align="right">
+            {`with ${charges.join(', ')}`}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexWrap: 'wrap' },
+  details: { minWidth: 140 },
+  figures: { fontVariant: ['tabular-nums'] },
+});
