@@ -20,6 +20,7 @@ export async function startAppSession(apiUrl, driver) {
     appState: { isActive: () => true, subscribe },
     network: { subscribe },
     alerts: inertModule,
+    speech: inertModule,
     location: inertModule,
   };
   const session = await startSession({
