@@ -22,8 +22,8 @@ const CONSEQUENCES = `
   <ul>
     <li>You are signed out, and can’t sign in again.</li>
     <li>Your personal details, vehicle, documents, payout account, positions and chats are erased
-      once your payouts, balance and reported problems are settled. The network has 30 days to
-      settle your balance.</li>
+      once your balance and reported problems are settled, or after 30 days. A payout that is on
+      its way finishes first.</li>
     <li>The network keeps the times and amounts of your trips, shifts and payouts for its books,
       without your name.</li>
   </ul>`;
