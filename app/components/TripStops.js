@@ -1,3 +1,4 @@
+import { describeDropOff } from '@flagfall/rules/destinations.js';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/theme.js';
 import { IconCircle } from './IconCircle.js';
@@ -38,7 +39,7 @@ export function TripStops({ trip, pickupDetail, dropDetail, isExpanded }) {
         icon="location"
         label="Drop-off"
         detail={dropDetail}
-        address={trip.dropAddress}
+        address={describeDropOff(trip)}
         isExpanded={isExpanded}
       />
     </View>

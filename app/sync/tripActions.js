@@ -70,6 +70,8 @@ export function createTripActions(
 
     arriveAtPickup: () => queueTripAction('arrive', tracking.getGoodPosition()),
 
+    changeDestination: (address) => queueTripAction('change-destination', { address }),
+
     /** `fields` may hold `isAtDropOff`, or an earlier `at`. */
     completeTrip: (fields) => queueTripAction('complete', fields),
 

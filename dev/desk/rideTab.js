@@ -23,13 +23,14 @@ const ON_OFF = [
 const runCommand = (name, body) => sendRequest('POST', `/commands/${name}`, body);
 
 function OpenRide({ trip, offers }) {
-  const hasPendingOffer = offers.some(({ response }) => response === 'pending');
+  const isRematched = trip.status === 'requested' && trip.reference.includes('#');
+  const isOnOffer = isRematched || offers.some(({ response }) => response === 'pending');
   const cancelRide = () =>
     sendRequest('POST', `/dispatch/trips/${trip.id}/cancel`, { cancelledBy: 'passenger' });
   return html`
     <div class="row">
       <div class="grow">
-        <b>${OPEN_STATUS_NAMES[trip.status]}</b>
+        <b>${isRematched ? 'Looking for another driver' : OPEN_STATUS_NAMES[trip.status]}</b>
         <p>${trip.passengerName} · ${formatAmount(trip.estFare)} · ${trip.paymentMethod}</p>
         <p class="muted">${trip.pickupAddress} to ${trip.dropAddress}</p>
       </div>
@@ -42,13 +43,21 @@ function OpenRide({ trip, offers }) {
       <${ActionButton} disabled=${trip.status === 'in_progress'} action=${cancelRide}
         >Cancel as the passenger<//
       >
-      <${ActionButton} disabled=${!hasPendingOffer} action=${() => runCommand('giveToRival')}
+      <${ActionButton} disabled=${!isOnOffer} action=${() => runCommand('giveToRival')}
         >Let another driver take it<//
       >
       <${ActionButton}
         disabled=${trip.status !== 'assigned'}
         action=${() => runCommand('parkAwayFromPickup')}
         >Park 270 m from the pickup<//
+      >
+      <${ActionButton}
+        disabled=${trip.status === 'in_progress'}
+        action=${() => runCommand('moveStop', { stop: 'pickup' })}
+        >Move the pickup<//
+      >
+      <${ActionButton} action=${() => runCommand('moveStop', { stop: 'drop' })}
+        >Move the drop-off<//
       >
     </div>
   `;
@@ -64,9 +73,20 @@ function BookingButtons() {
       <${ActionButton} action=${() => runCommand('book', { paymentMethod: 'online' })}
         >Book an online ride<//
       >
+      <${ActionButton} action=${() => runCommand('bookInAdvance')}>Book ahead, with a note<//>
       <${ActionButton} action=${() => runCommand('book', FIXED_FARE_BOOKING)}>Book a fixed fare<//>
     </div>
   `;
+}
+
+function RematchChoice() {
+  const city = usePolled('/cities')?.cities[0];
+  return html`<${Choice}
+    label="Rematch when the driver cancels"
+    options=${ON_OFF}
+    value=${city?.rematchOnCancel}
+    onChange=${(rematchOnCancel) => runCommand('setRematching', { rematchOnCancel })}
+  />`;
 }
 
 function PhoneControls({ pace }) {
@@ -121,6 +141,7 @@ export function RideTab() {
         value=${isAutomatic}
         onChange=${(value) => runCommand('setAutomatic', { isAutomatic: value })}
       />
+      <${RematchChoice} />
     <//>
     <${Section} title="Car and phone"><${PhoneControls} pace=${pace} /><//>
   `;

@@ -1,9 +1,13 @@
 import { createRuler, getPickup, toCoordinate, toPosition } from '@flagfall/rules/geo.js';
+import { addMs, MINUTE_MS } from '@flagfall/rules/time.js';
 import express from 'express';
-import { LOGINS } from '../seed/network.js';
+import { CITY, CITY_ID, LOGINS } from '../seed/network.js';
+import { createStopEdit } from '../simulation/bookings.js';
 
 // Outside the radius of Arrived.
 const MISSED_PICKUP_DISTANCE_M = 270;
+// Matching starts 15 minutes before the pickup, so the offer comes after 15 s.
+const ADVANCE_BOOKING_MS = 15.25 * MINUTE_MS;
 
 /** The desk's endpoints. /dispatch and /documents reach the real API with the dispatch key added. */
 export function createControlRouter({ dispatchApi, dispatcher, car, inbox, giveRideToRival }) {
@@ -11,6 +15,19 @@ export function createControlRouter({ dispatchApi, dispatcher, car, inbox, giveR
 
   const commands = {
     book: ({ paymentMethod, ...overrides }) => dispatcher.bookRide(paymentMethod, overrides),
+    bookInAdvance: () =>
+      dispatcher.bookRide('cash', {
+        pickupAt: addMs(Date.now(), ADVANCE_BOOKING_MS),
+        note: 'Side door, two suitcases',
+        passengerCount: 3,
+        passengerLanguage: 'es',
+      }),
+    async moveStop({ stop }) {
+      const { trip } = await dispatcher.getLatestRide();
+      await dispatchApi.patch(`/dispatch/trips/${trip.id}`, createStopEdit(trip, stop));
+    },
+    setRematching: ({ rematchOnCancel }) =>
+      dispatchApi.put(`/dispatch/cities/${CITY_ID}`, { ...CITY, rematchOnCancel }),
     setAutomatic: ({ isAutomatic }) => (dispatcher.isAutomatic = isAutomatic),
     setPace: ({ pace }) => car.setPace(pace),
     takeWrongTurn: () => car.takeWrongTurn(),
@@ -45,6 +62,10 @@ export function createControlRouter({ dispatchApi, dispatcher, car, inbox, giveR
       pace: car.getPace(),
       messages: inbox.messages.slice(0, 20),
     });
+  });
+
+  router.get('/cities', async (request, response) => {
+    response.json(await dispatchApi.get('/cities'));
   });
 
   router.use('/dispatch', async ({ method, url, body }, response) => {

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { createRuler, getDistanceM, toCoordinate, toPosition } from '@flagfall/rules/geo.js';
+import {
+  createRuler,
+  getDistanceM,
+  getPickup,
+  toCoordinate,
+  toPosition,
+} from '@flagfall/rules/geo.js';
 import { CITY_ID } from '../seed/network.js';
 import { getStreetData } from '../streets/streetData.js';
 import { findNearest, snapToStreet, streetRouter } from '../streets/streetRouter.js';
@@ -61,6 +67,13 @@ export function createBooking(
   const pickup = pickStop(origin, [260, 380], random);
   const dropOff = pickStop(pickup, rideDistanceRangeM, random);
   return toBooking(pickup, dropOff, { paymentMethod, random });
+}
+
+/** Returns the body of `PATCH /dispatch/trips/:id` that moves `stop`, 'pickup' or 'drop'. */
+export function createStopEdit(trip, stop) {
+  const distanceRangeM = stop === 'pickup' ? [300, 450] : [1200, 1600];
+  const { address, lat, lng } = pickStop(getPickup(trip), distanceRangeM);
+  return { [`${stop}Address`]: address, [`${stop}Lat`]: lat, [`${stop}Lng`]: lng };
 }
 
 /** Like `createBooking`, for an `origin` anywhere: the stops are offsets, not real addresses. */

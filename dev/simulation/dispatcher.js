@@ -48,12 +48,15 @@ export function createDispatcher({ dispatchApi, car, clock, logger, findPhonePos
   }
 
   function steerCar({ trip, driverPosition }) {
-    const stage = `${trip.id}:${trip.status}`;
+    const destination = DESTINATIONS[trip.status]?.(trip) ?? null;
+    // A destination that the driver typed has no position, so the car drives on.
+    if (destination?.lat === null) return;
+    const stage = JSON.stringify([trip.id, trip.status, destination]);
     if (stage === steeredStage || trip.id === dispatcher.rivalTripId) return;
     // After a restart in mid-trip, the car continues from its last ping.
     if (!steeredStage && driverPosition) car.setPosition(driverPosition);
     steeredStage = stage;
-    car.driveTo(DESTINATIONS[trip.status]?.(trip) ?? null);
+    car.driveTo(destination);
   }
 
   async function playPassenger({ trip, offers }) {

@@ -154,7 +154,7 @@ test('anonymisation erases a pickup address from the inbox of a driver who decli
   const offer = await driver.socket.takeFrame('offer.new');
   driver.socket.sendFrame('offer.accept', { offerId: offer.id });
   const trip = await driver.socket.takeFrame('trip.updated');
-  await performAction(server, { driver, trip }, 'cancel', { reason: 'unsafe' });
+  await performAction(server, { driver, trip }, 'cancel', { reason: 'vehicle_problem' });
 
   await deleteAndAnonymize(server, driver);
 

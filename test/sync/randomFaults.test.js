@@ -18,7 +18,8 @@ const TRIP_COUNT = Number(process.env.FAULT_TRIP_COUNT ?? 200);
 function assertShownFare(trip, flags, shownTrip) {
   const { finalFare, distanceKm, durationMin } = shownTrip;
   // A GPS gap is estimated along the route, and the phone may not have heard of the new one.
-  const isEstimatedOnOtherRoute = trip.isEstimated && !isDeepStrictEqual(trip.route, shownTrip.route);
+  const isEstimatedOnOtherRoute =
+    trip.isEstimated && !isDeepStrictEqual(trip.route, shownTrip.route);
   if (isEstimatedOnOtherRoute) {
     const isFlagged = flags.some(({ reason }) => reason === 'amount_mismatch');
     assert.equal(isFlagged, trip.finalFare !== finalFare);

@@ -79,7 +79,7 @@ export function VehicleFields({ form }) {
           form={form}
           name="seats"
           nextName="colour"
-          label="Seats"
+          label="Passenger seats"
           icon="people-outline"
           inputMode="numeric"
           completeLength={1}

@@ -1,4 +1,5 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
+import { hasDropOff } from '@flagfall/rules/destinations.js';
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
 import { getCashDue } from '@flagfall/rules/stages.js';
 import { useNavigation } from '@react-navigation/native';
@@ -23,14 +24,14 @@ import { TripTimeline } from './TripTimeline.js';
 
 function DrivenRouteMap({ trip }) {
   // Without a track, the planned route is drawn dashed.
-  const route =
-    trip.track?.length > 1 ? { coordinates: trip.track } : { ...trip.route, isApproximate: true };
+  const plannedRoute = trip.route && { ...trip.route, isApproximate: true };
+  const route = trip.track?.length > 1 ? { coordinates: trip.track } : plannedRoute;
   return (
     <View style={styles.map}>
       <RideMap
         isInteractive={false}
         pickup={getPickup(trip)}
-        dropOff={getDropOff(trip)}
+        dropOff={hasDropOff(trip) ? getDropOff(trip) : null}
         route={route}
       />
     </View>

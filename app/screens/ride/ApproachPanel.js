@@ -2,12 +2,14 @@ import { ARRIVAL_RADIUS_M } from '@flagfall/rules/stages.js';
 import { Panel } from '../../components/Panel.js';
 import { StageButton } from '../../components/StageButton.js';
 import { useSession } from '../../context/SessionContext.js';
+import { BookingDetails } from './BookingDetails.js';
 import { PassengerRow } from './PassengerRow.js';
+import { StartHereSuggestion } from './StartHereSuggestion.js';
 import { TripShortcuts } from './TripShortcuts.js';
 import { usePickupRefusalCode } from './usePickupRefusalCode.js';
 
 const CAPTIONS_BY_REFUSAL_CODE = {
-  no_gps: 'Arrived needs a GPS signal. Tap More to start without it.',
+  no_gps: 'Arrived needs a GPS signal',
   too_far_from_pickup: `Arrived unlocks within ${ARRIVAL_RADIUS_M} m`,
 };
 
@@ -18,17 +20,21 @@ export function ApproachPanel({ trip, onLayout }) {
     <Panel
       onLayout={onLayout}
       footer={
-        <StageButton
-          title="Arrived"
-          isDisabled={Boolean(refusalCode)}
-          onPress={tripActions.arriveAtPickup}
-        />
+        <>
+          <StartHereSuggestion trip={trip} refusalCode={refusalCode} />
+          <StageButton
+            title="Arrived"
+            isDisabled={Boolean(refusalCode)}
+            onPress={tripActions.arriveAtPickup}
+          />
+        </>
       }
     >
       <PassengerRow
         trip={trip}
         caption={CAPTIONS_BY_REFUSAL_CODE[refusalCode] ?? 'You’re at the pickup'}
       />
+      <BookingDetails ride={trip} />
       <TripShortcuts trip={trip} />
     </Panel>
   );

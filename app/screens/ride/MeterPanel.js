@@ -1,3 +1,4 @@
+import { hasDropOff } from '@flagfall/rules/destinations.js';
 import { isAtDropOff, needsDropOffAnswer } from '@flagfall/rules/meter.js';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner.js';
@@ -18,6 +19,7 @@ const DIALOGS_BY_QUESTION = {
 /** Returns what Complete must ask first, or null at the end of an ordinary ride. */
 function findCompleteQuestion({ store, clock, tracking }) {
   const { trip, track, overdueDropOffAt } = store.getState();
+  if (!hasDropOff(trip)) return null;
   if (overdueDropOffAt) return 'endTime';
   if (needsDropOffAnswer(trip, track, clock.now())) return 'dropOff';
   const position = tracking.getGoodPosition();

@@ -32,6 +32,7 @@ export function MoreDialog({ trip, onOpenDialog, onClose }) {
       onDismiss={modal.onDismiss}
       onClose={onClose}
       title="More"
+      message={isBeforeStart(trip) ? null : trip.note}
       closeTitle="Close"
     >
       <RowGroup>
@@ -49,6 +50,13 @@ export function MoreDialog({ trip, onOpenDialog, onClose }) {
             title="Tolls and parking"
             subtitle="Add what you paid to the bill"
             onPress={() => openDialog('extras')}
+          />
+        )}
+        {trip.status === 'in_progress' && (
+          <GroupRow
+            icon="location"
+            title="Change the destination"
+            onPress={() => openDialog('destination')}
           />
         )}
         {supportPhone && (

@@ -11,6 +11,7 @@ import { useCity } from '../../context/SessionContext.js';
 import { PAYMENT_METHOD_NAMES } from '../../format/trips.js';
 import { formatRoute } from '../../format/units.js';
 import { useOfferPickupRoute } from '../../services/trips.service.js';
+import { BookingDetails } from './BookingDetails.js';
 import { OfferCountdown } from './OfferCountdown.js';
 
 function describeFareBasis({ fixedFare, tariffName }) {
@@ -52,6 +53,7 @@ export function OfferDetails({ offer }) {
           about {formatMoney(hourlyPay, city)} an hour
         </Text>
       </Row>
+      <BookingDetails ride={offer} />
       <TripStops
         trip={offer}
         pickupDetail={`${formatRoute(pickupRoute)} away`}

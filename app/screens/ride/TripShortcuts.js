@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable.js';
 import { useSessionState } from '../../context/SessionContext.js';
 import { useLinks } from '../../hooks/useLinks.js';
 import { CancelDialog } from './CancelDialog.js';
+import { DestinationDialog } from './DestinationDialog.js';
 import { ExtrasDialog } from './ExtrasDialog.js';
 import { MoreDialog } from './MoreDialog.js';
 import { ProblemDialog } from './ProblemReport.js';
@@ -23,6 +24,7 @@ const DIALOGS = {
   more: MoreDialog,
   startHere: StartHereDialog,
   extras: ExtrasDialog,
+  destination: DestinationDialog,
   problem: ProblemDialog,
 };
 

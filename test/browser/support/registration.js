@@ -15,7 +15,7 @@ export const VEHICLE_FIELDS = {
   Make: 'Kia',
   Model: 'Rio',
   Year: '2020',
-  Seats: '4',
+  'Passenger seats': '4',
   Colour: 'Blue',
   Plate: 'sba 1234',
 };

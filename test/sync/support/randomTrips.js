@@ -143,4 +143,3 @@ export async function runTrip(phone, plan) {
   await phone.synchronize();
   return shownTrip;
 }
-

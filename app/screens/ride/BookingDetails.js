@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../components/Icon.js';
+import { Row } from '../../components/Layout.js';
+import { Text } from '../../components/Text.js';
+import { colors, radii } from '../../constants/theme.js';
+import { useCity } from '../../context/SessionContext.js';
+import { formatClockTime } from '../../format/dates.js';
+
+function describePassengerCount(count) {
+  return count === 1 ? '1 passenger' : `${count} passengers`;
+}
+
+/** The optional parts of a booking. `ride` is a trip, or an offer, which has no note. */
+export function BookingDetails({ ride: { pickupAt, passengerCount, note } }) {
+  const city = useCity();
+  const details = [
+    { icon: 'time-outline', text: pickupAt && `Pickup at ${formatClockTime(pickupAt, city)}` },
+    { icon: 'people-outline', text: passengerCount && describePassengerCount(passengerCount) },
+    { icon: 'document-text-outline', text: note },
+  ].filter(({ text }) => text);
+  if (details.length === 0) return null;
+
+  return (
+    <Row gap={10} style={styles.details}>
+      {details.map(({ icon, text }) => (
+        <Row key={icon} gap={6} style={styles.shrinking}>
+          <Icon name={icon} size={18} />
+          <Text variant="label" style={styles.shrinking}>
+            {text}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    flexWrap: 'wrap',
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius: radii.button,
+    backgroundColor: colors.navy,
+  },
+  shrinking: { flexShrink: 1 },
+});
