@@ -56,3 +56,14 @@ test('an unknown field of an object in a list is refused by its path', async () 
 test('a field named like an inherited property is unknown too', async () => {
   assert.deepEqual(await listRefusedNames(createCity(server, { valueOf: 1 })), ['valueOf']);
 });
+
+test('the members of a route’s [lng, lat] pairs are not unknown fields', async () => {
+  const route = [
+    [-56.188, -34.9035],
+    [-56.0786, -34.9035],
+  ];
+
+  const trip = await bookTrip(server, { city: await createCity(server), route });
+
+  assert.deepEqual(trip.route.coordinates, route);
+});

@@ -11,8 +11,9 @@ function listAlternatives(jsonSchema) {
   return (jsonSchema.anyOf ?? jsonSchema.oneOf)?.flatMap(listAlternatives) ?? [jsonSchema];
 }
 
-function findChildSchema({ type, items = {}, properties = {}, additionalProperties }, key) {
-  if (type === 'array') return items;
+function findChildSchema(jsonSchema, key) {
+  const { type, prefixItems, items = {}, properties = {}, additionalProperties } = jsonSchema;
+  if (type === 'array') return prefixItems?.[key] ?? items;
   return Object.hasOwn(properties, key) ? properties[key] : additionalProperties;
 }
 
