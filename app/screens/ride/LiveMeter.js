@@ -1,16 +1,11 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
-import { priceTrip } from '@flagfall/rules/fare.js';
 import { formatMoney } from '@flagfall/rules/money.js';
-import { TRIP_PING_INTERVAL_MS } from '@flagfall/rules/pings.js';
-import { SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { useCity, useSession, useSessionState } from '../../context/SessionContext.js';
+import { useCity } from '../../context/SessionContext.js';
 import { formatMinutes } from '../../format/units.js';
-import { useServerTimeValue } from '../../hooks/useServerTime.js';
-
-const REFRESH_INTERVAL_MS = TRIP_PING_INTERVAL_MS + SECOND_MS;
+import { useLiveFare } from './useLiveFare.js';
 
 function Reading({ value, caption }) {
   return (
@@ -26,13 +21,8 @@ function Reading({ value, caption }) {
 }
 
 export function LiveMeter({ trip }) {
-  const { clock } = useSession();
-  const track = useSessionState((state) => state.track);
   const city = useCity();
-  // Measuring reads the whole track, so it runs once per ping, and on a timer only while none comes.
-  const lastPingMs = toEpochMs(track.at(-1)?.recordedAt ?? trip.startedAt);
-  useServerTimeValue((nowMs) => Math.floor((nowMs - lastPingMs) / REFRESH_INTERVAL_MS));
-  const { fare, distanceKm, durationMin, isEstimated } = priceTrip(trip, track, clock.now());
+  const { fare, distanceKm, durationMin, isEstimated } = useLiveFare(trip);
   const meteredLabel = fare === trip.rates.minimum ? 'Minimum fare' : 'Fare so far';
   return (
     <Row isSpread gap={4} style={styles.meter}>
