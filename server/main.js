@@ -1,8 +1,9 @@
 import 'dotenv/config';
+import 'zod/compile';
 import { createMailer } from './infrastructure/gateways/mailer.js';
 import { createOsrmRouter } from './infrastructure/gateways/osrmRouter.js';
 import { createSmsGateway } from './infrastructure/gateways/smsGateway.js';
-import { createLogger } from './infrastructure/logger.js';
+import { createBufferedOutput, createLogger } from './infrastructure/logger.js';
 import { parseSettings } from './infrastructure/settings.js';
 import { startServer } from './startServer.js';
 
@@ -27,7 +28,7 @@ function stopOnSignals(server, logger) {
 
 try {
   const settings = parseSettings(process.env);
-  const logger = createLogger({ level: settings.logLevel });
+  const logger = createLogger({ level: settings.logLevel, destination: createBufferedOutput() });
   const server = await startServer({
     settings,
     logger,
