@@ -11,6 +11,7 @@ export function ListRow({
   iconBackground,
   title,
   titleVariant = 'strong',
+  titleLineCount,
   titleAccessory,
   subtitle,
   onPress,
@@ -21,7 +22,9 @@ export function ListRow({
       <IconCircle icon={icon} color={iconColor} background={iconBackground} />
       <Column isFlexible gap={2}>
         <Row isSpread gap={4} style={styles.titleLine}>
-          <Text variant={titleVariant}>{title}</Text>
+          <Text variant={titleVariant} numberOfLines={titleLineCount}>
+            {title}
+          </Text>
           {titleAccessory}
         </Row>
         <Text variant="caption" color="muted">

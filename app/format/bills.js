@@ -42,6 +42,12 @@ function listChargeLines(trip, city) {
   ].filter(hasAmount);
 }
 
+/** Returns everything that the passenger pays for an ended `trip`. */
+export function listPassengerLines(trip, city) {
+  const tipLines = [{ label: 'Tip', amount: trip.tip }].filter(hasAmount);
+  return [...listFareLines(trip, city), ...listChargeLines(trip, city), ...tipLines];
+}
+
 /** What lies between the passenger's total and the driver's earnings. */
 function listDriverLines({ commission, commissionPercent, extras, tip }, hasCharges) {
   const commissionLabel = hasCharges

@@ -6,6 +6,10 @@ export function formatAccount({ kind, accountRef }) {
   return `${PAYOUT_KIND_NAMES[kind]} ${accountRef}`.replaceAll(' ', NO_BREAK_SPACE);
 }
 
+export function formatTransferReference({ providerRef }) {
+  return providerRef && `Reference ${providerRef}`;
+}
+
 export function describeBalance(balance, city) {
   return {
     label: balance < 0 ? 'You owe' : 'Payout balance',

@@ -6,6 +6,7 @@ import { ChatScreen } from '../screens/chat/ChatScreen.js';
 import { BalanceScreen } from '../screens/earnings/BalanceScreen.js';
 import { PayoutMethodScreen } from '../screens/earnings/PayoutMethodScreen.js';
 import { PayoutsScreen } from '../screens/earnings/PayoutsScreen.js';
+import { ReceiptScreen } from '../screens/history/ReceiptScreen.js';
 import { TripDetailScreen } from '../screens/history/TripDetailScreen.js';
 import { InboxScreen } from '../screens/inbox/InboxScreen.js';
 import { LoadingScreen } from '../screens/LoadingScreen.js';
@@ -25,9 +26,10 @@ import { ActiveTripScreen } from '../screens/ride/ActiveTripScreen.js';
 import { TripSummaryScreen } from '../screens/ride/TripSummaryScreen.js';
 import { MainDrawer } from './MainDrawer.js';
 
-// What an alert can open, also during a trip.
+// What an alert can lead to, also during a trip.
 const ALERT_SCREENS = {
   TripDetail: TripDetailScreen,
+  Receipt: ReceiptScreen,
   Chat: ChatScreen,
   Balance: BalanceScreen,
   Payouts: PayoutsScreen,

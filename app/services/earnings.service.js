@@ -20,8 +20,12 @@ export function useBrowsedEarnings(period, offset) {
   return useEarnings(period, offset, { placeholderData: keepPreviousData });
 }
 
-export function useLedgerEntries() {
-  return usePagedApiQuery('/earnings/entries');
+export function useTransactions() {
+  return usePagedApiQuery('/earnings/transactions');
+}
+
+export function useDebt() {
+  return useApiQuery('/earnings/debt');
 }
 
 export function useStatementSharing() {

@@ -48,8 +48,9 @@ test('a first payout goes to the saved account, and its state changes live', asy
   expect(payout).toMatchObject({ amount: 60_000, accountRef: '001234567788' });
   await setPayoutState(stack, payout, 'processing');
   await expect(app.getText(/^Processing$/)).toBeVisible();
-  await setPayoutState(stack, payout, 'paid');
+  await setPayoutState(stack, payout, 'paid', 'TR-20418');
   await expect(app.getText(/^Paid$/)).toBeVisible();
+  await expect(app.getText('Reference TR-20418')).toBeVisible();
 });
 
 async function confirmPayoutAndLoseResponse(app) {

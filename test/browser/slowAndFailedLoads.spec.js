@@ -14,7 +14,7 @@ import {
 const SCREENS = {
   Earnings: { call: 'GET /earnings', controlNames: ['Earnings'], content: 'Payout balance' },
   Balance: {
-    call: 'GET /earnings/entries',
+    call: 'GET /earnings/transactions',
     controlNames: ['Earnings', /^Payout balance/],
     content: 'Weekly streak',
   },

@@ -18,8 +18,9 @@ export async function requestPayout(driver, actionId = randomUUID()) {
   return (await driver.api.post('/payouts', { actionId })).payout;
 }
 
-export async function setPayoutState(server, payout, state) {
-  return (await server.dispatchApi.patch(`/dispatch/payouts/${payout.id}`, { state })).payout;
+export async function setPayoutState(server, payout, state, providerRef) {
+  const body = { state, providerRef };
+  return (await server.dispatchApi.patch(`/dispatch/payouts/${payout.id}`, body)).payout;
 }
 
 export function getEarnings(driver, params) {

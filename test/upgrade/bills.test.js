@@ -36,6 +36,14 @@ test('each completed trip gets the bill that 1.0.0 showed for it', async () => {
   }
 });
 
+test('a trip of 1.0.0 gets the car that its driver has had since', async () => {
+  const { vehicle } = await server.dispatchApi.get(`/dispatch/drivers/${unpaidTrip.driverId}`);
+
+  const { trip } = await getDispatchView(server, unpaidTrip);
+
+  assert.equal(trip.vehicle.plate, vehicle.plate);
+});
+
 test('rating a trip that 1.0.0 left unpaid posts nothing', async () => {
   const entries = await listTripEntries(unpaidTrip);
 

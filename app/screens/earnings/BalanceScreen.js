@@ -1,92 +1,71 @@
-import { describeEntry } from '@flagfall/rules/entries.js';
-import { formatMoney } from '@flagfall/rules/money.js';
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { ListRow } from '../../components/ListRow.js';
+import { Column } from '../../components/Layout.js';
 import { PagedList } from '../../components/PagedList.js';
 import { DataAge } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { Text } from '../../components/Text.js';
 import { useCity } from '../../context/SessionContext.js';
-import { formatClockTime } from '../../format/dates.js';
 import { describeBalance } from '../../format/payouts.js';
-import { useEarnings, useLedgerEntries } from '../../services/earnings.service.js';
+import { useEarnings, useTransactions } from '../../services/earnings.service.js';
+import { DebtDetails } from './DebtDetails.js';
+import { TransactionDialog } from './TransactionDialog.js';
+import { TransactionRow } from './TransactionRow.js';
 
-const ENTRY_ICONS = {
-  fare: 'car',
-  waiting_fee: 'time',
-  extras: 'receipt',
-  cancellation_fee: 'close-circle',
-  tip: 'heart',
-  commission: 'pie-chart',
-  cash_kept: 'cash',
-  bonus: 'gift',
-  adjustment: 'swap-vertical',
-  payout: 'card',
-};
-const getEntryTime = (entry) => entry.createdAt;
-
-function EntryRow({ entry }) {
-  const navigation = useNavigation();
-  const city = useCity();
-  const isCredit = entry.amount > 0;
-  return (
-    <ListRow
-      icon={ENTRY_ICONS[entry.type]}
-      iconColor={isCredit ? 'amber' : 'muted'}
-      title={describeEntry(entry)}
-      titleAccessory={
-        <Text variant="strong" color={isCredit ? 'good' : 'text'}>
-          {`${isCredit ? '+' : ''}${formatMoney(entry.amount, city, { fixedDecimals: true })}`}
-        </Text>
-      }
-      subtitle={[formatClockTime(entry.createdAt, city), entry.note ?? entry.dropAddress]
-        .filter(Boolean)
-        .join(' · ')}
-      onPress={entry.tripId && (() => navigation.navigate('TripDetail', { tripId: entry.tripId }))}
-    />
-  );
-}
+const getTransactionTime = (transaction) => transaction.createdAt;
 
 function BalanceSummary({ query }) {
   const { balance } = query.data;
   const { label, amount } = describeBalance(balance, useCity());
   return (
-    <Card accessible background="navy" gap={2}>
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
-      <Text variant="title">{amount}</Text>
-      <DataAge query={query} />
-      <Text variant="caption" color="muted">
-        {balance < 0
-          ? 'Commission on cash trips comes off your balance. Online fares pay it back.'
-          : 'You already hold your cash fares, so only their commission counts here.'}
-      </Text>
+    <Card background="navy" gap={2}>
+      <Column accessible gap={2}>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+        <Text variant="title">{amount}</Text>
+        <DataAge query={query} />
+      </Column>
+      {balance < 0 ? (
+        <DebtDetails />
+      ) : (
+        <Text variant="caption" color="muted">
+          You already hold your cash fares, so only their commission counts here.
+        </Text>
+      )}
     </Card>
   );
 }
 
 export function BalanceScreen() {
+  const [openTransaction, setOpenTransaction] = useState(null);
   const balanceQuery = useEarnings('day');
   return (
     <Screen isScrollable={false} header={<ScreenHeader title="Balance" />}>
       <PagedList
-        query={useLedgerEntries()}
-        listName="entries"
+        query={useTransactions()}
+        listName="transactions"
         header={balanceQuery.data && <BalanceSummary query={balanceQuery} />}
-        getTime={getEntryTime}
-        renderItem={(entry) => <EntryRow entry={entry} />}
+        getTime={getTransactionTime}
+        renderItem={(transaction) => (
+          <TransactionRow
+            transaction={transaction}
+            onPress={() => setOpenTransaction(transaction)}
+          />
+        )}
         emptyState={
           <EmptyState
             icon="receipt-outline"
             title="Nothing here yet"
-            message="Every fare, commission and payout will be listed here."
+            message="Every trip, bonus and payout will be listed here."
           />
         }
       />
+      {openTransaction && (
+        <TransactionDialog transaction={openTransaction} onClose={() => setOpenTransaction(null)} />
+      )}
     </Screen>
   );
 }

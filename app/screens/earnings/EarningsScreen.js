@@ -14,6 +14,7 @@ import { useServerDataRefetch } from '../../services/queryHooks.js';
 import { PayoutBalance } from './PayoutBalance.js';
 import { PeriodEarnings } from './PeriodEarnings.js';
 import { RecentPayouts } from './RecentPayouts.js';
+import { YearStatements } from './YearStatements.js';
 
 const PERIOD_OPTIONS = [
   { value: 'day', label: 'Today' },
@@ -68,6 +69,7 @@ export function EarningsScreen({ navigation, route }) {
             />
             <PayoutBalance query={balanceQuery} />
             <RecentPayouts />
+            <YearStatements />
           </>
         )}
       </QueryState>

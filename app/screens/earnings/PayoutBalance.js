@@ -9,6 +9,7 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useCity } from '../../context/SessionContext.js';
 import { describeBalance, formatAccount } from '../../format/payouts.js';
+import { DebtDetails } from './DebtDetails.js';
 import { PayoutRequest } from './PayoutRequest.js';
 
 export function PayoutBalance({ query }) {
@@ -34,7 +35,7 @@ export function PayoutBalance({ query }) {
           onPress={() => navigation.navigate('PayoutMethod')}
         />
       </Row>
-      <PayoutRequest summary={summary} />
+      {summary.balance < 0 ? <DebtDetails /> : <PayoutRequest summary={summary} />}
     </Card>
   );
 }

@@ -44,9 +44,9 @@ function PeriodDetails({ summary: { period, totals, days }, style }) {
   const hasEarnings = days.some((day) => day.earnings !== 0);
   return (
     <Column gap={12} style={style}>
-      {hasEarnings && period.unit === 'day' && <PeriodBreakdown totals={totals} />}
       {hasEarnings && period.unit !== 'day' && <EarningsChart days={days} />}
       <PeriodFigures totals={totals} />
+      {hasEarnings && <PeriodBreakdown totals={totals} />}
     </Column>
   );
 }

@@ -12,7 +12,7 @@ export function PeriodBreakdown({ totals: { fares, commission, fees, tips, bonus
   const city = useCity();
   const formatLine = (amount) => formatMoney(amount, city, { fixedDecimals: true });
   return (
-    <Card gap={8} style={styles.breakdown}>
+    <Card isCompact gap={4}>
       <DetailLine label="Fares" value={formatLine(fares)} />
       <DetailLine label="Commission" value={formatLine(-commission)} />
       {fees !== 0 && <DetailLine label="Fees" value={formatLine(fees)} />}
@@ -47,7 +47,6 @@ export function PeriodFigures({ totals: { tripCount, onlineMs, earningsPerHour }
 }
 
 const styles = StyleSheet.create({
-  breakdown: { marginTop: 6 },
   figures: { alignItems: 'stretch' },
   figure: { justifyContent: 'center', paddingHorizontal: 4, paddingVertical: 10 },
 });

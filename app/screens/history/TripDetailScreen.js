@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { RideMap } from '../../components/map/RideMap.js';
 import { QueryState } from '../../components/QueryState.js';
+import { ReceiptButton } from '../../components/ReceiptButton.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
@@ -80,8 +81,13 @@ function TripDetail({ trip: fetchedTrip, flags }) {
 
 export function TripDetailScreen({ route }) {
   const query = useTripDetail(route.params.tripId);
+  const header = (
+    <ScreenHeader title="Trip">
+      {query.data && <ReceiptButton trip={query.data.trip} />}
+    </ScreenHeader>
+  );
   return (
-    <Screen header={<ScreenHeader title="Trip" />} onRefresh={query.refetch}>
+    <Screen header={header} onRefresh={query.refetch}>
       <QueryState query={query}>{(detail) => <TripDetail {...detail} />}</QueryState>
     </Screen>
   );

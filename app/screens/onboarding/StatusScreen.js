@@ -15,6 +15,7 @@ import { useCity, useDriver, useSession, useSessionState } from '../../context/S
 import { useContactStatus } from '../../hooks/useContactStatus.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useResubmission } from '../../services/profile.service.js';
+import { YearStatements } from '../earnings/YearStatements.js';
 import { SignOutDialog } from '../profile/SignOutDialog.js';
 import { PaymentCard } from '../ride/PaymentCard.js';
 import { ApplicationDetails } from './ApplicationDetails.js';
@@ -74,6 +75,7 @@ export function StatusScreen({ navigation }) {
         <>
           {support}
           <BalanceCard />
+          <YearStatements />
           <StoredDocuments />
         </>
       ) : (

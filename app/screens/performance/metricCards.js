@@ -7,7 +7,11 @@ import { Stars } from '../../components/Stars.js';
 import { Text } from '../../components/Text.js';
 import { formatCount, formatPercent, NO_DATA } from '../../format/units.js';
 
-export function RatingCard({ metrics: { averageRating, ratingCount, ratings } }) {
+function Comparison({ text }) {
+  return text && <Text variant="caption">{text}</Text>;
+}
+
+export function RatingCard({ metrics: { averageRating, ratingCount, ratings }, comparison }) {
   const average = averageRating?.toFixed(1);
   return (
     <Card role="group" aria-label="Average rating" background="navy" border="amberMuted">
@@ -36,11 +40,12 @@ export function RatingCard({ metrics: { averageRating, ratingCount, ratings } })
           ))}
         </Column>
       </Row>
+      <Comparison text={comparison} />
     </Card>
   );
 }
 
-export function RateCard({ title, rate, color, detail }) {
+export function RateCard({ title, rate, color, detail, comparison }) {
   return (
     <Card role="group" aria-label={title}>
       <Row isSpread>
@@ -48,14 +53,17 @@ export function RateCard({ title, rate, color, detail }) {
         <Text variant="title">{formatPercent(rate)}</Text>
       </Row>
       <ProgressBar ratio={rate ?? 0} color={color} />
-      <Text variant="caption" color="muted">
-        {detail}
-      </Text>
+      <Column gap={4}>
+        <Text variant="caption" color="muted">
+          {detail}
+        </Text>
+        <Comparison text={comparison} />
+      </Column>
     </Card>
   );
 }
 
-export function MetricTile({ icon, label, value }) {
+export function MetricTile({ icon, label, value, comparison }) {
   return (
     <Card role="group" aria-label={label} background="navy" gap={4} isFlexible>
       <Icon name={icon} />
@@ -63,6 +71,7 @@ export function MetricTile({ icon, label, value }) {
       <Text variant="caption" color="muted">
         {label}
       </Text>
+      <Comparison text={comparison} />
     </Card>
   );
 }

@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasReceipt } from '../format/receipts.js';
+import { IconButton } from './IconButton.js';
+
+export function ReceiptButton({ trip }) {
+  const navigation = useNavigation();
+  if (!hasReceipt(trip)) return null;
+  return (
+    <IconButton
+      icon="receipt-outline"
+      label="Receipt"
+      onPress={() => navigation.navigate('Receipt', { tripId: trip.id })}
+    />
+  );
+}

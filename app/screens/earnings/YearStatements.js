@@ -1,0 +1,40 @@
+import { Icon } from '../../components/Icon.js';
+import { GroupRow, RowGroup } from '../../components/RowGroup.js';
+import { useRuntime } from '../../context/RuntimeContext.js';
+import { useCity, useDriver } from '../../context/SessionContext.js';
+import { toLocalDate } from '../../format/dates.js';
+import { getErrorMessage } from '../../format/errors.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useStatementSharing } from '../../services/earnings.service.js';
+
+/** Returns the calendar years from `today` back to `firstDate`, as periods. */
+function listYearPeriods(firstDate, today) {
+  const [firstYear, currentYear] = [firstDate, today].map((date) => Number(date.slice(0, 4)));
+  return Array.from({ length: currentYear - firstYear + 1 }, (_, offset) => {
+    const year = currentYear - offset;
+    return { unit: 'year', offset, year, startsOn: `${year}-01-01`, endsOn: `${year}-12-31` };
+  });
+}
+
+export function YearStatements() {
+  const { showNotice } = useRuntime();
+  const sharing = useStatementSharing();
+  const periods = listYearPeriods(toLocalDate(useDriver().createdAt, useCity()), useToday());
+  const onError = (error) => showNotice(getErrorMessage(error));
+  return (
+    <RowGroup>
+      {periods.map((period) => (
+        <GroupRow
+          key={period.year}
+          icon="document-text-outline"
+          title={`Statement for ${period.year}`}
+          subtitle="With kilometres, for your taxes"
+          accessory={<Icon name="download-outline" size={20} />}
+          hasChevron={false}
+          disabled={sharing.isPending}
+          onPress={() => sharing.mutate(period, { onError })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
