@@ -59,7 +59,8 @@ async function seedWeeklyPayout({ context, driverId }) {
   });
   const payout = await requestPayout(context, driverId, randomUUID());
   context.clock.advance(HOUR_MS);
-  await advancePayout(context, payout.id, { state: 'paid' });
+  const providerRef = `TR-${payout.id.slice(0, 6).toUpperCase()}`;
+  await advancePayout(context, payout.id, { state: 'paid', providerRef });
 }
 
 /** Gives a driver HISTORY_DAYS of shifts, trips and payouts, up to the present. */
