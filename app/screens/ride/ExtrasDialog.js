@@ -96,7 +96,6 @@ export function ExtrasDialog({ trip, onClose }) {
       actions={<SubmitButton form={form} title={SUBMIT_TITLES[kind]} />}
       closeTitle="Close"
     >
-      {trip.extras.length > 0 && <AddedExtras extras={trip.extras} />}
       <RecentExtras maxAmount={maxAmount} onSelect={addExtra} />
       <SegmentedControl
         label="Kind of cost"
@@ -111,6 +110,7 @@ export function ExtrasDialog({ trip, onClose }) {
         icon="cash-outline"
         inputMode={city.currencyDecimals > 0 ? 'decimal' : 'numeric'}
       />
+      {trip.extras.length > 0 && <AddedExtras extras={trip.extras} />}
     </Dialog>
   );
 }
