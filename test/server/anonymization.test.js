@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import sql, { raw } from 'sql-template-tag';
 import { createApprovedDriver, createOnlineDriver, registerDriver } from '../support/drivers.js';
 import { postEntry, requestPayout, savePayoutMethod, setPayoutState } from '../support/money.js';
+import { moveDropOff } from '../support/tripEdits.js';
 import {
   createOfferedRide,
   createStartedRide,
@@ -27,6 +28,7 @@ const PERSONAL_DATA = {
   pickupAddress: 'Calle Yacaré',
   dropAddress: 'Rambla Wilson',
   dropLongitude: '-56.0783219',
+  bookingNote: 'The door code is 4417',
   problemNote: 'The seat was stained',
   problemAnswer: 'We will pay for cleaning',
   entryNote: 'Cleaning for ZQ',
@@ -51,7 +53,12 @@ async function searchDatabase(texts) {
 async function completeRideWithChat(driver) {
   const { passengerName, pickupAddress, dropAddress, dropLongitude } = PERSONAL_DATA;
   const booking = { passengerName, pickupAddress, dropAddress, dropLng: Number(dropLongitude) };
-  const ride = await createStartedRide(server, { driver, ...booking });
+  const ride = await createStartedRide(server, {
+    driver,
+    ...booking,
+    note: PERSONAL_DATA.bookingNote,
+  });
+  await moveDropOff(server, ride.trip);
   const tripId = ride.trip.id;
   driver.socket.sendFrame('message.send', {
     id: randomUUID(),

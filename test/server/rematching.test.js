@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { CITY } from '@flagfall/dev/seed/network.js';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
+import { startWebhookReceiver } from '../operation/support/httpServers.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { createCity, createOnlineDriver } from '../support/drivers.js';
 import { listFlagReasons } from '../support/flags.js';
@@ -18,7 +19,11 @@ import {
 } from '../support/trips.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-const server = await startSharedTestServer();
+const receiver = await startWebhookReceiver();
+const server = await startSharedTestServer({
+  settings: { webhookUrl: receiver.url, webhookSecret: receiver.secret },
+});
+after(receiver.stop);
 
 async function createRematchableRide(booking) {
   const city = await createCity(server, { rematchOnCancel: true });
@@ -68,6 +73,18 @@ test('a successor is offered to no driver who cancelled the ride', async () => {
 
   assert.equal(thirdTrip.reference, `${ride.trip.reference}#3`);
   assert.deepEqual(await listOfferedDriverIds(server, thirdTrip), []);
+});
+
+test('the cancellation’s webhook names the successor', async () => {
+  const ride = await createRematchableRide();
+
+  const successor = await cancelRide(ride);
+
+  const { body } = await receiver.waitForDelivery('trip.updated', {
+    tripId: ride.trip.id,
+    status: 'cancelled',
+  });
+  assert.equal(JSON.parse(body).data.nextTripId, successor.id);
 });
 
 test('a successor skips a reference that is taken', async () => {
