@@ -42,6 +42,8 @@ const SERVER_LAYERS = [
   'features/matching',
   'features/bookings',
   'features/chat',
+  'features/alarms',
+  'features/fleet',
   'features/accounts',
   'features/payouts',
   'features/earnings',

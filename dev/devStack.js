@@ -12,6 +12,7 @@ import { createRunningClock } from './simulation/clock.js';
 import { createDispatcher } from './simulation/dispatcher.js';
 import { startInbox } from './simulation/inbox.js';
 import { acceptAsRival } from './simulation/rival.js';
+import { takeOverCarAsRival } from './simulation/takeover.js';
 import { streetRouter } from './streets/streetRouter.js';
 
 /**
@@ -43,6 +44,7 @@ export async function startDevStack({ serverSettings, gatewayPort = 0, appHandle
     car,
     inbox,
     giveRideToRival,
+    takeOverCar: (driverId) => takeOverCarAsRival({ apiUrl, db: server.context.db }, driverId),
   });
   const gateway = await startGateway({ port: gatewayPort, apiUrl, car, controlRouter, appHandler });
 

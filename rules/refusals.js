@@ -32,6 +32,10 @@ const REFUSALS = {
   invalid_file: [400, 'That file can’t be used.'],
   file_too_large: [413, 'That file is over 10 MB.'],
   driver_offline: [409, 'You’re offline.'],
+  vehicle_in_use: [
+    409,
+    'Another driver is on a trip in this car. Try again when it ends, or call dispatch.',
+  ],
   trip_active: [409, 'Finish your trip first.'],
 
   ride_unavailable: [409, 'Ride no longer available'],

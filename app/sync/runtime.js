@@ -108,6 +108,11 @@ export function createRuntime(platform) {
   async function leaveAccount(path, signOutReason) {
     const { session } = store.getState();
     if (isTripActive(session.store.getState().trip)) throw new Refusal('trip_active');
+    await session.alarm.syncAlarm();
+    if (session.store.getState().alarm?.receivedAt === null) {
+      const message = 'Your alarm hasn’t been sent yet. Try again when you have signal.';
+      throw new Refusal('no_connection', { message });
+    }
     await session.actionQueue.flushOutbox();
     if (session.store.getState().queuedActionCount > 0) {
       const message = 'Your last trip hasn’t synced yet. Try again when you have signal.';

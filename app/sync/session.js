@@ -1,6 +1,7 @@
 import mitt from 'mitt';
 import { createApiClient } from '../services/apiClient.js';
 import { createActionQueue } from './actionQueue.js';
+import { loadAlarm } from './alarm.js';
 import { startAlerts } from './alerts.js';
 import { loadChat } from './chat.js';
 import { startCompleteReminder } from './completeReminder.js';
@@ -64,6 +65,7 @@ export async function startSession({
   const driverState = await loadDriverState(environment, { outbox });
   const socket = createSocket(environment, { getToken });
   const chat = await loadChat(environment, { socket });
+  const alarm = await loadAlarm(environment, { outbox });
   const guidance = await loadGuidance(environment);
 
   // Stored data is loaded above, so that a failure to read it leaves nothing running.
@@ -98,11 +100,13 @@ export async function startSession({
   });
   environment.signal.addEventListener('abort', unsubscribeFromAppState);
 
+  alarm.syncAlarm();
   socket.connect();
   actionQueue.flushOutbox();
   return {
     ...environment,
     socket,
+    alarm,
     chat,
     offers,
     refreshState,

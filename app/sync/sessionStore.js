@@ -24,6 +24,9 @@ const INITIAL_STATE = {
   // When the car reached the drop-off, while Complete is overdue.
   overdueDropOffAt: null,
 
+  // alarm.js describes it.
+  alarm: null,
+
   offer: null,
   isAcceptingOffer: false,
 

@@ -1,3 +1,4 @@
+import { FleetTab } from './fleetTab.js';
 import { renderDesk } from './layout.js';
 import { MoneyTab } from './moneyTab.js';
 import { MessagesTab, ReviewTab } from './reviewTab.js';
@@ -6,5 +7,11 @@ import { RideTab } from './rideTab.js';
 renderDesk({
   title: 'Dispatch desk',
   description: 'A development stand-in for the cab network, its passengers and the phone.',
-  tabs: { Ride: RideTab, Review: ReviewTab, 'Mail and SMS': MessagesTab, Money: MoneyTab },
+  tabs: {
+    Ride: RideTab,
+    Fleet: FleetTab,
+    Review: ReviewTab,
+    'Mail and SMS': MessagesTab,
+    Money: MoneyTab,
+  },
 });

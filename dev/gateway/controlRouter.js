@@ -10,7 +10,14 @@ const MISSED_PICKUP_DISTANCE_M = 270;
 const ADVANCE_BOOKING_MS = 15.25 * MINUTE_MS;
 
 /** The desk's endpoints. /dispatch and /documents reach the real API with the dispatch key added. */
-export function createControlRouter({ dispatchApi, dispatcher, car, inbox, giveRideToRival }) {
+export function createControlRouter({
+  dispatchApi,
+  dispatcher,
+  car,
+  inbox,
+  giveRideToRival,
+  takeOverCar,
+}) {
   const router = express.Router();
 
   const commands = {
@@ -30,6 +37,7 @@ export function createControlRouter({ dispatchApi, dispatcher, car, inbox, giveR
       dispatchApi.put(`/dispatch/cities/${CITY_ID}`, { ...CITY, rematchOnCancel }),
     setAutomatic: ({ isAutomatic }) => (dispatcher.isAutomatic = isAutomatic),
     setPace: ({ pace }) => car.setPace(pace),
+    takeOverCar: ({ driverId }) => takeOverCar(driverId),
     takeWrongTurn: () => car.takeWrongTurn(),
     async parkAwayFromPickup() {
       const pickup = getPickup((await dispatcher.getLatestRide()).trip);

@@ -10,7 +10,7 @@ import {
   timestampSchema,
 } from './fields.js';
 
-function addOptionalPosition(schema) {
+export function addOptionalPosition(schema) {
   return schema
     .extend(positionSchema.partial().shape)
     .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {

@@ -1,4 +1,5 @@
 import { accountRoutes } from '../features/accounts/routes.js';
+import { alarmRoutes } from '../features/alarms/routes.js';
 import { bookingRoutes } from '../features/bookings/routes.js';
 import { chatRoutes } from '../features/chat/routes.js';
 import { cityRoutes } from '../features/cities/routes.js';
@@ -6,6 +7,7 @@ import { documentRoutes } from '../features/documents/routes.js';
 import { reportRoutes } from '../features/earnings/reportRoutes.js';
 import { earningsRoutes } from '../features/earnings/routes.js';
 import { flagRoutes } from '../features/flags/routes.js';
+import { fleetRoutes } from '../features/fleet/routes.js';
 import { offerRoutes } from '../features/matching/routes.js';
 import { notificationRoutes } from '../features/notifications/routes.js';
 import { payoutRoutes } from '../features/payouts/routes.js';
@@ -42,5 +44,7 @@ export const routes = [
   ...bookingRoutes,
   ...tripDispatchRoutes,
   ...flagRoutes,
+  ...alarmRoutes,
+  ...fleetRoutes,
   ...reportRoutes,
 ];

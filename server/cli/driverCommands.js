@@ -88,6 +88,18 @@ export function addDriverCommands(group) {
       .action(createAction(setStatus, formatDriver));
   }
 
+  addDriverCommand('message', 'write to a driver’s inbox')
+    .argument('<text>', 'up to 500 characters')
+    .option('--trip <trip>', 'the trip that the message opens', parseId)
+    .action(
+      createAction(
+        (id, body, { trip: tripId }) =>
+          callApi('post', `/dispatch/drivers/${id}/notifications`, { data: { body, tripId } }),
+        ({ notification }) =>
+          formatRecord({ Driver: notification.driverId, Sent: notification.body }),
+      ),
+    );
+
   addDriverCommand('delete', 'record a deletion request, which cannot be undone').action(
     createAction((id) => callApi('delete', `/dispatch/drivers/${id}`), formatDriver),
   );

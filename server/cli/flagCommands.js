@@ -1,14 +1,27 @@
 import { Option } from 'commander';
-import { callApi, fetchList } from './api.js';
+import { callApi, fetchCitiesById, fetchList } from './api.js';
 import { createLimitOption, parseId } from './input.js';
-import { createAction, formatRecord, formatTable } from './output.js';
+import { createAction, formatAmount, formatRecord, formatTable } from './output.js';
+import { formatTime } from './times.js';
 
 export function toFlagRow(flag) {
   return { Flag: flag.id, Reason: flag.reason, Note: flag.note, Answer: flag.answer };
 }
 
-function formatFlags({ flags }) {
-  const rows = flags.map((flag) => ({ Trip: flag.tripId, ...toFlagRow(flag) }));
+function toListedFlagRow(flag, city) {
+  return {
+    Trip: flag.tripId,
+    Raised: formatTime(flag.createdAt, city),
+    Driver: flag.driverName,
+    'Amount due': formatAmount(flag.amountDue, city.currency),
+    'Unbooked fare': formatAmount(flag.meteredFare, city.currency),
+    ...toFlagRow(flag),
+  };
+}
+
+async function formatFlags({ flags }) {
+  const citiesById = await fetchCitiesById();
+  const rows = flags.map((flag) => toListedFlagRow(flag, citiesById.get(flag.city)));
   return formatTable(rows, 'No flags.');
 }
 

@@ -1,11 +1,13 @@
 import 'dotenv/config';
 import { Command, CommanderError } from 'commander';
+import { addAlarmCommands } from './alarmCommands.js';
 import { addCityCommands } from './cityCommands.js';
 import { addDocumentCommands } from './documentCommands.js';
 import { addDriverCommands } from './driverCommands.js';
 import { addEntryCommands } from './entryCommands.js';
 import { CommandError, EXIT_CODES } from './errors.js';
 import { addFlagCommands } from './flagCommands.js';
+import { addFleetCommands } from './fleetCommands.js';
 import { addPayoutCommands } from './payoutCommands.js';
 import { addReportCommands } from './reportCommands.js';
 import { addTripCommands } from './tripCommands.js';
@@ -20,6 +22,8 @@ addCityCommands(program.command('cities').description('cities and their rates'))
 addDriverCommands(program.command('drivers').description('applicants and drivers'));
 addDocumentCommands(program.command('documents').description('the review queue'));
 addTripCommands(program.command('trips').description('bookings and their trips'));
+addFleetCommands(program.command('fleet').description('the cars on shift'));
+addAlarmCommands(program.command('alarms').description('drivers’ silent alarms'));
 addFlagCommands(program.command('flags').description('trips flagged for review'));
 addEntryCommands(program.command('entries').description('a driver’s ledger'));
 addPayoutCommands(program.command('payouts').description('payout requests'));

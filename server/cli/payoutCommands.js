@@ -1,13 +1,14 @@
 import { Argument } from 'commander';
 import { payoutStateSchema } from '../features/payouts/schemas.js';
-import { callApi, fetchList } from './api.js';
+import { callApi, fetchCitiesById, fetchList } from './api.js';
 import { createEnumOption, createLimitOption, parseId } from './input.js';
 import { createAction, formatAmount, formatRecord, formatTable } from './output.js';
+import { formatTime } from './times.js';
 
-function toPayoutRow(payout) {
+function toPayoutRow(payout, citiesById) {
   return {
     Payout: payout.id,
-    Requested: payout.requestedAt,
+    Requested: formatTime(payout.requestedAt, citiesById.get(payout.city)),
     State: payout.state,
     Amount: formatAmount(payout.amount, payout.currency),
     Holder: payout.holderName,
@@ -15,6 +16,16 @@ function toPayoutRow(payout) {
     Account: payout.accountRef,
     'Provider ref': payout.providerRef,
   };
+}
+
+async function formatPayout({ payout }) {
+  return formatRecord(toPayoutRow(payout, await fetchCitiesById()));
+}
+
+async function formatPayouts({ payouts }) {
+  const citiesById = await fetchCitiesById();
+  const rows = payouts.map((payout) => toPayoutRow(payout, citiesById));
+  return formatTable(rows, 'No payouts.');
 }
 
 function listPayouts({ driver, ...options }) {
@@ -37,11 +48,7 @@ export function addPayoutCommands(group) {
     .option('--from <date>', 'the first day of request in the city, such as 2027-01-01')
     .option('--to <date>', 'the last day, inclusive')
     .addOption(createLimitOption())
-    .action(
-      createAction(listPayouts, ({ payouts }) =>
-        formatTable(payouts.map(toPayoutRow), 'No payouts.'),
-      ),
-    );
+    .action(createAction(listPayouts, formatPayouts));
 
   const laterStates = payoutStateSchema.exclude(['requested']).options;
   group
@@ -50,5 +57,5 @@ export function addPayoutCommands(group) {
     .argument('<payout>', 'the payout’s id', parseId)
     .addArgument(new Argument('<state>', 'the new state').choices(laterStates))
     .option('--provider-ref <text>', 'the bank’s or wallet’s id of the transfer')
-    .action(createAction(setPayoutState, ({ payout }) => formatRecord(toPayoutRow(payout))));
+    .action(createAction(setPayoutState, formatPayout));
 }

@@ -4,11 +4,16 @@ import { callApi, fetchList } from './api.js';
 import { addBillCommands } from './billCommands.js';
 import { addBookingCommands } from './bookingCommands.js';
 import { createEnumOption, createLimitOption, parseId } from './input.js';
-import { createAction, formatRecord, formatTable } from './output.js';
-import { formatTrip, formatTrips, toMessageRow } from './tripOutput.js';
+import { createAction } from './output.js';
+import { formatMessages, formatTrip, formatTrips } from './tripOutput.js';
 
 function listTrips({ driver, ...options }) {
   return fetchList('/dispatch/trips', 'trips', { ...options, driverId: driver });
+}
+
+async function fetchTripWithCar(tripId) {
+  const path = `/dispatch/trips/${tripId}`;
+  return { ...(await callApi('get', path)), ...(await callApi('get', `${path}/car`)) };
 }
 
 function postToTrip(tripId, action, data) {
@@ -32,8 +37,8 @@ export function addTripCommands(group) {
     .addOption(createLimitOption())
     .action(createAction(listTrips, formatTrips));
 
-  addTripCommand('show', 'show a trip with its offers, flags and live position').action(
-    createAction((id) => callApi('get', `/dispatch/trips/${id}`), formatTrip),
+  addTripCommand('show', 'show a trip with its car, minutes away, offers and flags').action(
+    createAction(fetchTripWithCar, formatTrip),
   );
 
   addTripCommand('cancel', 'cancel a trip that has not started')
@@ -62,10 +67,7 @@ export function addTripCommands(group) {
     );
 
   addTripCommand('chat', 'show a trip’s messages').action(
-    createAction(
-      (id) => callApi('get', `/dispatch/trips/${id}/messages`),
-      ({ messages }) => formatTable(messages.map(toMessageRow), 'No messages.'),
-    ),
+    createAction((id) => callApi('get', `/dispatch/trips/${id}/messages`), formatMessages),
   );
 
   addTripCommand('message', 'send the driver a message from the passenger')
@@ -73,7 +75,7 @@ export function addTripCommands(group) {
     .action(
       createAction(
         (id, body) => postToTrip(id, 'messages', { body }),
-        ({ message }) => formatRecord(toMessageRow(message)),
+        ({ message }) => formatMessages({ messages: [message] }),
       ),
     );
 }

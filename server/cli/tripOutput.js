@@ -1,14 +1,37 @@
 import { describeDropOff } from '@flagfall/rules/destinations.js';
-import { fetchCitiesById } from './api.js';
+import { callApi, fetchCitiesById } from './api.js';
 import { toFlagRow } from './flagCommands.js';
 import { formatAmount, formatRecord, formatTable } from './output.js';
+import { formatPositionAt, formatTime } from './times.js';
 
-function toOfferRow(offer) {
-  return { 'Offered to': offer.driverId, Sent: offer.sentAt, Response: offer.response };
+function toOfferRow(offer, city) {
+  return {
+    'Offered to': offer.driverId,
+    Sent: formatTime(offer.sentAt, city),
+    Response: offer.response,
+  };
 }
 
-export function toMessageRow(message) {
-  return { Sent: message.sentAt, From: message.sender, Message: message.body };
+export async function formatMessages({ messages }) {
+  if (messages.length === 0) return 'No messages.';
+  const { trip } = await callApi('get', `/dispatch/trips/${messages[0].tripId}`);
+  const city = (await fetchCitiesById()).get(trip.city);
+  const rows = messages.map(({ sentAt, sender, body }) => ({
+    Sent: formatTime(sentAt, city),
+    From: sender,
+    Message: body,
+  }));
+  return formatTable(rows);
+}
+
+function toCarRecord({ driverName, driverPhone, vehicle, minutesAway }, trip) {
+  return {
+    'Driver’s name': driverName,
+    'Driver’s phone': driverPhone,
+    Car: vehicle && `${vehicle.plate}, ${vehicle.colour} ${vehicle.make} ${vehicle.model}`,
+    'Minutes away':
+      minutesAway ?? (trip.status === 'assigned' ? 'unknown, no fresh position' : null),
+  };
 }
 
 export async function formatTrips({ trips }) {
@@ -16,7 +39,7 @@ export async function formatTrips({ trips }) {
   const rows = trips.map((trip) => ({
     Trip: trip.id,
     Reference: trip.reference,
-    Requested: trip.requestedAt,
+    Requested: formatTime(trip.requestedAt, citiesById.get(trip.city)),
     Status: trip.status,
     Fare: formatAmount(trip.finalFare, citiesById.get(trip.city).currency),
     Passenger: trip.passengerName,
@@ -37,8 +60,9 @@ function toBillRecord(trip, currency) {
   };
 }
 
-export async function formatTrip({ trip, offers = [], flags = [], driverPosition: position }) {
-  const { currency } = (await fetchCitiesById()).get(trip.city);
+export async function formatTrip({ trip, car, offers = [], flags = [], driverPosition: position }) {
+  const city = (await fetchCitiesById()).get(trip.city);
+  const { currency } = city;
   const record = {
     Trip: trip.id,
     Reference: trip.reference,
@@ -46,13 +70,14 @@ export async function formatTrip({ trip, offers = [], flags = [], driverPosition
     PIN: trip.pin,
     Passenger: trip.passengerName,
     Pickup: trip.pickupAddress,
-    'Pickup at': trip.pickupAt,
+    'Pickup at': formatTime(trip.pickupAt, city),
     'Drop-off': describeDropOff(trip),
     Passengers: trip.passengerCount,
     Language: trip.passengerLanguage,
     Note: trip.note,
     Driver: trip.driverId,
-    Position: position && `${position.lat},${position.lng} at ${position.recordedAt}`,
+    ...(car && toCarRecord(car, trip)),
+    Position: position && formatPositionAt(position, position.recordedAt, city),
     Tariff: trip.tariffName,
     'Fixed fare': formatAmount(trip.fixedFare, currency),
     Estimate: formatAmount(trip.estFare, currency),
@@ -63,16 +88,19 @@ export async function formatTrip({ trip, offers = [], flags = [], driverPosition
     Minutes: trip.durationMin,
     Payment: `${trip.paymentMethod}, ${trip.isReportedUnpaid ? 'reported unpaid' : trip.paymentState}`,
     Rating: trip.ratingByPassenger,
-    Requested: trip.requestedAt,
-    Started: trip.startedAt,
-    Ended: trip.completedAt ?? trip.cancelledAt,
+    Requested: formatTime(trip.requestedAt, city),
+    Started: formatTime(trip.startedAt, city),
+    Ended: formatTime(trip.completedAt ?? trip.cancelledAt, city),
     'Cancelled by': trip.cancelledBy,
     Reason: trip.cancelReason,
     'Next trip': trip.nextTripId,
   };
   const sections = [
     formatRecord(record),
-    formatTable(offers.map(toOfferRow), ''),
+    formatTable(
+      offers.map((offer) => toOfferRow(offer, city)),
+      '',
+    ),
     formatTable(flags.map(toFlagRow), ''),
   ];
   return sections.filter(Boolean).join('\n\n');

@@ -70,6 +70,7 @@ const SAMPLES = {
   'POST /shifts/last-ride': async (fake, { api }) => ({
     data: { shiftId: (await api.get('/me')).shift.id, isLastRide: true },
   }),
+  'POST /sos': (fake) => ({ data: { actionId: randomUUID(), at: fake.clock.now() } }),
   'POST /pings': (fake) => ({ data: { pings: [{ ...ORIGIN, recordedAt: fake.clock.now() }] } }),
   'GET /offers/:id': async (fake, driver) => ({
     params: (await createOfferedRide(fake, { driver })).offer,

@@ -59,6 +59,11 @@ const CAUSES = {
     driver.socket.sendFrame('message.send', { ...message, id: randomUUID() });
     return message;
   },
+  async 'driver.sos'() {
+    const { driver, trip } = await createAssignedRide(server);
+    await driver.api.post('/sos', { actionId: randomUUID(), at: server.clock.now() });
+    return { driverId: driver.id, tripId: trip.id, plate: driver.profile.vehicle.plate };
+  },
   async 'trip.flagged'() {
     const ride = await createCompletedRide(server);
     await performAction(server, ride, 'report-unpaid');

@@ -32,10 +32,12 @@ const RESTRICTED_DRIVER_ROUTES = [
   'POST /me/application',
   'PUT /me/documents/:type',
   'GET /earnings',
+  'GET /earnings/debt',
   'GET /earnings/statement',
   'GET /documents/:id/file',
   'GET /notifications',
   'POST /pings',
+  'POST /sos',
   'POST /shifts/end',
   'POST /shifts/last-ride',
   ...Object.keys(TRIP_ACTIONS).map((type) => `POST /trips/:id/${type}`),
@@ -73,7 +75,14 @@ function callRoute(api, { method, path }) {
   const at = server.clock.now();
   const actionFields = { pin: trip.pin, reason: 'unsafe', note: 'A note', stop: 'pickup' };
   const pings = [{ ...ORIGIN, recordedAt: at }];
-  const data = { actionId: randomUUID(), at, ...ORIGIN, ...actionFields, pings };
+  const data = {
+    actionId: randomUUID(),
+    at,
+    ...ORIGIN,
+    ...actionFields,
+    address: 'Tres Cruces',
+    pings,
+  };
   return api.request({ method, url, data: method === 'get' ? undefined : data });
 }
 

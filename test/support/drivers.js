@@ -25,7 +25,14 @@ export function createProfile(overrides) {
     phone: `+59891${String(profileCount).padStart(6, '0')}`,
     email: `driver${profileCount}@example.com`,
     password: 'correct horse battery',
-    vehicle: { make: 'Kia', model: 'Rio', year: 2020, colour: 'Blue', plate: 'SBA1234', seats: 4 },
+    vehicle: {
+      make: 'Kia',
+      model: 'Rio',
+      year: 2020,
+      colour: 'Blue',
+      plate: `TST${profileCount}`,
+      seats: 4,
+    },
     ...overrides,
   };
 }

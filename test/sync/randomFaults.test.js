@@ -6,6 +6,7 @@ import { CITY } from '@flagfall/dev/seed/network.js';
 import { calculateCommission } from '@flagfall/rules/fare.js';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
 import fc from 'fast-check';
+import { acknowledgeAlarm, listAlarms } from '../support/alarms.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { startRestartableServer } from '../support/restartableServer.js';
 import { getDispatchView } from '../support/trips.js';
@@ -51,6 +52,9 @@ test(`${TRIP_COUNT} trips under random faults are each booked once, as shown or 
       paymentState: isCash ? 'cash_collected' : 'pending',
       wrongPinCount: plan.isPinMistyped ? 1 : 0,
     });
+    const alarms = await listAlarms(server, driver);
+    assert.equal(alarms.length, plan.alarmStep === null ? 0 : 1);
+    for (const alarm of alarms) await acknowledgeAlarm(server, alarm);
     expectedBalance += (isCash ? 0 : trip.amountDue) - calculateCommission(trip.finalFare, 20);
   }
 

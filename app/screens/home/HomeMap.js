@@ -1,23 +1,19 @@
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
-import { useEffect } from 'react';
+import { MapButton } from '../../components/map/MapControls.js';
 import { RideMap } from '../../components/map/RideMap.js';
-import { useSession, useSessionState } from '../../context/SessionContext.js';
+import { useSessionState } from '../../context/SessionContext.js';
+import { useLocateOffShift } from '../../hooks/useLocateOffShift.js';
 import { useOfferBlockers } from '../../hooks/useOfferBlockers.js';
-import { isLocationGranted, usePermission } from '../../hooks/usePermission.js';
 import { useOfferPickupRoute } from '../../services/trips.service.js';
+import { SafetyButton } from '../ride/SafetyButton.js';
 
 export function HomeMap(insets) {
-  const { tracking } = useSession();
   const position = useSessionState((state) => state.position);
   const offer = useSessionState((state) => state.offer);
   const isOnline = useSessionState((state) => Boolean(state.shift));
   const areOffersBlocked = Object.values(useOfferBlockers()).some(Boolean);
   const approachRoute = useOfferPickupRoute(offer);
-  const canLocate = isLocationGranted(usePermission('location').permission);
-
-  useEffect(() => {
-    if (canLocate && !isOnline) tracking.locateOnce();
-  }, [canLocate, isOnline, tracking]);
+  useLocateOffShift();
 
   return (
     <RideMap
@@ -28,6 +24,7 @@ export function HomeMap(insets) {
       dropOff={offer && getDropOff(offer)}
       route={offer?.route}
       approachRoute={approachRoute}
+      controls={!offer && <SafetyButton ButtonComponent={MapButton} />}
     />
   );
 }

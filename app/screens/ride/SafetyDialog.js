@@ -3,7 +3,9 @@ import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { useCity, useSession, useSessionState } from '../../context/SessionContext.js';
 import { formatClockTime } from '../../format/dates.js';
 import { useLinks } from '../../hooks/useLinks.js';
+import { useLocateOffShift } from '../../hooks/useLocateOffShift.js';
 import { useModalDismissal } from '../../hooks/useModalDismissal.js';
+import { AlarmStatus } from './AlarmStatus.js';
 
 // Mobile networks route 112 to the local emergency service.
 const DEFAULT_EMERGENCY_PHONE = '112';
@@ -18,11 +20,12 @@ function formatPositionMessage({ position, vehicle, city }) {
 }
 
 export function SafetyDialog({ onClose }) {
-  const { store } = useSession();
+  const { alarm, store, tracking } = useSession();
   const links = useLinks();
   const city = useCity();
   const hasPosition = useSessionState((state) => Boolean(state.position));
   const emergencyPhone = city.emergencyPhone ?? DEFAULT_EMERGENCY_PHONE;
+  useLocateOffShift();
 
   function sharePosition() {
     onClose();
@@ -38,12 +41,20 @@ export function SafetyDialog({ onClose }) {
       title="Safety"
       closeTitle="Close"
     >
+      <AlarmStatus />
       <RowGroup>
         <GroupRow
           icon="warning"
           color="bad"
           title={`Call emergency, ${emergencyPhone}`}
           onPress={() => links.callNumber(emergencyPhone)}
+        />
+        <GroupRow
+          icon="radio"
+          title="Send silent alarm"
+          subtitle="Tells dispatch that you need help"
+          hasChevron={false}
+          onPress={() => alarm.raiseAlarm(tracking.getGoodPosition())}
         />
         {city.supportPhone && (
           <GroupRow

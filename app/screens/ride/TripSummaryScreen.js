@@ -1,3 +1,4 @@
+import { describeDropOff } from '@flagfall/rules/destinations.js';
 import { isTripActive, needsCashConfirmation } from '@flagfall/rules/stages.js';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -20,6 +21,7 @@ import { CashConfirmationButton, UnpaidReport } from './CashActions.js';
 import { PaymentCard } from './PaymentCard.js';
 import { PinCorrection } from './PinCorrection.js';
 import { ProblemReport } from './ProblemReport.js';
+import { SafetyButton } from './SafetyButton.js';
 
 function SummaryActions({ trip }) {
   const { dismissTrip } = useSession().tripActions;
@@ -60,9 +62,10 @@ export function TripSummaryScreen({ navigation }) {
             {isCompleted ? 'Trip complete' : 'Trip cancelled'}
           </Text>
           <Text color="muted" numberOfLines={2}>
-            {`${formatClockTime(getTripEndTime(trip), city)} · ${wasDriven ? trip.dropAddress : trip.pickupAddress}`}
+            {`${formatClockTime(getTripEndTime(trip), city)} · ${wasDriven ? describeDropOff(trip) : trip.pickupAddress}`}
           </Text>
         </Column>
+        <SafetyButton />
         <IconButton
           icon="chatbubble-ellipses-outline"
           label="Chat"

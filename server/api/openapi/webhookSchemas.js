@@ -1,5 +1,6 @@
 import { timestampSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
+import { dispatchAlarmSchema } from '../../features/alarms/schemas.js';
 import { documentTypeSchema } from '../../features/documents/schemas.js';
 import { flagSchema } from '../../features/flags/schemas.js';
 import { notificationSchema } from '../../features/notifications/schemas.js';
@@ -19,6 +20,7 @@ function defineWebhook(type, summary, dataFields) {
 
 /** Every event that the server posts to DISPATCH_WEBHOOK_URL. */
 export const webhooks = [
+  defineWebhook('driver.sos', 'A driver has raised the alarm', dispatchAlarmSchema.shape),
   defineWebhook('driver.applied', 'A driver has registered or changed the vehicle', {
     driverId,
     city: z.string(),

@@ -33,6 +33,10 @@ export function listTripFlags(db, tripId) {
 }
 
 export function listFlags(db, { state, ...page }) {
-  const statement = sql`select * from trip_flags where (answered_at is null) = ${state === 'open'}`;
+  const statement = sql`
+    select trip_flags.*, reference, trips.city, amount_due, metered_fare, driver_id,
+      full_name as driver_name
+    from trip_flags join trips on trips.id = trip_id left join drivers on drivers.id = driver_id
+    where (answered_at is null) = ${state === 'open'}`;
   return queryPage(db, statement, { ...page, listName: 'flags', timeColumn: sql`created_at` });
 }

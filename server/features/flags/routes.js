@@ -4,7 +4,7 @@ import { createPageSchema, pageQuerySchema } from '../../infrastructure/database
 import { idParamsSchema } from '../../infrastructure/routeSchemas.js';
 import { answerFlag } from './flags.js';
 import { listFlags } from './queries.js';
-import { flagSchema } from './schemas.js';
+import { flagSchema, listedFlagSchema } from './schemas.js';
 
 export const flagRoutes = [
   {
@@ -13,7 +13,7 @@ export const flagRoutes = [
     summary: 'List the trips that are flagged for review',
     access: 'dispatch',
     query: pageQuerySchema.extend({ state: z.enum(['open', 'answered']).default('open') }),
-    response: createPageSchema('flags', flagSchema),
+    response: createPageSchema('flags', listedFlagSchema),
     handle: ({ db }, { query }) => listFlags(db, query),
   },
   {

@@ -11,3 +11,12 @@ export const flagSchema = z.object({
   createdAt: timestampSchema,
   answeredAt: timestampSchema.nullable(),
 });
+
+export const listedFlagSchema = flagSchema.extend({
+  reference: z.string().describe('The trip’s'),
+  city: z.string(),
+  driverId: z.guid().nullable(),
+  driverName: z.string().nullable(),
+  amountDue: z.int().nullable(),
+  meteredFare: z.int().nullable().describe('Of a trip that was driven but ended as cancelled'),
+});

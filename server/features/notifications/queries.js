@@ -5,11 +5,12 @@ const MAX_UNREAD_COUNT = 100;
 
 /** Returns the row, with the driver's `pushToken` and `alertSettings`. */
 export function insertNotification(db, notification) {
-  const { driverId, kind, topic, title, body, refId, read, createdAt } = notification;
+  const { id, driverId, kind, topic, title, body, refId, read, createdAt } = notification;
   return db.queryRow(sql`
     with inserted as (
-      insert into notifications (driver_id, kind, topic, title, body, ref_id, read, created_at)
-      values (${driverId}, ${kind}, ${topic}, ${title}, ${body}, ${refId}, ${read}, ${createdAt})
+      insert into notifications (id, driver_id, kind, topic, title, body, ref_id, read, created_at)
+      values (coalesce(${id}, gen_random_uuid()), ${driverId}, ${kind}, ${topic},
+              ${title}, ${body}, ${refId}, ${read}, ${createdAt})
       returning *)
     select inserted.*, push_token, alert_settings
     from inserted join drivers on drivers.id = inserted.driver_id`);

@@ -4,6 +4,7 @@ import { buildDateFilter } from '../cities/dateFilter.js';
 
 const SELECT_PAYOUTS = sql`
   select payouts.*, masked_account_ref as account_ref,
+    (select city from drivers where drivers.id = driver_id),
     (select currency from drivers join cities on cities.id = city where drivers.id = driver_id)
   from payouts`;
 

@@ -13,6 +13,7 @@ export const payoutMethodSchema = z.object({
 export const payoutSchema = payoutMethodSchema.extend({
   id: z.guid(),
   amount: z.int(),
+  city: z.string(),
   currency: z.string(),
   state: payoutStateSchema,
   providerRef: z.string().nullable(),

@@ -3,6 +3,7 @@ import { deleteInBatches, ERASED_TRIP_COLUMNS } from './queries.js';
 
 const TRIP_BATCH_SIZE = 200;
 const TABLES_ERASED_BY_DRIVER = [
+  'alarms',
   'vehicles',
   'documents',
   'one_time_codes',

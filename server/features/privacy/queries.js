@@ -17,8 +17,8 @@ export function markDeletionRequested(db, driverId, requestedAt) {
 }
 
 /**
- * Lists the deleted drivers with no pending payout. A balance or an open flag delays that until the
- * grace period ends.
+ * Lists the deleted drivers with no pending payout. A balance, an open flag or an open alarm delays
+ * that until the grace period ends.
  */
 export function listDriversToAnonymize(db, graceCutoff) {
   return db.queryRows(sql`
@@ -26,7 +26,9 @@ export function listDriversToAnonymize(db, graceCutoff) {
     where status = 'deletion_requested' and anonymized_at is null
       and (deletion_requested_at <= ${graceCutoff} or (balance = 0 and not exists (
         select from trip_flags join trips on trips.id = trip_id
-        where answered_at is null and trips.driver_id = drivers.id)))
+        where answered_at is null and trips.driver_id = drivers.id
+        union all
+        select from alarms where acknowledged_at is null and alarms.driver_id = drivers.id)))
       and not exists (
         select from payouts where driver_id = drivers.id and state in ('requested', 'processing'))
     order by deletion_requested_at`);

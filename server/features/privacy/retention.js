@@ -1,6 +1,7 @@
 import { addMs, DAY_MS } from '@flagfall/rules/time.js';
 import sql from 'sql-template-tag';
 import { runForEachRow } from '../../infrastructure/tasks/batches.js';
+import { eraseAlarmPositions } from '../alarms/queries.js';
 import {
   deleteInBatches,
   erasePassengerPhones,
@@ -23,6 +24,7 @@ export async function deleteExpiredData(context) {
   // One driver at a time uses the primary key. A scan of all pings would exceed the timeout.
   await runForEachRow(context, await listDriversWithPingsBefore(db, cutoff), deleteExpiredPings);
   await deleteInBatches(db, sql`driver_positions`, sql`recorded_at < ${cutoff}`);
+  await eraseAlarmPositions(db, cutoff);
   await eraseUnassignedTrips(db, cutoff);
   await erasePassengerPhones(db, cutoff);
   await deleteInBatches(db, sql`ended_sessions`, sql`ended_at < ${cutoff}`);

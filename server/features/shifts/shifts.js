@@ -3,16 +3,33 @@ import { min } from 'date-fns/min';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { areDocumentsValid } from '../documents/validity.js';
 import { lockDriver, updateOnlineState } from '../drivers/queries.js';
+import { notifyDriver } from '../notifications/notifications.js';
 import { closeDriverOffer, declineOfferOnLeaving } from '../offers/closing.js';
 import { deleteDriverPosition } from '../pings/queries.js';
 import { endOpenShift, findOpenShift, insertShift, updateLastRide } from './queries.js';
+import { lockDriversUsingVehicle, lockPlate } from './vehicleQueries.js';
+
+/** Ends the shift of any idle driver in the same car, and refuses if one is on a trip. */
+async function takeOverVehicle(tx, driver) {
+  for (const { id, onlineState } of await lockDriversUsingVehicle(tx.db, driver)) {
+    if (onlineState === 'on_trip') throw new Refusal('vehicle_in_use');
+    await closeShift(tx, id, { keepsAcceptingPings: true });
+    await notifyDriver(tx, id, {
+      kind: 'trip_update',
+      title: 'You’re offline',
+      body: 'Another driver went online with your car. Call dispatch if that’s a mistake.',
+    });
+  }
+}
 
 export function goOnline(context, driverId) {
   return context.runTransaction(async (tx) => {
+    await lockPlate(tx.db, driverId);
     const driver = await lockDriver(tx.db, driverId);
     if (driver.status !== 'approved') throw new Refusal('not_approved');
     if (driver.onlineState !== 'offline') return findOpenShift(tx.db, driverId);
     if (!(await areDocumentsValid(tx.db, driverId, tx.now))) throw new Refusal('document_expired');
+    await takeOverVehicle(tx, driver);
     await updateOnlineState(tx.db, driverId, 'online');
     return insertShift(tx.db, driverId, tx.now);
   });

@@ -5,6 +5,8 @@ import { deliverWebhook } from './delivery.js';
 
 const QUEUE_NAME = 'webhooks';
 const MAX_CONCURRENT_DELIVERIES = 100;
+// Urgent events may exceed that limit by this many, so that stalled deliveries cannot delay them.
+const RESERVED_URGENT_DELIVERIES = 20;
 // Exponential backoff from 2 s: 16 retries span about two days.
 const RETRY_OPTIONS = { retryLimit: 16, retryDelay: 2, retryBackoff: true, expireInSeconds: 30 };
 // Maintenance requeues the expired jobs of a process that died during their delivery.
@@ -26,6 +28,13 @@ async function createBacklogIndexes(db) {
     where state < 'active'`);
   await db.execute(sql`
     create index job_by_owner on pgboss.job ((${OWNER_ID})) where ${OWNER_ID} is not null`);
+}
+
+async function countDueUrgentJobs(db) {
+  const { count } = await db.queryRow(sql`
+    select count(*) from pgboss.job
+    where name = ${QUEUE_NAME} and state < 'active' and priority > 0 and start_after < now()`);
+  return count;
 }
 
 /** pg-boss's schema and queue creation fail when two processes run them at once. */
@@ -70,18 +79,29 @@ export async function startWebhookQueue({ db, settings, logger }) {
     if (jobIds.length > 0) await boss.deleteJob(QUEUE_NAME, jobIds).catch(logQueueError);
   }
 
+  async function getBatchSize() {
+    const freeCount = MAX_CONCURRENT_DELIVERIES - deliveries.size;
+    if (freeCount > 0) return freeCount;
+    return Math.min(await countDueUrgentJobs(db), freeCount + RESERVED_URGENT_DELIVERIES);
+  }
+
   return {
-    async enqueue(txDb, data) {
+    async enqueue(txDb, data, { isUrgent } = {}) {
       if (!settings.webhookUrl) return;
-      await boss.send(QUEUE_NAME, data, { ...RETRY_OPTIONS, db: toPreparingDatabase(txDb) });
+      await boss.send(QUEUE_NAME, data, {
+        ...RETRY_OPTIONS,
+        priority: isUrgent ? 1 : 0,
+        db: toPreparingDatabase(txDb),
+      });
     },
 
     // `boss.work` leaves its completion query unawaited, so a database fault would end the
     // process. It also holds every later job until the slowest one of a batch has finished.
     async startDueDeliveries() {
       await deleteDeliveredJobs();
-      const batchSize = MAX_CONCURRENT_DELIVERIES - deliveries.size;
-      if (!settings.webhookUrl || batchSize === 0) return;
+      if (!settings.webhookUrl) return;
+      const batchSize = await getBatchSize();
+      if (batchSize <= 0) return;
       for (const job of await boss.fetch(QUEUE_NAME, { batchSize, includeMetadata: true })) {
         const delivery = processJob(job)
           .catch(logQueueError)
@@ -104,11 +124,12 @@ export function sendDueWebhooks({ webhookQueue }) {
 
 /**
  * Queues a webhook in the transaction that causes it. If `data` holds a driver's personal data,
- * `personalDataOwnerId` is that driver's id, and anonymisation deletes the job.
+ * `personalDataOwnerId` is that driver's id, and anonymisation deletes the job. An event that
+ * `isUrgent` is sent ahead of all others.
  */
-export function queueWebhook(tx, type, data, { personalDataOwnerId } = {}) {
+export function queueWebhook(tx, type, data, { personalDataOwnerId, isUrgent } = {}) {
   const event = { type, timestamp: tx.now.toISOString(), data };
-  return tx.webhookQueue.enqueue(tx.db, { event, personalDataOwnerId });
+  return tx.webhookQueue.enqueue(tx.db, { event, personalDataOwnerId }, { isUrgent });
 }
 
 export async function deletePersonalWebhooks(db, driverId) {

@@ -47,6 +47,8 @@ export const planArbitrary = fc.record({
   disruptions: fc.infiniteStream(createRareArbitrary(4, DISRUPTIONS)),
   edits: fc.infiniteStream(createRareArbitrary(8, DISPATCH_EDITS)),
   faults: fc.infiniteStream(createRareArbitrary(3, Object.values(FAULTS))),
+  // How many of the trip's fault injections come before the alarm.
+  alarmStep: createRareArbitrary(5, [0, 1, 2, 3, 4]),
 });
 
 async function arriveIfAtPickup(phone) {
@@ -93,7 +95,9 @@ async function completeTrip(phone, { killDelayTurns }) {
 
 /** Takes an accepted trip to its summary under faults, and returns the trip that the phone shows. */
 async function driveTrip(phone, trip, plan) {
+  let step = 0;
   async function injectFault() {
+    if (step++ === plan.alarmStep) await phone.session.alarm.raiseAlarm(phone.position);
     await plan.disruptions.next().value?.(phone);
     await injectEdit(phone, trip, plan);
   }
@@ -141,5 +145,7 @@ export async function runTrip(phone, plan) {
   phone.position = ORIGIN;
   await phone.deliverCurrentFix();
   await phone.synchronize();
+  // Stands for the alarm's retry timer.
+  await phone.session.alarm.syncAlarm();
   return shownTrip;
 }

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { useSession, useSessionState } from '../context/SessionContext.js';
+import { isLocationGranted, usePermission } from './usePermission.js';
+
+/** Takes one fix for the store's `position`, which nothing tracks while the driver is offline. */
+export function useLocateOffShift() {
+  const { tracking } = useSession();
+  const isOnline = useSessionState((state) => Boolean(state.shift));
+  const canLocate = isLocationGranted(usePermission('location').permission);
+
+  useEffect(() => {
+    if (canLocate && !isOnline) tracking.locateOnce();
+  }, [canLocate, isOnline, tracking]);
+}
