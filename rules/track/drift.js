@@ -6,6 +6,7 @@ import {
   isSamePosition,
   listHops,
 } from './hops.js';
+import { isMoving, isStanding } from './quality.js';
 
 // The position of a standing car keeps reversing direction, and that of a moving car does not,
 // however slow it is. Drift is found that way because the reported speed can be missing or stuck.
@@ -88,7 +89,22 @@ function getMeanDistanceM(centroid, fixes) {
   return fixes.reduce((totalM, fix) => totalM + getHop(centroid, fix).distanceM, 0) / fixes.length;
 }
 
-/** Replaces each cluster of drift, and the adjacent fixes within its spread, with its centroid. */
+/**
+ * Returns `isAtStop(fix)`: whether a fix is within the cluster's spread. Where the reported speed
+ * confirms the stop, it also tells drift from the driving just before and after.
+ */
+function createStopTest(centroid, clusterFixes) {
+  const radiusM = getNoiseRadiusM(getMeanDistanceM(centroid, clusterFixes));
+  const standingRadiusM = Math.max(radiusM, Math.min(2 * radiusM, MAX_WALK_RADIUS_M));
+  const isConfirmed = clusterFixes.filter(isStanding).length > clusterFixes.length / 2;
+  return (fix) => {
+    if (isConfirmed && isMoving(fix)) return false;
+    const maxDistanceM = isConfirmed && isStanding(fix) ? standingRadiusM : radiusM;
+    return getHop(centroid, fix).distanceM <= maxDistanceM;
+  };
+}
+
+/** Replaces each cluster of drift, and the adjacent fixes of the same stop, with its centroid. */
 export function collapseStationaryDrift(allFixes) {
   const fixes = dropRepeatedPositions(allFixes);
   const pathFixes = [];
@@ -98,10 +114,12 @@ export function collapseStationaryDrift(allFixes) {
     const clusterFixes = fixes.slice(startIndex, endIndex);
     if (endIndex <= nextIndex || !isDrift(clusterFixes)) continue;
 
-    const radiusM = getNoiseRadiusM(getMeanDistanceM(cluster.centroid, clusterFixes));
-    const isNearby = (fix) => getHop(cluster.centroid, fix).distanceM <= radiusM;
-    while (startIndex > nextIndex && isNearby(fixes[startIndex - 1])) startIndex--;
-    while (endIndex < fixes.length && isNearby(fixes[endIndex])) endIndex++;
+    const isAtStop = createStopTest(cluster.centroid, clusterFixes);
+    endIndex = startIndex + clusterFixes.findLastIndex(isAtStop) + 1;
+    startIndex += clusterFixes.findIndex(isAtStop);
+    if (endIndex <= nextIndex) continue;
+    while (startIndex > nextIndex && isAtStop(fixes[startIndex - 1])) startIndex--;
+    while (endIndex < fixes.length && isAtStop(fixes[endIndex])) endIndex++;
     for (let index = nextIndex; index < startIndex; index++) pathFixes.push(fixes[index]);
     const { lat, lng, timeMs } = cluster.centroid;
     pathFixes.push({ lat, lng, timeMs, speedKmh: 0 });

@@ -1,4 +1,5 @@
 import { getDropOff, getPickup } from '../geo.js';
+import { hasSimilarRepeat } from './freezes.js';
 import { getHop, toPoint } from './hops.js';
 import { isMoving } from './quality.js';
 import { findStandstillIndex } from './standstill.js';
@@ -25,23 +26,29 @@ export function isAtDropOff(trip, position) {
   return getDropOffDistanceM(trip, position) <= radiusM;
 }
 
+/** Returns whether the final repeat, from `repeatedFix` on, is unlike this receiver's stops. */
+function isUnlikeStop(fixes, repeatedFix) {
+  const isLasting = getHop(repeatedFix, fixes.at(-1)).durationS > MAX_ALIGHTING_S;
+  if (!isLasting && !isMoving(repeatedFix)) return false;
+  return !hasSimilarRepeat(fixes.slice(0, findStandstillIndex(fixes)), repeatedFix);
+}
+
 /**
  * Drops a final standstill that is a frozen position: the driver says that the car is at the
- * drop-off, and the standstill is elsewhere.
+ * drop-off, and the standstill is elsewhere. `pickupFixes` are those before Start, and
+ * `hasFinalJump` says that fixes after the last of `fixes` failed a motion check.
  */
-export function dropFrozenEnd(trip, fixes) {
+export function dropFrozenEnd(trip, fixes, { pickupFixes, hasFinalJump }) {
   const lastFix = fixes.at(-1);
   const repeatedIndex = findStandstillIndex(fixes, 0);
-  const wasMoving = isMoving(fixes[repeatedIndex]);
-  const unrepeatedFixes = fixes.slice(0, repeatedIndex + 1);
-  // Without a drop-off nobody is asked, but no car stays exactly where it reported driving.
-  if (!hasDropOff(trip)) return wasMoving ? unrepeatedFixes : fixes;
+  const isSuspect = hasFinalJump || isUnlikeStop(pickupFixes.concat(fixes), fixes[repeatedIndex]);
+  const trustedFixes = isSuspect ? fixes.slice(0, repeatedIndex + 1) : fixes;
+  // Without a drop-off, the driver is not asked.
+  if (!hasDropOff(trip)) return trustedFixes;
 
   if (!trip.isAtDropOff || getDropOffDistanceM(trip, lastFix) <= MIN_DROP_OFF_RADIUS_M) {
     return fixes;
   }
-  if (!isAtDropOff(trip, lastFix)) return fixes.slice(0, findStandstillIndex(fixes) + 1);
   // Passengers often get out a little short, so only exact repeats are suspect there.
-  const isLasting = getHop(fixes[repeatedIndex], lastFix).durationS > MAX_ALIGHTING_S;
-  return wasMoving || isLasting ? unrepeatedFixes : fixes;
+  return isAtDropOff(trip, lastFix) ? trustedFixes : fixes.slice(0, findStandstillIndex(fixes) + 1);
 }

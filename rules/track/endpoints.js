@@ -7,7 +7,7 @@ import {
   MAX_START_FIX_AGE_S,
   POSITION_TOLERANCE_M,
 } from './hops.js';
-import { getResidual, listJumps } from './jumps.js';
+import { getResidual } from './jumps.js';
 
 const MAX_RUN_DURATION_MS = 12 * SECOND_MS;
 
@@ -26,8 +26,8 @@ function isDisplacedRun(runFixes, jumps, innerHopIndex) {
 }
 
 /** Drops the few fixes before the first jump or after the last one, which have no jump back. */
-export function dropDisplacedEndpoints(fixes) {
-  const jumps = listJumps(fixes);
+export function dropDisplacedEndpoints(fixes, { getJumps }) {
+  const jumps = getJumps();
   const excessiveJumps = jumps.filter((jump) => jump.excessM > POSITION_TOLERANCE_M);
   if (excessiveJumps.length === 0) return fixes;
 

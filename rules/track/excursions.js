@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../time.js';
 import { getHop, getTrackLengthM, isReversal, listHops, POSITION_TOLERANCE_M } from './hops.js';
-import { getResidual, listJumps } from './jumps.js';
+import { getResidual } from './jumps.js';
 
 // An excursion is a run of fixes that the track enters by one jump and leaves by another.
 
@@ -44,9 +44,8 @@ function groupNearbyJumps(jumps) {
 }
 
 /** Drops a fix, or several scattered fixes in a row, with a jump on both sides. */
-export function dropSpikes(fixes) {
-  const jumpGroups = groupNearbyJumps(listJumps(fixes));
-  const spikes = jumpGroups.filter((jumps) => isExcursion(fixes, jumps));
+export function dropSpikes(fixes, { getJumps }) {
+  const spikes = groupNearbyJumps(getJumps()).filter((group) => isExcursion(fixes, group));
   return dropExcursions(fixes, spikes);
 }
 
@@ -57,10 +56,10 @@ function isJumpBack(fixes, entry, exit) {
 }
 
 /** Drops the fixes between a jump and a jump back, which a reflected signal causes. */
-export function dropDisplacedRuns(fixes) {
+export function dropDisplacedRuns(fixes, { getJumps }) {
   const jumpPairs = [];
   let pendingJumps = [];
-  for (const jump of listJumps(fixes)) {
+  for (const jump of getJumps()) {
     const entry = pendingJumps.find((candidate) => isJumpBack(fixes, candidate, jump));
     if (entry) jumpPairs.push([entry, jump]);
     pendingJumps = entry ? [] : [jump, ...pendingJumps].slice(0, MAX_PENDING_JUMP_COUNT);

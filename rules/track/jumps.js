@@ -1,4 +1,4 @@
-import { createHop, getHop, getSpeedMps, listHops } from './hops.js';
+import { createHop, getHop, getSpeedMps, KMH_PER_MPS, listHops } from './hops.js';
 
 // A jump is a hop whose velocity disagrees with both adjacent hops and with the trend. A hard
 // corner can be one too, so a jump counts against its fixes only by its excess length.
@@ -12,7 +12,6 @@ const SPEED_TOLERANCE_MPS = 1;
 // Assumed where no speed is reported and every nearby hop is a jump.
 const UNKNOWN_SPEED_MPS = 25;
 const NEARBY_HOP_COUNT = 3;
-const KMH_PER_MPS = 3.6;
 
 /** Returns the hop from where the velocity of `referenceHop` leads to where `hop` ends. */
 export function getResidual(hop, referenceHop) {

@@ -2,6 +2,7 @@ import { isAccurateFix } from '../pings.js';
 import { isSamePosition } from './hops.js';
 
 const MIN_MOVING_SPEED_KMH = 10;
+const MAX_STANDING_SPEED_KMH = 4;
 
 /** Keeps the first fix of each timestamp, as the server's storage does. */
 export function dropDuplicateFixes(fixes) {
@@ -14,6 +15,10 @@ export function dropInaccurateFixes(fixes) {
 
 export function isMoving(fix) {
   return (fix.speedKmh ?? 0) > MIN_MOVING_SPEED_KMH;
+}
+
+export function isStanding(fix) {
+  return (fix.speedKmh ?? Infinity) <= MAX_STANDING_SPEED_KMH;
 }
 
 function isFrozen(fix, previousFix) {

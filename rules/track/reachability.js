@@ -85,5 +85,6 @@ export function dropUnreachableFixes(fixes, { pickup, startFix }) {
     reachableSegments.length > 0 ? reachableSegments : segments,
     pickup,
   );
-  return listLastChains(bestChain).flatMap((chain) => chain.segment.fixes);
+  // flatMap copies long arrays several times more slowly.
+  return [].concat(...listLastChains(bestChain).map((chain) => chain.segment.fixes));
 }

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '../time.js';
 import { getHop, MAX_START_FIX_AGE_S, POSITION_TOLERANCE_M } from './hops.js';
 
 // A segment is a run of fixes that follow the car without a gap. A gap is a hop that lasts too long
@@ -7,6 +8,10 @@ import { getHop, MAX_START_FIX_AGE_S, POSITION_TOLERANCE_M } from './hops.js';
 export const MAX_HOP_DURATION_S = 20;
 
 const MAX_SPEED_MPS = 55;
+
+export function isGapDuration(fromMs, toMs) {
+  return toMs - fromMs > MAX_HOP_DURATION_S * SECOND_MS;
+}
 
 /** Returns the greatest distance between two good fixes of a car that are `durationS` apart. */
 export function getReachM(durationS) {

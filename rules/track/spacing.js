@@ -1,9 +1,8 @@
 import { getHop, POSITION_TOLERANCE_M } from './hops.js';
-import { isMoving } from './quality.js';
+import { isMoving, isStanding } from './quality.js';
 import { STANDSTILL_RADIUS_M } from './standstill.js';
 
 const MIN_SHORT_HOP_DURATION_S = 4;
-const MAX_STANDING_SPEED_KMH = 4;
 
 /** Keeps both endpoints, and each fix whose hop from the last kept fix passes `isHopKept`. */
 function filterByHop(fixes, isHopKept) {
@@ -26,10 +25,6 @@ export function dropOversampledFixes(fixes) {
     fixes,
     (hop) => exceedsNoise(hop) || hop.durationS >= MIN_SHORT_HOP_DURATION_S,
   );
-}
-
-function isStanding(fix) {
-  return (fix.speedKmh ?? Infinity) <= MAX_STANDING_SPEED_KMH;
 }
 
 /**

@@ -16,10 +16,14 @@ export function findStandstillIndex(fixes, radiusM = STANDSTILL_RADIUS_M) {
   return getHop(fixes[index], lastFix).durationS >= MAX_HOP_DURATION_S ? index : fixes.length - 1;
 }
 
+export function getReachFromRestM(durationS) {
+  return (MAX_ACCELERATION_MPS2 * durationS * durationS) / 2;
+}
+
 function isTooLongFromRest({ distanceM, durationS }, nextHop) {
   const nextSpeedMps = nextHop ? getSpeedMps(nextHop) : 0;
-  const maxSpeedMps = Math.max((MAX_ACCELERATION_MPS2 * durationS) / 2, nextSpeedMps);
-  return distanceM > maxSpeedMps * durationS + STANDSTILL_RADIUS_M;
+  const reachM = Math.max(getReachFromRestM(durationS), nextSpeedMps * durationS);
+  return distanceM > reachM + STANDSTILL_RADIUS_M;
 }
 
 /** Turns a standstill into a gap if the hop that ends it is too long for a car that was at rest. */

@@ -1,21 +1,16 @@
 import { getPickup } from '../geo.js';
-import { isGoodFix, MAX_FIX_AGE_MS } from '../pings.js';
-import { SECOND_MS, toEpochMs, toIsoString } from '../time.js';
+import { isGoodFix, MAX_FIX_AGE_MS, parsePing } from '../pings.js';
+import { toEpochMs, toIsoString } from '../time.js';
 import { buildPath, checkFixes, parseFixes } from './checks.js';
 import { dropFrozenEnd } from './dropOff.js';
 import { toPoint } from './hops.js';
-import { listJumps } from './jumps.js';
-import { MAX_HOP_DURATION_S, splitAtGaps } from './segments.js';
+import { isGapDuration, splitAtGaps } from './segments.js';
 
 const MAX_UNMARKED_JUMP_M = 75;
 
-function isGap(fromMs, toMs) {
-  return toMs - fromMs > MAX_HOP_DURATION_S * SECOND_MS;
-}
-
 /** The first hop may look like a jump only because the position at Start is old. */
-function isUnexplained({ index, excessM }) {
-  return index > 0 && excessM > MAX_UNMARKED_JUMP_M;
+function isUnexplained({ index, excessM }, isStartAssumed) {
+  return (index > 0 || isStartAssumed) && excessM > MAX_UNMARKED_JUMP_M;
 }
 
 /** Returns the time of the earliest ping that the meter reads: a fix that is still good at Start. */
@@ -29,11 +24,11 @@ export function getTrackStartTime({ acceptedAt, startedAt }) {
 function selectTripFixes(trip, pings, { startMs, endMs }) {
   const oldestMs = toEpochMs(getTrackStartTime(trip));
   const fixes = parseFixes(pings).filter(({ timeMs }) => timeMs >= oldestMs && timeMs <= endMs);
-  const startFix = fixes.findLast((fix) => fix.timeMs <= startMs && isGoodFix(fix, startMs));
+  const pickupFixes = fixes.filter((fix) => fix.timeMs <= startMs && isGoodFix(fix, startMs));
   const laterFixes = fixes.filter((fix) => fix.timeMs > startMs);
-  if (!startFix) return { fixes: laterFixes };
-  startFix.timeMs = startMs;
-  return { startFix, fixes: [startFix, ...laterFixes] };
+  if (pickupFixes.length === 0) return { pickupFixes, fixes: laterFixes };
+  const startFix = parsePing({ ...pickupFixes.at(-1), recordedAt: toIsoString(startMs) });
+  return { pickupFixes, startFix, fixes: [startFix].concat(laterFixes) };
 }
 
 /**
@@ -43,18 +38,21 @@ function selectTripFixes(trip, pings, { startMs, endMs }) {
 export function buildTripTrack(trip, pings, endedAt) {
   const startMs = toEpochMs(trip.startedAt);
   const endMs = Math.max(startMs, toEpochMs(endedAt));
-  const { startFix, fixes } = selectTripFixes(trip, pings, { startMs, endMs });
+  const { pickupFixes, startFix, fixes } = selectTripFixes(trip, pings, { startMs, endMs });
   const pickup = trip.isPickupUnknown ? null : toPoint(getPickup(trip), startMs);
   const checked = checkFixes(fixes, { pickup, startFix });
 
   const [firstFix] = checked.validFixes;
-  const isStartAssumed = !startFix || !firstFix || isGap(startMs, firstFix.timeMs);
+  const isStartAssumed = !startFix || !firstFix || isGapDuration(startMs, firstFix.timeMs);
   const assumedFixes = isStartAssumed
     ? [toPoint(pickup ?? firstFix ?? getPickup(trip), startMs)]
     : [];
-  const validFixes = dropFrozenEnd(trip, assumedFixes.concat(checked.validFixes));
+  const validFixes = dropFrozenEnd(trip, assumedFixes.concat(checked.validFixes), {
+    pickupFixes,
+    hasFinalJump: checked.usableFixes.at(-1) !== checked.validFixes.at(-1),
+  });
   const lastFix = validFixes.at(-1);
-  const hasFinalGap = isGap(lastFix.timeMs, endMs);
+  const hasFinalGap = isGapDuration(lastFix.timeMs, endMs);
 
   // An end that lies in a gap is bridged, and must not be extrapolated as well.
   const usableFixes = [
@@ -73,6 +71,6 @@ export function buildTripTrack(trip, pings, endedAt) {
     lastFix,
     isStartAssumed,
     hasFinalGap,
-    hasUnexplainedJump: listJumps(validFixes).some(isUnexplained),
+    hasUnexplainedJump: checked.getJumps().some((jump) => isUnexplained(jump, isStartAssumed)),
   };
 }
