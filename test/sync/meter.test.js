@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SECOND_MS } from '@flagfall/rules/time.js';
+import { findCompleteQuestion } from '../../app/screens/ride/completeQuestion.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { changePings } from '../support/meterTrips.js';
 import { startSharedTestServer } from '../support/testServer.js';
@@ -84,4 +85,17 @@ test('the phone and the server both begin at a good fix from before Start', asyn
   });
 
   assert.deepEqual([shownTrip.distanceKm, bookedTrip.distanceKm], [10.18, 10.18]);
+});
+
+test('Complete asks nothing when GPS is lost under the drop-off’s roof', async (t) => {
+  const { phone, trip } = await createArrivedPhone(t, server);
+  await phone.actions.startTrip(trip.pin);
+  const points = createStraightTrack({ startTime: server.clock.now() });
+  server.clock.setTime(points.at(-1).recordedAt);
+  await phone.deliverFixes(points);
+
+  server.clock.advance(40 * SECOND_MS);
+  await phone.synchronize();
+
+  assert.equal(findCompleteQuestion(phone.session), null);
 });

@@ -1,11 +1,10 @@
-import { hasDropOff } from '@flagfall/rules/destinations.js';
-import { isAtDropOff, needsDropOffAnswer } from '@flagfall/rules/meter.js';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner.js';
 import { Panel } from '../../components/Panel.js';
 import { StageButton } from '../../components/StageButton.js';
 import { useSession, useSessionState } from '../../context/SessionContext.js';
 import { DropOffQuestionDialog, EarlyEndDialog, EndTimeDialog } from './CompleteDialogs.js';
+import { findCompleteQuestion } from './completeQuestion.js';
 import { LiveMeter } from './LiveMeter.js';
 import { LiveTotal } from './LiveTotal.js';
 import { TripShortcuts } from './TripShortcuts.js';
@@ -15,16 +14,6 @@ const DIALOGS_BY_QUESTION = {
   dropOff: DropOffQuestionDialog,
   earlyEnd: EarlyEndDialog,
 };
-
-/** Returns what Complete must ask first, or null at the end of an ordinary ride. */
-function findCompleteQuestion({ store, clock, tracking }) {
-  const { trip, track, overdueDropOffAt } = store.getState();
-  if (!hasDropOff(trip)) return null;
-  if (overdueDropOffAt) return 'endTime';
-  if (needsDropOffAnswer(trip, track, clock.now())) return 'dropOff';
-  const position = tracking.getGoodPosition();
-  return position && isAtDropOff(trip, position) ? null : 'earlyEnd';
-}
 
 export function MeterPanel({ trip, onLayout }) {
   const session = useSession();
