@@ -34,5 +34,6 @@ export function sumTripEntriesBySlot(db, driverId, start, timeZone) {
     select ${buildSlotColumns(sql`accepted_at`, timeZone)}, type, sum(amount) as amount
     from trips join earning_entries on trip_id = trips.id
     where trips.driver_id = ${driverId} and ended_at >= ${start}
+      and earning_entries.driver_id = ${driverId} and created_at >= ${start}
     group by 1, 2, 3`);
 }
