@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Column, Row } from '../../components/Layout.js';
+import { ReceiptButton } from '../../components/ReceiptButton.js';
 import { Screen } from '../../components/Screen.js';
 import { StageButton } from '../../components/StageButton.js';
 import { Text } from '../../components/Text.js';
@@ -56,8 +57,8 @@ export function TripSummaryScreen({ navigation }) {
   const wasDriven = isCompleted || trip.meteredFare !== null;
   return (
     <Screen header={<PinCorrection />} footer={<SummaryActions key={trip.id} trip={trip} />}>
-      <Row>
-        <Column isFlexible>
+      <Row gap={8} style={styles.heading}>
+        <Column isFlexible style={styles.title}>
           <Text role="heading" variant="title">
             {isCompleted ? 'Trip complete' : 'Trip cancelled'}
           </Text>
@@ -65,13 +66,16 @@ export function TripSummaryScreen({ navigation }) {
             {`${formatClockTime(getTripEndTime(trip), city)} · ${wasDriven ? describeDropOff(trip) : trip.pickupAddress}`}
           </Text>
         </Column>
-        <SafetyButton />
-        <IconButton
-          icon="chatbubble-ellipses-outline"
-          label="Chat"
-          count={unreadCount}
-          onPress={() => navigation.navigate('Chat', { tripId: trip.id })}
-        />
+        <Row gap={8}>
+          <SafetyButton />
+          <ReceiptButton trip={trip} />
+          <IconButton
+            icon="chatbubble-ellipses-outline"
+            label="Chat"
+            count={unreadCount}
+            onPress={() => navigation.navigate('Chat', { tripId: trip.id })}
+          />
+        </Row>
       </Row>
       {isCompleted ? <PaymentCard trip={trip} /> : <CancellationCard trip={trip} />}
       <TripBill trip={trip} />
@@ -80,5 +84,8 @@ export function TripSummaryScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  // On a narrow phone the buttons move below the title.
+  heading: { flexWrap: 'wrap' },
+  title: { minWidth: 160 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', columnGap: 16 },
 });
