@@ -73,7 +73,13 @@ function callRoute(api, { method, path }) {
     .replace(':channel', 'email')
     .replace(':type', 'licence');
   const at = server.clock.now();
-  const actionFields = { pin: trip.pin, reason: 'unsafe', note: 'A note', stop: 'pickup' };
+  const actionFields = {
+    pin: trip.pin,
+    reason: 'unsafe',
+    note: 'A note',
+    stop: 'pickup',
+    extras: [],
+  };
   const pings = [{ ...ORIGIN, recordedAt: at }];
   const data = {
     actionId: randomUUID(),
