@@ -3,6 +3,7 @@ import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
+import { requireTranslations } from './dev/lint/translationConfig.js';
 
 const NOT_SHIPPED = {
   regex: '(^|/)(dev|test|bench)/|^@flagfall/dev',
@@ -70,6 +71,8 @@ const serverLayerZones = ['infrastructure', 'api', 'cli']
     message: `server/${layer} may import only from the directories before it in SERVER_LAYERS.`,
   }));
 
+const TRANSLATED_FILES = ['app/{navigation,screens/auth,components/forms}/**'];
+
 function forbidImports(files, patterns, ignores = []) {
   return {
     files,
@@ -121,6 +124,7 @@ export default defineConfig([
     files: ['test/browser/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
+  requireTranslations(TRANSLATED_FILES),
 
   // A later entry replaces an earlier one for the files that both match.
   forbidImports(

@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
 import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
 import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -35,9 +36,9 @@ function AppContent({ onReady }) {
     return (
       <EmptyState
         icon="construct-outline"
-        title="Flagfall couldn’t start"
-        message="If this keeps happening, restart your phone and free some storage."
-        actionTitle="Reopen"
+        title={t('components.crash.startupTitle')}
+        message={t('components.crash.startupMessage')}
+        actionTitle={t('common.reopen')}
         onAction={restoreSession}
       />
     );

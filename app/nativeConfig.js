@@ -1,19 +1,25 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { CATALOGUES, DEFAULT_LANGUAGE } from '@flagfall/rules/i18n/languages.js';
+import { renderInLanguage, t } from '@flagfall/rules/i18n/translate.js';
 import { colors } from './constants/theme.js';
 import { APP_VERSION } from './constants/version.js';
 
 // Raise it to upload another build of the same version.
 const BUILD_REVISION = 0;
 
-const LOCATION_PURPOSE =
-  'Flagfall shows you on the map and, while you are online, shares your precise location with dispatch to send you nearby rides and measure fares.';
-const BACKGROUND_LOCATION_PURPOSE =
-  'While you are online, Flagfall keeps sharing your location with dispatch while you use other apps, so that offers and the meter don’t stop.';
-const CAMERA_PURPOSE =
-  'Flagfall uses the camera to photograph your licence, your vehicle registration and you.';
-// expo-location links Core Motion, and App Store Connect refuses such a build without this text.
-const MOTION_PURPOSE = 'Flagfall does not use your motion data, and works without it.';
+function getPermissionTexts(language) {
+  return renderInLanguage(language, () => ({
+    NSLocationWhenInUseUsageDescription: t('native.permissions.location'),
+    NSLocationAlwaysAndWhenInUseUsageDescription: t('native.permissions.backgroundLocation'),
+    NSCameraUsageDescription: t('native.permissions.camera'),
+    // expo-location links Core Motion, and App Store Connect refuses such a build without this text.
+    NSMotionUsageDescription: t('native.permissions.motion'),
+  }));
+}
+
+const LANGUAGES = Object.keys(CATALOGUES);
+const DEFAULT_TEXTS = getPermissionTexts(DEFAULT_LANGUAGE);
 
 const NOTIFEE_MAVEN_DIRECTORY = path.join(
   createRequire(import.meta.url).resolve('@notifee/react-native/package.json'),
@@ -52,19 +58,21 @@ const LIBRARY_PLUGINS = [
   [
     'expo-camera',
     {
-      cameraPermission: CAMERA_PURPOSE,
+      cameraPermission: DEFAULT_TEXTS.NSCameraUsageDescription,
       microphonePermission: false,
       recordAudioAndroid: false,
       barcodeScannerEnabled: false,
     },
   ],
+  ['expo-localization', { supportedLocales: LANGUAGES }],
   [
     'expo-location',
     {
-      locationWhenInUsePermission: LOCATION_PURPOSE,
-      locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
+      locationWhenInUsePermission: DEFAULT_TEXTS.NSLocationWhenInUseUsageDescription,
+      locationAlwaysAndWhenInUsePermission:
+        DEFAULT_TEXTS.NSLocationAlwaysAndWhenInUseUsageDescription,
       locationAlwaysPermission: false,
-      motionUsagePermission: MOTION_PURPOSE,
+      motionUsagePermission: DEFAULT_TEXTS.NSMotionUsageDescription,
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
     },
@@ -91,6 +99,9 @@ export function createNativeConfig({ name, slug, applicationId, appDirectory }) 
     primaryColor: colors.amber,
     platforms: ['ios', 'android'],
     icon: getAssetPath('icon.png'),
+    locales: Object.fromEntries(
+      LANGUAGES.map((language) => [language, { ios: getPermissionTexts(language) }]),
+    ),
     ios: {
       bundleIdentifier: applicationId,
       buildNumber: String(getBuildNumber(APP_VERSION)),

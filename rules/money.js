@@ -1,3 +1,6 @@
+import { formatNumber } from './i18n/formats.js';
+import { getCatalogue } from './i18n/translate.js';
+
 // Amounts are integers in minor units. `city` supplies currencyDecimals and currencySymbol.
 
 const MINUS_SIGN = '\u2212';
@@ -21,22 +24,12 @@ export function roundToMajorUnit(amount, city) {
   return Math.round(amount / majorUnit) * majorUnit;
 }
 
-const numberFormatsByDecimals = new Map();
-
-// Creating a format takes far longer than using it, and toLocaleString creates one on each call.
-function getNumberFormat(decimals) {
-  if (!numberFormatsByDecimals.has(decimals)) {
-    const options = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
-    numberFormatsByDecimals.set(decimals, new Intl.NumberFormat('en-US', options));
-  }
-  return numberFormatsByDecimals.get(decimals);
-}
-
-/** Formats `amount` as "$1,284" or "$134.40". `fixedDecimals` keeps a zero fraction. */
+/** Formats `amount` as "$1,284" or "$ 134,40". `fixedDecimals` keeps a zero fraction. */
 export function formatMoney(amount, city, { fixedDecimals = false } = {}) {
   const majorUnit = toMinorUnits(1, city);
   const decimals = fixedDecimals || amount % majorUnit !== 0 ? city.currencyDecimals : 0;
-  const digits = getNumberFormat(decimals).format(Math.abs(amount) / majorUnit);
-  const separator = /[a-z]$/i.test(city.currencySymbol) ? NO_BREAK_SPACE : '';
+  const digits = formatNumber(Math.abs(amount) / majorUnit, decimals);
+  const hasSpace = getCatalogue().hasSpaceAfterCurrency || /[a-z]$/i.test(city.currencySymbol);
+  const separator = hasSpace ? NO_BREAK_SPACE : '';
   return `${amount < 0 ? MINUS_SIGN : ''}${city.currencySymbol}${separator}${digits}`;
 }

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useIsDisconnected, useSessionState } from '../context/SessionContext.js';
 import { useDelayedFlag } from '../hooks/useDelayedFlag.js';
 import { Badge } from './Badge.js';
@@ -6,9 +7,11 @@ import { Banner } from './Banner.js';
 // On a good connection an action syncs within this time, and the layout stays still.
 const SYNC_NOTICE_DELAY_MS = 1500;
 
-function getAdvice({ isMeterRunning, hasUnsentTrip }) {
-  if (isMeterRunning) return 'The meter keeps running.';
-  return hasUnsentTrip ? 'Your trip is saved.' : 'Reconnecting…';
+function describeDisconnection({ isMeterRunning, hasUnsentTrip }) {
+  if (isMeterRunning) return t('components.connection.meterRunning');
+  return hasUnsentTrip
+    ? t('components.connection.tripSaved')
+    : t('components.connection.reconnecting');
 }
 
 export function ConnectionBanner() {
@@ -19,15 +22,14 @@ export function ConnectionBanner() {
   const isSyncSlow = useDelayedFlag(isSyncing, SYNC_NOTICE_DELAY_MS);
   if (!isDisconnected) {
     return (
-      isSyncSlow && <Banner icon="sync" tone="neutral" message="Syncing. Saved on this phone." />
+      isSyncSlow && (
+        <Banner icon="sync" tone="neutral" message={t('components.connection.slowSync')} />
+      )
     );
   }
   return (
-    <Banner
-      icon="cloud-offline"
-      message={`No connection. ${getAdvice({ isMeterRunning, hasUnsentTrip })}`}
-    >
-      {isSyncing && <Badge label="Syncing" />}
+    <Banner icon="cloud-offline" message={describeDisconnection({ isMeterRunning, hasUnsentTrip })}>
+      {isSyncing && <Badge label={t('components.connection.syncing')} />}
     </Banner>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +19,7 @@ export function Dialog({
   title,
   message,
   actions,
-  closeTitle = 'Cancel',
+  closeTitle = t('common.cancel'),
   children,
 }) {
   const insets = useSafeAreaInsets();

@@ -1,3 +1,5 @@
+import { formatDecimal } from '@flagfall/rules/i18n/formats.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet } from 'react-native';
 import { useDriver, useSessionState } from '../context/SessionContext.js';
 import { DRIVER_STATUS_BADGES } from '../format/drivers.js';
@@ -21,9 +23,14 @@ export function DriverIdentity({ avatarSize }) {
         <Row gap={8} style={styles.badges}>
           <Badge {...DRIVER_STATUS_BADGES[status]} />
           {rating !== null && (
-            <Row accessible role="img" aria-label={`Rated ${rating}`} gap={4}>
+            <Row
+              accessible
+              role="img"
+              aria-label={t('components.rating.driver', { rating })}
+              gap={4}
+            >
               <Icon name="star" size={16} />
-              <Text variant="label">{rating.toFixed(1)}</Text>
+              <Text variant="label">{formatDecimal(rating, 1)}</Text>
             </Row>
           )}
         </Row>

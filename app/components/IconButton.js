@@ -1,8 +1,9 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { IconCircle } from './IconCircle.js';
 import { Touchable } from './Touchable.js';
 
 export function describeUnread(label, count) {
-  return count > 0 ? `${label}, ${count} unread` : label;
+  return count > 0 ? t('components.unreadLabel', { label, count: count }) : label;
 }
 
 export function IconButton({

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Button } from './Button.js';
 import { Dialog } from './Dialog.js';
 
@@ -7,10 +8,10 @@ export function LocationDisclosure({ isOpen, onClose, onContinue }) {
     <Dialog
       isOpen={isOpen}
       onClose={onClose}
-      title="Flagfall needs your location"
-      message="We collect your location to send you nearby rides, show passengers where you are and measure each fare, even when the app is closed or not in use. It is never shared while you’re offline."
-      actions={<Button title="Continue" onPress={onContinue} />}
-      closeTitle="Not now"
+      title={t('components.locationDisclosure.title')}
+      message={t('components.locationDisclosure.message')}
+      actions={<Button title={t('common.continue')} onPress={onContinue} />}
+      closeTitle={t('common.notNow')}
     />
   );
 }

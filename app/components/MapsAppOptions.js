@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { MAPS_APPS } from '../constants/mapsApps.js';
 import { usePlatform } from '../context/RuntimeContext.js';
 import { RadioRow, RowGroup } from './RowGroup.js';
@@ -6,7 +7,7 @@ import { RadioRow, RowGroup } from './RowGroup.js';
 export function MapsAppOptions({ value, onChange }) {
   const { links } = usePlatform();
   return (
-    <RowGroup role="radiogroup" aria-label="Maps app">
+    <RowGroup role="radiogroup" aria-label={t('components.links.mapsApp')}>
       {links.mapsAppIds.map((id) => (
         <RadioRow
           key={id}

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -52,7 +53,11 @@ function NextPageState({ query }) {
   if (query.isFetchingNextPage) return <Spinner />;
   if (!query.isFetchNextPageError) return null;
   return (
-    <Banner message="We couldn’t load more." actionTitle="Retry" onAction={query.fetchNextPage} />
+    <Banner
+      message={t('components.loading.nextPageFailed')}
+      actionTitle={t('common.retry')}
+      onAction={query.fetchNextPage}
+    />
   );
 }
 

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { usePlatform } from '../context/RuntimeContext.js';
 import { useLinks } from '../hooks/useLinks.js';
 import { Button } from './Button.js';
@@ -7,6 +8,10 @@ export function PrivacyPolicyLink() {
   const { openWebPage } = useLinks();
   if (!privacyPolicyUrl) return null;
   return (
-    <Button variant="link" title="Privacy policy" onPress={() => openWebPage(privacyPolicyUrl)} />
+    <Button
+      variant="link"
+      title={t('components.links.privacyPolicy')}
+      onPress={() => openWebPage(privacyPolicyUrl)}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors } from '../constants/theme.js';
 import { useIsDisconnected } from '../context/SessionContext.js';
@@ -11,7 +12,7 @@ import { Text } from './Text.js';
 export function Spinner({ isCompact }) {
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      aria-label={t('common.loading')}
       size="large"
       color={colors.amber}
       style={!isCompact && styles.spinner}
@@ -26,9 +27,9 @@ export function QueryPlaceholder({ query }) {
   return (
     <EmptyState
       icon={query.error.code === 'no_connection' ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title="We couldn’t load this"
+      title={t('components.loading.failed')}
       message={getErrorMessage(query.error)}
-      actionTitle="Retry"
+      actionTitle={t('common.retry')}
       onAction={retryFailedQueries}
     />
   );
@@ -38,7 +39,7 @@ export function QueryPlaceholder({ query }) {
 export function LoadFailureBanner({ query, message }) {
   const retryFailedQueries = useFailedQueryRetry();
   if (!query.isLoadingError || query.isFetching) return null;
-  return <Banner message={message} actionTitle="Retry" onAction={retryFailedQueries} />;
+  return <Banner message={message} actionTitle={t('common.retry')} onAction={retryFailedQueries} />;
 }
 
 /** Says how old the data of `query` is, while it cannot be refreshed. */
@@ -59,7 +60,11 @@ export function RefreshFailureBanner({ query }) {
   const retryFailedQueries = useFailedQueryRetry();
   if (!query.isRefetchError || query.isFetching || isDisconnected) return null;
   return (
-    <Banner message="This may be out of date." actionTitle="Retry" onAction={retryFailedQueries} />
+    <Banner
+      message={t('components.loading.outOfDate')}
+      actionTitle={t('common.retry')}
+      onAction={retryFailedQueries}
+    />
   );
 }
 

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../constants/theme.js';
@@ -8,7 +9,12 @@ import { Text } from './Text.js';
 export function BackButton({ onPress, ...props }) {
   const navigation = useNavigation();
   return (
-    <IconButton icon="arrow-back" label="Back" onPress={onPress ?? navigation.goBack} {...props} />
+    <IconButton
+      icon="arrow-back"
+      label={t('common.back')}
+      onPress={onPress ?? navigation.goBack}
+      {...props}
+    />
   );
 }
 

@@ -1,8 +1,9 @@
 import { formatPhone } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useLinks } from '../hooks/useLinks.js';
 import { GroupRow } from './RowGroup.js';
 
-export function SupportRow({ title = 'Call support', phone }) {
+export function SupportRow({ title = t('common.callSupport'), phone }) {
   const links = useLinks();
   return (
     <GroupRow

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useNavigation } from '@react-navigation/native';
 import { useContactStatus } from '../hooks/useContactStatus.js';
 import { Banner } from './Banner.js';
@@ -6,13 +7,13 @@ import { GroupRow, RowGroup } from './RowGroup.js';
 const CHANNELS = {
   email: {
     icon: 'mail-outline',
-    title: 'Confirm your email',
-    warning: 'Confirm your email, so you can reset a forgotten password.',
+    getTitle: () => t('components.contacts.confirmEmail'),
+    getWarning: () => t('components.contacts.emailWarning'),
   },
   phone: {
     icon: 'call-outline',
-    title: 'Confirm your phone',
-    warning: 'Confirm your phone, so you can reset a forgotten password.',
+    getTitle: () => t('components.contacts.confirmPhone'),
+    getWarning: () => t('components.contacts.phoneWarning'),
   },
 };
 
@@ -26,15 +27,15 @@ export function UnconfirmedContacts() {
       {!canResetPassword && (
         <GroupRow
           color="amber"
-          title="Don’t get locked out"
-          subtitle="A forgotten password can only be reset through a contact you have confirmed."
+          title={t('components.contacts.lockoutTitle')}
+          subtitle={t('components.contacts.lockoutMessage')}
         />
       )}
       {unconfirmedChannels.map((channel) => (
         <GroupRow
           key={channel}
           icon={CHANNELS[channel].icon}
-          title={CHANNELS[channel].title}
+          title={CHANNELS[channel].getTitle()}
           onPress={() => navigation.navigate('ConfirmContact', { channel })}
         />
       ))}
@@ -51,8 +52,8 @@ export function UnconfirmedContactBanner() {
   return (
     <Banner
       icon="key"
-      message={CHANNELS[channel].warning}
-      actionTitle="Confirm"
+      message={CHANNELS[channel].getWarning()}
+      actionTitle={t('common.confirm')}
       onAction={() => navigation.navigate('ConfirmContact', { channel })}
     />
   );

@@ -14,3 +14,8 @@ export function useRuntimeState(selector) {
 export function usePlatform() {
   return useRuntime().platform;
 }
+
+/** Renders the caller again when the language changes. */
+export function useLanguage() {
+  return useRuntimeState((state) => state.language);
+}

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { TRIP_PING_INTERVAL_MS } from '@flagfall/rules/pings.js';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
@@ -19,13 +20,16 @@ const UPDATE_OPTIONS = {
   pausesUpdatesAutomatically: false,
   activityType: Location.ActivityType.AutomotiveNavigation,
   showsBackgroundLocationIndicator: true,
-  // With a foreground service, updates continue in the background without the "always" permission.
-  foregroundService: {
-    notificationTitle: 'You’re online',
-    notificationBody: 'Flagfall is using your location for offers and the meter.',
-    notificationColor: colors.amber,
-  },
 };
+
+// With a foreground service, updates continue in the background without the "always" permission.
+function getForegroundServiceOptions() {
+  return {
+    notificationTitle: t('native.tracking.title'),
+    notificationBody: t('native.tracking.body'),
+    notificationColor: colors.amber,
+  };
+}
 
 function toFix({ coords, timestamp, mocked }) {
   return {
@@ -91,7 +95,10 @@ export const location = {
 
   /** Restarts updates that are running. Android rejects it in the background, and leaves them on. */
   async startUpdates() {
-    await Location.startLocationUpdatesAsync(TASK_NAME, UPDATE_OPTIONS);
+    await Location.startLocationUpdatesAsync(TASK_NAME, {
+      ...UPDATE_OPTIONS,
+      foregroundService: getForegroundServiceOptions(),
+    });
     // Android resolves although it has requested no fixes, and does not request them later.
     if (!(await Location.hasServicesEnabledAsync())) {
       throw new Error('Location services are disabled.');

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 // notifee is no longer maintained, so no other file imports it.
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
@@ -15,13 +16,13 @@ const OFFER_SOUND_NAME = 'offer_notification';
 const CHANNELS = {
   offers: {
     id: 'offers',
-    name: 'Ride offers',
+    getName: () => t('native.channels.offers'),
     importance: AndroidImportance.HIGH,
     sound: OFFER_SOUND_NAME,
   },
   updates: {
     id: 'updates',
-    name: 'Messages and updates',
+    getName: () => t('native.channels.updates'),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   },
@@ -59,6 +60,11 @@ async function toPermission({ authorizationStatus }) {
   return (await notifee.isChannelBlocked(CHANNELS.offers.id)) ? 'denied' : 'granted';
 }
 
+/** Android renames a channel that exists, so its name follows the language. */
+function createChannel({ getName, ...channel }) {
+  return notifee.createChannel({ ...channel, name: getName() });
+}
+
 // On Android, notifee parses a title and a body as HTML.
 function escapeText(text) {
   return Platform.OS === 'android' ? escapeHtml(text) : text;
@@ -77,7 +83,7 @@ export const notifications = {
       body: escapeText(body),
       data: { kind, refId: refId ?? '' },
       android: {
-        channelId: await notifee.createChannel(isOffer ? CHANNELS.offers : CHANNELS.updates),
+        channelId: await createChannel(isOffer ? CHANNELS.offers : CHANNELS.updates),
         smallIcon: ICON_NAME,
         color: colors.amber,
         pressAction: { id: 'default' },

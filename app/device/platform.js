@@ -7,6 +7,7 @@ import { camera } from './camera.js';
 import { files } from './files.js';
 import { setScreenAwake } from './keepAwake.js';
 import { links } from './links.js';
+import { localization } from './localization.js';
 import { location } from './location.js';
 import { createMapView } from './MapboxMap.js';
 import { network } from './network.js';
@@ -32,6 +33,7 @@ export const platform = {
   createWebSocket,
   files,
   links,
+  localization,
   location,
   network,
   setScreenAwake,

@@ -1,9 +1,13 @@
+import { formatDate } from '@flagfall/rules/i18n/formats.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
+
+export { formatDate };
 
 // Times are shown in the city's zone. A `date` is a calendar date there, as YYYY-MM-DD.
 
@@ -44,10 +48,6 @@ export function formatClockTime(time, city) {
   return getLocalFields(time, city).clockTime;
 }
 
-export function formatDate(date, pattern = 'd MMM yyyy') {
-  return format(parseISO(date), pattern);
-}
-
 /** Returns "4 Jan", with the year unless it is that of `today`. */
 export function formatShortDate(date, today) {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : 'd MMM yyyy');
@@ -56,8 +56,8 @@ export function formatShortDate(date, today) {
 /** Returns "Today", "Yesterday" or a date such as "Mon 4 Jan". */
 export function formatDayHeading(date, today) {
   const daysAgo = differenceInCalendarDays(parseISO(today), parseISO(date));
-  if (daysAgo === 0) return 'Today';
-  if (daysAgo === 1) return 'Yesterday';
+  if (daysAgo === 0) return t('common.today');
+  if (daysAgo === 1) return t('common.yesterday');
   return `${formatDate(date, 'EEE')} ${formatShortDate(date, today)}`;
 }
 
@@ -78,17 +78,17 @@ export function toDateString(day) {
   return format(day, 'yyyy-MM-dd');
 }
 
-export const ALL_DATES = { label: 'All dates' };
+export const ALL_DATES = { id: 'all' };
 
-/** Returns the {label, from, to} ranges that a date filter offers. Both ends are inclusive. */
+/** Returns the {id, label, from, to} ranges that a date filter offers. Both ends are inclusive. */
 export function listDatePresets(today) {
   const day = parseISO(today);
   const yesterday = toDateString(addDays(day, -1));
   return [
-    ALL_DATES,
-    { label: 'Today', from: today, to: today },
-    { label: 'Yesterday', from: yesterday, to: yesterday },
-    { label: 'This week', from: toDateString(startOfISOWeek(day)) },
-    { label: 'This month', from: toDateString(startOfMonth(day)) },
+    { ...ALL_DATES, label: t('common.allDates') },
+    { id: 'today', label: t('common.today'), from: today, to: today },
+    { id: 'yesterday', label: t('common.yesterday'), from: yesterday, to: yesterday },
+    { id: 'week', label: t('common.thisWeek'), from: toDateString(startOfISOWeek(day)) },
+    { id: 'month', label: t('common.thisMonth'), from: toDateString(startOfMonth(day)) },
   ];
 }

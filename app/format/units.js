@@ -1,10 +1,12 @@
+import { formatDecimal } from '@flagfall/rules/i18n/formats.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
 
 export const NO_DATA = '—';
 
 export function formatDistance(distanceKm) {
   const distanceM = Math.round(distanceKm * 1000);
-  return distanceM < 1000 ? `${distanceM} m` : `${distanceKm.toFixed(1)} km`;
+  return distanceM < 1000 ? `${distanceM} m` : `${formatDecimal(distanceKm, 1)} km`;
 }
 
 export function formatMinutes(minutes) {
@@ -25,7 +27,7 @@ export function formatTimer(totalSeconds) {
 
 export function formatRoute({ distanceKm, durationMin, isApproximate }) {
   const summary = `${formatDistance(distanceKm)} · ${formatMinutes(durationMin)}`;
-  return isApproximate ? `about ${summary}` : summary;
+  return isApproximate ? t('common.approximateRoute', { summary }) : summary;
 }
 
 /** Rounds to a whole percentage, but shows 0% and 100% only when they are exact. */
@@ -37,7 +39,7 @@ export function formatPercent(ratio) {
 
 export function formatFileSize(sizeBytes) {
   const sizeKb = Math.max(1, Math.round(sizeBytes / 1024));
-  return sizeKb < 1000 ? `${sizeKb} KB` : `${(sizeKb / 1024).toFixed(1)} MB`;
+  return sizeKb < 1000 ? `${sizeKb} KB` : `${formatDecimal(sizeKb / 1024, 1)} MB`;
 }
 
 export function formatCount(count, noun) {

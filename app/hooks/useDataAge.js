@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useCity, useIsDisconnected, useSession } from '../context/SessionContext.js';
 import { formatClockTime, formatShortDate, toLocalDate } from '../format/dates.js';
 import { useDelayedFlag } from './useDelayedFlag.js';
@@ -20,6 +21,6 @@ export function useDataAge({ dataUpdatedAt, isRefetching, isRefetchError }) {
   const date = toLocalDate(updatedAtMs, city);
   const time = formatClockTime(updatedAtMs, city);
   return date === today
-    ? `Updated at ${time}`
-    : `Updated ${formatShortDate(date, today)} at ${time}`;
+    ? t('components.loading.updatedToday', { time })
+    : t('components.loading.updatedOnDate', { date: formatShortDate(date, today), time });
 }

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -38,8 +39,8 @@ export function usePermission(moduleName) {
     (permission === 'servicesDisabled' && Platform.OS === 'ios');
   // App Review rejects an "Allow" button before the prompt, and Settings opening after a refusal.
   const upgrade = needsSettings
-    ? { title: 'Settings', start: links.openSettings }
-    : { title: 'Continue', start: requestUpgrade, isPrompt: true };
+    ? { title: t('common.settings'), start: links.openSettings }
+    : { title: t('common.continue'), start: requestUpgrade, isPrompt: true };
 
   return { permission, requestPermission, upgrade };
 }

@@ -1,4 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { getFieldMessages } from '@flagfall/rules/refusals.js';
+import { toNestErrors } from '@hookform/resolvers';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../format/errors.js';
@@ -13,9 +14,22 @@ export function showFormError(form, error) {
   }
 }
 
+// Metro resolves @hookform/resolvers/zod to CommonJS, which bundles react-hook-form a second time.
+function createResolver(schema) {
+  return (values, context, options) => {
+    const { data, error } = schema.safeParse(values);
+    if (!error) return { values: data, errors: {} };
+    const errors = Object.entries(getFieldMessages(error)).map(([name, message]) => [
+      name,
+      { type: 'schema', message },
+    ]);
+    return { values: {}, errors: toNestErrors(Object.fromEntries(errors), options) };
+  };
+}
+
 /** Returns react-hook-form's object with `submit`, which calls `onSubmit` with the parsed values. */
 export function useSchemaForm({ schema, defaultValues, onSubmit }) {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' });
+  const form = useForm({ resolver: createResolver(schema), defaultValues, mode: 'onTouched' });
   const isSubmittingRef = useRef(false);
 
   async function submitValues(values) {

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { DrawerContentScrollView, useDrawerStatus } from '@react-navigation/drawer';
 import { StyleSheet } from 'react-native';
 import { DriverIdentity } from '../components/DriverIdentity.js';
@@ -9,11 +10,11 @@ import { useCity } from '../context/SessionContext.js';
 import { useLinks } from '../hooks/useLinks.js';
 
 const DESTINATIONS = [
-  { route: 'Profile', icon: 'person-outline', title: 'Profile and settings' },
-  { route: 'Inbox', icon: 'notifications-outline', title: 'Notifications' },
-  { route: 'Documents', icon: 'document-text-outline', title: 'Documents' },
-  { route: 'Payouts', icon: 'card-outline', title: 'Payouts' },
-  { route: 'Readiness', icon: 'pulse-outline', title: 'Ready to drive?' },
+  { route: 'Profile', icon: 'person-outline', getTitle: () => t('menu.profile') },
+  { route: 'Inbox', icon: 'notifications-outline', getTitle: () => t('menu.notifications') },
+  { route: 'Documents', icon: 'document-text-outline', getTitle: () => t('menu.documents') },
+  { route: 'Payouts', icon: 'card-outline', getTitle: () => t('menu.payouts') },
+  { route: 'Readiness', icon: 'pulse-outline', getTitle: () => t('menu.readiness') },
 ];
 
 export function DrawerMenu({ navigation }) {
@@ -32,17 +33,17 @@ export function DrawerMenu({ navigation }) {
       <Column gap={20} style={styles.content}>
         <Row isSpread>
           <Logo size={30} />
-          <IconButton icon="close" label="Close the menu" onPress={navigation.closeDrawer} />
+          <IconButton icon="close" label={t('menu.close')} onPress={navigation.closeDrawer} />
         </Row>
         <DriverIdentity avatarSize={56} />
         <RowGroup>
-          {DESTINATIONS.map(({ route, ...row }) => (
-            <GroupRow key={route} {...row} onPress={() => openRoute(route)} />
+          {DESTINATIONS.map(({ route, icon, getTitle }) => (
+            <GroupRow key={route} icon={icon} title={getTitle()} onPress={() => openRoute(route)} />
           ))}
           {supportPhone && (
             <GroupRow
               icon="headset-outline"
-              title="Call support"
+              title={t('common.callSupport')}
               onPress={() => links.callNumber(supportPhone)}
             />
           )}

@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { StyleSheet } from 'react-native';
 import { colors } from '../constants/theme.js';
 import { DrawerMenu } from './DrawerMenu.js';
+import { followLanguage } from './followLanguage.js';
 import { MainTabs } from './MainTabs.js';
 
 const Drawer = createDrawerNavigator();
@@ -20,7 +21,7 @@ export function MainDrawer() {
         swipeEnabled: false,
       }}
     >
-      <Drawer.Screen name="Tabs" component={MainTabs} />
+      <Drawer.Screen name="Tabs" component={followLanguage(MainTabs)} />
     </Drawer.Navigator>
   );
 }

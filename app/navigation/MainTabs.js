@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,16 +8,32 @@ import { EarningsScreen } from '../screens/earnings/EarningsScreen.js';
 import { HistoryScreen } from '../screens/history/HistoryScreen.js';
 import { HomeScreen } from '../screens/home/HomeScreen.js';
 import { PerformanceScreen } from '../screens/performance/PerformanceScreen.js';
+import { followLanguage } from './followLanguage.js';
 
 const Tabs = createBottomTabNavigator();
 // Labels clip at the default height.
 const TAB_BAR_HEIGHT = 64;
 
 const TABS = [
-  { name: 'Home', icon: 'home', component: HomeScreen },
-  { name: 'Earnings', icon: 'wallet', component: EarningsScreen },
-  { name: 'History', icon: 'time', component: HistoryScreen },
-  { name: 'Performance', icon: 'stats-chart', component: PerformanceScreen },
+  { route: 'Home', getTitle: () => t('menu.tabs.home'), icon: 'home', component: HomeScreen },
+  {
+    route: 'Earnings',
+    getTitle: () => t('menu.tabs.earnings'),
+    icon: 'wallet',
+    component: EarningsScreen,
+  },
+  {
+    route: 'History',
+    getTitle: () => t('menu.tabs.history'),
+    icon: 'time',
+    component: HistoryScreen,
+  },
+  {
+    route: 'Performance',
+    getTitle: () => t('menu.tabs.performance'),
+    icon: 'stats-chart',
+    component: PerformanceScreen,
+  },
 ];
 
 export function MainTabs() {
@@ -33,12 +50,13 @@ export function MainTabs() {
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
-      {TABS.map(({ name, icon, component }) => (
+      {TABS.map(({ route, getTitle, icon, component }) => (
         <Tabs.Screen
-          key={name}
-          name={name}
-          component={component}
+          key={route}
+          name={route}
+          component={followLanguage(component)}
           options={{
+            title: getTitle(),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}

@@ -7,10 +7,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { TapShield } from '../components/TapShield.js';
 import { colors } from '../constants/theme.js';
-import { usePlatform } from '../context/RuntimeContext.js';
+import { useLanguage, usePlatform } from '../context/RuntimeContext.js';
 import { useSession, useSessionState } from '../context/SessionContext.js';
 import { OfferSheet } from '../screens/ride/OfferSheet.js';
 import { openAlertTarget } from './alertTargets.js';
+import { followLanguage } from './followLanguage.js';
 import { getSignedInMode, SCREENS_BY_MODE } from './modes.js';
 import { useNoticeExpiry } from './useNoticeExpiry.js';
 
@@ -44,6 +45,8 @@ export function RootNavigator() {
   const [isReady, setIsReady] = useState(false);
   const handleNavigation = useNoticeExpiry(mode);
   useScreenAwakeWhileOnline();
+  // For the offer sheet, which is outside every screen.
+  useLanguage();
 
   useEffect(() => {
     if (!session || !isReady) return undefined;
@@ -62,7 +65,7 @@ export function RootNavigator() {
         {/* The key drops the previous mode's routes, including those that both modes have. */}
         <Stack.Group navigationKey={mode}>
           {Object.entries(SCREENS_BY_MODE[mode]).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+            <Stack.Screen key={name} name={name} component={followLanguage(component)} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { EmptyState } from '../components/EmptyState.js';
 
 /** Shown after a rendering error. The trip and the meter live outside React, so they carry on. */
@@ -5,9 +6,9 @@ export function CrashScreen({ resetErrorBoundary }) {
   return (
     <EmptyState
       icon="construct-outline"
-      title="This screen stopped working"
-      message="Your trip and your earnings are safe, and the meter keeps running."
-      actionTitle="Reopen"
+      title={t('components.crash.screenTitle')}
+      message={t('components.crash.screenMessage')}
+      actionTitle={t('common.reopen')}
       onAction={resetErrorBoundary}
     />
   );

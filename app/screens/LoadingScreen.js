@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useMutation } from '@tanstack/react-query';
 import { EmptyState } from '../components/EmptyState.js';
 import { Spinner } from '../components/QueryState.js';
@@ -14,9 +15,9 @@ export function LoadingScreen() {
       {refreshError && !retry.isPending ? (
         <EmptyState
           icon="cloud-offline-outline"
-          title="We couldn’t load your account"
+          title={t('components.loading.accountFailed')}
           message={getErrorMessage(refreshError)}
-          actionTitle="Retry"
+          actionTitle={t('common.retry')}
           onAction={retry.mutate}
         />
       ) : (

@@ -1,3 +1,4 @@
+import { getLanguage } from '@flagfall/rules/i18n/translate.js';
 import { APP_VERSION_HEADER } from '@flagfall/rules/protocol.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import axios from 'axios';
@@ -42,6 +43,7 @@ export function createApiClient({ apiUrl, getToken, onUnauthorized }) {
   });
 
   client.interceptors.request.use(async (config) => {
+    config.headers['Accept-Language'] = getLanguage();
     if (getToken) config.headers.Authorization = `Bearer ${await getToken()}`;
     return config;
   });

@@ -5,6 +5,7 @@ import { createApiClient } from '../services/apiClient.js';
 import { createDeviceTokens } from './deviceTokens.js';
 import { createErrorReporter } from './errorReporter.js';
 import { createJsonStorage } from './jsonStorage.js';
+import { createLanguageSetting } from './languageSetting.js';
 import { loadServerClock } from './serverClock.js';
 import { startSession } from './session.js';
 
@@ -28,7 +29,9 @@ export function createRuntime(platform) {
     session: null,
     signOutReason: null,
     notice: null,
+    language: null,
   }));
+  const languageSetting = createLanguageSetting({ platform, storage, store });
   let clock;
   let cleanup = Promise.resolve();
 
@@ -80,6 +83,7 @@ export function createRuntime(platform) {
       },
     });
     session.events.on('connected', flushErrorReports);
+    session.events.on('refreshed', () => languageSetting.reconcileLanguage(session));
     return session;
   }
 
@@ -94,6 +98,7 @@ export function createRuntime(platform) {
 
   async function restoreSession() {
     try {
+      await languageSetting.restoreLanguage();
       clock = await loadServerClock(storage, platform.deviceClock);
       const driverId = await storage.readValue(DRIVER_ID_KEY);
       const session = driverId ? await reopenSession(driverId) : null;
@@ -135,6 +140,7 @@ export function createRuntime(platform) {
     publicApi,
     reportError,
     restoreSession,
+    chooseLanguage: languageSetting.chooseLanguage,
 
     /** Takes the {token, driver} that a sign-in or a registration returns. */
     async signIn({ token, driver }) {

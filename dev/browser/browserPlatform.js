@@ -7,6 +7,7 @@ import { alerts } from './standIns/alerts.js';
 import { camera } from './standIns/camera.js';
 import { files, sharing } from './standIns/files.js';
 import { links } from './standIns/links.js';
+import { localization } from './standIns/localization.js';
 import { location } from './standIns/location.js';
 import { speech } from './standIns/speech.js';
 import { StreetMap } from './standIns/StreetMap.js';
@@ -39,6 +40,7 @@ export const browserPlatform = {
   camera,
   files,
   links,
+  localization,
   location,
   network,
   sharing,

@@ -5,12 +5,15 @@ import {
   normalizeMobilePhone,
   normalizeTypedCode,
 } from '../contacts.js';
+import { CATALOGUES } from '../i18n/languages.js';
+import { t } from '../i18n/translate.js';
 import {
   amountSchema,
   cityIdSchema,
   createDigitsSchema,
   createIntegerSchema,
   createLineSchema,
+  createTooLongMessage,
 } from './fields.js';
 
 export const CODE_LENGTH = 6;
@@ -24,16 +27,20 @@ function createPasswordSchema(minLength, message) {
     .string(message)
     .normalize('NFKC')
     .min(minLength, message)
-    .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer.`);
+    .max(MAX_PASSWORD_LENGTH, createTooLongMessage(MAX_PASSWORD_LENGTH));
 }
 
-export const passwordSchema = createPasswordSchema(1, 'Enter your password.');
-const newPasswordSchema = createPasswordSchema(8, 'Use 8 characters or more.');
-const identifierSchema = createLineSchema(254, 'Enter your phone number or email.');
-const codeSchema = createDigitsSchema(CODE_LENGTH, 'Enter the 6-digit code.');
+export const passwordSchema = createPasswordSchema(1, {
+  error: () => t('validation.account.password'),
+});
+const newPasswordSchema = createPasswordSchema(8, {
+  error: () => t('validation.account.shortPassword'),
+});
+const identifierSchema = createLineSchema(254, { error: () => t('validation.account.identifier') });
+const codeSchema = createDigitsSchema(CODE_LENGTH, { error: () => t('validation.account.code') });
 
 function createPhoneSchema(country) {
-  const message = 'Enter a full phone number, with its area code.';
+  const message = { error: () => t('validation.account.phone') };
   return z
     .string(message)
     .max(60, message)
@@ -42,7 +49,9 @@ function createPhoneSchema(country) {
 }
 
 function createEmailSchema(isRequired) {
-  const addressSchema = z.email('Enter an email such as name@example.com.').max(254);
+  const addressSchema = z
+    .email({ error: () => t('validation.account.email') })
+    .max(254, createTooLongMessage(254));
   return z
     .string()
     .nullish()
@@ -52,9 +61,9 @@ function createEmailSchema(isRequired) {
 
 function createContactFields({ country, isSmsEnabled }) {
   return {
-    fullName: createLineSchema(100, 'Enter your full name.'),
+    fullName: createLineSchema(100, { error: () => t('validation.account.fullName') }),
     phone: createPhoneSchema(country).pipe(
-      z.string().refine(hasMobileLength, 'That number has too few or too many digits.'),
+      z.string().refine(hasMobileLength, { error: () => t('validation.account.phoneLength') }),
     ),
     // Without SMS, email is the only channel for one-time codes.
     email: createEmailSchema(!isSmsEnabled),
@@ -68,19 +77,21 @@ export function createPersonalDetailsSchema({ country, isSmsEnabled }) {
 }
 
 export function createVehicleSchema(currentYear) {
-  const plateMessage = 'Use 4 to 12 letters and digits.';
-  const yearMessage = `Enter a year from ${MIN_VEHICLE_YEAR} to ${currentYear}.`;
+  const plateMessage = { error: () => t('validation.vehicle.plate') };
+  const yearMessage = {
+    error: () => t('validation.vehicle.year', { min: MIN_VEHICLE_YEAR, max: currentYear }),
+  };
   return z.object({
-    make: createLineSchema(40, 'Enter the make.'),
-    model: createLineSchema(40, 'Enter the model.'),
+    make: createLineSchema(40, { error: () => t('validation.vehicle.make') }),
+    model: createLineSchema(40, { error: () => t('validation.vehicle.model') }),
     year: createIntegerSchema(MIN_VEHICLE_YEAR, currentYear, yearMessage),
-    colour: createLineSchema(30, 'Enter the colour.'),
+    colour: createLineSchema(30, { error: () => t('validation.vehicle.colour') }),
     plate: z
       .string(plateMessage)
       .overwrite((text) => normalizeTypedCode(text).replace(/[\s.·•・\u2010-\u2015\u2212-]/g, ''))
       .toUpperCase()
       .regex(/^[\p{L}\p{M}\p{Nd}]{4,12}$/u, plateMessage),
-    seats: createIntegerSchema(2, 8, 'Enter 2 to 8 seats.'),
+    seats: createIntegerSchema(2, 8, { error: () => t('validation.vehicle.seats') }),
   });
 }
 
@@ -119,6 +130,7 @@ export const preferencesSchema = z
   .object({
     dailyGoal: amountSchema.positive().nullable(),
     alertSettings: z.partialRecord(z.enum(ALERT_KINDS), z.boolean()),
+    language: z.enum(Object.keys(CATALOGUES)),
     pushToken: createLineSchema(2000).nullable(),
   })
   .partial();

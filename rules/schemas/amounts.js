@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { normalizeTypedCode } from '../contacts.js';
+import { formatDecimal } from '../i18n/formats.js';
+import { t } from '../i18n/translate.js';
 import { formatMoney, toMinorUnits } from '../money.js';
 
-const MESSAGE = 'Enter a whole amount, such as 2000.';
+const MESSAGE = { error: () => t('validation.amount.whole') };
 const MAX_GOAL_MAJOR_UNITS = 99_999_999;
 const ARABIC_DECIMAL_SEPARATOR = '\u066b';
 const GROUPED_DIGITS_PATTERN = /^\d{1,3}([.,]\d{2,3})*[.,]\d{3}$/;
@@ -40,8 +42,8 @@ export function createDailyGoalSchema(city) {
       .pipe(
         z
           .number(MESSAGE)
-          .positive('Enter an amount above zero.')
-          .max(MAX_GOAL_MAJOR_UNITS, 'That amount is too large.'),
+          .positive({ error: () => t('validation.amount.positive') })
+          .max(MAX_GOAL_MAJOR_UNITS, { error: () => t('validation.amount.tooLarge') }),
       )
       .transform((majorUnits) => toMinorUnits(majorUnits, city)),
   });
@@ -64,19 +66,22 @@ function parseDecimalAmount(text, city) {
 
 /** A toll or parking fee as typed, parsed to minor units of at most `maxAmount`. */
 export function createExtraFormSchema(city, maxAmount) {
-  const example = city.currencyDecimals > 0 ? (42.5).toFixed(city.currencyDecimals) : '1200';
-  const formatMessage = `Enter an amount such as ${example}, with no sign or thousands separator.`;
+  const example = city.currencyDecimals > 0 ? formatDecimal(42.5, city.currencyDecimals) : '1200';
+  const formatMessage = { error: () => t('validation.amount.decimal', { example }) };
   return z.object({
     amount: z
       .string()
       .trim()
-      .min(1, 'Enter the amount that you paid.')
+      .min(1, { error: () => t('validation.amount.paid') })
       .transform((text) => parseDecimalAmount(text, city))
       .pipe(
         z
           .number(formatMessage)
-          .positive('Enter an amount above zero.')
-          .max(maxAmount, `You can add up to ${formatMoney(maxAmount, city)} more to this trip.`),
+          .positive({ error: () => t('validation.amount.positive') })
+          .max(maxAmount, {
+            error: () =>
+              t('validation.amount.extrasLimit', { amount: formatMoney(maxAmount, city) }),
+          }),
       ),
   });
 }

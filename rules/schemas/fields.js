@@ -1,25 +1,34 @@
 import * as z from 'zod';
 import { normalizeTypedCode } from '../contacts.js';
+import { t } from '../i18n/translate.js';
 
 // PostgreSQL rejects NUL in text, and unpaired surrogates in jsonb.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\u200b\ud800-\udfff]/gu;
+
+// zod calls `error` as it parses, so a schema follows the current language.
+const REQUIRED_MESSAGE = { error: () => t('validation.required') };
+const CITY_MESSAGE = { error: () => t('validation.account.city') };
+
+export function createTooLongMessage(maxLength) {
+  return { error: () => t('validation.tooLong', { maxLength }) };
+}
 
 function cleanText(text) {
   return text.replace(UNSTORABLE_CHARACTER_PATTERN, '').normalize('NFC').trim();
 }
 
 function limitLength(schema, maxLength, emptyMessage) {
-  return schema.min(1, emptyMessage).max(maxLength, `Use ${maxLength} characters or fewer.`);
+  return schema.min(1, emptyMessage).max(maxLength, createTooLongMessage(maxLength));
 }
 
 /** A required single line of text, with whitespace collapsed. */
-export function createLineSchema(maxLength, emptyMessage = 'This is required.') {
+export function createLineSchema(maxLength, emptyMessage = REQUIRED_MESSAGE) {
   const schema = z.string(emptyMessage).overwrite((text) => cleanText(text).replace(/\s+/g, ' '));
   return limitLength(schema, maxLength, emptyMessage);
 }
 
 /** Required text that keeps its line breaks. */
-export function createTextSchema(maxLength, emptyMessage = 'This is required.') {
+export function createTextSchema(maxLength, emptyMessage = REQUIRED_MESSAGE) {
   return limitLength(z.string(emptyMessage).overwrite(cleanText), maxLength, emptyMessage);
 }
 
@@ -32,7 +41,11 @@ export function createDigitsSchema(length, message) {
 }
 
 /** An integer from `min` to `max`, given as a number or as the digits typed into a field. */
-export function createIntegerSchema(min, max, message = `Enter a number from ${min} to ${max}.`) {
+export function createIntegerSchema(
+  min,
+  max,
+  message = { error: () => t('validation.numberRange', { min, max }) },
+) {
   const parseDigits = (value) =>
     typeof value === 'string' && /^\d+$/.test(normalizeTypedCode(value))
       ? Number(normalizeTypedCode(value))
@@ -43,7 +56,7 @@ export function createIntegerSchema(min, max, message = `Enter a number from ${m
 export const CITY_ID_PATTERN = /^[a-z0-9-]{1,60}$/;
 
 export const idSchema = z.guid('Expected a UUID.').toLowerCase();
-export const cityIdSchema = z.string('Choose a city.').regex(CITY_ID_PATTERN, 'Choose a city.');
+export const cityIdSchema = z.string(CITY_MESSAGE).regex(CITY_ID_PATTERN, CITY_MESSAGE);
 export const latitudeSchema = z.number().min(-85).max(85);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });

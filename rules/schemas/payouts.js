@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { normalizeTypedCode } from '../contacts.js';
+import { t } from '../i18n/translate.js';
 import { passwordSchema } from './accounts.js';
-import { createLineSchema } from './fields.js';
+import { createLineSchema, createTooLongMessage } from './fields.js';
 
-const ACCOUNT_MESSAGE = 'Enter the full account number or wallet ID.';
+const ACCOUNT_MESSAGE = { error: () => t('validation.payout.account') };
 const IBAN_PATTERN = /^(?:IBAN:?)?([A-Z]{2}\d{2}[A-Z\d]{11,30})$/;
 // A slip in the country or the check digits, or a missing part, must not pass as another format.
 const IBAN_LIKE_PATTERNS = [
@@ -49,8 +50,8 @@ function isMistypedIban(method) {
 
 export const payoutMethodInputSchema = z
   .object({
-    holderName: createLineSchema(100, 'Enter the account holder’s name.'),
-    kind: z.enum(['bank', 'wallet'], 'Choose bank or wallet.'),
+    holderName: createLineSchema(100, { error: () => t('validation.payout.holderName') }),
+    kind: z.enum(['bank', 'wallet'], { error: () => t('validation.payout.kind') }),
     accountRef: z
       .string(ACCOUNT_MESSAGE)
       .overwrite((text) =>
@@ -58,14 +59,16 @@ export const payoutMethodInputSchema = z
           .replace(/\s+/g, ' ')
           .replace(/[\u2010-\u2015]/g, '-'),
       )
-      .refine((text) => !NAME_PATTERN.test(text), 'Enter the account’s number or ID, not a name.')
-      .regex(/^[\w @.+$/:()-]*$/, 'Use only the letters, digits and signs of the account.')
+      .refine((text) => !NAME_PATTERN.test(text), {
+        error: () => t('validation.payout.accountIsName'),
+      })
+      .regex(/^[\w @.+$/:()-]*$/, { error: () => t('validation.payout.accountCharacters') })
       .regex(/^(\W*\w){6}/, ACCOUNT_MESSAGE)
-      .max(100, 'Use 100 characters or fewer.'),
+      .max(100, createTooLongMessage(100)),
     password: passwordSchema,
   })
   .refine((method) => !isMistypedIban(method), {
     path: ['accountRef'],
-    message: 'This IBAN has a typing mistake. Check each character.',
+    error: () => t('validation.payout.iban'),
   })
   .overwrite((method) => ({ ...method, accountRef: normalizeAccount(method) }));

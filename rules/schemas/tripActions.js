@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { DRIVER_EXTRA_KINDS, MAX_EXTRA_COUNT } from '../fees.js';
+import { t } from '../i18n/translate.js';
 import { PIN_LENGTH } from '../stages.js';
 import {
   amountSchema,
@@ -26,7 +27,7 @@ const meterActionSchema = actionSchema.extend({
 });
 
 export const startSchema = meterActionSchema.extend({
-  pin: createDigitsSchema(PIN_LENGTH, 'Enter the 4-digit PIN.'),
+  pin: createDigitsSchema(PIN_LENGTH, { error: () => t('validation.trip.pin') }),
 });
 
 export const startHereSchema = addOptionalPosition(startSchema);
@@ -48,5 +49,7 @@ export const setExtrasSchema = actionSchema.extend({
 });
 
 export const cancelSchema = addOptionalPosition(
-  actionSchema.extend({ reason: createLineSchema(200, 'Choose a reason.') }),
+  actionSchema.extend({
+    reason: createLineSchema(200, { error: () => t('validation.trip.cancelReason') }),
+  }),
 );

@@ -38,10 +38,10 @@ for (const [unit, startsOn, endsOn, expectedText] of PERIODS) {
 
 test('the date presets of New Year’s Day reach back into the old year', () => {
   assert.deepEqual(listDatePresets('2027-01-01').slice(1), [
-    { label: 'Today', from: '2027-01-01', to: '2027-01-01' },
-    { label: 'Yesterday', from: '2026-12-31', to: '2026-12-31' },
-    { label: 'This week', from: '2026-12-28' },
-    { label: 'This month', from: '2027-01-01' },
+    { id: 'today', label: 'Today', from: '2027-01-01', to: '2027-01-01' },
+    { id: 'yesterday', label: 'Yesterday', from: '2026-12-31', to: '2026-12-31' },
+    { id: 'week', label: 'This week', from: '2026-12-28' },
+    { id: 'month', label: 'This month', from: '2027-01-01' },
   ]);
 });
 

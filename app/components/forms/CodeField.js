@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { CODE_LENGTH, CODE_RESEND_INTERVAL_S } from '@flagfall/rules/schemas/accounts.js';
 import { SECOND_MS } from '@flagfall/rules/time.js';
 import { useEffect, useState } from 'react';
@@ -8,17 +9,16 @@ import { Text } from '../Text.js';
 import { DigitBoxes } from './DigitBoxes.js';
 import { MutationButton } from './MutationButton.js';
 
-const LABEL = 'One-time code';
-
 export function CodeField({ form }) {
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
+  const label = t('forms.code.label');
   return (
     <Column gap={6}>
       <Text variant="caption" color="muted">
-        {LABEL}
+        {label}
       </Text>
       <DigitBoxes
-        label={LABEL}
+        label={label}
         length={CODE_LENGTH}
         value={field.value}
         onChange={field.onChange}
@@ -44,7 +44,11 @@ export function ResendCodeButton({ delivery, recipient, initialResendAtMs = 0 })
     <MutationButton
       mutation={delivery}
       variant="link"
-      title={secondsLeft > 0 ? `Resend code in ${formatTimer(secondsLeft)}` : 'Resend code'}
+      title={
+        secondsLeft > 0
+          ? t('forms.code.resendIn', { time: formatTimer(secondsLeft) })
+          : t('forms.code.resend')
+      }
       isDisabled={secondsLeft > 0}
       onPress={() => delivery.mutate(recipient)}
     />

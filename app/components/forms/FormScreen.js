@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
@@ -8,7 +9,7 @@ import { ScreenHeader } from '../ScreenHeader.js';
 import { SubmitButton } from './SubmitButton.js';
 
 /** A screen that saves `form`, and asks before unsaved changes are left behind. */
-export function FormScreen({ form, title, submitTitle = 'Save', children }) {
+export function FormScreen({ form, title, submitTitle = t('common.save'), children }) {
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState(null);
@@ -28,10 +29,12 @@ export function FormScreen({ form, title, submitTitle = 'Save', children }) {
       <Dialog
         isOpen={Boolean(blockedAction)}
         onClose={() => setBlockedAction(null)}
-        title="Discard your changes?"
-        message="They haven’t been saved."
-        actions={<Button variant="danger" title="Discard" onPress={discardChanges} />}
-        closeTitle="Keep editing"
+        title={t('forms.discard.title')}
+        message={t('forms.discard.message')}
+        actions={
+          <Button variant="danger" title={t('forms.discard.confirm')} onPress={discardChanges} />
+        }
+        closeTitle={t('forms.discard.keepEditing')}
       />
     </Screen>
   );

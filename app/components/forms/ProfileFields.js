@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../Layout.js';
 import { TextField } from './TextField.js';
@@ -9,7 +10,7 @@ export function ContactFields({ form, isSmsEnabled, nextName }) {
         form={form}
         name="fullName"
         nextName="phone"
-        label="Full name"
+        label={t('forms.fullName')}
         icon="person-outline"
         autoComplete="name"
         autoCapitalize="words"
@@ -18,7 +19,7 @@ export function ContactFields({ form, isSmsEnabled, nextName }) {
         form={form}
         name="phone"
         nextName="email"
-        label="Phone"
+        label={t('forms.phone')}
         icon="call-outline"
         inputMode="tel"
         autoComplete="tel"
@@ -27,7 +28,7 @@ export function ContactFields({ form, isSmsEnabled, nextName }) {
         form={form}
         name="email"
         nextName={nextName}
-        label={isSmsEnabled ? 'Email (optional)' : 'Email'}
+        label={isSmsEnabled ? t('forms.optionalEmail') : t('forms.email')}
         icon="mail-outline"
         inputMode="email"
         autoComplete="email"
@@ -53,7 +54,7 @@ export function VehicleFields({ form }) {
         form={form}
         name="make"
         nextName="model"
-        label="Make"
+        label={t('forms.make')}
         icon="car-outline"
         autoCapitalize="words"
       />
@@ -61,7 +62,7 @@ export function VehicleFields({ form }) {
         form={form}
         name="model"
         nextName="year"
-        label="Model"
+        label={t('forms.model')}
         icon="car-sport-outline"
         autoCapitalize="words"
       />
@@ -70,7 +71,7 @@ export function VehicleFields({ form }) {
           form={form}
           name="year"
           nextName="seats"
-          label="Year"
+          label={t('forms.year')}
           icon="calendar-outline"
           inputMode="numeric"
           completeLength={4}
@@ -79,7 +80,7 @@ export function VehicleFields({ form }) {
           form={form}
           name="seats"
           nextName="colour"
-          label="Passenger seats"
+          label={t('forms.seats')}
           icon="people-outline"
           inputMode="numeric"
           completeLength={1}
@@ -89,13 +90,13 @@ export function VehicleFields({ form }) {
         form={form}
         name="colour"
         nextName="plate"
-        label="Colour"
+        label={t('forms.colour')}
         icon="color-palette-outline"
       />
       <TextField
         form={form}
         name="plate"
-        label="Plate"
+        label={t('forms.plate')}
         icon="barcode-outline"
         autoCapitalize="characters"
       />

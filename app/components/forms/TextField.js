@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -66,21 +67,26 @@ export function TextField({
   );
 }
 
-export function PasswordField({ name = 'password', label = 'Password', isNew, ...props }) {
+export function PasswordField({
+  name = 'password',
+  label = t('common.password'),
+  isNew,
+  ...props
+}) {
   const [isVisible, setIsVisible] = useState(false);
   return (
     <TextField
       name={name}
       label={label}
       icon="lock-closed-outline"
-      hint={isNew ? '8 characters or more.' : undefined}
+      hint={isNew ? t('forms.password.hint') : undefined}
       secureTextEntry={!isVisible}
       autoCapitalize="none"
       autoComplete={isNew ? 'new-password' : 'current-password'}
       accessory={
         <IconButton
           icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
-          label={isVisible ? 'Hide characters' : 'Show characters'}
+          label={isVisible ? t('forms.password.hide') : t('forms.password.show')}
           color="muted"
           background="transparent"
           onPress={() => setIsVisible(!isVisible)}

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -22,8 +23,8 @@ function GpsBanner() {
     <Banner
       icon="locate"
       tone="bad"
-      message="No GPS signal. Check that location is on."
-      actionTitle="Settings"
+      message={t('components.map.noGps')}
+      actionTitle={t('common.settings')}
       onAction={links.openSettings}
     />
   );

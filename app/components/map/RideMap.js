@@ -1,4 +1,5 @@
 import { toCoordinate } from '@flagfall/rules/geo.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAP_THEMES } from '../../constants/mapThemes.js';
@@ -100,7 +101,7 @@ export function RideMap({
         {isMoved && (
           <MapButton
             icon="locate"
-            label="Recentre the map"
+            label={t('components.map.recentre')}
             color="amber"
             onPress={() => setMovedViewKey(null)}
             style={styles.recenter}

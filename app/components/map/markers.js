@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors } from '../../constants/theme.js';
@@ -16,7 +17,7 @@ export function CarMarker({ heading, isSearching }) {
   const radius = isSearching ? 110 : 28;
   const viewBox = `${-radius} ${-radius} ${2 * radius} ${2 * radius}`;
   return (
-    <View accessible role="img" aria-label="Your position" style={styles.marker}>
+    <View accessible role="img" aria-label={t('components.map.position')} style={styles.marker}>
       <Svg width={2 * radius} height={2 * radius} viewBox={viewBox}>
         {isSearching && <Circle r={110} fill={colors.amberHalo} opacity={0.6} />}
         {isSearching && <Circle r={64} fill={colors.amberHalo} />}
@@ -42,7 +43,7 @@ function StopMarker({ label, radius, children }) {
 
 export function PickupMarker() {
   return (
-    <StopMarker label="Pickup point" radius={12}>
+    <StopMarker label={t('components.map.pickup')} radius={12}>
       <Circle r={5} fill={colors.page} />
     </StopMarker>
   );
@@ -50,7 +51,7 @@ export function PickupMarker() {
 
 export function DropOffMarker() {
   return (
-    <StopMarker label="Drop-off point" radius={16}>
+    <StopMarker label={t('components.map.dropOff')} radius={16}>
       <Path d={PIN_PATH} fill={colors.page} />
       <Circle cy={-2.5} r={2.3} fill={colors.text} />
     </StopMarker>

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { codeSignInSchema, passwordResetSchema } from '@flagfall/rules/schemas/accounts.js';
 import { CodeField, ResendCodeButton } from '../../components/forms/CodeField.js';
 import { SubmitButton } from '../../components/forms/SubmitButton.js';
@@ -24,13 +25,16 @@ export function CodeSignInScreen({ route }) {
 
   return (
     <AuthShell
-      title={isPasswordReset ? 'Reset your password' : 'Enter your code'}
-      subtitle={`If ${identifier} is a confirmed contact, we’ve sent it a 6-digit code.`}
+      title={isPasswordReset ? t('auth.code.resetTitle') : t('auth.code.title')}
+      subtitle={t('auth.code.subtitle', { identifier })}
       footer={<MissingCodeHelp />}
     >
       <CodeField form={form} />
-      {isPasswordReset && <PasswordField form={form} label="New password" isNew />}
-      <SubmitButton form={form} title={isPasswordReset ? 'Save and sign in' : 'Sign in'} />
+      {isPasswordReset && <PasswordField form={form} label={t('auth.code.newPassword')} isNew />}
+      <SubmitButton
+        form={form}
+        title={isPasswordReset ? t('auth.code.saveAndSignIn') : t('auth.signIn')}
+      />
       <ResendCodeButton delivery={delivery} recipient={identifier} initialResendAtMs={resendAtMs} />
     </AuthShell>
   );

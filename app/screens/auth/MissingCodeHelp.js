@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Button } from '../../components/Button.js';
 import { Dialog } from '../../components/Dialog.js';
 import { QueryPlaceholder } from '../../components/QueryState.js';
@@ -15,7 +16,11 @@ function SupportNumbers() {
   return (
     <RowGroup>
       {supportedCities.map(({ id, name, supportPhone }) => (
-        <SupportRow key={id} title={`Call support in ${name}`} phone={supportPhone} />
+        <SupportRow
+          key={id}
+          title={t('auth.missingCode.callSupport', { city: name })}
+          phone={supportPhone}
+        />
       ))}
     </RowGroup>
   );
@@ -25,13 +30,13 @@ export function MissingCodeHelp() {
   const dialog = useDisclosure();
   return (
     <>
-      <Button variant="link" title="No code?" onPress={dialog.open} />
+      <Button variant="link" title={t('auth.missingCode.title')} onPress={dialog.open} />
       <Dialog
         isOpen={dialog.isOpen}
         onClose={dialog.close}
-        title="No code?"
-        message="Codes go only to a phone or email that you have confirmed. If you never did, your network can check who you are and confirm it for you."
-        closeTitle="Close"
+        title={t('auth.missingCode.title')}
+        message={t('auth.missingCode.message')}
+        closeTitle={t('common.close')}
       >
         <SupportNumbers />
       </Dialog>

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { passwordSignInSchema } from '@flagfall/rules/schemas/accounts.js';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -19,7 +20,7 @@ function OrDivider() {
     <Row>
       {line}
       <Text variant="caption" color="muted">
-        or
+        {t('auth.password.or')}
       </Text>
       {line}
     </Row>
@@ -49,21 +50,25 @@ export function SignInScreen({ navigation }) {
 
   const footer = (
     <Row gap={5} style={styles.footer}>
-      <Text color="muted">New here?</Text>
+      <Text color="muted">{t('auth.password.newHere')}</Text>
       <Button
         variant="link"
-        title="Create account"
+        title={t('auth.createAccount')}
         onPress={() => navigation.replace('Register')}
       />
     </Row>
   );
   return (
-    <AuthShell title="Welcome back" subtitle="Sign in to start your shift." footer={footer}>
+    <AuthShell
+      title={t('auth.password.title')}
+      subtitle={t('auth.password.subtitle')}
+      footer={footer}
+    >
       <TextField
         form={form}
         name="identifier"
         nextName="password"
-        label="Phone or email"
+        label={t('auth.password.identifier')}
         icon="person-outline"
         inputMode="email"
         autoComplete="username"
@@ -73,17 +78,17 @@ export function SignInScreen({ navigation }) {
         <PasswordField form={form} />
         <Button
           variant="link"
-          title="Forgot password?"
+          title={t('auth.password.forgot')}
           isDisabled={codeRequest.isPending}
           onPress={() => requestCode({ isPasswordReset: true })}
           style={styles.forgotPassword}
         />
-        <SubmitButton form={form} title="Sign in" />
+        <SubmitButton form={form} title={t('auth.signIn')} />
       </Column>
       <OrDivider />
       <Button
         variant="outline"
-        title={`${isEmailOnly ? 'Email' : 'Send'} me a one-time code`}
+        title={isEmailOnly ? t('auth.password.emailCode') : t('auth.password.sendCode')}
         isLoading={codeRequest.isPending}
         onPress={() => requestCode({ isPasswordReset: false })}
       />

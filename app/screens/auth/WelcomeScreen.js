@@ -1,8 +1,10 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
-import { Column } from '../../components/Layout.js';
+import { LanguageButton } from '../../components/LanguageButton.js';
+import { Column, Row } from '../../components/Layout.js';
 import { Logo } from '../../components/Logo.js';
 import { Text } from '../../components/Text.js';
 import { sizes } from '../../constants/theme.js';
@@ -19,18 +21,25 @@ export function WelcomeScreen({ navigation }) {
     <ScrollView bounces={false} contentContainerStyle={styles.page}>
       <Column gap={16} style={[styles.illustration, { paddingTop: insets.top + 20 }]}>
         <CityIllustration />
-        <Logo />
+        <Row isSpread style={styles.header}>
+          <Logo />
+          <LanguageButton />
+        </Row>
         {signOutReason && <Banner icon="information-circle" message={signOutReason} />}
       </Column>
       <Column gap={12} style={[styles.content, { paddingBottom: insets.bottom + 20 }]}>
         <Text role="heading" variant={width < MIN_HERO_WIDTH ? 'title' : 'hero'}>
-          {'Your hours.\nEvery fare counted.'}
+          {t('auth.welcome.title')}
         </Text>
         <Text color="muted" style={styles.pitch}>
-          See what you keep before you accept, and finish every trip, with or without signal.
+          {t('auth.welcome.pitch')}
         </Text>
-        <Button title="Create account" onPress={() => navigation.navigate('Register')} />
-        <Button variant="outline" title="Sign in" onPress={() => navigation.navigate('SignIn')} />
+        <Button title={t('auth.createAccount')} onPress={() => navigation.navigate('Register')} />
+        <Button
+          variant="outline"
+          title={t('auth.signIn')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
       </Column>
     </ScrollView>
   );
@@ -39,6 +48,7 @@ export function WelcomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   illustration: { flexGrow: 1, minHeight: 220, paddingHorizontal: sizes.pagePadding },
+  header: { flexWrap: 'wrap' },
   content: { paddingHorizontal: sizes.pagePadding },
   pitch: { marginBottom: 10, fontSize: 17, lineHeight: 22 },
 });

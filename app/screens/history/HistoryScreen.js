@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState.js';
 import { PagedList } from '../../components/PagedList.js';
@@ -6,7 +7,6 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { ALL_DATES, listDatePresets } from '../../format/dates.js';
 import { getTripEndTime } from '../../format/trips.js';
-import { formatCount } from '../../format/units.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useTripHistory } from '../../services/trips.service.js';
 import { DateFilter } from './DateFilter.js';
@@ -23,7 +23,7 @@ export function HistoryScreen({ navigation }) {
   const [chosenRange, setChosenRange] = useState(ALL_DATES);
   // A preset such as Today means other dates after midnight.
   const presets = listDatePresets(useToday());
-  const dateRange = presets.find(({ label }) => label === chosenRange.label) ?? chosenRange;
+  const dateRange = presets.find(({ id }) => id === chosenRange.id) ?? chosenRange;
   const query = useTripHistory({ status, from: dateRange.from, to: dateRange.to });
 
   function clearFilters() {
@@ -33,7 +33,7 @@ export function HistoryScreen({ navigation }) {
 
   function getDaySummary(date) {
     const day = query.data.pages.flatMap((page) => page.days).find((other) => other.date === date);
-    return day && formatCount(day.tripCount, 'trip');
+    return day && t('common.tripCount', { count: day.tripCount });
   }
 
   const header = (

@@ -1,9 +1,12 @@
+import { getCatalogue, t } from '@flagfall/rules/i18n/translate.js';
 import { Badge } from '../../components/Badge.js';
 import { DriverIdentity } from '../../components/DriverIdentity.js';
+import { LanguageDialog } from '../../components/LanguageDialog.js';
 import { PrivacyPolicyLink } from '../../components/PrivacyPolicyLink.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { Text } from '../../components/Text.js';
 import { useSession, useSessionState } from '../../context/SessionContext.js';
 import { describeDocumentProblem } from '../../format/documents.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
@@ -13,6 +16,7 @@ export function ProfileScreen({ navigation }) {
   const { refreshState } = useSession();
   const documentProblem = describeDocumentProblem(useSessionState((state) => state.documents));
   const signOutDialog = useDisclosure();
+  const languageDialog = useDisclosure();
   const linkTo = (route) => () => navigation.navigate(route);
   return (
     <Screen header={<ScreenHeader title="Profile" />} onRefresh={refreshState}>
@@ -43,6 +47,12 @@ export function ProfileScreen({ navigation }) {
           title="Navigation"
           onPress={linkTo('NavigationSettings')}
         />
+        <GroupRow
+          icon="globe-outline"
+          title={t('common.language')}
+          accessory={<Text color="muted">{getCatalogue().name}</Text>}
+          onPress={languageDialog.open}
+        />
         <GroupRow icon="pulse-outline" title="Ready to drive?" onPress={linkTo('Readiness')} />
         <GroupRow icon="lock-closed-outline" title="Password" onPress={linkTo('Password')} />
       </RowGroup>
@@ -56,6 +66,7 @@ export function ProfileScreen({ navigation }) {
         />
       </RowGroup>
       <PrivacyPolicyLink />
+      <LanguageDialog isOpen={languageDialog.isOpen} onClose={languageDialog.close} />
       {signOutDialog.isOpen && <SignOutDialog onClose={signOutDialog.close} />}
     </Screen>
   );

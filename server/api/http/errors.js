@@ -1,5 +1,7 @@
+import { renderInLanguage } from '@flagfall/rules/i18n/translate.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { DatabaseUnavailableError } from '../../infrastructure/database/connectionPool.js';
+import { getRequestLanguage } from './requestLanguage.js';
 
 /** Converts any thrown value to the refusal that the caller receives, and logs server faults. */
 export function toRefusal(error, logger) {
@@ -18,7 +20,8 @@ export function createErrorHandler(logger) {
   return (error, request, response, next) => {
     if (response.headersSent) return next(error);
     const refusal = toRefusal(error, logger.child({ requestId: request.id }));
-    if (refusal.details.retryAfterS) response.set('Retry-After', refusal.details.retryAfterS);
-    response.status(refusal.status).json({ error: refusal });
+    const body = renderInLanguage(getRequestLanguage(request), () => refusal.toJSON());
+    if (body.retryAfterS) response.set('Retry-After', body.retryAfterS);
+    response.status(refusal.status).json({ error: body });
   };
 }

@@ -3,13 +3,14 @@ import express from 'express';
 import { getAddressLimitKey } from '../../infrastructure/ipAddresses.js';
 import { ACCESS_CHECKS } from './access.js';
 import { createMultipartParser, queueUploads } from './multipart.js';
+import { getRequestLanguage } from './requestLanguage.js';
 import { createUnknownFieldCheck } from './unknownFields.js';
 
 // A body with another Content-Type would be ignored, and its fields would take their defaults.
 const parseJson = express.json({ limit: '256kb', type: () => true });
 
 function parseRequest(route, request) {
-  const input = { files: request.files, ...request.caller };
+  const input = { files: request.files, language: getRequestLanguage(request), ...request.caller };
   for (const part of ['headers', 'params', 'query', 'body']) {
     if (route[part]) input[part] = parseInput(route[part], request[part] ?? {});
   }
@@ -27,6 +28,7 @@ function sendFile(response, { fileName, contentType, content }) {
  * - `headers` (in lower case), `params`, `query` and `body`, optional zod schemas;
  * - `multipart`, for an upload;
  * - `handle(context, input)`, whose result is sent with `status` (default 200);
+ *   `input.language` is the language in which to answer;
  * - `response`, a zod schema that also strips undeclared properties, or `fileTypes` for a download.
  */
 export function createRouteHandlers(context, route) {

@@ -36,11 +36,16 @@ export function updatePersonalDetails(db, driverId, { fullName, phone, email }) 
     where id = ${driverId} returning *`);
 }
 
-export function updatePreferences(db, driverId, { dailyGoal, alertSettings = {}, pushToken }) {
+export function updatePreferences(
+  db,
+  driverId,
+  { dailyGoal, alertSettings = {}, pushToken, language = null },
+) {
   return db.queryRow(sql`
     update drivers set
       daily_goal = case when ${dailyGoal === undefined} then daily_goal else ${dailyGoal} end,
       push_token = case when ${pushToken === undefined} then push_token else ${pushToken} end,
+      language = coalesce(${language}, language),
       alert_settings = alert_settings || ${alertSettings}
     where id = ${driverId} returning *`);
 }

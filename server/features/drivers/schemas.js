@@ -1,3 +1,4 @@
+import { CATALOGUES } from '@flagfall/rules/i18n/languages.js';
 import { ALERT_KINDS } from '@flagfall/rules/schemas/accounts.js';
 import { timestampSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
@@ -26,6 +27,7 @@ export const driverSchema = z.object({
   balance: z.int(),
   dailyGoal: z.int().nullable(),
   alertSettings: z.record(z.enum(ALERT_KINDS), z.boolean()),
+  language: z.enum(Object.keys(CATALOGUES)).describe('The language of pushes, mail and SMS'),
   pushToken: z.string().nullable(),
   createdAt: timestampSchema,
 });

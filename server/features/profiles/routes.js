@@ -37,7 +37,7 @@ export const driverRoutes = [
   {
     method: 'patch',
     path: '/me',
-    summary: 'Change the daily goal, the alert settings or the push token',
+    summary: 'Change the daily goal, the alert settings, the language or the push token',
     access: 'account',
     body: preferencesSchema,
     response: driverResponseSchema,

@@ -33,6 +33,7 @@ export function createDevice() {
     isBackgroundStartRejected: false,
     alertCalls: [],
     spokenTexts: [],
+    languageTags: ['en-US'],
     pushChannel: null,
   };
 }
@@ -58,6 +59,7 @@ export function createTestPlatform({ device, network, clock, killSignal }) {
     storage: device.storage.createAsyncStorage(killSignal),
     alerts: Object.fromEntries(ALERT_METHOD_NAMES.map(createAlertMethod)),
     speech: { speak: (text) => device.spokenTexts.push(text), stop() {} },
+    localization: { listLanguageTags: () => device.languageTags },
     files: { deleteKeptFiles: async () => {} },
     deviceClock: {
       getWallMs: () => clock.now().getTime() + device.clockErrorMs,

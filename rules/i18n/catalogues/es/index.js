@@ -1,0 +1,75 @@
+import { es } from 'date-fns/locale/es';
+import alerts from './alerts.js';
+import auth from './auth.js';
+import bill from './bill.js';
+import chat from './chat.js';
+import common from './common.js';
+import components from './components.js';
+import documents from './documents.js';
+import earnings from './earnings.js';
+import forms from './forms.js';
+import guidance from './guidance.js';
+import history from './history.js';
+import home from './home.js';
+import inbox from './inbox.js';
+import menu from './menu.js';
+import messages from './messages.js';
+import native from './native.js';
+import notifications from './notifications.js';
+import offer from './offer.js';
+import onboarding from './onboarding.js';
+import payouts from './payouts.js';
+import performance from './performance.js';
+import profile from './profile.js';
+import readiness from './readiness.js';
+import receipt from './receipt.js';
+import refusals from './refusals.js';
+import ride from './ride.js';
+import safety from './safety.js';
+import speech from './speech.js';
+import statement from './statement.js';
+import validation from './validation.js';
+
+export default {
+  name: 'Español',
+  locale: 'es-UY',
+  hasSpaceAfterCurrency: true,
+  dateLocale: es,
+  datePatterns: {
+    'MMMM yyyy': "MMMM 'de' yyyy",
+    'd MMMM yyyy': "d 'de' MMMM 'de' yyyy",
+    'EEEE d MMMM': "EEEE d 'de' MMMM",
+  },
+  texts: {
+    alerts,
+    auth,
+    bill,
+    chat,
+    common,
+    components,
+    documents,
+    earnings,
+    forms,
+    guidance,
+    history,
+    home,
+    inbox,
+    menu,
+    messages,
+    native,
+    notifications,
+    offer,
+    onboarding,
+    payouts,
+    performance,
+    profile,
+    readiness,
+    receipt,
+    refusals,
+    ride,
+    safety,
+    speech,
+    statement,
+    validation,
+  },
+};

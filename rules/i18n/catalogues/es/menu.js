@@ -1,0 +1,14 @@
+export default {
+  close: 'Cerrar el menú',
+  profile: 'Perfil y ajustes',
+  notifications: 'Notificaciones',
+  documents: 'Documentos',
+  payouts: 'Retiros',
+  readiness: '¿Todo listo para manejar?',
+  tabs: {
+    home: 'Inicio',
+    earnings: 'Ganancias',
+    history: 'Historial',
+    performance: 'Desempeño',
+  },
+};

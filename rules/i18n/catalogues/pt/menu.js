@@ -1,0 +1,14 @@
+export default {
+  close: 'Fechar o menu',
+  profile: 'Perfil e ajustes',
+  notifications: 'Notificações',
+  documents: 'Documentos',
+  payouts: 'Saques',
+  readiness: 'Tudo pronto para dirigir?',
+  tabs: {
+    home: 'Início',
+    earnings: 'Ganhos',
+    history: 'Histórico',
+    performance: 'Desempenho',
+  },
+};

@@ -1,0 +1,49 @@
+import { createInstance } from 'i18next';
+import { CATALOGUES, DEFAULT_LANGUAGE } from './languages.js';
+
+const i18next = createInstance();
+i18next.init({
+  resources: {},
+  fallbackLng: CATALOGUES[DEFAULT_LANGUAGE].locale,
+  // Texts are plain. Code that writes one into HTML escapes it there.
+  interpolation: { escapeValue: false },
+});
+
+let currentLanguage = DEFAULT_LANGUAGE;
+
+export function addCatalogue(language, catalogue) {
+  CATALOGUES[language] = catalogue;
+  i18next.addResourceBundle(catalogue.locale, 'translation', catalogue.texts);
+}
+
+for (const [language, catalogue] of Object.entries(CATALOGUES)) addCatalogue(language, catalogue);
+
+export function getLanguage() {
+  return currentLanguage;
+}
+
+export function getCatalogue() {
+  return CATALOGUES[currentLanguage];
+}
+
+/** For the app, which has one user. A language without a catalogue selects the default. */
+export function setLanguage(language) {
+  currentLanguage = Object.hasOwn(CATALOGUES, language) ? language : DEFAULT_LANGUAGE;
+}
+
+/** Returns the result of `render`, which must be synchronous, with texts and formats in `language`. */
+export function renderInLanguage(language, render) {
+  const previousLanguage = currentLanguage;
+  setLanguage(language);
+  try {
+    return render();
+  } finally {
+    currentLanguage = previousLanguage;
+  }
+}
+
+/** Returns the text of `key` in the current language. `values.count` selects a plural form. */
+export function t(key, values = {}) {
+  // `replace` keeps a value named like an option, such as `context`, from acting as one.
+  return i18next.t(key, { lng: getCatalogue().locale, count: values.count, replace: values });
+}
