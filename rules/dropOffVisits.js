@@ -3,6 +3,7 @@ import { isAtDropOff } from './meter.js';
 import { parseAccurateFixes } from './pings.js';
 import { ARRIVAL_RADIUS_M } from './stages.js';
 import { MINUTE_MS, toEpochMs, toIsoString } from './time.js';
+import { getTrackLengthM } from './track/hops.js';
 
 // Long enough to unload luggage.
 const MAX_STOP_MS = 3 * MINUTE_MS;
@@ -47,7 +48,14 @@ function findArrivalFix(fixes) {
         fix.distanceM <= closestFix.distanceM + STOP_SEARCH_MARGIN_M &&
         getDistanceM(fix, fixes[index + 1]) <= MAX_STOPPED_HOP_M,
     );
-  return stopFix ?? closestFix;
+  return { ...(stopFix ?? closestFix), hasStopped: Boolean(stopFix) };
+}
+
+/** On a divided road, the booked route itself leads past the drop-off and back. */
+function isPassingOnRoute({ route }, fixes, { hasStopped, timeMs }) {
+  if (hasStopped || !route) return false;
+  const drivenM = getTrackLengthM(fixes.filter((fix) => fix.timeMs <= timeMs));
+  return route.distanceKm * 1000 - drivenM > DEPARTURE_DISTANCE_M;
 }
 
 /**
@@ -62,7 +70,7 @@ export function findOverdueDropOffTime(trip, pings, time) {
   const arrival = listVisits(trip, tripFixes)
     .map(({ fixes, hasLeft }) => ({ ...findArrivalFix(fixes), hasLeft }))
     .findLast(({ distanceM, hasLeft }) => distanceM <= ARRIVAL_RADIUS_M || !hasLeft);
-  if (!arrival) return null;
+  if (!arrival || isPassingOnRoute(trip, tripFixes, arrival)) return null;
   const maxStopMs = arrival.distanceM <= ARRIVAL_RADIUS_M ? MAX_STOP_MS : MAX_DISTANT_STOP_MS;
   const isOverdue = arrival.hasLeft || toEpochMs(time) - arrival.timeMs >= maxStopMs;
   return isOverdue ? toIsoString(arrival.timeMs) : null;

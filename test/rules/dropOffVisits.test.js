@@ -22,7 +22,7 @@ function createTrack(legs) {
   return pings;
 }
 
-function findOverdueMinute(dropOffEastM, pings) {
+function findOverdueMinute(dropOffEastM, pings, route) {
   const { lat: dropLat, lng: dropLng } = offsetPosition(ORIGIN, { eastM: dropOffEastM });
   const trip = {
     startedAt: STARTED_AT,
@@ -30,6 +30,7 @@ function findOverdueMinute(dropOffEastM, pings) {
     pickupLng: ORIGIN.lng,
     dropLat,
     dropLng,
+    route,
   };
   const time = findOverdueDropOffTime(trip, pings, pings.at(-1).recordedAt);
   return time && (toEpochMs(time) - toEpochMs(STARTED_AT)) / MINUTE_MS;
@@ -62,4 +63,18 @@ test('a GPS spike at the drop-off is not a departure', () => {
   const spike = { ...pings.at(-1), ...offsetPosition(pings.at(-1), { northM: 900 }) };
 
   assert.equal(findOverdueMinute(5000, pings.with(-1, spike)), null);
+});
+
+test('passing the drop-off on the way to the route’s U-turn is not an arrival', () => {
+  assert.equal(findOverdueMinute(5000, createTrack([[6000, 12]]), { distanceKm: 7 }), null);
+});
+
+test('a stop opposite the drop-off is an arrival, also before the route’s U-turn', () => {
+  const pings = createTrack([
+    [5000, 10],
+    [0, 0.5],
+    [1000, 2],
+  ]);
+
+  assert.equal(findOverdueMinute(5000, pings, { distanceKm: 7 }), 10);
 });
