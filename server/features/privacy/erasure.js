@@ -54,7 +54,7 @@ export async function eraseDriverRecords({ db, now }, driverId) {
     sql`update drivers set
           full_name = null, phone = null, email = null, password_hash = null, push_token = null,
           is_phone_confirmed = false, is_email_confirmed = false, daily_goal = null,
-          anonymized_at = ${now}
+          language = default, anonymized_at = ${now}
         where id = ${driverId}`,
   ];
   for (const statement of statements) await db.execute(statement);
