@@ -34,7 +34,8 @@ function RemainingBalance({ balance, pendingPayout }) {
 function BalanceWithPayout() {
   const city = useCity();
   const driver = useDriver();
-  const summary = useEarnings('day').data;
+  const query = useEarnings('day');
+  const summary = query.data;
   const refusal = summary && getPayoutRefusal(summary, city);
   if (!summary || (refusal && refusal.code !== 'payout_method_missing')) {
     return (
@@ -47,7 +48,7 @@ function BalanceWithPayout() {
   return (
     <>
       <Text variant="strong">Take your money first</Text>
-      <PayoutBalance summary={summary} />
+      <PayoutBalance query={query} />
     </>
   );
 }
