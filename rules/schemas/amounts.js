@@ -11,6 +11,7 @@ const GROUPED_DIGITS_PATTERN = /^\d{1,3}([.,]\d{2,3})*[.,]\d{3}$/;
 const DECIMAL_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 // Two different separators settle which is which, as in "1.250,50".
 const GROUPED_DECIMAL_PATTERN = /^\d{1,3}([.,])\d{3}(?:\1\d{3})*(?!\1)[.,]\d+$/;
+const POSSIBLE_THOUSANDS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 // A space between digits must group thousands: "42 50" is not 4250.
 const MISPLACED_SPACE_PATTERN = /\d[\s'’]+(?!\d{3}(?!\d))\d/;
 
@@ -64,15 +65,23 @@ function parseDecimalAmount(text, city) {
   return toMinorUnits(Number(`${units}.${decimals}`), city);
 }
 
+/** With three decimals, "1,250" is ambiguous if 1250 is also within `maxAmount`. */
+function isAmbiguousAmount(text, city, maxAmount) {
+  const number = normalizeTypedAmount(text, city);
+  if (!POSSIBLE_THOUSANDS_PATTERN.test(number)) return false;
+  return toMinorUnits(Number(number.replace(/[.,]/, '')), city) <= maxAmount;
+}
+
 /** A toll or parking fee as typed, parsed to minor units of at most `maxAmount`. */
 export function createExtraFormSchema(city, maxAmount) {
-  const example = city.currencyDecimals > 0 ? formatDecimal(42.5, city.currencyDecimals) : '1200';
+  const example = city.currencyDecimals > 0 ? formatDecimal(42.5, 2) : '1200';
   const formatMessage = { error: () => t('validation.amount.decimal', { example }) };
   return z.object({
     amount: z
       .string()
       .trim()
       .min(1, { error: () => t('validation.amount.paid') })
+      .refine((text) => !isAmbiguousAmount(text, city, maxAmount), formatMessage)
       .transform((text) => parseDecimalAmount(text, city))
       .pipe(
         z

@@ -36,3 +36,11 @@ for (const [city, expected, texts] of [
     }
   });
 }
+
+test('"1,250" dinars is refused only where the limit allows both readings', () => {
+  const parseWithLimit = (limit) =>
+    createExtraFormSchema(DINAR, limit).safeParse({ amount: '1,250' });
+
+  assert.equal(parseWithLimit(5000).data.amount, 1250);
+  assert.equal(parseWithLimit(5_000_000).success, false);
+});
