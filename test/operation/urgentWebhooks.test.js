@@ -36,4 +36,6 @@ test('driver.sos overtakes a backlog while every other delivery is stalled', asy
 
   await waitUntil(() => receivedTypes.length > DELIVERY_LIMIT);
   assert.deepEqual(receivedTypes.slice(DELIVERY_LIMIT), ['driver.sos']);
+  // A delivery that timed out would have freed a slot.
+  assert.doesNotMatch(server.logLines.join(''), /webhook delivery failed/);
 });
