@@ -1,35 +1,42 @@
+import { t } from './i18n/translate.js';
 import { sumAmounts } from './money.js';
 import { isTripEnded } from './stages.js';
 
 // By type, and then by the entry's cause. An entry has a cause if it changes a trip that had ended.
 const ENTRY_DESCRIPTIONS = {
   fare: {
-    default: 'Trip fare',
-    unpaid: 'Fare not paid',
-    payment: 'Fare paid late',
-    correction: 'Fare corrected',
+    default: () => t('statement.entries.fare'),
+    unpaid: () => t('statement.entries.fareUnpaid'),
+    payment: () => t('statement.entries.farePaidLate'),
+    correction: () => t('statement.entries.fareCorrected'),
   },
   waiting_fee: {
-    default: 'Waiting fee',
-    unpaid: 'Waiting fee not paid',
-    correction: 'Waiting fee corrected',
+    default: () => t('statement.entries.waitingFee'),
+    unpaid: () => t('statement.entries.waitingFeeUnpaid'),
+    correction: () => t('statement.entries.waitingFeeCorrected'),
   },
   extras: {
-    default: 'Tolls and other costs',
-    unpaid: 'Tolls and other costs not paid',
-    correction: 'Tolls and other costs corrected',
+    default: () => t('statement.entries.extras'),
+    unpaid: () => t('statement.entries.extrasUnpaid'),
+    correction: () => t('statement.entries.extrasCorrected'),
   },
-  cancellation_fee: { default: 'Cancellation fee', correction: 'Cancellation fee corrected' },
-  tip: { default: 'Tip' },
-  commission: { default: 'Commission', correction: 'Commission corrected' },
+  cancellation_fee: {
+    default: () => t('statement.entries.cancellationFee'),
+    correction: () => t('statement.entries.cancellationFeeCorrected'),
+  },
+  tip: { default: () => t('statement.entries.tip') },
+  commission: {
+    default: () => t('statement.entries.commission'),
+    correction: () => t('statement.entries.commissionCorrected'),
+  },
   cash_kept: {
-    default: 'Cash you kept',
-    unpaid: 'Cash you didn’t get',
-    correction: 'Cash corrected',
+    default: () => t('statement.entries.cashKept'),
+    unpaid: () => t('statement.entries.cashUnpaid'),
+    correction: () => t('statement.entries.cashCorrected'),
   },
-  bonus: { default: 'Bonus' },
-  adjustment: { default: 'Adjustment by dispatch' },
-  payout: { default: 'Payout' },
+  bonus: { default: () => t('statement.entries.bonus') },
+  adjustment: { default: () => t('statement.entries.adjustment') },
+  payout: { default: () => t('statement.entries.payout') },
 };
 
 export const ENTRY_TYPES = Object.keys(ENTRY_DESCRIPTIONS);
@@ -81,17 +88,22 @@ export function getTripProceeds(trip) {
 
 /** Names a ledger entry in the driver's words, for the app and the statement. */
 export function describeEntry({ type, amount, cause, paymentState, commissionPercent }) {
-  if (type === 'payout' && amount > 0) return 'Failed payout returned';
-  if (type === 'bonus' && amount < 0) return 'Bonus taken back';
-  if (type === 'tip' && amount < 0) return 'Tip taken back';
-  if (type === 'commission' && !cause) return `Commission, ${commissionPercent}%`;
-  if (type === 'cash_kept' && !cause && paymentState !== 'cash_collected') {
-    return 'Cash not collected';
+  if (type === 'payout' && amount > 0) return t('statement.entries.payoutReturned');
+  if (type === 'bonus' && amount < 0) return t('statement.entries.bonusReversed');
+  if (type === 'tip' && amount < 0) return t('statement.entries.tipReversed');
+  if (type === 'commission' && !cause) {
+    return t('statement.entries.commissionPercent', { commissionPercent });
   }
-  if (type === 'cash_kept' && cause === 'payment' && amount > 0) return 'Paid to dispatch instead';
-  return ENTRY_DESCRIPTIONS[type][cause] ?? ENTRY_DESCRIPTIONS[type].default;
+  if (type === 'cash_kept' && !cause && paymentState !== 'cash_collected') {
+    return t('statement.entries.cashNotCollected');
+  }
+  if (type === 'cash_kept' && cause === 'payment' && amount > 0) {
+    return t('statement.entries.paidToDispatch');
+  }
+  const getDescription = ENTRY_DESCRIPTIONS[type][cause] ?? ENTRY_DESCRIPTIONS[type].default;
+  return getDescription();
 }
 
 export function getStatementFileName({ startsOn, endsOn }) {
-  return `flagfall-statement-${startsOn}-to-${endsOn}.csv`;
+  return `${t('statement.fileName', { startsOn, endsOn })}.csv`;
 }

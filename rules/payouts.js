@@ -1,3 +1,4 @@
+import { t } from './i18n/translate.js';
 import { formatMoney, toMinorUnits } from './money.js';
 import { Refusal } from './refusals.js';
 
@@ -20,7 +21,7 @@ export function getPayoutRefusal({ balance, payoutMethod, pendingPayout }, city)
   if (pendingPayout) return new Refusal('payout_pending');
   const minimum = getMinimumPayout(city);
   if (balance < minimum) {
-    const message = `The minimum payout is ${formatMoney(minimum, city)}.`;
+    const message = () => t('refusals.minimumPayout', { amount: formatMoney(minimum, city) });
     return new Refusal('balance_below_minimum', { message });
   }
   return payoutMethod ? null : new Refusal('payout_method_missing');

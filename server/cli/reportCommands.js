@@ -1,11 +1,11 @@
-import { BALANCE_HEADINGS } from '../features/earnings/balanceColumns.js';
+import { getBalanceHeadings } from '../features/earnings/balanceColumns.js';
 import { callApi, downloadFile } from './api.js';
 import { createAction, formatDecimalAmount, formatTable } from './output.js';
 
 const REPORT_PATH = '/dispatch/reports/month-end';
 
 function toReportRow({ driverId = 'Total', fullName, city, currency, ...amounts }) {
-  const amountCells = Object.entries(BALANCE_HEADINGS).map(([key, heading]) => [
+  const amountCells = Object.entries(getBalanceHeadings()).map(([key, heading]) => [
     heading,
     formatDecimalAmount(amounts[key], currency),
   ]);

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { CODE_RESEND_INTERVAL_S } from '@flagfall/rules/schemas/accounts.js';
 import { RateLimiterMemory, RateLimiterPostgres } from 'rate-limiter-flexible';
@@ -25,13 +26,15 @@ export const PER_PROCESS_LIMITS = {
   socketFrame: { points: 600, duration: 60 },
 };
 
+function describeLimit(seconds) {
+  return seconds < 60
+    ? t('refusals.retryInSeconds', { seconds })
+    : t('refusals.retryInMinutes', { minutes: Math.ceil(seconds / 60) });
+}
+
 function createLimitRefusal({ msBeforeNext }) {
   const retryAfterS = Math.max(1, Math.ceil(msBeforeNext / 1000));
-  const wait = retryAfterS < 60 ? `${retryAfterS} s` : `${Math.ceil(retryAfterS / 60)} min`;
-  return new Refusal('rate_limited', {
-    message: `Too many tries. Try again in ${wait}.`,
-    retryAfterS,
-  });
+  return new Refusal('rate_limited', { message: () => describeLimit(retryAfterS), retryAfterS });
 }
 
 export function createAttemptLimits(db, cipher) {

@@ -1,3 +1,4 @@
+import { getLanguage, t } from '@flagfall/rules/i18n/translate.js';
 import escapeHtml from 'escape-html';
 
 const STYLES = `
@@ -17,26 +18,25 @@ const STYLES = `
   button { margin-top: 0.5rem; background: #ff6b5e; color: #000; font-weight: 700; }
   [role='alert'] { background: #331614; color: #ff6b5e; }`;
 
-const CONSEQUENCES = `
-  <h2>What happens next</h2>
-  <ul>
-    <li>You are signed out, and can’t sign in again.</li>
-    <li>Your personal details, vehicle, documents, payout account, positions and chats are erased
-      once your balance and reported problems are settled, or after 30 days. A payout that is on
-      its way finishes first.</li>
-    <li>The network keeps the times and amounts of your trips, shifts and payouts for its books,
-      without your name.</li>
-  </ul>`;
+function renderConsequences() {
+  return `
+    <h2>${escapeHtml(t('messages.deletion.nextSteps'))}</h2>
+    <ul>
+      <li>${escapeHtml(t('messages.deletion.signOut'))}</li>
+      <li>${escapeHtml(t('messages.deletion.erasedData'))}</li>
+      <li>${escapeHtml(t('messages.deletion.keptData'))}</li>
+    </ul>`;
+}
 
 function renderPage(title, content) {
   return `<!doctype html>
-    <html lang="en">
+    <html lang="${getLanguage()}">
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
-    <title>${title} · Flagfall</title>
+    <title>${escapeHtml(title)} · Flagfall</title>
     <style>${STYLES}</style>
     <header>Flagfall</header>
-    <main><h1>${title}</h1>${content}</main>
+    <main><h1>${escapeHtml(title)}</h1>${content}</main>
     </html>`;
 }
 
@@ -45,29 +45,34 @@ function renderSupportNumber({ name, supportPhone }) {
   return `<li>${escapeHtml(name)}: <a href="tel:${phone}">${phone}</a></li>`;
 }
 
-export function renderDeletionForm({ cities, identifier = '', errorMessage }) {
+function renderRefusal(refusal) {
+  const { message, fields = {} } = refusal.toJSON();
+  return `<p role="alert">${escapeHtml(Object.values(fields)[0] ?? message)}</p>`;
+}
+
+export function renderDeletionForm({ cities, identifier = '', refusal }) {
   const supportNumbers = cities.filter((city) => city.supportPhone).map(renderSupportNumber);
   return renderPage(
-    'Delete your account',
-    `<p>This can’t be undone. You don’t need the app for it.</p>
+    t('messages.deletion.title'),
+    `<p>${escapeHtml(t('messages.deletion.warning'))}</p>
     <form method="post">
-      <label>Phone number or email
+      <label>${escapeHtml(t('messages.deletion.identifier'))}
         <input name="identifier" value="${escapeHtml(identifier)}" autocomplete="username"
                autocapitalize="none" required>
       </label>
-      <label>Password
+      <label>${escapeHtml(t('common.password'))}
         <input name="password" type="password" autocomplete="current-password" required>
       </label>
-      ${errorMessage ? `<p role="alert">${escapeHtml(errorMessage)}</p>` : ''}
-      <button>Delete my account</button>
+      ${refusal ? renderRefusal(refusal) : ''}
+      <button>${escapeHtml(t('messages.deletion.submit'))}</button>
     </form>
-    ${CONSEQUENCES}
-    <h2>Forgot your password?</h2>
-    <p>Call your network, and ask them to delete your account.</p>
+    ${renderConsequences()}
+    <h2>${escapeHtml(t('messages.deletion.forgotPassword'))}</h2>
+    <p>${escapeHtml(t('messages.deletion.callNetwork'))}</p>
     <ul>${supportNumbers.join('')}</ul>`,
   );
 }
 
 export function renderDeletionReceipt() {
-  return renderPage('We’ve received your request', CONSEQUENCES);
+  return renderPage(t('messages.deletion.received'), renderConsequences());
 }

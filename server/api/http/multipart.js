@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { finished } from 'node:stream';
 import { callbackify } from 'node:util';
 import { MAX_DOCUMENT_BYTES } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { createFieldRefusal, Refusal } from '@flagfall/rules/refusals.js';
 import multer from 'multer';
 import pLimit from 'p-limit';
@@ -38,7 +39,7 @@ function toUploadError(error) {
   // A failure of the temporary directory is the server's fault.
   if (error.syscall) return error;
   if (error.code === 'LIMIT_FILE_SIZE') return createFieldRefusal('file_too_large', error.field);
-  const message = `The upload couldn’t be read: ${error.message}.`;
+  const message = () => t('refusals.unreadableUpload', { cause: error.message });
   return new Refusal('malformed_request', { message });
 }
 

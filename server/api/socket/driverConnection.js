@@ -1,3 +1,4 @@
+import { renderInLanguage } from '@flagfall/rules/i18n/translate.js';
 import { SESSION_ENDED_CLOSE_CODE } from '@flagfall/rules/protocol.js';
 import { markOfferDelivered } from '../../features/offers/queries.js';
 import { toRefusal } from '../http/errors.js';
@@ -19,13 +20,14 @@ export class DriverConnection {
   #unconfirmedOfferId = null;
   #refreshTimer = null;
 
-  /** `session` is {driverId, sessionId, tokenHash}. */
+  /** `session` is {driverId, sessionId, tokenHash, language}. */
   constructor(context, socket, session) {
     this.#context = context;
     this.#socket = socket;
     this.#session = session;
     this.driverId = session.driverId;
     this.sessionId = session.sessionId;
+    this.language = session.language;
 
     this.#postponeHeartbeat = startHeartbeats(socket, () => this.#sendHeartbeat());
     terminateWhenSilent(socket);
@@ -38,9 +40,11 @@ export class DriverConnection {
   deliverEvent(event) {
     if (event.type === 'session.ended') {
       if (event.id === this.sessionId) this.closeAsSignedOut();
-      return;
+    } else if (event.type === 'language.changed') {
+      this.language = event.id;
+    } else {
+      this.#eventQueue = this.#eventQueue.then(() => this.#sendEvent(event));
     }
-    this.#eventQueue = this.#eventQueue.then(() => this.#sendEvent(event));
   }
 
   /** Tells the app to refresh its state after `delayMs`, unless that is already scheduled. */
@@ -123,8 +127,8 @@ export class DriverConnection {
       if (reply) this.#sendFrame(reply);
     } catch (error) {
       const refusal = toRefusal(error, this.#context.logger.child({ driverId: this.driverId }));
-      const data = { ...refusal.toJSON(), ...getCorrelationIds(frame) };
-      this.#sendFrame({ type: 'error', data });
+      const body = renderInLanguage(this.language, () => refusal.toJSON());
+      this.#sendFrame({ type: 'error', data: { ...body, ...getCorrelationIds(frame) } });
     }
   }
 }

@@ -42,15 +42,16 @@ export async function startSocketServer(context, httpServer) {
     closeTimeout: 2000,
   });
 
-  async function registerSocket(socket, token, { id: driverId, sessionId }) {
-    const session = { driverId, sessionId, tokenHash: hashToken(token) };
+  async function registerSocket(socket, token, { id: driverId, sessionId, language }) {
+    const session = { driverId, sessionId, tokenHash: hashToken(token), language };
     const connection = new DriverConnection(context, socket, session);
     registry.addConnection(connection);
     socket.on('close', () => registry.removeConnection(connection));
     try {
       // Read again, because an event published during the handshake found no connection.
-      const { hasPendingOffer } = await authenticateToken(context, token);
-      if (hasPendingOffer) connection.deliverEvent({ type: 'offer.new' });
+      const driver = await authenticateToken(context, token);
+      connection.language = driver.language;
+      if (driver.hasPendingOffer) connection.deliverEvent({ type: 'offer.new' });
     } catch (error) {
       if (error instanceof Refusal) connection.closeAsSignedOut();
       else connection.closeAfterError(error);

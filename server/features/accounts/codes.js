@@ -43,7 +43,7 @@ export async function issueCode(context, target) {
     codeHash: hashCode(context, target, code),
     expiresAt: addMs(context.clock.now(), CODE_LIFETIME_MS),
   });
-  sendToContact(context, driver, channel, createCodeMessage(purpose, code));
+  sendToContact(context, driver, channel, () => createCodeMessage(purpose, code));
 }
 
 /** Consumes the code or throws. Call it outside a transaction, so that a failed attempt counts. */

@@ -1,24 +1,28 @@
+import { renderInLanguage, t } from '@flagfall/rules/i18n/translate.js';
+
 export function createCodeMessage(purpose, code) {
-  const action = purpose === 'confirm_contact' ? 'confirm this contact' : 'sign in';
   return {
-    subject: 'Your Flagfall code',
-    text: `${code} is your Flagfall code to ${action}. It works once, for 10 minutes. Never share it.`,
+    subject: t('messages.code.subject'),
+    text:
+      purpose === 'confirm_contact'
+        ? t('messages.code.confirmContact', { code })
+        : t('messages.code.signIn', { code }),
   };
 }
 
-export const UNCONFIRMED_CONTACT_MESSAGE = {
-  subject: 'Signing in to Flagfall',
-  text:
-    'Someone asked for a Flagfall code here, but this contact is not confirmed yet. ' +
-    'Sign in with your password and confirm it, or contact your network. ' +
-    'If this was not you, ignore this message.',
-};
+export function createUnconfirmedContactMessage() {
+  return {
+    subject: t('messages.unconfirmedContact.subject'),
+    text: t('messages.unconfirmedContact.text'),
+  };
+}
 
 /**
  * Sends in the background: awaiting would reveal by timing whether an account exists, and a
  * queue would store the code. After a failure the driver asks for a new code.
  */
-export function sendToContact({ mailer, smsGateway, logger }, driver, channel, message) {
+export function sendToContact({ mailer, smsGateway, logger }, driver, channel, createMessage) {
+  const message = renderInLanguage(driver.language, createMessage);
   const delivery =
     channel === 'email'
       ? mailer.sendMail({ to: driver.email, ...message })

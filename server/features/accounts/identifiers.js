@@ -3,6 +3,7 @@ import {
   normalizeEmail,
   normalizeMobilePhone,
 } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { listCities } from '../cities/queries.js';
 import { listDriversByContacts } from './queries.js';
@@ -25,11 +26,12 @@ export async function resolveIdentifier({ db }, identifier) {
   const contacts =
     channel === 'email' ? [normalizeEmail(identifier)] : await listPhoneCandidates(db, identifier);
   if (contacts.length === 0) {
-    throw createFieldRefusal('invalid_input', 'identifier', 'Enter a full phone number or email.');
+    const message = () => t('validation.identifier.incomplete');
+    throw createFieldRefusal('invalid_input', 'identifier', message);
   }
   const drivers = await listDriversByContacts(db, contacts);
   if (drivers.length > 1) {
-    const message = 'Start the number with + and its country code.';
+    const message = () => t('validation.identifier.ambiguous');
     throw createFieldRefusal('invalid_input', 'identifier', message);
   }
   const driver = drivers[0] ?? null;

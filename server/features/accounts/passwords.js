@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import * as argon2 from '@node-rs/argon2';
 import { updatePasswordHash } from './queries.js';
@@ -26,7 +27,9 @@ export function getSignedInLimitKey(driver) {
 
 /** Re-authenticates a signed-in driver before a sensitive change. */
 export async function requirePassword(context, driver, password) {
-  if (!password) throw createFieldRefusal('invalid_input', 'password', 'Enter your password.');
+  if (!password) {
+    throw createFieldRefusal('invalid_input', 'password', () => t('validation.account.password'));
+  }
   if (
     !(await verifyPassword(context, { driver, limitKey: getSignedInLimitKey(driver) }, password))
   ) {

@@ -1,11 +1,17 @@
 import { isContactConfirmed } from '@flagfall/rules/drivers.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { openSession } from '../sessions/sessions.js';
 import { checkCodeRequest, issueCode, redeemCode } from './codes.js';
-import { sendToContact, UNCONFIRMED_CONTACT_MESSAGE } from './contactMessages.js';
+import { createUnconfirmedContactMessage, sendToContact } from './contactMessages.js';
 import { resolveAccount } from './knownDevices.js';
 import { getSignedInLimitKey, hashPassword, verifyPassword } from './passwords.js';
 import { updatePasswordHash } from './queries.js';
+
+const WRONG_CREDENTIALS_MESSAGES = {
+  email: () => t('refusals.wrongEmailCredentials'),
+  phone: () => t('refusals.wrongPhoneCredentials'),
+};
 
 // A `claim` is {identifier, deviceTokens}.
 
@@ -17,7 +23,7 @@ export async function requestSignInCode(context, claim) {
 
   // An unconfirmed contact may be a typo that belongs to a stranger.
   if (isContactConfirmed(driver, channel)) await issueCode(context, target);
-  else sendToContact(context, driver, channel, UNCONFIRMED_CONTACT_MESSAGE);
+  else sendToContact(context, driver, channel, createUnconfirmedContactMessage);
 }
 
 /** Resolves to the driver whose password or one-time code this is. */
@@ -26,8 +32,7 @@ export async function authenticateCredentials(context, { password, code, ...clai
   if (code) {
     await redeemCode(context, account, code);
   } else if (!(await verifyPassword(context, account, password))) {
-    const contactName = account.channel === 'email' ? 'email' : 'phone number';
-    const message = `That ${contactName} and password don’t match.`;
+    const message = WRONG_CREDENTIALS_MESSAGES[account.channel];
     throw createFieldRefusal('wrong_credentials', 'password', message);
   }
   return account.driver;

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
@@ -23,7 +24,7 @@ async function postMessage(tx, trip, input) {
   if (existingMessage) return existingMessage;
   if (!isTripActive(trip)) throw new Refusal('chat_closed');
   if ((await countMessages(tx.db, trip.id)) >= MAX_MESSAGES_PER_TRIP) {
-    throw new Refusal('chat_closed', { message: 'This chat has reached its limit of messages.' });
+    throw new Refusal('chat_closed', { message: () => t('refusals.chatFull') });
   }
   const message = await insertMessage(tx.db, { ...input, tripId: trip.id, sentAt: tx.now });
   await deliverMessage(tx, trip, message);

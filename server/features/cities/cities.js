@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { findCurrencyDecimals } from './currencies.js';
 import { resolveCityOptions } from './options.js';
@@ -32,6 +33,6 @@ export async function saveCity(context, cityId, input) {
 /** Returns the city that a request's `city` field names. */
 export async function requireCity(db, cityId) {
   const city = await findCity(db, cityId);
-  if (!city) throw createFieldRefusal('invalid_input', 'city', 'We don’t operate in that city.');
+  if (!city) throw createFieldRefusal('invalid_input', 'city', () => t('validation.unknownCity'));
   return city;
 }

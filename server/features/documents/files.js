@@ -1,8 +1,15 @@
-import { DOCUMENT_NAMES, MAX_MEGAPIXELS } from '@flagfall/rules/documents.js';
+import { MAX_MEGAPIXELS } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { fileTypeFromBuffer } from 'file-type';
 import { normalizeImage } from './images.js';
 import { findPdfProblem, hasPdfHeader } from './pdfFiles.js';
+
+const MISSING_FILE_MESSAGES = {
+  licence: () => t('validation.file.missingLicence'),
+  registration: () => t('validation.file.missingRegistration'),
+  photo: () => t('validation.file.missingPhoto'),
+};
 
 function createFileRefusal(type, message) {
   return createFieldRefusal('invalid_file', type, message);
@@ -10,8 +17,8 @@ function createFileRefusal(type, message) {
 
 /** Validates an upload by its bytes, and returns {type, contentType, content, thumbnail}. */
 export async function prepareDocumentFile(type, buffer) {
-  if (!buffer) throw createFileRefusal(type, `Add your ${DOCUMENT_NAMES[type].toLowerCase()}.`);
-  if (buffer.length === 0) throw createFileRefusal(type, 'That file is empty.');
+  if (!buffer) throw createFileRefusal(type, MISSING_FILE_MESSAGES[type]);
+  if (buffer.length === 0) throw createFileRefusal(type, () => t('validation.file.empty'));
 
   const fallbackType = hasPdfHeader(buffer) ? 'application/pdf' : null;
   const contentType = (await fileTypeFromBuffer(buffer))?.mime ?? fallbackType;
@@ -21,9 +28,9 @@ export async function prepareDocumentFile(type, buffer) {
     if (problem) throw createFileRefusal(type, problem);
     return { type, contentType, ...image };
   }
-  if (type === 'photo') throw createFileRefusal(type, 'Your photo must be a JPEG or PNG image.');
+  if (type === 'photo') throw createFileRefusal(type, () => t('validation.file.photoType'));
   if (contentType !== 'application/pdf') {
-    throw createFileRefusal(type, 'That file isn’t a JPEG, PNG or PDF.');
+    throw createFileRefusal(type, () => t('validation.file.type'));
   }
   const pdfProblem = await findPdfProblem(buffer);
   if (pdfProblem) throw createFileRefusal(type, pdfProblem);

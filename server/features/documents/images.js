@@ -1,5 +1,5 @@
 import { fork } from 'node:child_process';
-import { DAMAGED_FILE_MESSAGE, describePixelLimit } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import sharp from 'sharp';
 import { encodeImage } from './imageEncoding.js';
 
@@ -7,15 +7,18 @@ import { encodeImage } from './imageEncoding.js';
 const MAX_PROGRESSIVE_MEGAPIXELS = 17;
 // Any other image is decoded some hundreds of rows at a time.
 const MAX_WIDTH_PX = 17_000;
-const TOO_WIDE_MESSAGE = 'That image is too wide. Crop it to the document, or take a photo.';
 // The app shrinks its photos to less than this.
 const MAX_IN_PROCESS_MEGAPIXELS = 5;
 const CHILD_PROCESS_TIMEOUT_MS = 30_000;
 
+const describeDamage = () => t('validation.file.damaged');
+
 function findSizeProblem({ width, height, isProgressive }, maxMegapixels) {
   const limit = isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : maxMegapixels;
-  if (width * height > limit * 1e6) return describePixelLimit(limit);
-  return width > MAX_WIDTH_PX ? TOO_WIDE_MESSAGE : null;
+  if (width * height > limit * 1e6) {
+    return () => t('validation.file.tooManyPixels', { maxMegapixels: limit });
+  }
+  return width > MAX_WIDTH_PX ? () => t('validation.file.tooWide') : null;
 }
 
 /** glibc keeps a large decode's memory for each thread that ran one, so only an exit returns it. */
@@ -35,15 +38,15 @@ function encodeInChildProcess(buffer) {
   });
 }
 
-/** Resolves to {content, thumbnail}, or to {problem}: a message for the driver. */
+/** Resolves to {content, thumbnail}, or to {problem}: a refusal's message function. */
 export async function normalizeImage(buffer, maxMegapixels) {
   const header = await sharp(buffer, { failOn: 'error', limitInputPixels: false })
     .metadata()
     .catch(() => null);
-  const problem = header ? findSizeProblem(header, maxMegapixels) : DAMAGED_FILE_MESSAGE;
+  const problem = header ? findSizeProblem(header, maxMegapixels) : describeDamage;
   if (problem) return { problem };
 
   const isLarge = header.width * header.height > MAX_IN_PROCESS_MEGAPIXELS * 1e6;
   const image = await (isLarge ? encodeInChildProcess(buffer) : encodeImage(buffer));
-  return image ?? { problem: DAMAGED_FILE_MESSAGE };
+  return image ?? { problem: describeDamage };
 }

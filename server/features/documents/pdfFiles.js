@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { DAMAGED_FILE_MESSAGE } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 
 // PDF readers accept a header and a trailer this far from the file's ends.
 const HEADER_SEARCH_BYTES = 1024;
@@ -8,7 +8,6 @@ const TRAILER_SEARCH_BYTES = 2048;
 const PADDING_BYTES = new Set(Buffer.from('\0\t\n\f\r \x1a\xff', 'latin1'));
 const OPEN_TIMEOUT_MS = 10_000;
 const WORKER_HEAP_MB = 128;
-const PASSWORD_MESSAGE = 'That PDF needs a password to open. Send a copy without one, or a photo.';
 
 export function hasPdfHeader(buffer) {
   return buffer.subarray(0, HEADER_SEARCH_BYTES).includes('%PDF-');
@@ -38,11 +37,13 @@ async function findOpeningError(buffer) {
   }
 }
 
-/** Resolves to the reason why a reviewer could not open the PDF, in the driver's words, or null. */
+/** Resolves to a refusal's message function if a reviewer could not open the PDF, or else null. */
 export async function findPdfProblem(buffer) {
-  if (!hasPdfTrailer(buffer)) return DAMAGED_FILE_MESSAGE;
+  if (!hasPdfTrailer(buffer)) return () => t('validation.file.damaged');
   // Many official PDFs are encrypted only against editing, and open without a password.
   const errorName = buffer.includes('/Encrypt') ? await findOpeningError(buffer) : null;
   if (!errorName) return null;
-  return errorName === 'PasswordException' ? PASSWORD_MESSAGE : DAMAGED_FILE_MESSAGE;
+  return errorName === 'PasswordException'
+    ? () => t('validation.file.pdfPassword')
+    : () => t('validation.file.damaged');
 }

@@ -1,33 +1,54 @@
+import { formatDecimal } from '@flagfall/rules/i18n/formats.js';
 import { toMinorUnits } from '@flagfall/rules/money.js';
 import { stringify } from 'csv-stringify/sync';
 
 // Excel needs it to read UTF-8.
 const BYTE_ORDER_MARK = '\ufeff';
 
-function toAmountCell(amount, currencyDecimals) {
-  return (amount / toMinorUnits(1, { currencyDecimals })).toFixed(currencyDecimals);
+// Where the comma is the decimal mark, a spreadsheet starts a new cell at each semicolon. A file may
+// be opened under the other convention, so a formula must not follow the other delimiter either.
+const DECIMAL_POINT_DIALECT = {
+  delimiter: ',',
+  formulaPrefixPattern: /;(?=[\s"]*[=+@＝＋－＠-])/g,
+};
+const DECIMAL_COMMA_DIALECT = {
+  delimiter: ';',
+  formulaPrefixPattern: /[,;](?=[\s"]*[=+@＝＋－＠-])/g,
+};
+
+function getDialect() {
+  return formatDecimal(0, 1).includes(',') ? DECIMAL_COMMA_DIALECT : DECIMAL_POINT_DIALECT;
 }
 
-/** Where the comma is the decimal mark, a spreadsheet starts a new cell at each semicolon. */
-function toTextCell(text) {
+function toAmountCell(amount, currencyDecimals) {
+  return formatDecimal(amount / toMinorUnits(1, { currencyDecimals }), currencyDecimals);
+}
+
+function toTextCell(text, formulaPrefixPattern) {
   return text
     .replace(/\p{Cc}/gu, ' ')
     .trim()
-    .replace(/;(?=[\s"]*[=+@＝＋－＠-])/g, ";'");
+    .replace(formulaPrefixPattern, "$&'");
 }
 
 function toCsvLines({ rows, currencyDecimals }, columns) {
+  const { delimiter, formulaPrefixPattern } = getDialect();
   return stringify(rows, {
     columns,
+    delimiter,
     record_delimiter: 'windows',
     // This leaves the minus sign of a number alone, so amounts stay numbers until `cast`.
     escape_formulas: true,
-    cast: { number: (amount) => toAmountCell(amount, currencyDecimals), string: toTextCell },
+    cast: {
+      number: (amount) => toAmountCell(amount, currencyDecimals),
+      string: (text) => toTextCell(text, formulaPrefixPattern),
+    },
   });
 }
 
 /**
- * Returns a download. `headings` maps the rows' keys to their headings. Each of `sections` is
+ * Returns a download for the current language's spreadsheets.
+ * `headings` maps the rows' keys to their headings. Each of `sections` is
  * {rows, currencyDecimals}, and every number in its rows is an amount in minor units.
  */
 export function createCsvFile(fileName, headings, sections) {

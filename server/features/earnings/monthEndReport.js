@@ -2,7 +2,7 @@ import { groupBy } from '@flagfall/rules/groups.js';
 import { requireCity } from '../cities/cities.js';
 import { findCurrencyDecimals } from '../cities/currencies.js';
 import { listCities } from '../cities/queries.js';
-import { BALANCE_HEADINGS, BALANCE_KEYS, toBalanceColumns } from './balanceColumns.js';
+import { BALANCE_KEYS, getBalanceHeadings, toBalanceColumns } from './balanceColumns.js';
 import { createCsvFile } from './csv.js';
 import { getMonthRange } from './periods.js';
 import { sumEntriesByDriver } from './queries.js';
@@ -12,7 +12,7 @@ const CSV_HEADINGS = {
   fullName: 'Name',
   city: 'City',
   currency: 'Currency',
-  ...BALANCE_HEADINGS,
+  ...getBalanceHeadings(),
 };
 
 async function listCityRows(db, city, month) {

@@ -66,7 +66,8 @@ export const earningsRoutes = [
     access: 'account',
     query: statementQuerySchema,
     fileTypes: ['text/csv'],
-    handle: (context, { driver, query }) => getStatement(context, driver, query),
+    handle: (context, { driver, query, language }) =>
+      getStatement(context, driver, query, language),
   },
   {
     method: 'get',

@@ -1,5 +1,6 @@
 import { describeDropOff } from '@flagfall/rules/destinations.js';
 import { describeEntry, getStatementFileName } from '@flagfall/rules/entries.js';
+import { renderInLanguage, t } from '@flagfall/rules/i18n/translate.js';
 import { findCity } from '../cities/queries.js';
 import { getBalanceAt, listEntriesInRange } from '../ledger/queries.js';
 import { createCsvFile } from './csv.js';
@@ -8,28 +9,19 @@ import { getYearStatement } from './yearStatement.js';
 
 function getHeadings({ currency }) {
   return {
-    time: 'Date',
-    description: 'Description',
-    pickupAddress: 'Pickup',
-    dropAddress: 'Drop-off',
-    note: 'Note',
-    amount: `Amount (${currency})`,
-    balance: `Balance (${currency})`,
+    time: t('statement.headings.date'),
+    description: t('statement.headings.description'),
+    pickupAddress: t('statement.headings.pickup'),
+    dropAddress: t('statement.headings.dropOff'),
+    note: t('statement.headings.note'),
+    amount: t('statement.headings.amount', { currency }),
+    balance: t('statement.headings.balance', { currency }),
   };
 }
 
-export async function getStatement({ db, clock }, driver, periodQuery) {
-  const city = await findCity(db, driver.city);
-  const period = getPeriod(periodQuery, clock.now(), city);
-  if (period.unit === 'year') return getYearStatement(db, driver.id, period, city);
-
-  const [openingBalance, entries] = await Promise.all([
-    getBalanceAt(db, driver.id, period.start),
-    listEntriesInRange(db, driver.id, period, city.timeZone),
-  ]);
-
+function createStatementFile({ openingBalance, entries }, period, city) {
   let balance = openingBalance;
-  const rows = [{ time: period.startsOn, description: 'Opening balance', balance }];
+  const rows = [{ time: period.startsOn, description: t('statement.openingBalance'), balance }];
   for (const entry of entries) {
     const { localTime: time, pickupAddress, note, amount } = entry;
     const dropAddress = describeDropOff(entry);
@@ -37,10 +29,24 @@ export async function getStatement({ db, clock }, driver, periodQuery) {
     const description = describeEntry(entry);
     rows.push({ time, description, pickupAddress, dropAddress, note, amount, balance });
   }
-  rows.push({ time: period.endsOn, description: 'Closing balance', balance });
+  rows.push({ time: period.endsOn, description: t('statement.closingBalance'), balance });
 
   const { currencyDecimals } = city;
   return createCsvFile(getStatementFileName(period), getHeadings(city), [
     { rows, currencyDecimals },
   ]);
+}
+
+export async function getStatement({ db, clock }, driver, periodQuery, language) {
+  const city = await findCity(db, driver.city);
+  const period = getPeriod(periodQuery, clock.now(), city);
+  if (period.unit === 'year') return getYearStatement(db, driver.id, { period, city, language });
+
+  const [openingBalance, entries] = await Promise.all([
+    getBalanceAt(db, driver.id, period.start),
+    listEntriesInRange(db, driver.id, period, city.timeZone),
+  ]);
+  return renderInLanguage(language, () =>
+    createStatementFile({ openingBalance, entries }, period, city),
+  );
 }

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import {
   isRegistrationRenewal,
   listChangedContacts,
@@ -8,13 +9,19 @@ import {
   createDetailsUpdateSchema,
   createVehicleSchema,
 } from '@flagfall/rules/schemas/accounts.js';
+import { publishEvent } from '../../infrastructure/events/events.js';
 import { requirePassword } from '../accounts/passwords.js';
 import { toLocalDate } from '../cities/calendar.js';
 import { findCity } from '../cities/queries.js';
 import { submitDocument } from '../documents/documents.js';
 import { prepareDocumentFile } from '../documents/files.js';
 import { deleteApprovedDocument, replaceUnapprovedDocument } from '../documents/queries.js';
-import { findVehicle, updatePersonalDetails, upsertVehicle } from '../drivers/queries.js';
+import {
+  findVehicle,
+  updatePersonalDetails,
+  updatePreferences,
+  upsertVehicle,
+} from '../drivers/queries.js';
 import { lockEditableDriver, submitForReview } from './application.js';
 
 const CONTACT_FIELDS_BY_CONSTRAINT = { drivers_phone_key: 'phone', drivers_email_key: 'email' };
@@ -28,11 +35,19 @@ export function getValidationOptions({ clock, smsGateway }, city) {
   };
 }
 
+export function changePreferences(context, driverId, preferences) {
+  return context.runTransaction(async (tx) => {
+    const { language } = preferences;
+    if (language) await publishEvent(tx, driverId, 'language.changed', language);
+    return updatePreferences(tx.db, driverId, preferences);
+  });
+}
+
 export function savePersonalDetails(db, driverId, details) {
   return updatePersonalDetails(db, driverId, details).catch((error) => {
     const field = CONTACT_FIELDS_BY_CONSTRAINT[error.constraint];
     if (!field) throw error;
-    throw createFieldRefusal('contact_taken', field, 'Another account already uses this.');
+    throw createFieldRefusal('contact_taken', field, () => t('refusals.contactInUse'));
   });
 }
 
@@ -41,10 +56,10 @@ export async function changePersonalDetails(context, driver, input) {
   const details = parseInput(createDetailsUpdateSchema(options), input);
   if (needsNameReview(driver, details) && !details.password) {
     // The 1.0.0 app shows no password field for a name, so the name carries a message too.
-    const fields = {
-      password: 'Enter your password.',
-      fullName: 'A new name needs your password.',
-    };
+    const fields = () => ({
+      password: t('validation.account.password'),
+      fullName: t('validation.nameNeedsPassword'),
+    });
     throw new Refusal('invalid_input', { fields });
   }
   if (needsNameReview(driver, details) || listChangedContacts(driver, details).length > 0) {

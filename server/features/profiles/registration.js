@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { createFieldRefusal, parseInput } from '@flagfall/rules/refusals.js';
 import { createRegistrationSchema } from '@flagfall/rules/schemas/accounts.js';
 import { hashPassword, verifyPassword } from '../accounts/passwords.js';
@@ -6,19 +7,20 @@ import { listDriversByContacts } from '../accounts/queries.js';
 import { requireCity } from '../cities/cities.js';
 import { prepareDocumentFile } from '../documents/files.js';
 import { deleteApprovedDocument, replaceUnapprovedDocument } from '../documents/queries.js';
-import { insertDriver, upsertVehicle } from '../drivers/queries.js';
+import { insertDriver, updatePreferences, upsertVehicle } from '../drivers/queries.js';
 import { openSession } from '../sessions/sessions.js';
 import { submitForReview } from './application.js';
 import { getValidationOptions, savePersonalDetails } from './profile.js';
 import { updateApplicantCity } from './queries.js';
 
 const CONTACT_TAKEN_MESSAGES = {
-  phone: 'This phone number already has an account. Sign in instead.',
-  email: 'This email already has an account. Sign in instead.',
+  phone: () => t('refusals.phoneTaken'),
+  email: () => t('refusals.emailTaken'),
 };
 
-/** Stores the vehicle and the documents in place of any earlier ones, and signs the applicant in. */
-async function saveApplication(tx, driver, { vehicle }, files) {
+/** Stores the application in place of any earlier one, and signs the applicant in. */
+async function saveApplication(tx, driver, { vehicle, language }, files) {
+  await updatePreferences(tx.db, driver.id, { language });
   await upsertVehicle(tx.db, driver.id, vehicle);
   for (const file of files) {
     await deleteApprovedDocument(tx.db, driver.id, file.type);
@@ -49,9 +51,10 @@ async function repeatRegistration(context, profile, files) {
   });
 }
 
-export async function registerDriver(context, input, uploads) {
+export async function registerDriver(context, input, uploads, language) {
   const city = await requireCity(context.db, input.city);
-  const profile = parseInput(createRegistrationSchema(getValidationOptions(context, city)), input);
+  const schema = createRegistrationSchema(getValidationOptions(context, city));
+  const profile = { ...parseInput(schema, input), language };
   const files = [];
   for (const type of DOCUMENT_TYPES) files.push(await prepareDocumentFile(type, uploads[type]));
   const passwordHash = await hashPassword(profile.password);

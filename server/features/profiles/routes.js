@@ -2,10 +2,9 @@ import { DOCUMENT_TYPES } from '@flagfall/rules/documents.js';
 import { preferencesSchema } from '@flagfall/rules/schemas/accounts.js';
 import { cityIdSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
-import { updatePreferences } from '../drivers/queries.js';
 import { driverResponseSchema, sessionResponseSchema } from '../drivers/schemas.js';
 import { resubmitApplication } from './application.js';
-import { changePersonalDetails, changeVehicle } from './profile.js';
+import { changePersonalDetails, changePreferences, changeVehicle } from './profile.js';
 import { registerDriver } from './registration.js';
 import { snapshotSchema } from './schemas.js';
 import { getSnapshot } from './snapshot.js';
@@ -32,7 +31,7 @@ export const driverRoutes = [
     body: cityDependentBodySchema.extend({ city: cityIdSchema }),
     status: 201,
     response: sessionResponseSchema,
-    handle: (context, { body, files }) => registerDriver(context, body, files),
+    handle: (context, { body, files, language }) => registerDriver(context, body, files, language),
   },
   {
     method: 'patch',
@@ -41,8 +40,8 @@ export const driverRoutes = [
     access: 'account',
     body: preferencesSchema,
     response: driverResponseSchema,
-    handle: async ({ db }, { driver, body }) => ({
-      driver: await updatePreferences(db, driver.id, body),
+    handle: async (context, { driver, body }) => ({
+      driver: await changePreferences(context, driver.id, body),
     }),
   },
   {

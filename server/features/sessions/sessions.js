@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { lockDriver } from '../drivers/queries.js';
@@ -11,8 +12,8 @@ import {
 } from './queries.js';
 
 const MESSAGES_BY_END_REASON = {
-  sign_out: 'You’re signed out.',
-  deletion: 'We’ve received your request to delete your account.',
+  sign_out: () => t('refusals.signedOutByDriver'),
+  deletion: () => t('refusals.signedOutByDeletion'),
 };
 
 export function hashToken(token) {
