@@ -15,8 +15,8 @@ const UPDATE_OPTIONS = {
   accuracy: Location.Accuracy.BestForNavigation,
   // Android cannot restart updates from the background, so they always run at the trip rate.
   timeInterval: TRIP_PING_INTERVAL_MS,
-  // Without these two, a parked driver stops producing fixes.
-  distanceInterval: 0,
+  // A parked driver must keep producing fixes, so distanceInterval is also left unset. That means
+  // kCLDistanceFilterNone on iOS, and 0 m at this accuracy on Android.
   pausesUpdatesAutomatically: false,
   activityType: Location.ActivityType.AutomotiveNavigation,
   showsBackgroundLocationIndicator: true,

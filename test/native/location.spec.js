@@ -27,9 +27,15 @@ test('updates run as a foreground service, every 5 s, also while parked', async 
   expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
     foregroundService: { notificationTitle: expect.any(String) },
     timeInterval: 5000,
-    distanceInterval: 0,
     pausesUpdatesAutomatically: false,
   });
+});
+
+test('updates have no distance filter on either platform', async () => {
+  await location.startUpdates();
+  const [, options] = Location.startLocationUpdatesAsync.mock.lastCall;
+  expect(options.accuracy).toBe(Location.Accuracy.BestForNavigation);
+  expect(options).not.toHaveProperty('distanceInterval');
 });
 
 test('stopping updates that are not running succeeds', async () => {
