@@ -121,7 +121,7 @@ export function createActionQueue(environment, { outbox, driverState, refreshSta
   }
 
   events.on('connected', flushOutbox);
-  events.on('completedTripFetched', stopMeterOfCompletedTrip);
+  events.on('completedTripReceived', stopMeterOfCompletedTrip);
   events.on('refreshed', releaseHeldActions);
 
   return {

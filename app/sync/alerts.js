@@ -8,7 +8,7 @@ import { toEpochMs } from '@flagfall/rules/time.js';
  * Raises one alert per id for offers, messages and notifications, as the driver's settings allow.
  * An alert is {id, kind, title, body, refId}.
  */
-export function startAlerts({ store, clock, events, platform, showNotice, signal }) {
+export function startAlerts({ store, clock, events, platform, showNotice }) {
   const { alerts, appState } = platform;
   const alertedIds = new Set();
   // System notifications that would read as news of the next trip.
@@ -101,7 +101,7 @@ export function startAlerts({ store, clock, events, platform, showNotice, signal
     showOfferNotification(unnotifiedOffer);
     unnotifiedOffer = null;
   });
-  signal.addEventListener('abort', () => {
+  events.on('stopped', () => {
     unsubscribeFromAppState();
     stopRinging();
     alerts.cancelAllNotifications();

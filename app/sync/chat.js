@@ -29,7 +29,7 @@ export async function loadChat(
   let isTripReopened = false;
   const getTrip = () => store.getState().trip;
   const getMessages = () => store.getState().messages;
-  signal.addEventListener('abort', () => clearTimeout(ackTimer));
+  events.on('stopped', () => clearTimeout(ackTimer));
 
   function setDraft(text) {
     if (signal.aborted) return;

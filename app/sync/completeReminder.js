@@ -3,7 +3,7 @@ import { findOverdueDropOffTime } from '@flagfall/rules/dropOffVisits.js';
 const CHECK_INTERVAL_MS = 15_000;
 
 /** Alerts a driver who stands at the drop-off, or leaves it, with the meter running. */
-export function startCompleteReminder({ store, clock, platform, signal }) {
+export function startCompleteReminder({ store, clock, events, platform }) {
   const { alerts, appState } = platform;
   let notificationId = null;
 
@@ -42,5 +42,5 @@ export function startCompleteReminder({ store, clock, platform, signal }) {
   store.subscribe((state) => state.track, checkTrack);
   // The track stops growing in a car park without GPS.
   const timer = setInterval(checkTrack, CHECK_INTERVAL_MS);
-  signal.addEventListener('abort', () => clearInterval(timer));
+  events.on('stopped', () => clearInterval(timer));
 }

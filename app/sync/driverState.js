@@ -54,6 +54,7 @@ export async function loadDriverState({ storage, store, events, signal }, { outb
   }
 
   function updateSnapshot({ trip = snapshot.trip, ...changes }) {
+    if (trip?.status === 'completed') events.emit('completedTripReceived', trip);
     return replaceSnapshot({ ...snapshot, ...changes, trip: pickNewerTrip(snapshot.trip, trip) });
   }
 

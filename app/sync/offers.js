@@ -8,7 +8,7 @@ export function createOffers({ store, clock, events, showNotice, signal }, { soc
   const closedOfferIds = new Set();
   const getOffer = () => store.getState().offer;
   const getRemainingMs = (offer) => toEpochMs(offer.expiresAt) - clock.now();
-  signal.addEventListener('abort', () => clearTimeout(expiryTimer));
+  events.on('stopped', () => clearTimeout(expiryTimer));
 
   /** Closes an offer permanently: the server may send it twice. */
   function closeOffer(offerId, { isUnavailable = false } = {}) {

@@ -15,13 +15,13 @@ function getActionPath({ type, tripId }) {
  * hold its entry.
  */
 export function createOutboxSender(
-  { outbox, api, pingSender, reportError, signal },
+  { outbox, api, events, pingSender, reportError, signal },
   { getActionBody, onActionSettled, onPingsSettled },
 ) {
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let retryTimer;
   let unexpectedErrorCount = 0;
-  signal.addEventListener('abort', () => clearTimeout(retryTimer));
+  events.on('stopped', () => clearTimeout(retryTimer));
 
   async function getOutcome(request) {
     try {

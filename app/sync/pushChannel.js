@@ -9,7 +9,7 @@
  */
 
 /** Registers the platform's PushChannel, if it has one, for the length of the session. */
-export function connectPushChannel({ driverId, api, store, events, platform, signal }) {
+export function connectPushChannel({ driverId, api, store, events, platform }) {
   const { pushChannel } = platform;
   if (!pushChannel) return;
 
@@ -25,5 +25,5 @@ export function connectPushChannel({ driverId, api, store, events, platform, sig
   pushChannel.onMessage((notification) => {
     if (notification.driverId === driverId) events.emit('notification.new', notification);
   });
-  signal.addEventListener('abort', () => pushChannel.unregister());
+  events.on('stopped', () => pushChannel.unregister());
 }

@@ -12,7 +12,7 @@ export function createRefresher(environment, { outbox, driverState, chat, offers
   const { api, clock, events, platform, reportError, signal, store } = environment;
   let mergedTrackTripId = null;
   let retryTimer;
-  signal.addEventListener('abort', () => clearTimeout(retryTimer));
+  events.on('stopped', () => clearTimeout(retryTimer));
 
   /** A trip that has left `GET /me` stays current until the driver has seen how it ended. */
   async function resolveCurrentTrip(serverTrip, driver) {
@@ -65,7 +65,6 @@ export function createRefresher(environment, { outbox, driverState, chat, offers
       return fetchSnapshot();
     }
     for (const notification of missedNotifications) events.emit('missedNotification', notification);
-    if (trip?.status === 'completed') events.emit('completedTripFetched', trip);
     offers.reconcileOffer(offer, trip);
     await driverState.updateSnapshot({ ...snapshot, trip, refreshedAt: serverTime });
     await environment.saveDeviceToken(deviceToken);

@@ -27,7 +27,8 @@ import { createTripActions } from './tripActions.js';
  * `events` carries every socket frame under its type, and:
  * - `connected`, `disconnected`: the socket's state has changed;
  * - `refreshed`: a `GET /me` has been applied;
- * - `completedTripFetched`: a refresh is about to apply this completed trip;
+ * - `completedTripReceived`: this completed trip is about to replace the known one;
+ * - `stopped`: `signal` has been aborted, and each module must release what it holds;
  * - `dataChanged`: earnings or history have changed on the server;
  * - `actionSettled`, `passengerMessage`, `missedNotification`.
  */
@@ -57,6 +58,7 @@ export async function startSession({
     storage: createJsonStorage(platform.storage, `v1/drivers/${driverId}/`, reportError),
     api: createApiClient({ apiUrl: platform.apiUrl, getToken, onUnauthorized }),
   };
+  environment.signal.addEventListener('abort', () => environment.events.emit('stopped'));
 
   const outbox = await loadOutbox(environment);
   // The device's clock may have been changed while the app was not running.
@@ -98,7 +100,7 @@ export async function startSession({
     tracking.resumeInForeground();
     refreshState();
   });
-  environment.signal.addEventListener('abort', unsubscribeFromAppState);
+  environment.events.on('stopped', unsubscribeFromAppState);
 
   alarm.syncAlarm();
   socket.connect();

@@ -81,7 +81,7 @@ export function createSocket({ platform, store, events, signal }, { getToken }) 
     const staleConnection = isConnected ? 'disconnected' : 'connected';
     if (store.getState().connection === staleConnection) reconnect();
   });
-  signal.addEventListener('abort', () => {
+  events.on('stopped', () => {
     unsubscribeFromNetwork();
     clearTimeout(silenceTimer);
     socket.close();

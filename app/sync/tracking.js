@@ -23,7 +23,7 @@ const MAX_STAGE_FIX_AGE_MS = 2 * TRIP_PING_INTERVAL_MS;
  * A fix is {lat, lng, heading, speedKmh, accuracyM, isMocked, timestamp}.
  */
 export function createTracking(
-  { store, clock, platform, signal },
+  { store, clock, events, platform, signal },
   { outbox, socket, actionQueue },
 ) {
   const { location, appState } = platform;
@@ -105,7 +105,7 @@ export function createTracking(
   const unsubscribe = store.subscribe((state) => Boolean(state.shift), setTracking, {
     fireImmediately: true,
   });
-  signal.addEventListener('abort', () => {
+  events.on('stopped', () => {
     unsubscribe();
     setTracking(false);
   });

@@ -5,6 +5,7 @@ import { assertProperties } from '../support/assertProperties.js';
 import { correctBill } from '../support/money.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { getWrongPin } from '../support/trips.js';
+import { FAULTS } from './support/faultyNetwork.js';
 import { createArrivedPhone, createStartedPhone } from './support/phones.js';
 
 const server = await startSharedTestServer();
@@ -84,6 +85,19 @@ test('driving on without signal after dispatch’s completion is metered and fla
   await phone.waitForState((state) => state.trip.meteredFare && state.queuedActionCount === 0);
   assertProperties(phone.state.trip, { finalFare: 6000, meteredFare: 21_000 });
   assert.ok((await getServerView()).flags.some(({ reason }) => reason === 'late_stage'));
+});
+
+test('driving on is also metered when a response brings dispatch’s completion', async (t) => {
+  const { phone, trip, getServerView } = await createStartedPhone(t, server);
+  phone.network.setSignal(false);
+  await postToTrip(trip, 'complete');
+  await phone.driveEast();
+  await phone.actions.reportProblem(trip.id, 'The road is closed.');
+  phone.network.pickFault = (path) => path === '/me' && FAULTS.droppedRequest;
+
+  await phone.synchronize();
+
+  assert.equal((await getServerView()).trip.meteredFare, 21_000);
 });
 
 test('standing still without signal after dispatch’s completion reports nothing', async (t) => {

@@ -14,12 +14,12 @@ export function isDaylight(position, timeMs) {
 }
 
 /** Keeps the store's `isDaylight` true from sunrise to sunset where the car is. */
-export function watchDaylight({ store, clock, signal }) {
+export function watchDaylight({ store, clock, events }) {
   function updateDaylight() {
     store.setState({ isDaylight: isDaylight(store.getState().position, clock.now()) });
   }
 
   store.subscribe((state) => Boolean(state.position), updateDaylight, { fireImmediately: true });
   const timer = setInterval(updateDaylight, MINUTE_MS);
-  signal.addEventListener('abort', () => clearInterval(timer));
+  events.on('stopped', () => clearInterval(timer));
 }

@@ -83,7 +83,7 @@ export function startVoice({ store, events, platform, signal }) {
     const isAwaited = trip?.id === message.tripId && isBeforeStart(trip);
     if (isAwaited) speakAlert('message', phraseMessage(trip, message));
   });
-  signal.addEventListener('abort', () => {
+  events.on('stopped', () => {
     clearTimeout(offerTimer);
     speech.stop();
   });
