@@ -1,6 +1,6 @@
 // A trip's bill is a set of properties stored on the trip. docs/money.md describes them.
 import { calculateCommission, calculateFare, DEFAULT_COMMISSION_PERCENT } from './fare.js';
-import { DEFAULT_FEES, DRIVER_EXTRA_KINDS } from './fees.js';
+import { billWaiting, DEFAULT_FEES, DRIVER_EXTRA_KINDS } from './fees.js';
 import { sumAmounts } from './money.js';
 import { isAwaitingCash, isTripEnded } from './stages.js';
 
@@ -16,6 +16,7 @@ export const EMPTY_BILL = {
   waitingMin: 0,
   waitingFee: 0,
   extras: [],
+  unbilledExtras: [],
   cancellationFee: 0,
   tip: 0,
   amountDue: null,
@@ -49,6 +50,16 @@ export function billFare(trip, finalFare) {
   if (difference !== 0) fareLines.push({ kind: 'correction', amount: difference });
   const commission = calculateCommission(finalFare, trip.commissionPercent);
   return { finalFare, fareLines, commission };
+}
+
+/** Returns the bill of a driven cancellation that has been given its `arrivedAt` and `startedAt`. */
+export function billDrivenTrip(trip) {
+  return {
+    ...billFare(trip, trip.meteredFare),
+    ...billWaiting(trip, trip.startedAt),
+    extras: trip.unbilledExtras,
+    cancellationFee: 0,
+  };
 }
 
 /** Cash follows the bill until it is confirmed, and is frozen from then on. */

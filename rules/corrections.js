@@ -27,8 +27,8 @@ export function listBillChanges(trip, changedTrip, fields) {
 /** Stating another amount than the bill's confirms the cash, so that it stops following the bill. */
 function setCashKept(trip, cashKept) {
   if (cashKept === undefined || cashKept === trip.cashKept) return trip;
-  const isUnconfirmed = trip.status === 'completed' && isAwaitingCash(trip);
-  return { ...trip, cashKept, paymentState: isUnconfirmed ? 'cash_collected' : trip.paymentState };
+  const paymentState = isAwaitingCash(trip) ? 'cash_collected' : trip.paymentState;
+  return { ...trip, cashKept, paymentState };
 }
 
 /** Returns an ended `trip` with the amounts that dispatch has set. A fare of 0 writes it off. */
@@ -38,6 +38,7 @@ export function applyCorrection(trip, { finalFare, cashKept, ...amounts }) {
     ...(finalFare !== undefined && billFare(trip, finalFare)),
     ...(finalFare === 0 && { waitingFee: 0, extras: [] }),
     ...amounts,
+    ...(amounts.extras && { unbilledExtras: trip.status === 'cancelled' ? amounts.extras : [] }),
   });
   return setCashKept(correctedTrip, cashKept);
 }

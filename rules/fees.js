@@ -22,14 +22,15 @@ export function billWaiting(trip, time) {
 
 /**
  * Returns the bill of a `trip` that `cancelledBy` cancels at `time`. Only a passenger who kept the
- * car waiting owes the fee, and the extras that the driver paid on the way.
+ * car waiting owes the fee, and the extras that the driver paid on the way. `unbilledExtras` keeps
+ * them in either case, for a trip that turns out to have been driven.
  */
 export function billCancellation(trip, cancelledBy, time) {
   const wasWaiting =
     trip.status === 'arrived' && toEpochMs(time) >= toEpochMs(trip.pickupAt ?? time);
-  return cancelledBy === 'passenger' && wasWaiting
-    ? { cancellationFee: trip.fees.cancellation }
-    : { extras: [], unbilledExtras: trip.extras };
+  const isOwed = cancelledBy === 'passenger' && wasWaiting;
+  const bill = isOwed ? { cancellationFee: trip.fees.cancellation } : { extras: [] };
+  return { ...bill, unbilledExtras: trip.extras };
 }
 
 /** Returns how much more the driver may add beside `extras`. It is negative over the cap. */

@@ -40,7 +40,7 @@ export function isAwaitingCash(trip) {
 /** Returns the cash that the driver has yet to collect for `trip`. */
 export function getCashDue(trip) {
   if (!isAwaitingCash(trip)) return 0;
-  return isDrivenCancellation(trip) ? trip.meteredFare : trip.amountDue;
+  return isDrivenCancellation(trip) ? trip.meteredAmountDue : trip.amountDue;
 }
 
 export function needsCashConfirmation(trip) {

@@ -24,7 +24,6 @@ import {
   canReportNoShow,
   clampToPreviousStage,
   findPickupRefusalCode,
-  getCashDue,
   isAwaitingCash,
   isBeforeStart,
   isRemoteStart,
@@ -66,9 +65,12 @@ function getCompletionChanges(trip, action, pings) {
  * - `isAllowed(trip)`: whether the trip's stage permits the action.
  * - `findRefusalCode(trip, action)`, optional: any further precondition.
  * - `getChanges(trip, action, pings)`: the trip's changed properties.
+ * - `getLateChanges(trip, action)`: what a trip keeps of it if someone else has ended the trip.
+ * - `rebillsCancellation`: if it precedes someone else's cancellation, that bill follows it.
  * - `flagReason`: the action flags the trip for dispatch.
  * - `findFlagReason(trip, action)`: the same, for an action that does so only in some cases.
  * - `usesStoredPosition`: the server takes its `lat` and `lng` from a good stored ping, if any.
+ * - `recordsArrival`: waiting begins at its time.
  * - `startsMeter`: it carries the PIN, and billing begins at its time.
  * - `stopsMeter`: billing ends at its time, so it must follow the trip's pings.
  * - `endsTrip`: the trip is no longer active after it.
@@ -86,6 +88,8 @@ export const TRIP_ACTIONS = {
     findRefusalCode: (trip, action) =>
       findPreviousPickup(trip, action) ? null : findPickupRefusalCode(trip, action),
     getChanges: getArrivalChanges,
+    rebillsCancellation: true,
+    recordsArrival: true,
   },
 
   start: {
@@ -114,6 +118,7 @@ export const TRIP_ACTIONS = {
       ...(lat === undefined ? { isPickupUnknown: true } : { pickupLat: lat, pickupLng: lng }),
     }),
     findFlagReason: (trip, action) => (isRemoteStart(trip, action) ? 'remote_start' : null),
+    recordsArrival: true,
     startsMeter: true,
     recordsWork: true,
   },
@@ -123,6 +128,7 @@ export const TRIP_ACTIONS = {
     bodySchema: actionSchema.extend(destinationSchema.shape),
     isAllowed: (trip) => trip.status === 'in_progress',
     getChanges: getTypedDestinationChanges,
+    getLateChanges: getTypedDestinationChanges,
     recordsWork: true,
   },
 
@@ -133,6 +139,8 @@ export const TRIP_ACTIONS = {
     findRefusalCode: (trip, { extras }) =>
       getRemainingExtrasLimit(trip, extras) < 0 ? 'extras_over_limit' : null,
     getChanges: (trip, { extras }) => ({ extras }),
+    getLateChanges: (trip, { extras }) => ({ unbilledExtras: extras }),
+    rebillsCancellation: true,
     recordsWork: true,
   },
 
@@ -161,6 +169,7 @@ export const TRIP_ACTIONS = {
     },
     findFlagReason: (trip, { reason }) => (reason === UNSAFE_REASON ? 'unsafe' : null),
     permitsRematch: ({ reason }) => !REASONS_WITHOUT_REMATCH.includes(reason),
+    rebillsCancellation: true,
     usesStoredPosition: true,
     endsTrip: true,
   },
@@ -187,8 +196,6 @@ export const TRIP_ACTIONS = {
       isReportedUnpaid: false,
       cashKept: trip.status === 'completed' ? trip.amountDue : trip.cashKept,
     }),
-    findFlagReason: (trip, { shownAmount }) =>
-      shownAmount !== undefined && shownAmount !== getCashDue(trip) ? 'cash_mismatch' : null,
     paymentReport: 'collected',
     recordsWork: true,
   },

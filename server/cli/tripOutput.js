@@ -49,9 +49,13 @@ export async function formatTrips({ trips }) {
 
 function toBillRecord(trip, currency) {
   const formatUnlessZero = (amount) => formatAmount(amount || null, currency);
+  const [extras, unbilledExtras] = [trip.extras, trip.unbilledExtras].map((lines) =>
+    lines.map(({ kind, amount }) => `${kind} ${formatUnlessZero(amount)}`).join(', '),
+  );
   return {
     'Waiting fee': formatUnlessZero(trip.waitingFee),
-    Extras: trip.extras.map(({ kind, amount }) => `${kind} ${formatUnlessZero(amount)}`).join(', '),
+    Extras: extras,
+    'Unbooked extras': unbilledExtras === extras ? null : unbilledExtras,
     'Cancellation fee': formatUnlessZero(trip.cancellationFee),
     'Amount due': formatAmount(trip.amountDue, currency),
     Tip: formatUnlessZero(trip.tip),
@@ -84,6 +88,7 @@ export async function formatTrip({ trip, car, offers = [], flags = [], driverPos
     Fare: formatAmount(trip.finalFare, currency),
     ...toBillRecord(trip, currency),
     'Unbooked fare': formatAmount(trip.meteredFare, currency),
+    'Unbooked total': formatAmount(trip.meteredAmountDue, currency),
     Kilometres: trip.distanceKm,
     Minutes: trip.durationMin,
     Payment: `${trip.paymentMethod}, ${trip.isReportedUnpaid ? 'reported unpaid' : trip.paymentState}`,

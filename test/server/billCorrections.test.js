@@ -87,6 +87,16 @@ test('a late payment closes the trip’s unpaid flag', async () => {
   assertProperties(flags[0], { reason: 'unpaid', answer: 'The fare has been paid.' });
 });
 
+test('a write-off closes the unpaid flag of a trip that a suspension ended', async () => {
+  const ride = await createStartedRide(server);
+  await server.dispatchApi.patch(`/dispatch/drivers/${ride.driver.id}`, { status: 'suspended' });
+
+  await correctBill(server, ride, { finalFare: 0 });
+
+  const { flags } = await getDispatchView(server, ride.trip);
+  assertProperties(flags[0], { reason: 'unpaid', answer: 'The fare was written off.' });
+});
+
 test('a late payment without receivedBy is refused', async () => {
   const ride = await createReportedRide('report-unpaid');
 

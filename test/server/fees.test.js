@@ -153,6 +153,23 @@ test('a fixed fare that ends short of the drop-off is flagged', async () => {
   assert.deepEqual(await listFlagReasons(server, ride.trip), ['early_end']);
 });
 
+test('a fixed fare that is completed beyond the drop-off is not flagged', async () => {
+  const { lat: dropLat, lng: dropLng } = offsetPosition(ORIGIN, { eastM: 9000 });
+
+  const ride = await createCompletedRide(server, { fixedFare: 30_000, dropLat, dropLng });
+
+  assert.deepEqual(await listFlagReasons(server, ride.trip), []);
+});
+
+test('a fixed fare whose end only the driver confirms is flagged', async () => {
+  const ride = await createStartedRide(server, { fixedFare: 30_000 });
+  server.clock.advance(20 * MINUTE_MS);
+
+  await performAction(server, ride, 'complete', { isAtDropOff: true });
+
+  assert.deepEqual(await listFlagReasons(server, ride.trip), ['early_end']);
+});
+
 test('a trip that was driven after its cancellation is booked with its waiting and extras', async () => {
   const ride = await createArrivedRide(server, { driver: await createDriver() });
   const refusal = { code: 'trip_cancelled' };

@@ -61,6 +61,20 @@ test('a successor keeps the PIN, the prepayment, the note and the prices', async
   });
 });
 
+for (const [action, expectedTrip] of [
+  ['payment', { paymentState: 'paid' }],
+  ['cancel', { status: 'cancelled' }],
+]) {
+  test(`dispatch’s ${action} that crosses the driver’s cancellation reaches the successor`, async () => {
+    const ride = await createRematchableRide({ paymentMethod: 'online' });
+    const successor = await cancelRide(ride);
+
+    await server.dispatchApi.post(`/dispatch/trips/${ride.trip.id}/${action}`);
+
+    assertProperties((await getDispatchView(server, successor)).trip, expectedTrip);
+  });
+}
+
 test('a successor is offered to no driver who cancelled the ride', async () => {
   const ride = await createRematchableRide();
   const trip = await cancelRide(ride);

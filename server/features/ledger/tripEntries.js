@@ -7,6 +7,8 @@ import { insertEntries, listTripEntries } from './queries.js';
 function getEntryCause(previousTrip, trip) {
   if (trip.status !== previousTrip.status) return null;
   if (trip.corrections.length > previousTrip.corrections.length) return 'correction';
+  // A queued action has changed a cancellation's own bill.
+  if (trip.amountDue !== previousTrip.amountDue) return null;
   return trip.isReportedUnpaid ? 'unpaid' : 'payment';
 }
 

@@ -30,6 +30,10 @@ function findLatestAction(db, tripId, property) {
     order by performed_at desc limit 1`);
 }
 
+export function findLatestArrival(db, tripId) {
+  return findLatestAction(db, tripId, 'recordsArrival');
+}
+
 export function findLatestMeterStart(db, tripId) {
   return findLatestAction(db, tripId, 'startsMeter');
 }

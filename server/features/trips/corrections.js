@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { billFare, isWrittenOff, totalBill } from '@flagfall/rules/bill.js';
+import { billDrivenTrip, isWrittenOff, totalBill } from '@flagfall/rules/bill.js';
 import { getFirstName } from '@flagfall/rules/contacts.js';
 import {
   applyCorrection,
@@ -7,17 +7,15 @@ import {
   describeBillChange,
   listBillChanges,
 } from '@flagfall/rules/corrections.js';
-import { billWaiting } from '@flagfall/rules/fees.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { createFieldRefusal, Refusal } from '@flagfall/rules/refusals.js';
 import { max } from 'date-fns/max';
-import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
 import { findCity } from '../cities/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
-import { findLatestMeterStart, findLatestMeterStop } from './actionQueries.js';
+import { findLatestMeterStop } from './actionQueries.js';
 import { changeTrip, requireStatus } from './dispatchChanges.js';
-import { billChangeSchema } from './schemas.js';
-import { saveTransition } from './transitions.js';
+import { findRefusedStartTimes } from './metering.js';
+import { queueBillWebhook, saveTransition } from './transitions.js';
 
 function requireDriverAccount(trip) {
   if (!trip.driverId) {
@@ -92,16 +90,14 @@ export function correctBill(context, tripId, { note, ...amounts }) {
       ? await saveTransition(tx, trip, correctedTrip, { note })
       : await saveCorrection(tx, trip, correctedTrip, { title, changes, note });
     if (hasNewTip) await notifyOfTip(tx, savedTrip, isOnlyTip ? note : null);
-    const event = { ...savedTrip, tripId, previousAmountDue: trip.amountDue };
-    await queueWebhook(tx, 'trip.bill_changed', billChangeSchema.parse(event));
+    await queueBillWebhook(tx, trip, savedTrip);
     return savedTrip;
   });
 }
 
 async function findDrivenTimes(db, trip) {
-  const { performedAt: startedAt } = await findLatestMeterStart(db, trip.id);
+  const { arrivedAt, startedAt } = await findRefusedStartTimes(db, trip);
   const { performedAt: stoppedAt } = await findLatestMeterStop(db, trip.id);
-  const arrivedAt = trip.arrivedAt ?? startedAt;
   return { arrivedAt, startedAt, completedAt: max([startedAt, stoppedAt]) };
 }
 
@@ -111,18 +107,17 @@ export async function completeDrivenCancellation(tx, trip) {
   const drivenTrip = { ...trip, ...(await findDrivenTimes(tx.db, trip)) };
   const completedTrip = totalBill({
     ...drivenTrip,
-    ...billFare(trip, trip.meteredFare),
-    ...billWaiting(drivenTrip, drivenTrip.startedAt),
-    extras: trip.unbilledExtras.length > 0 ? trip.unbilledExtras : trip.extras,
-    unbilledExtras: [],
+    ...billDrivenTrip(drivenTrip),
     status: 'completed',
     meteredFare: null,
-    cancellationFee: 0,
+    meteredAmountDue: null,
+    unbilledExtras: [],
     cancelledAt: null,
     cancelledBy: null,
     cancelReason: null,
   });
-  if (trip.paymentState === 'cash_collected') completedTrip.cashKept = completedTrip.amountDue;
+  // A cancelled trip has a `cashKept` only if dispatch has stated one.
+  if (trip.paymentState === 'cash_collected') completedTrip.cashKept ||= trip.meteredAmountDue;
   return saveCorrection(tx, trip, completedTrip, {
     title: 'Dispatch booked the trip that you drove',
     changes: listBillChanges(trip, completedTrip, ['finalFare', 'cancellationFee']),

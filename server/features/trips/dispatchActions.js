@@ -10,7 +10,7 @@ import { notifyDriver } from '../notifications/notifications.js';
 import { listTripOffers } from '../offers/queries.js';
 import { findDriverPosition, listPings } from '../pings/queries.js';
 import { completeDrivenCancellation } from './corrections.js';
-import { changeTrip, requireStatus } from './dispatchChanges.js';
+import { changeLatestTrip, changeTrip, requireStatus } from './dispatchChanges.js';
 import { meterAndReviewTrip } from './metering.js';
 import { findTrip } from './queries.js';
 import { cancelTrip, saveTransition } from './transitions.js';
@@ -40,7 +40,7 @@ export async function getTripForDispatch({ db }, tripId) {
 }
 
 export function cancelBooking(context, tripId, cancellation) {
-  return changeTrip(context, tripId, (tx, trip) => {
+  return changeLatestTrip(context, tripId, (tx, trip) => {
     if (trip.status === 'cancelled') return trip;
     requireStatus(trip, ['requested', 'assigned', 'arrived']);
     return cancelTrip(tx, trip, cancellation);

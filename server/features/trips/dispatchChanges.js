@@ -8,6 +8,15 @@ export function changeTrip(context, tripId, change) {
   );
 }
 
+/** Like `changeTrip`, on the last successor of a rematched trip, which the caller may not know yet. */
+export function changeLatestTrip(context, tripId, change) {
+  return changeTrip(context, tripId, async (tx, givenTrip) => {
+    let trip = givenTrip;
+    while (trip.nextTripId) trip = await lockTrip(tx.db, trip.nextTripId);
+    return change(tx, trip);
+  });
+}
+
 export function requireStatus(trip, allowedStatuses) {
   if (allowedStatuses.includes(trip.status)) return;
   const message = `The trip is ${trip.status}; expected ${allowedStatuses.join(' or ')}.`;

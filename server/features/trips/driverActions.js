@@ -1,17 +1,18 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { clampToPreviousStage } from '@flagfall/rules/stages.js';
 import { addMs, SECOND_MS } from '@flagfall/rules/time.js';
-import { applyTripAction, describeAction, findRefusalCode } from '@flagfall/rules/tripActions.js';
+import { applyTripAction, describeAction } from '@flagfall/rules/tripActions.js';
 import { min } from 'date-fns/min';
 import { flagTrip } from '../flags/flags.js';
 import { findLatestMeterStart, findTripAction, insertTripAction } from './actionQueries.js';
 import { requireOwnTrip, toDriverTrip } from './driverTrips.js';
+import { reviewShownCash } from './fareReview.js';
 import { settleLateAction } from './lateActions.js';
 import { meterAndReviewTrip, meterUnstartedTrip } from './metering.js';
 import { checkPin } from './pin.js';
 import { lockTrip } from './queries.js';
 import { bookSuccessor } from './rematching.js';
-import { findPositionAt, reviewActionTime } from './stageChecks.js';
+import { findActionRefusalCode, reviewActionTime } from './stageChecks.js';
 import { saveTransition } from './transitions.js';
 
 // An outcome is {trip} or {refusal}. A returned refusal commits its side effects, such as a counted
@@ -20,11 +21,9 @@ import { saveTransition } from './transitions.js';
 const MAX_CLOCK_SKEW_MS = 5 * SECOND_MS;
 
 async function checkPreconditions(tx, trip, action) {
-  const { usesStoredPosition, requiresRefusedPin } = describeAction(action);
-  const position = usesStoredPosition && (await findPositionAt(tx.db, trip.driverId, action.at));
-  const refusalCode = findRefusalCode(trip, { ...action, ...position });
+  const refusalCode = await findActionRefusalCode(tx.db, trip, action);
   if (refusalCode) throw new Refusal(refusalCode);
-  if (requiresRefusedPin && !(await findLatestMeterStart(tx.db, trip.id))) {
+  if (describeAction(action).requiresRefusedPin && !(await findLatestMeterStart(tx.db, trip.id))) {
     throw new Refusal('wrong_stage');
   }
 }
@@ -36,7 +35,7 @@ function getChangedTrip(tx, trip, action) {
 }
 
 async function executeAction(tx, trip, action) {
-  const { startsMeter, stopsMeter, flagReason, findFlagReason, permitsRematch } =
+  const { startsMeter, stopsMeter, paymentReport, flagReason, findFlagReason, permitsRematch } =
     describeAction(action);
   const lateOutcome = await settleLateAction(tx, trip, action);
   if (lateOutcome) return lateOutcome;
@@ -47,6 +46,7 @@ async function executeAction(tx, trip, action) {
 
   const reason = flagReason ?? findFlagReason?.(trip, action);
   if (reason) await flagTrip(tx, trip, reason, action.note);
+  if (paymentReport) await reviewShownCash(tx, trip, action);
   const changedTrip = await getChangedTrip(tx, trip, action);
   if (permitsRematch?.(action)) changedTrip.nextTripId = await bookSuccessor(tx, trip);
   return { trip: await saveTransition(tx, trip, changedTrip, { isDriverAction: true }) };

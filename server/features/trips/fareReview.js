@@ -1,5 +1,6 @@
-import { isAtDropOff, measureTrip, needsEstimateReview } from '@flagfall/rules/meter.js';
+import { needsDropOffAnswer, needsEstimateReview } from '@flagfall/rules/meter.js';
 import { formatMoney } from '@flagfall/rules/money.js';
+import { getCashDue } from '@flagfall/rules/stages.js';
 import { HOUR_MS, toEpochMs } from '@flagfall/rules/time.js';
 import { findCity } from '../cities/queries.js';
 import { flagTrip } from '../flags/flags.js';
@@ -18,11 +19,10 @@ function isSpeedImplausible({ distanceKm, startedAt, completedAt }) {
   return distanceKm > MAX_AVERAGE_SPEED_KMH * hours + DISTANCE_TOLERANCE_KM;
 }
 
-/** The passenger pays a fixed fare in full, however short the ride was. */
+/** The passenger pays a fixed fare in full however short the ride was, so GPS must confirm its end. */
 function isFixedFareEndedEarly(trip, pings) {
   if (!trip.fixedFare) return false;
-  const lastPosition = measureTrip(trip, pings, trip.completedAt).path.at(-1);
-  return !lastPosition || !isAtDropOff(trip, lastPosition);
+  return trip.isEndedEarly || needsDropOffAnswer(trip, pings, trip.completedAt);
 }
 
 const CHECKS_BY_FLAG_REASON = {
@@ -36,15 +36,26 @@ const CHECKS_BY_FLAG_REASON = {
   mocked_location: (trip, pings) => pings.some((ping) => ping.isMocked),
 };
 
+async function flagDifference(tx, trip, reason, { shownAmount, bookedAmount }) {
+  if (shownAmount === undefined || shownAmount === bookedAmount) return;
+  const city = await findCity(tx.db, trip.city);
+  const note = `The phone showed ${formatMoney(shownAmount, city)}, and ${formatMoney(bookedAmount, city)} was booked.`;
+  await flagTrip(tx, trip, reason, note);
+}
+
+export function reviewShownAmount(tx, trip, { shownAmount }) {
+  return flagDifference(tx, trip, 'amount_mismatch', { shownAmount, bookedAmount: trip.amountDue });
+}
+
+export function reviewShownCash(tx, trip, { shownAmount }) {
+  return flagDifference(tx, trip, 'cash_mismatch', { shownAmount, bookedAmount: getCashDue(trip) });
+}
+
 /** Flags whatever is unusual about a trip that has just been metered from `pings`. */
-export async function reviewFare(tx, trip, pings, { shownAmount }) {
+export async function reviewFare(tx, trip, pings, action) {
   for (const [reason, isUnusual] of Object.entries(CHECKS_BY_FLAG_REASON)) {
     if (isUnusual(trip, pings)) await flagTrip(tx, trip, reason);
   }
   if (await isArrivalContradicted(tx.db, trip)) await flagTrip(tx, trip, 'stage_mismatch');
-  if (shownAmount !== undefined && shownAmount !== trip.amountDue) {
-    const city = await findCity(tx.db, trip.city);
-    const note = `The phone showed ${formatMoney(shownAmount, city)}, and ${formatMoney(trip.amountDue, city)} was booked.`;
-    await flagTrip(tx, trip, 'amount_mismatch', note);
-  }
+  await reviewShownAmount(tx, trip, action);
 }

@@ -3,6 +3,8 @@ import { isAwaitingCash, PIN_UNAVAILABLE_REASON } from '@flagfall/rules/stages.j
 import { describeAction } from '@flagfall/rules/tripActions.js';
 import { flagTrip } from '../flags/flags.js';
 import { findAcceptedMeterStop } from './actionQueries.js';
+import { canRebillCancellation, rebillCancellation } from './cancellationBills.js';
+import { reviewShownAmount } from './fareReview.js';
 import { applyMeteredAction, meterUnstartedTrip } from './metering.js';
 import { saveTransition } from './transitions.js';
 
@@ -12,16 +14,26 @@ function flagLatePaymentReport(tx, trip) {
   return flagTrip(tx, trip, wasAbandoned ? 'pin_unavailable' : 'late_stage');
 }
 
+async function saveLateChanges(tx, trip, action) {
+  const { getLateChanges, findRefusalCode } = describeAction(action);
+  if (!getLateChanges || findRefusalCode?.(trip, action)) return;
+  await saveTransition(tx, trip, { ...trip, ...getLateChanges(trip, action) });
+}
+
 async function settleAfterCancellation(tx, trip, action) {
-  const { paymentReport, stopsMeter } = describeAction(action);
+  const { paymentReport, stopsMeter, recordsArrival, recordsWork } = describeAction(action);
+  if (canRebillCancellation(trip, action)) {
+    await rebillCancellation(tx, trip, action);
+    return { refusal: new Refusal('trip_cancelled') };
+  }
+  // A returned refusal stores the arrival's time, from which a driven trip's waiting is billed.
+  if (!recordsWork) return recordsArrival ? { refusal: new Refusal('trip_cancelled') } : null;
   if (paymentReport && isAwaitingCash(trip)) {
     await flagLatePaymentReport(tx, trip);
     return null;
   }
-  if (stopsMeter) {
-    await saveTransition(tx, trip, await meterUnstartedTrip(tx.db, trip, action));
-  }
-  if (action.extras) await saveTransition(tx, trip, { ...trip, unbilledExtras: action.extras });
+  if (stopsMeter) await saveTransition(tx, trip, await meterUnstartedTrip(tx.db, trip, action));
+  else await saveLateChanges(tx, trip, action);
   await flagTrip(tx, trip, 'late_stage');
   const message = 'This trip had already been cancelled. Dispatch will review it.';
   return { refusal: new Refusal('trip_cancelled', { message }) };
@@ -40,9 +52,19 @@ async function settleAfterPayment(tx, trip, action) {
 }
 
 async function settleAfterCompletion(tx, trip, action) {
-  const { finalFare: meteredFare, track } = await applyMeteredAction(tx.db, trip, action);
-  if (meteredFare === trip.finalFare) return { trip };
-  await saveTransition(tx, trip, { ...trip, meteredFare, track });
+  const { stopsMeter, requiresRefusedPin, getLateChanges } = describeAction(action);
+  const isPartOfRide = getLateChanges || (stopsMeter && !requiresRefusedPin);
+  if (!isPartOfRide || (await findAcceptedMeterStop(tx.db, trip.id))) return null;
+  if (stopsMeter) {
+    const { finalFare: meteredFare, track } = await applyMeteredAction(tx.db, trip, action);
+    if (meteredFare === trip.finalFare) {
+      await reviewShownAmount(tx, trip, action);
+      return { trip };
+    }
+    await saveTransition(tx, trip, { ...trip, meteredFare, track });
+  } else {
+    await saveLateChanges(tx, trip, action);
+  }
   await flagTrip(tx, trip, 'late_stage');
   const message = 'Dispatch had already ended this trip, and will review its fare.';
   return { refusal: new Refusal('wrong_stage', { message }) };
@@ -53,16 +75,9 @@ async function settleAfterCompletion(tx, trip, action) {
  * The trip stays as it ended, and goes to dispatch for review. Returns null for an action
  * that is to be applied as usual.
  */
-export async function settleLateAction(tx, trip, action) {
-  const { recordsWork, stopsMeter, requiresRefusedPin } = describeAction(action);
+export function settleLateAction(tx, trip, action) {
   if (contradictsPayment(trip, describeAction(action))) return settleAfterPayment(tx, trip, action);
+  if (trip.status === 'completed') return settleAfterCompletion(tx, trip, action);
   const isCancelledByOthers = trip.status === 'cancelled' && trip.cancelledBy !== 'driver';
-  if (isCancelledByOthers && recordsWork) {
-    return settleAfterCancellation(tx, trip, action);
-  }
-  const isSecondCompletion = trip.status === 'completed' && stopsMeter && !requiresRefusedPin;
-  if (isSecondCompletion && !(await findAcceptedMeterStop(tx.db, trip.id))) {
-    return settleAfterCompletion(tx, trip, action);
-  }
-  return null;
+  return isCancelledByOthers ? settleAfterCancellation(tx, trip, action) : null;
 }

@@ -1,10 +1,12 @@
+import { billDrivenTrip, sumBill } from '@flagfall/rules/bill.js';
 import { priceTrip } from '@flagfall/rules/fare.js';
 import { toCoordinate } from '@flagfall/rules/geo.js';
 import { getTrackStartTime } from '@flagfall/rules/meter.js';
 import { applyTripAction } from '@flagfall/rules/tripActions.js';
 import { simplify } from '@turf/simplify';
+import { min } from 'date-fns/min';
 import { listPings } from '../pings/queries.js';
-import { findLatestMeterStart } from './actionQueries.js';
+import { findLatestArrival, findLatestMeterStart } from './actionQueries.js';
 import { reviewFare } from './fareReview.js';
 
 // About 5 m.
@@ -39,13 +41,24 @@ export async function meterAndReviewTrip(tx, trip, action) {
   return meteredTrip;
 }
 
+/** Returns the {arrivedAt, startedAt} of a trip whose start was refused, or null without one. */
+export async function findRefusedStartTimes(db, trip) {
+  const startAction = await findLatestMeterStart(db, trip.id);
+  if (!startAction) return null;
+  const startedAt = startAction.performedAt;
+  const arrivedAt = trip.arrivedAt ?? (await findLatestArrival(db, trip.id))?.performedAt;
+  return { arrivedAt: min([arrivedAt ?? startedAt, startedAt]), startedAt };
+}
+
 /** Adds the track and the fare to a trip that was driven although its start was refused. */
 export async function meterUnstartedTrip(db, trip, { at, isAtDropOff }) {
-  const startAction = await findLatestMeterStart(db, trip.id);
-  if (!startAction) return trip;
-  const startedAt = startAction.performedAt;
+  const times = await findRefusedStartTimes(db, trip);
+  if (!times) return trip;
+  const { startedAt } = times;
   const drivenTrip = { ...trip, startedAt, isAtDropOff, isPickupUnknown: !trip.arrivedAt };
   const pings = await listMeterPings(db, drivenTrip, at);
   const { fare, path, ...measurement } = priceTrip(drivenTrip, pings, at);
-  return { ...trip, ...measurement, meteredFare: fare, track: toSimplifiedTrack(path) };
+  const meteredTrip = { ...trip, ...measurement, meteredFare: fare };
+  const meteredAmountDue = sumBill(billDrivenTrip({ ...meteredTrip, ...times }));
+  return { ...meteredTrip, meteredAmountDue, track: toSimplifiedTrack(path) };
 }

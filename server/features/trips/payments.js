@@ -4,7 +4,7 @@ import { isDrivenCancellation } from '@flagfall/rules/stages.js';
 import { applyTripAction } from '@flagfall/rules/tripActions.js';
 import { findCity } from '../cities/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
-import { changeTrip, requireStatus } from './dispatchChanges.js';
+import { changeLatestTrip, requireStatus } from './dispatchChanges.js';
 import { saveTransition } from './transitions.js';
 
 /** Returns who has the money, or is the only one who can receive it. Pending cash gives null. */
@@ -54,7 +54,7 @@ async function recordCashTripPayment(tx, trip, receivedBy = 'driver') {
 }
 
 export function recordPayment(context, tripId, { receivedBy } = {}) {
-  return changeTrip(context, tripId, (tx, trip) => {
+  return changeLatestTrip(context, tripId, (tx, trip) => {
     checkRecipient(trip, receivedBy);
     if (trip.paymentState !== 'pending') return trip;
     if (trip.paymentMethod === 'cash') return recordCashTripPayment(tx, trip, receivedBy);

@@ -103,6 +103,10 @@ export const tripSchema = tripSummarySchema.extend({
   rates: ratesSchema,
   currencyDecimals: z.int(),
   ...billFields,
+  meteredAmountDue: z
+    .int()
+    .nullable()
+    .describe('The `meteredFare` of a cancelled trip, with its waiting and extras'),
   isEstimated: z.boolean(),
   isPickupUnknown: z.boolean().describe('It was started by `start-here` without a position'),
   isAtDropOff: z.boolean().nullable().describe('The driver’s answer at a Complete without GPS'),
@@ -111,7 +115,12 @@ export const tripSchema = tripSummarySchema.extend({
 });
 
 const dispatchOnlyFields = { reference: z.string(), city: z.string(), pin: z.string() };
-export const dispatchTripSchema = tripSchema.extend(dispatchOnlyFields);
+export const dispatchTripSchema = tripSchema.extend({
+  ...dispatchOnlyFields,
+  unbilledExtras: billFields.extras.describe(
+    'The extras that booking a cancelled trip bills, or that the driver set after dispatch’s completion',
+  ),
+});
 export const dispatchTripSummarySchema = tripSummarySchema.extend(dispatchOnlyFields);
 export const dispatchTripResponseSchema = z.object({ trip: dispatchTripSchema });
 

@@ -3,7 +3,7 @@ import { isAtDropOff } from '@flagfall/rules/meter.js';
 import { MAX_FIX_AGE_MS, parseAccurateFixes } from '@flagfall/rules/pings.js';
 import { ARRIVAL_RADIUS_M, isAtPickup } from '@flagfall/rules/stages.js';
 import { addMs, MINUTE_MS, SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
-import { applyTripAction, describeAction } from '@flagfall/rules/tripActions.js';
+import { applyTripAction, describeAction, findRefusalCode } from '@flagfall/rules/tripActions.js';
 import { flagTrip } from '../flags/flags.js';
 import { findDriverPosition, listPings } from '../pings/queries.js';
 import { hasRefusedMeterStart } from './actionQueries.js';
@@ -18,9 +18,16 @@ async function listAccurateFixes(db, driverId, from, to) {
 }
 
 /** Returns {lat, lng} of the newest stored ping that was a good fix at `time`, if there is one. */
-export async function findPositionAt(db, driverId, time) {
+async function findPositionAt(db, driverId, time) {
   const fix = (await listAccurateFixes(db, driverId, addMs(time, -MAX_FIX_AGE_MS), time)).at(-1);
   return fix && { lat: fix.lat, lng: fix.lng };
+}
+
+/** Like `findRefusalCode`, with the stored position for an action that uses it. */
+export async function findActionRefusalCode(db, trip, action) {
+  const { usesStoredPosition } = describeAction(action);
+  const position = usesStoredPosition && (await findPositionAt(db, trip.driverId, action.at));
+  return findRefusalCode(trip, { ...action, ...position });
 }
 
 /** Returns whether there are accurate pings around Arrived, and all are far from the pickup. */
@@ -39,15 +46,20 @@ export async function isArrivalContradicted(db, trip) {
 }
 
 /**
- * A phone sends actions and pings in order, so a stored ping from well after an action means that
- * the action was dated back. That is legitimate for a Complete at the time of reaching the drop-off.
+ * Returns the driver's stored position if it is from well after `time`. A phone sends actions and
+ * pings in order, so an action that arrives with such a `time` was dated back.
  */
+export async function findLaterPosition(db, driverId, time) {
+  const position = await findDriverPosition(db, driverId);
+  const isLater = position && toEpochMs(position.recordedAt) - toEpochMs(time) > TIME_TOLERANCE_MS;
+  return isLater ? position : null;
+}
+
+/** Dating back is legitimate for a Complete at the time of reaching the drop-off. */
 async function isBackdated(db, trip, action) {
-  const position = await findDriverPosition(db, trip.driverId);
-  const hasLaterPing =
-    position && toEpochMs(position.recordedAt) - toEpochMs(action.at) > TIME_TOLERANCE_MS;
+  const position = await findLaterPosition(db, trip.driverId, action.at);
   // A refused PIN holds back a trip's actions, but not its pings.
-  if (!hasLaterPing || (await hasRefusedMeterStart(db, trip.id, action.at))) return false;
+  if (!position || (await hasRefusedMeterStart(db, trip.id, action.at))) return false;
   if (describeAction(action).startsMeter)
     return isAtPickup(applyTripAction(trip, action), position);
   const endPosition = await findPositionAt(db, trip.driverId, action.at);

@@ -1,4 +1,4 @@
-import { totalBill } from '@flagfall/rules/bill.js';
+import { isWrittenOff, totalBill } from '@flagfall/rules/bill.js';
 import { getCashDue, isTripActive } from '@flagfall/rules/stages.js';
 import { getCancellationChanges } from '@flagfall/rules/tripActions.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
@@ -9,6 +9,7 @@ import { notifyDriver } from '../notifications/notifications.js';
 import { withdrawTripOffers } from '../offers/closing.js';
 import { releaseDriver } from '../shifts/shifts.js';
 import { updateTrip } from './queries.js';
+import { billChangeSchema } from './schemas.js';
 
 async function applyStatusEffects(tx, previousTrip, trip, options) {
   if (previousTrip.status === 'requested') await withdrawTripOffers(tx, trip.id);
@@ -28,11 +29,15 @@ async function applyStatusEffects(tx, previousTrip, trip, options) {
   });
 }
 
+export function queueBillWebhook(tx, previousTrip, trip) {
+  const event = { ...trip, tripId: trip.id, previousAmountDue: previousTrip.amountDue };
+  return queueWebhook(tx, 'trip.bill_changed', billChangeSchema.parse(event));
+}
+
 /** Once an unpaid fare is paid or written off, dispatch has nothing left to collect. */
 async function closeUnpaidFlag({ db, now }, previousTrip, trip) {
-  const wasUnpaid = previousTrip.isReportedUnpaid && getCashDue(previousTrip) > 0;
-  if (!wasUnpaid || getCashDue(trip) > 0) return;
-  const answer = trip.isReportedUnpaid ? 'The fare was written off.' : 'The fare has been paid.';
+  if (!getCashDue(previousTrip) || getCashDue(trip) > 0) return;
+  const answer = isWrittenOff(trip) ? 'The fare was written off.' : 'The fare has been paid.';
   await answerOpenFlag(db, { tripId: trip.id, reason: 'unpaid' }, answer, now);
 }
 

@@ -36,8 +36,9 @@ const STEPS = {
   bill(trip, { correction }) {
     if (!isCorrectionValid(trip, correction)) return;
     Object.assign(trip, correction.finalFare === 0 && { waitingFee: 0, extras: 0 }, correction);
-    const isCashStated = 'cashKept' in correction && correction.cashKept !== getAmountDue(trip);
-    if (isCashStated && trip.isCompleted && trip.payment === 'pending') trip.payment = 'driver';
+    const assumedCash = trip.isCompleted ? getAmountDue(trip) : 0;
+    const isCashStated = 'cashKept' in correction && correction.cashKept !== assumedCash;
+    if (isCashStated && trip.payment === 'pending') trip.payment = 'driver';
   },
   unpaid(trip) {
     if (isUnsettled(trip)) trip.payment = 'unpaid';
@@ -49,7 +50,7 @@ const STEPS = {
   complete(trip) {
     if (trip.isCompleted) return;
     Object.assign(trip, { isCompleted: true, finalFare: trip.meteredFare, cancellationFee: 0 });
-    if (trip.payment === 'driver') trip.cashKept = getAmountDue(trip);
+    if (trip.payment === 'driver') trip.cashKept ||= trip.meteredFare;
   },
   rate() {},
 };
