@@ -13,8 +13,9 @@ export function startCompleteReminder({ store, clock, events, platform }) {
     const overdueDropOffAt = isMeterRunning
       ? findOverdueDropOffTime(trip, track, clock.now())
       : null;
-    if (overdueDropOffAt !== store.getState().overdueDropOffAt)
+    if (overdueDropOffAt !== store.getState().overdueDropOffAt) {
       store.setState({ overdueDropOffAt });
+    }
   }
 
   function remindDriver() {

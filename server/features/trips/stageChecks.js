@@ -60,8 +60,9 @@ async function isBackdated(db, trip, action) {
   const position = await findLaterPosition(db, trip.driverId, action.at);
   // A refused PIN holds back a trip's actions, but not its pings.
   if (!position || (await hasRefusedMeterStart(db, trip.id, action.at))) return false;
-  if (describeAction(action).startsMeter)
+  if (describeAction(action).startsMeter) {
     return isAtPickup(applyTripAction(trip, action), position);
+  }
   const endPosition = await findPositionAt(db, trip.driverId, action.at);
   return Boolean(endPosition) && !isAtDropOff(trip, endPosition);
 }
