@@ -1,17 +1,18 @@
 import { billFare, totalBill } from './bill.js';
+import { t } from './i18n/translate.js';
 import { formatMoney, sumAmounts } from './money.js';
 import { isAwaitingCash } from './stages.js';
 
-const FIELD_NAMES = {
-  finalFare: 'Fare',
-  waitingFee: 'Waiting fee',
-  extras: 'Tolls and other costs',
-  cancellationFee: 'Cancellation fee',
-  tip: 'Tip',
-  cashKept: 'Cash you kept',
+const CHANGE_DESCRIPTIONS = {
+  finalFare: (from, to) => t('notifications.bill.fare', { from, to }),
+  waitingFee: (from, to) => t('notifications.bill.waitingFee', { from, to }),
+  extras: (from, to) => t('notifications.bill.extras', { from, to }),
+  cancellationFee: (from, to) => t('notifications.bill.cancellationFee', { from, to }),
+  tip: (from, to) => t('notifications.bill.tip', { from, to }),
+  cashKept: (from, to) => t('notifications.bill.cashKept', { from, to }),
 };
 
-export const CORRECTABLE_FIELDS = Object.keys(FIELD_NAMES);
+export const CORRECTABLE_FIELDS = Object.keys(CHANGE_DESCRIPTIONS);
 
 function getAmount(trip, field) {
   return field === 'extras' ? sumAmounts(trip.extras) : (trip[field] ?? 0);
@@ -44,5 +45,5 @@ export function applyCorrection(trip, { finalFare, cashKept, ...amounts }) {
 }
 
 export function describeBillChange({ field, from, to }, city) {
-  return `${FIELD_NAMES[field]}: from ${formatMoney(from, city)} to ${formatMoney(to, city)}`;
+  return CHANGE_DESCRIPTIONS[field](formatMoney(from, city), formatMoney(to, city));
 }

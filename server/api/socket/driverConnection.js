@@ -96,6 +96,7 @@ export class DriverConnection {
     try {
       const data = await EVENT_DATA_LOADERS[type](this.#context, {
         driverId: this.driverId,
+        language: this.language,
         id,
         record,
       });

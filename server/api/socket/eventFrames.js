@@ -4,6 +4,7 @@ import { getPendingOffer } from '../../features/matching/pendingOffers.js';
 import { offerSchema } from '../../features/matching/schemas.js';
 import { findNotification } from '../../features/notifications/queries.js';
 import { notificationSchema } from '../../features/notifications/schemas.js';
+import { translateNotification } from '../../features/notifications/templates.js';
 import { findOffer } from '../../features/offers/queries.js';
 import { getDriverTrip, toDriverTrip } from '../../features/trips/driverTrips.js';
 import { tripSchema } from '../../features/trips/schemas.js';
@@ -29,8 +30,9 @@ export const EVENT_DATA_LOADERS = {
     return messageSchema.parse(await findMessage(db, tripId, messageId));
   },
 
-  async 'notification.new'({ db }, { id }) {
-    return notificationSchema.parse(await findNotification(db, id));
+  async 'notification.new'({ db }, { id, language }) {
+    const notification = await findNotification(db, id);
+    return notificationSchema.parse(translateNotification(notification, language));
   },
 
   /** Tells the app to fetch `GET /me` again. */

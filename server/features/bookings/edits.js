@@ -31,20 +31,15 @@ function getCheckedRoute(context, stops) {
   return getBookingRoute(context, stops);
 }
 
-function describeNewDropOff(trip, { dropAddress, fixedFare }) {
-  if (trip.fixedFare === fixedFare) return dropAddress;
-  return `${dropAddress}. The meter replaces the fixed fare.`;
-}
-
 /** One edit is one alert, because the phone shows only the latest. */
-function describeEdit(trip, editedTrip) {
+function getEditValues(trip, editedTrip) {
   const { isPickupChanged, isDropOffChanged, isNoteChanged } = compareTrips(trip, editedTrip);
-  const lines = [
-    isPickupChanged && `New pickup: ${editedTrip.pickupAddress}`,
-    isDropOffChanged && `New drop-off: ${describeNewDropOff(trip, editedTrip)}`,
-    isNoteChanged && (editedTrip.note ? `Note: ${editedTrip.note}` : 'The note was removed.'),
-  ];
-  return lines.filter(Boolean).join('\n');
+  const isFixedFareDropped = trip.fixedFare !== editedTrip.fixedFare;
+  return {
+    pickup: isPickupChanged ? { address: editedTrip.pickupAddress } : null,
+    dropOff: isDropOffChanged ? { address: editedTrip.dropAddress, isFixedFareDropped } : null,
+    note: isNoteChanged ? { text: editedTrip.note } : null,
+  };
 }
 
 async function saveEdit(tx, trip, editedTrip) {
@@ -62,8 +57,8 @@ async function saveEdit(tx, trip, editedTrip) {
     await notifyDriver(tx, trip.driverId, {
       kind: 'trip_update',
       refId: trip.id,
-      title: 'Dispatch changed your trip',
-      body: describeEdit(trip, savedTrip),
+      template: 'tripEdited',
+      values: getEditValues(trip, savedTrip),
     });
   } else if (isRerouted) {
     // Nobody may accept one ride and get another.

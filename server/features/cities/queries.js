@@ -10,6 +10,13 @@ export function findCity(db, cityId) {
   return db.queryRow(sql`select * from cities where id = ${cityId}`);
 }
 
+/** Returns what `formatMoney` needs of a city, to be stored beside an amount. */
+export function findCityCurrency(db, cityId) {
+  return db.queryRow(
+    sql`select currency_symbol, currency_decimals from cities where id = ${cityId}`,
+  );
+}
+
 export function lockCity(db, cityId) {
   return db.queryRow(sql`select * from cities where id = ${cityId} for no key update`);
 }

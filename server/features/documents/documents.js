@@ -1,4 +1,3 @@
-import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
 import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
@@ -84,8 +83,8 @@ export function reviewDocument(context, documentId, { state, rejectReason, expir
       await notifyDriver(tx, driverId, {
         kind: 'document',
         refId: documentId,
-        title: `${DOCUMENT_NAMES[document.type]} ${isApproved ? 'approved' : 'needs another try'}`,
-        body: isApproved ? 'It passed our review.' : rejectReason,
+        template: 'documentReviewed',
+        values: { type: document.type, state, rejectReason },
       });
     }
     await publishEvent(tx, driverId, 'state.changed');

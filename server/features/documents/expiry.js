@@ -1,4 +1,4 @@
-import { DOCUMENT_NAMES, EXPIRY_WARNING_DAYS } from '@flagfall/rules/documents.js';
+import { EXPIRY_WARNING_DAYS } from '@flagfall/rules/documents.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { runInBatches } from '../../infrastructure/tasks/batches.js';
 import { notifyDriver } from '../notifications/notifications.js';
@@ -7,24 +7,16 @@ import { lockDocumentsToWarnOf, updateWarnedDays } from './queries.js';
 // Ascending, so that a document past several thresholds is warned about once. -1 means expired.
 const THRESHOLDS_DAYS = [-1, ...EXPIRY_WARNING_DAYS].sort((first, second) => first - second);
 
-function describeExpiry(daysUntilExpiry) {
-  if (daysUntilExpiry < 0) return 'has expired';
-  if (daysUntilExpiry === 0) return 'expires today';
-  return daysUntilExpiry === 1 ? 'expires tomorrow' : `expires in ${daysUntilExpiry} days`;
-}
-
-async function warnOfExpiry(tx, document) {
-  const thresholdDays = THRESHOLDS_DAYS.find((days) => document.daysUntilExpiry <= days);
-  await updateWarnedDays(tx.db, document.id, thresholdDays);
-  await notifyDriver(tx, document.driverId, {
+async function warnOfExpiry(tx, { id, driverId, type, daysUntilExpiry, hasRenewal }) {
+  const thresholdDays = THRESHOLDS_DAYS.find((days) => daysUntilExpiry <= days);
+  await updateWarnedDays(tx.db, id, thresholdDays);
+  await notifyDriver(tx, driverId, {
     kind: 'document',
-    refId: document.id,
-    title: `${DOCUMENT_NAMES[document.type]} ${describeExpiry(document.daysUntilExpiry)}`,
-    body: document.hasRenewal
-      ? 'We’re reviewing your new one.'
-      : 'Upload the new one to keep driving.',
+    refId: id,
+    template: 'documentExpiry',
+    values: { type, daysUntilExpiry, hasRenewal },
   });
-  await publishEvent(tx, document.driverId, 'state.changed');
+  await publishEvent(tx, driverId, 'state.changed');
 }
 
 export async function warnOfExpiringDocuments(context) {

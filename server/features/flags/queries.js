@@ -2,10 +2,10 @@ import sql from 'sql-template-tag';
 import { queryPage } from '../../infrastructure/database/pagination.js';
 
 /** Returns null if the trip already has this automatic flag, unanswered. */
-export function insertFlag(db, { tripId, reason, note, createdAt }) {
+export function insertFlag(db, { tripId, reason, note, noteValues, createdAt }) {
   return db.queryRow(sql`
-    insert into trip_flags (trip_id, reason, note, created_at)
-    values (${tripId}, ${reason}, ${note}, ${createdAt})
+    insert into trip_flags (trip_id, reason, note, note_values, created_at)
+    values (${tripId}, ${reason}, ${note}, ${noteValues}, ${createdAt})
     on conflict do nothing returning *`);
 }
 
@@ -18,13 +18,14 @@ export function lockFlagWithDriver(db, flagId) {
 
 export function updateFlagAnswer(db, flagId, answer, answeredAt) {
   return db.queryRow(sql`
-    update trip_flags set answer = ${answer}, answered_at = ${answeredAt}
+    update trip_flags set answer = ${answer}, answer_template = null, answered_at = ${answeredAt}
     where id = ${flagId} returning *`);
 }
 
-export function answerOpenFlag(db, { tripId, reason }, answer, answeredAt) {
+export function answerOpenFlag(db, { tripId, reason }, { answer, answerTemplate }, answeredAt) {
   return db.execute(sql`
-    update trip_flags set answer = ${answer}, answered_at = ${answeredAt}
+    update trip_flags
+    set answer = ${answer}, answer_template = ${answerTemplate}, answered_at = ${answeredAt}
     where trip_id = ${tripId} and reason = ${reason} and answered_at is null`);
 }
 

@@ -21,8 +21,8 @@ export function sendInboxMessage(context, driverId, { id = randomUUID(), body, t
       id,
       kind: 'trip_update',
       refId: tripId,
-      title: 'Message from dispatch',
-      body,
+      template: 'dispatchMessage',
+      values: { body },
     });
     return findNotification(tx.db, id);
   });

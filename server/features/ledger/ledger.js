@@ -1,21 +1,14 @@
-import { formatMoney } from '@flagfall/rules/money.js';
 import { createFieldRefusal, requireFound } from '@flagfall/rules/refusals.js';
-import { findCity } from '../cities/queries.js';
+import { findCityCurrency } from '../cities/queries.js';
 import { lockDriver } from '../drivers/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { findEntryByReference, insertEntries } from './queries.js';
 
-function getEntryTitle({ type, amount }, city) {
-  if (type === 'adjustment') return `Balance adjusted by ${formatMoney(amount, city)}`;
-  const bonus = formatMoney(Math.abs(amount), city);
-  return amount > 0 ? `${bonus} bonus` : `${bonus} bonus taken back`;
-}
-
-async function notifyOfEntry(tx, driver, entry) {
+async function notifyOfEntry(tx, driver, { type, amount, note }) {
   await notifyDriver(tx, driver.id, {
     kind: 'payout',
-    title: getEntryTitle(entry, await findCity(tx.db, driver.city)),
-    body: entry.note ?? 'See your balance for the details.',
+    template: 'entryPosted',
+    values: { type, amount, currency: await findCityCurrency(tx.db, driver.city), note },
   });
 }
 

@@ -1,4 +1,3 @@
-import { formatMoney } from '@flagfall/rules/money.js';
 import { MAX_FIX_AGE_MS } from '@flagfall/rules/pings.js';
 import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 import { addMs, MINUTE_MS, SECOND_MS } from '@flagfall/rules/time.js';
@@ -42,12 +41,13 @@ async function offerToNearestDriver(tx, trip, city) {
   const expiresAt = addMs(now, OFFER_DURATION_MS);
   const offer = await insertOffer(db, { tripId: trip.id, driver, sentAt: now, expiresAt });
   await publishEvent(tx, driver.id, 'offer.new', offer.id);
+  const currency = { currencySymbol: city.currencySymbol, currencyDecimals: city.currencyDecimals };
   await notifyDriver(tx, driver.id, {
     kind: 'offer',
     refId: offer.id,
     read: true,
-    title: 'Ride offer',
-    body: `${formatMoney(trip.estFare, city)} · ${trip.pickupAddress}`,
+    template: 'offer',
+    values: { estFare: trip.estFare, currency, pickupAddress: trip.pickupAddress },
   });
   return true;
 }

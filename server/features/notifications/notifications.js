@@ -1,17 +1,30 @@
 import { isAlertEnabled } from '@flagfall/rules/alerts.js';
+import { DEFAULT_LANGUAGE } from '@flagfall/rules/i18n/languages.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
-import { insertNotification } from './queries.js';
+import { insertNotification, listNotifications } from './queries.js';
+import { renderTemplate, translateNotification } from './templates.js';
 
 /**
- * Adds {kind, topic, title, body, refId} to the inbox, and requests a push if there is a token.
+ * Adds {kind, topic, template, values, refId} to the inbox, and requests a push if there is a token.
  * One that is created as `read` is only a record, so it sends no socket event.
  */
-export async function notifyDriver(tx, driverId, { refId = null, read = false, ...content }) {
-  const input = { ...content, driverId, refId, read, createdAt: tx.now };
-  const { alertSettings, ...notification } = await insertNotification(tx.db, input);
+export async function notifyDriver(tx, driverId, content) {
+  const { template, values = {}, refId = null, read = false } = content;
+  const englishText = renderTemplate(template, values, DEFAULT_LANGUAGE);
+  const input = { ...content, ...englishText, driverId, values, refId, read, createdAt: tx.now };
+  const { alertSettings, language, ...notification } = await insertNotification(tx.db, input);
   if (!read) await publishEvent(tx, driverId, 'notification.new', notification.id);
   if (notification.pushToken && isAlertEnabled(alertSettings, notification)) {
-    await queueWebhook(tx, 'notification.created', notification, { personalDataOwnerId: driverId });
+    const push = translateNotification(notification, language);
+    await queueWebhook(tx, 'notification.created', push, { personalDataOwnerId: driverId });
   }
+}
+
+export async function getInboxPage(db, driverId, query, language) {
+  const page = await listNotifications(db, driverId, query);
+  return {
+    ...page,
+    notifications: page.notifications.map((row) => translateNotification(row, language)),
+  };
 }

@@ -3,16 +3,18 @@ import { filterIfDefined, queryPage } from '../../infrastructure/database/pagina
 
 const MAX_UNREAD_COUNT = 100;
 
-/** Returns the row, with the driver's `pushToken` and `alertSettings`. */
+/** Returns the row, with the driver's `pushToken`, `alertSettings` and `language`. */
 export function insertNotification(db, notification) {
-  const { id, driverId, kind, topic, title, body, refId, read, createdAt } = notification;
+  const { id, driverId, kind, topic, template, values, title, body, refId, read, createdAt } =
+    notification;
   return db.queryRow(sql`
     with inserted as (
-      insert into notifications (id, driver_id, kind, topic, title, body, ref_id, read, created_at)
-      values (coalesce(${id}, gen_random_uuid()), ${driverId}, ${kind}, ${topic},
+      insert into notifications (id, driver_id, kind, topic, template, template_values,
+                                 title, body, ref_id, read, created_at)
+      values (coalesce(${id}, gen_random_uuid()), ${driverId}, ${kind}, ${topic}, ${template}, ${values},
               ${title}, ${body}, ${refId}, ${read}, ${createdAt})
       returning *)
-    select inserted.*, push_token, alert_settings
+    select inserted.*, push_token, alert_settings, language
     from inserted join drivers on drivers.id = inserted.driver_id`);
 }
 

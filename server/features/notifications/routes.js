@@ -2,7 +2,8 @@ import { idSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/database/pagination.js';
 import { emptyResponseSchema } from '../../infrastructure/routeSchemas.js';
-import { listNotifications, markNotificationsRead } from './queries.js';
+import { getInboxPage } from './notifications.js';
+import { markNotificationsRead } from './queries.js';
 import { notificationSchema } from './schemas.js';
 
 const inboxItemSchema = notificationSchema.extend({
@@ -17,7 +18,7 @@ export const notificationRoutes = [
     access: 'account',
     query: pageQuerySchema.extend({ group: z.enum(['updates', 'offers']).optional() }),
     response: createPageSchema('notifications', inboxItemSchema),
-    handle: ({ db }, { driver, query }) => listNotifications(db, driver.id, query),
+    handle: ({ db }, { driver, query, language }) => getInboxPage(db, driver.id, query, language),
   },
   {
     method: 'post',

@@ -1,8 +1,7 @@
-import { formatMoney } from '@flagfall/rules/money.js';
 import { getPayoutRefusal } from '@flagfall/rules/payouts.js';
 import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
-import { findCity } from '../cities/queries.js';
+import { findCity, findCityCurrency } from '../cities/queries.js';
 import { lockDriver } from '../drivers/queries.js';
 import { insertEntries } from '../ledger/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
@@ -14,18 +13,6 @@ import {
   insertPayout,
   updatePayoutState,
 } from './queries.js';
-
-const STATE_NOTIFICATIONS = {
-  processing: (amount, account) => ({
-    title: 'Payout on its way',
-    body: `${amount} is being sent to ${account}.`,
-  }),
-  paid: (amount, account) => ({ title: 'Payout sent', body: `${amount} went to ${account}.` }),
-  failed: (amount, account) => ({
-    title: 'Payout failed',
-    body: `${amount} is back in your balance. Check ${account} and try again.`,
-  }),
-};
 
 function bookPayoutEntry(tx, driverId, payoutId, amount) {
   return insertEntries(tx.db, { driverId, payoutId, createdAt: tx.now }, [
@@ -65,9 +52,14 @@ export function requestPayout(context, driverId, actionId, confirmedAmount) {
 }
 
 async function notifyOfState(tx, driver, payout, state) {
-  const amount = formatMoney(payout.amount, await findCity(tx.db, driver.city));
-  const content = STATE_NOTIFICATIONS[state](amount, `${payout.kind} ${payout.accountRef}`);
-  await notifyDriver(tx, driver.id, { ...content, kind: 'payout', refId: payout.id });
+  const { amount, kind: accountKind, accountRef } = payout;
+  const currency = await findCityCurrency(tx.db, driver.city);
+  await notifyDriver(tx, driver.id, {
+    kind: 'payout',
+    refId: payout.id,
+    template: 'payoutAdvanced',
+    values: { state, amount, currency, accountKind, accountRef },
+  });
 }
 
 export function advancePayout(context, payoutId, { state, providerRef }) {

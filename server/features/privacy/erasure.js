@@ -22,7 +22,8 @@ async function eraseTrips({ db, now }, tripIds) {
           and notifications.created_at = offer.sent_at and notifications.ref_id = offer.id`,
     sql`delete from messages where trip_id = any (${tripIds})`,
     sql`delete from trip_actions where trip_id = any (${tripIds})`,
-    sql`update trip_flags set note = null, answer = null, answered_at = coalesce(answered_at, ${now})
+    sql`update trip_flags set note = null, note_values = null, answer = null, answer_template = null,
+          answered_at = coalesce(answered_at, ${now})
         where trip_id = any (${tripIds})`,
     sql`update trips set ${ERASED_TRIP_COLUMNS} where id = any (${tripIds})`,
   ];

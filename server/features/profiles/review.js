@@ -8,13 +8,6 @@ import { closeShift } from '../shifts/shifts.js';
 import { endTripForRestrictedDriver } from '../trips/dispatchActions.js';
 import { lockActiveTrip } from '../trips/queries.js';
 
-const STATUS_NOTIFICATIONS = {
-  approved: { title: 'You’re approved', body: 'Go online whenever you’re ready.' },
-  pending_review: { title: 'Your account is in review', body: 'We’ll tell you when it’s done.' },
-  rejected: { title: 'Application not approved', body: 'Contact support to learn more.' },
-  suspended: { title: 'Account suspended', body: 'Contact support to learn more.' },
-};
-
 async function requireApprovedDocuments(tx, driverId) {
   const documents = await listDocuments(tx.db, driverId, tx.now);
   const approvedCount = documents.filter(({ state }) => state === 'approved').length;
@@ -38,8 +31,8 @@ export function setDriverStatus(context, driverId, { status, reason }) {
     else if (driver.onlineState !== 'offline') await stopDriverWork(tx, driverId);
 
     if (status !== driver.status) {
-      const { title, body } = STATUS_NOTIFICATIONS[status];
-      await notifyDriver(tx, driverId, { kind: 'document', title, body: reason ?? body });
+      const values = { status, reason };
+      await notifyDriver(tx, driverId, { kind: 'document', template: 'statusChanged', values });
     }
     await publishEvent(tx, driverId, 'state.changed');
     return updateDriverStatus(tx.db, driverId, status, reason);

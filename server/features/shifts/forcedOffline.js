@@ -15,11 +15,7 @@ async function lockSilentBatch({ db, now, uptime }, excludedIds) {
 
 async function endSilentShift(tx, { id, lastContactAt }) {
   await closeShift(tx, id, { endedAt: lastContactAt, keepsAcceptingPings: true });
-  await notifyDriver(tx, id, {
-    kind: 'trip_update',
-    title: 'You’re offline',
-    body: 'We didn’t hear from your phone for 10 minutes. Go online when you’re ready.',
-  });
+  await notifyDriver(tx, id, { kind: 'trip_update', template: 'offlineForSilence' });
 }
 
 export function endSilentShifts(context) {
@@ -28,11 +24,7 @@ export function endSilentShifts(context) {
 
 async function endUnlicensedShift(tx, { id }) {
   await closeShift(tx, id);
-  await notifyDriver(tx, id, {
-    kind: 'document',
-    title: 'You’re offline',
-    body: 'One of your documents is no longer valid. You can drive again once a new one is approved.',
-  });
+  await notifyDriver(tx, id, { kind: 'document', template: 'offlineForDocument' });
 }
 
 export function endUnlicensedShifts(context) {

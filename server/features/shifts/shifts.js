@@ -14,11 +14,7 @@ async function takeOverVehicle(tx, driver) {
   for (const { id, onlineState } of await lockDriversUsingVehicle(tx.db, driver)) {
     if (onlineState === 'on_trip') throw new Refusal('vehicle_in_use');
     await closeShift(tx, id, { keepsAcceptingPings: true });
-    await notifyDriver(tx, id, {
-      kind: 'trip_update',
-      title: 'You’re offline',
-      body: 'Another driver went online with your car. Call dispatch if that’s a mistake.',
-    });
+    await notifyDriver(tx, id, { kind: 'trip_update', template: 'offlineForTakeover' });
   }
 }
 

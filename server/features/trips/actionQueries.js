@@ -1,5 +1,6 @@
 import { listActionTypes } from '@flagfall/rules/tripActions.js';
 import sql from 'sql-template-tag';
+import { serializeRefusal } from './storedRefusals.js';
 
 /** Returns the driver's own, successful completion of a trip. */
 export function findAcceptedMeterStop(db, tripId) {
@@ -45,5 +46,5 @@ export function findLatestMeterStop(db, tripId) {
 export function insertTripAction(db, tripId, { actionId, type, at }, refusal) {
   return db.execute(sql`
     insert into trip_actions (trip_id, id, type, performed_at, refusal)
-    values (${tripId}, ${actionId}, ${type}, ${at}, ${refusal?.toJSON()})`);
+    values (${tripId}, ${actionId}, ${type}, ${at}, ${refusal && serializeRefusal(refusal)})`);
 }

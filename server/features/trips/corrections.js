@@ -4,13 +4,11 @@ import { getFirstName } from '@flagfall/rules/contacts.js';
 import {
   applyCorrection,
   CORRECTABLE_FIELDS,
-  describeBillChange,
   listBillChanges,
 } from '@flagfall/rules/corrections.js';
-import { formatMoney } from '@flagfall/rules/money.js';
 import { createFieldRefusal, Refusal } from '@flagfall/rules/refusals.js';
 import { max } from 'date-fns/max';
-import { findCity } from '../cities/queries.js';
+import { findCityCurrency } from '../cities/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { findLatestMeterStop } from './actionQueries.js';
 import { changeTrip, requireStatus } from './dispatchChanges.js';
@@ -45,13 +43,15 @@ function checkAmounts(trip, { finalFare, waitingFee, cancellationFee, cashKept }
 }
 
 /** Stores `correctedTrip` with a record of `changes`, and tells the driver. */
-async function saveCorrection(tx, trip, correctedTrip, { title, changes, note = null }) {
+async function saveCorrection(tx, trip, correctedTrip, { template, changes, note = null }) {
   const corrections = [...trip.corrections, { correctedAt: tx.now, note, changes }];
   const savedTrip = await saveTransition(tx, trip, { ...correctedTrip, corrections }, { note });
-  const city = await findCity(tx.db, trip.city);
-  const lines = [...changes.map((change) => describeBillChange(change, city)), note];
-  const body = lines.filter(Boolean).join('\n') || 'The total is the same.';
-  await notifyDriver(tx, trip.driverId, { kind: 'trip_update', refId: trip.id, title, body });
+  await notifyDriver(tx, trip.driverId, {
+    kind: 'trip_update',
+    refId: trip.id,
+    template,
+    values: { changes, currency: await findCityCurrency(tx.db, trip.city), note },
+  });
   return savedTrip;
 }
 
@@ -61,12 +61,12 @@ function isNewTip({ field, from }) {
 }
 
 async function notifyOfTip(tx, trip, note) {
-  const tip = formatMoney(trip.tip, await findCity(tx.db, trip.city));
+  const currency = await findCityCurrency(tx.db, trip.city);
   await notifyDriver(tx, trip.driverId, {
     kind: 'trip_update',
     refId: trip.id,
-    title: `${getFirstName(trip.passengerName)} tipped you ${tip}`,
-    body: note ?? 'It’s in your balance, with no commission.',
+    template: 'tipReceived',
+    values: { name: getFirstName(trip.passengerName), tip: trip.tip, currency, note },
   });
 }
 
@@ -81,14 +81,14 @@ export function correctBill(context, tripId, { note, ...amounts }) {
     // Unconfirmed cash follows the bill, which is no change of its own.
     const fields = CORRECTABLE_FIELDS.filter((field) => field !== 'cashKept' || field in amounts);
     const isWriteOff = isWrittenOff(correctedTrip) && !isWrittenOff(trip);
-    const title = isWriteOff ? 'Dispatch wrote off a trip' : 'Dispatch changed a trip’s bill';
+    const template = isWriteOff ? 'billWrittenOff' : 'billChanged';
     const allChanges = listBillChanges(trip, correctedTrip, fields);
     const hasNewTip = allChanges.some(isNewTip);
     const changes = allChanges.filter((change) => !isNewTip(change));
     const isOnlyTip = hasNewTip && changes.length === 0;
     const savedTrip = isOnlyTip
       ? await saveTransition(tx, trip, correctedTrip, { note })
-      : await saveCorrection(tx, trip, correctedTrip, { title, changes, note });
+      : await saveCorrection(tx, trip, correctedTrip, { template, changes, note });
     if (hasNewTip) await notifyOfTip(tx, savedTrip, isOnlyTip ? note : null);
     await queueBillWebhook(tx, trip, savedTrip);
     return savedTrip;
@@ -119,7 +119,7 @@ export async function completeDrivenCancellation(tx, trip) {
   // A cancelled trip has a `cashKept` only if dispatch has stated one.
   if (trip.paymentState === 'cash_collected') completedTrip.cashKept ||= trip.meteredAmountDue;
   return saveCorrection(tx, trip, completedTrip, {
-    title: 'Dispatch booked the trip that you drove',
+    template: 'drivenTripBooked',
     changes: listBillChanges(trip, completedTrip, ['finalFare', 'cancellationFee']),
   });
 }

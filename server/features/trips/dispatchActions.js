@@ -23,8 +23,7 @@ async function completeTrip(tx, trip, at) {
   await notifyDriver(tx, trip.driverId, {
     kind: 'trip_update',
     refId: trip.id,
-    title: 'Trip completed by dispatch',
-    body: 'The fare so far is in your earnings.',
+    template: 'tripCompleted',
   });
   return completedTrip;
 }
@@ -85,8 +84,8 @@ export function recordRating(context, tripId, rating) {
       kind: 'trip_update',
       topic: 'rating',
       refId: trip.id,
-      title: `${getFirstName(trip.passengerName)} rated your trip`,
-      body: `${rating} ${rating === 1 ? 'star' : 'stars'} · ${trip.dropAddress}`,
+      template: 'tripRated',
+      values: { name: getFirstName(trip.passengerName), rating, dropAddress: trip.dropAddress },
     });
     await publishEvent(tx, trip.driverId, 'state.changed');
     return saveTransition(tx, trip, { ...trip, ratingByPassenger: rating });

@@ -13,6 +13,7 @@ import { checkPin } from './pin.js';
 import { lockTrip } from './queries.js';
 import { bookSuccessor } from './rematching.js';
 import { findActionRefusalCode, reviewActionTime } from './stageChecks.js';
+import { restoreRefusal } from './storedRefusals.js';
 import { saveTransition } from './transitions.js';
 
 // An outcome is {trip} or {refusal}. A returned refusal commits its side effects, such as a counted
@@ -45,7 +46,7 @@ async function executeAction(tx, trip, action) {
   if (refusal) return { refusal };
 
   const reason = flagReason ?? findFlagReason?.(trip, action);
-  if (reason) await flagTrip(tx, trip, reason, action.note);
+  if (reason) await flagTrip(tx, trip, reason, { typedNote: action.note });
   if (paymentReport) await reviewShownCash(tx, trip, action);
   const changedTrip = await getChangedTrip(tx, trip, action);
   if (permitsRematch?.(action)) changedTrip.nextTripId = await bookSuccessor(tx, trip);
@@ -55,8 +56,7 @@ async function executeAction(tx, trip, action) {
 function replayOutcome(trip, previousAction, action) {
   if (previousAction.type !== action.type) throw new Refusal('reference_reused');
   if (!previousAction.refusal) return { trip };
-  const { code, ...details } = previousAction.refusal;
-  return { refusal: new Refusal(code, details) };
+  return { refusal: restoreRefusal(previousAction.refusal) };
 }
 
 /** Performs {type, actionId, at, ...} once per `actionId`, as of the time of the tap. */

@@ -1,8 +1,7 @@
 import { needsDropOffAnswer, needsEstimateReview } from '@flagfall/rules/meter.js';
-import { formatMoney } from '@flagfall/rules/money.js';
 import { getCashDue } from '@flagfall/rules/stages.js';
 import { HOUR_MS, toEpochMs } from '@flagfall/rules/time.js';
-import { findCity } from '../cities/queries.js';
+import { findCityCurrency } from '../cities/queries.js';
 import { flagTrip } from '../flags/flags.js';
 import { isArrivalContradicted } from './stageChecks.js';
 
@@ -38,9 +37,8 @@ const CHECKS_BY_FLAG_REASON = {
 
 async function flagDifference(tx, trip, reason, { shownAmount, bookedAmount }) {
   if (shownAmount === undefined || shownAmount === bookedAmount) return;
-  const city = await findCity(tx.db, trip.city);
-  const note = `The phone showed ${formatMoney(shownAmount, city)}, and ${formatMoney(bookedAmount, city)} was booked.`;
-  await flagTrip(tx, trip, reason, note);
+  const currency = await findCityCurrency(tx.db, trip.city);
+  await flagTrip(tx, trip, reason, { values: { shownAmount, bookedAmount, currency } });
 }
 
 export function reviewShownAmount(tx, trip, { shownAmount }) {

@@ -6,6 +6,7 @@ import { findAcceptedMeterStop } from './actionQueries.js';
 import { canRebillCancellation, rebillCancellation } from './cancellationBills.js';
 import { reviewShownAmount } from './fareReview.js';
 import { applyMeteredAction, meterUnstartedTrip } from './metering.js';
+import { createLateRefusal } from './storedRefusals.js';
 import { saveTransition } from './transitions.js';
 
 /** To book a metered fare, dispatch must know whether the driver holds it. */
@@ -35,8 +36,7 @@ async function settleAfterCancellation(tx, trip, action) {
   if (stopsMeter) await saveTransition(tx, trip, await meterUnstartedTrip(tx.db, trip, action));
   else await saveLateChanges(tx, trip, action);
   await flagTrip(tx, trip, 'late_stage');
-  const message = 'This trip had already been cancelled. Dispatch will review it.';
-  return { refusal: new Refusal('trip_cancelled', { message }) };
+  return { refusal: createLateRefusal('trip_cancelled', 'already_cancelled') };
 }
 
 function contradictsPayment({ paymentMethod, paymentState }, { paymentReport }) {
@@ -47,8 +47,7 @@ function contradictsPayment({ paymentMethod, paymentState }, { paymentReport }) 
 /** The passenger may have paid twice, or not at all. */
 async function settleAfterPayment(tx, trip, action) {
   await flagTrip(tx, trip, describeAction(action).flagReason ?? 'late_stage');
-  const message = 'This fare was already recorded as paid. Dispatch will review it.';
-  return { refusal: new Refusal('wrong_stage', { message }) };
+  return { refusal: createLateRefusal('wrong_stage', 'already_paid') };
 }
 
 async function settleAfterCompletion(tx, trip, action) {
@@ -66,8 +65,7 @@ async function settleAfterCompletion(tx, trip, action) {
     await saveLateChanges(tx, trip, action);
   }
   await flagTrip(tx, trip, 'late_stage');
-  const message = 'Dispatch had already ended this trip, and will review its fare.';
-  return { refusal: new Refusal('wrong_stage', { message }) };
+  return { refusal: createLateRefusal('wrong_stage', 'already_completed') };
 }
 
 /**

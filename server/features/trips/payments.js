@@ -1,8 +1,7 @@
-import { formatMoney } from '@flagfall/rules/money.js';
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { isDrivenCancellation } from '@flagfall/rules/stages.js';
 import { applyTripAction } from '@flagfall/rules/tripActions.js';
-import { findCity } from '../cities/queries.js';
+import { findCityCurrency } from '../cities/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { changeLatestTrip, requireStatus } from './dispatchChanges.js';
 import { saveTransition } from './transitions.js';
@@ -26,15 +25,12 @@ function checkRecipient(trip, receivedBy) {
 }
 
 async function notifyOfPayment(tx, trip, receivedBy) {
-  const amount = formatMoney(trip.amountDue, await findCity(tx.db, trip.city));
+  const currency = await findCityCurrency(tx.db, trip.city);
   await notifyDriver(tx, trip.driverId, {
     kind: 'trip_update',
     refId: trip.id,
-    title: 'The passenger has paid',
-    body:
-      receivedBy === 'network'
-        ? `Dispatch received ${amount}, and added it to your balance.`
-        : `Dispatch recorded that you received ${amount} in cash.`,
+    template: 'paymentRecorded',
+    values: { receivedBy, amountDue: trip.amountDue, currency },
   });
 }
 

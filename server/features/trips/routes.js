@@ -3,7 +3,7 @@ import { TRIP_ACTIONS } from '@flagfall/rules/tripActions.js';
 import * as z from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/database/pagination.js';
 import { idParamsSchema } from '../../infrastructure/routeSchemas.js';
-import { listTripFlags } from '../flags/queries.js';
+import { listTranslatedFlags } from '../flags/flags.js';
 import { flagSchema } from '../flags/schemas.js';
 import { pingSchema } from '../pings/schemas.js';
 import { performTripAction } from './driverActions.js';
@@ -51,9 +51,9 @@ export const tripRoutes = [
     access: 'driver',
     params: idParamsSchema,
     response: z.object({ trip: tripSchema, flags: z.array(flagSchema) }),
-    handle: async (context, { driver, params }) => ({
+    handle: async (context, { driver, params, language }) => ({
       trip: await getDriverTrip(context, driver.id, params.id),
-      flags: await listTripFlags(context.db, params.id),
+      flags: await listTranslatedFlags(context.db, params.id, language),
     }),
   },
   {

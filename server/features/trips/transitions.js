@@ -3,7 +3,7 @@ import { getCashDue, isTripActive } from '@flagfall/rules/stages.js';
 import { getCancellationChanges } from '@flagfall/rules/tripActions.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
-import { answerOpenFlag } from '../flags/queries.js';
+import { closeFlag } from '../flags/flags.js';
 import { postTripEntries } from '../ledger/tripEntries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { withdrawTripOffers } from '../offers/closing.js';
@@ -35,10 +35,9 @@ export function queueBillWebhook(tx, previousTrip, trip) {
 }
 
 /** Once an unpaid fare is paid or written off, dispatch has nothing left to collect. */
-async function closeUnpaidFlag({ db, now }, previousTrip, trip) {
+async function closeUnpaidFlag(tx, previousTrip, trip) {
   if (!getCashDue(previousTrip) || getCashDue(trip) > 0) return;
-  const answer = isWrittenOff(trip) ? 'The fare was written off.' : 'The fare has been paid.';
-  await answerOpenFlag(db, { tripId: trip.id, reason: 'unpaid' }, answer, now);
+  await closeFlag(tx, trip, 'unpaid', isWrittenOff(trip) ? 'writtenOff' : 'paid');
 }
 
 /**
@@ -66,8 +65,8 @@ export async function cancelTrip(tx, trip, { cancelledBy, reason }) {
       kind: 'trip_update',
       topic: 'cancellation',
       refId: trip.id,
-      title: 'Trip cancelled',
-      body: `${cancelledBy === 'passenger' ? 'The passenger' : 'Dispatch'} cancelled before pickup.`,
+      template: 'tripCancelled',
+      values: { cancelledBy },
     });
   }
   return cancelledTrip;

@@ -54,4 +54,7 @@ export default {
   phoneTaken: 'This phone number already has an account. Sign in instead.',
   emailTaken: 'This email already has an account. Sign in instead.',
   chatFull: 'This chat has reached its limit of messages.',
+  alreadyCancelled: 'This trip had already been cancelled. Dispatch will review it.',
+  alreadyPaid: 'This fare was already recorded as paid. Dispatch will review it.',
+  alreadyCompleted: 'Dispatch had already ended this trip, and will review its fare.',
 };

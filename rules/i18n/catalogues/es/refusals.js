@@ -55,4 +55,7 @@ export default {
   phoneTaken: 'Este celular ya tiene una cuenta. Inicia sesión.',
   emailTaken: 'Este correo ya tiene una cuenta. Inicia sesión.',
   chatFull: 'Este chat llegó a su límite de mensajes.',
+  alreadyCancelled: 'Este viaje ya estaba cancelado. La central lo va a revisar.',
+  alreadyPaid: 'Esta tarifa ya figuraba como pagada. La central la va a revisar.',
+  alreadyCompleted: 'La central ya había finalizado este viaje y va a revisar la tarifa.',
 };

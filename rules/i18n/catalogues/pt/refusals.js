@@ -55,4 +55,7 @@ export default {
   phoneTaken: 'Este celular já tem uma conta. Entre nela.',
   emailTaken: 'Este e-mail já tem uma conta. Entre nela.',
   chatFull: 'Este chat chegou ao limite de mensagens.',
+  alreadyCancelled: 'Esta corrida já tinha sido cancelada. A central vai analisar.',
+  alreadyPaid: 'Esta tarifa já constava como paga. A central vai analisar.',
+  alreadyCompleted: 'A central já tinha finalizado esta corrida e vai analisar a tarifa.',
 };
