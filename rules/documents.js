@@ -10,12 +10,6 @@ export const EXPIRY_WARNING_DAYS = [30, 7, 1];
 // A JPEG is scaled down as it is decoded, but a PNG may need all of its pixels in memory.
 // The limits admit a 108-megapixel photo and an A4 scan at 600 dpi.
 export const MAX_MEGAPIXELS = { 'image/jpeg': 110, 'image/png': 40 };
-export const DAMAGED_FILE_MESSAGE =
-  'That file is damaged or cut off. Choose it again, or take a photo.';
-
-export function describePixelLimit(maxMegapixels) {
-  return `That image has too many pixels. The limit is ${maxMegapixels} megapixels.`;
-}
 
 /** Says whether `documents` hold an approved, unexpired one of `type`. Driving needs one of each. */
 export function isDocumentTypeValid(documents, type) {

@@ -2,7 +2,7 @@ import { formatDecimal } from '@flagfall/rules/i18n/formats.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet } from 'react-native';
 import { useDriver, useSessionState } from '../context/SessionContext.js';
-import { DRIVER_STATUS_BADGES } from '../format/drivers.js';
+import { describeDriverStatus } from '../format/drivers.js';
 import { DriverAvatar } from './Avatar.js';
 import { Badge } from './Badge.js';
 import { Icon } from './Icon.js';
@@ -21,7 +21,7 @@ export function DriverIdentity({ avatarSize }) {
         </Text>
         <Text variant="caption" color="muted">{`${make} ${model} · ${plate}`}</Text>
         <Row gap={8} style={styles.badges}>
-          <Badge {...DRIVER_STATUS_BADGES[status]} />
+          <Badge {...describeDriverStatus(status)} />
           {rating !== null && (
             <Row
               accessible

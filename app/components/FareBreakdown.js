@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { Fragment } from 'react';
 import { useCity } from '../context/SessionContext.js';
@@ -23,12 +24,12 @@ export function FareBreakdown({ trip }) {
       ))}
       {trip.isEstimated && (
         <Text variant="caption" color="muted">
-          GPS was missing for part of this trip, so the fare is estimated.
+          {t('bill.estimatedNote')}
         </Text>
       )}
       {hasUnbookedFare && trip.meteredFare !== trip.finalFare && (
         <Text variant="caption" color="muted">
-          {`Dispatch ended this trip before you did. Your meter read ${formatMoney(trip.meteredFare, city)}, and the difference went to dispatch for review.`}
+          {t('bill.unbookedFareNote', { amount: formatMoney(trip.meteredFare, city) })}
         </Text>
       )}
     </Card>

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useNavigation } from '@react-navigation/native';
 import { hasReceipt } from '../format/receipts.js';
 import { IconButton } from './IconButton.js';
@@ -8,7 +9,7 @@ export function ReceiptButton({ trip }) {
   return (
     <IconButton
       icon="receipt-outline"
-      label="Receipt"
+      label={t('receipt.title')}
       onPress={() => navigation.navigate('Receipt', { tripId: trip.id })}
     />
   );

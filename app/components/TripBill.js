@@ -1,4 +1,5 @@
 import { describeBillChange } from '@flagfall/rules/corrections.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useCity } from '../context/SessionContext.js';
 import { describeSettlement, hasBill } from '../format/bills.js';
 import { formatClockTime, formatDayHeading, toLocalDate } from '../format/dates.js';
@@ -12,7 +13,7 @@ function CorrectionCard({ correction: { correctedAt, changes, note } }) {
   const day = formatDayHeading(toLocalDate(correctedAt, city), useToday());
   return (
     <Card accessible background="navy" gap={4}>
-      <Text variant="strong">Changed by dispatch</Text>
+      <Text variant="strong">{t('bill.changedByDispatch')}</Text>
       {changes.map((change) => (
         <Text key={change.field}>{describeBillChange(change, city)}</Text>
       ))}

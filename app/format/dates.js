@@ -61,6 +61,11 @@ export function formatDayHeading(date, today) {
   return `${formatDate(date, 'EEE')} ${formatShortDate(date, today)}`;
 }
 
+/** Names an ISO weekday, from 1 for Monday to 7. 1 January 2024 was a Monday. */
+export function formatWeekday(weekday, pattern) {
+  return formatDate(`2024-01-0${weekday}`, pattern);
+}
+
 export function formatDateRange(from, to, today) {
   if (from === to) return formatShortDate(to, today);
   const isSameMonth = from.slice(0, 7) === to.slice(0, 7);

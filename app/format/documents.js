@@ -1,6 +1,7 @@
-import { DOCUMENT_NAMES, DOCUMENT_TYPES, EXPIRY_WARNING_DAYS } from '@flagfall/rules/documents.js';
+import { DOCUMENT_TYPES, EXPIRY_WARNING_DAYS } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatClockTime, formatDate, toLocalDate } from './dates.js';
-import { formatCount } from './units.js';
+import { DOCUMENT_TEXTS } from './documentTexts.js';
 
 const FIRST_WARNING_DAYS = Math.max(...EXPIRY_WARNING_DAYS);
 
@@ -11,30 +12,52 @@ export function getLatestDocuments(documents) {
 
 /** Returns the props of a Badge, and a `message` if the driver must upload a new file. */
 export function describeDocument({ type, state, daysUntilExpiry }) {
-  const name = DOCUMENT_NAMES[type];
-  if (state === 'submitted') return { label: 'Submitted', tone: 'warning' };
+  const texts = DOCUMENT_TEXTS[type];
+  if (state === 'submitted') return { label: t('documents.states.submitted'), tone: 'warning' };
   if (state === 'rejected') {
-    return { label: 'Rejected', tone: 'bad', message: `${name} needs another try.` };
+    return {
+      label: t('documents.states.rejected'),
+      tone: 'bad',
+      message: texts.getRejectedMessage(),
+    };
   }
   if (daysUntilExpiry === null || daysUntilExpiry > FIRST_WARNING_DAYS) {
-    return { label: 'Approved', tone: 'good' };
+    return { label: t('documents.states.approved'), tone: 'good' };
   }
   if (daysUntilExpiry < 0) {
-    return { label: 'Expired', tone: 'bad', message: `${name} has expired.` };
+    return {
+      label: t('documents.states.expired'),
+      tone: 'bad',
+      message: texts.getExpiredMessage(),
+    };
   }
-  const deadline = daysUntilExpiry === 0 ? 'today' : `in ${formatCount(daysUntilExpiry, 'day')}`;
-  return { label: 'Expires soon', tone: 'warning', message: `${name} expires ${deadline}.` };
+  const message =
+    daysUntilExpiry === 0
+      ? texts.getExpiresTodayMessage()
+      : texts.getExpiresInDaysMessage(daysUntilExpiry);
+  return { label: t('documents.states.expiresSoon'), tone: 'warning', message };
 }
 
 /** `today` is the city's date, as YYYY-MM-DD. */
 export function describeDocumentDates({ state, expiresOn, submittedAt, reviewedAt }, city, today) {
   if (state === 'approved' && expiresOn) {
-    return `${expiresOn < today ? 'Ended' : 'Valid until'} ${formatDate(expiresOn)}`;
+    const date = formatDate(expiresOn);
+    return expiresOn < today
+      ? t('documents.dates.ended', { date })
+      : t('documents.dates.validUntil', { date });
   }
-  const time = reviewedAt ?? submittedAt;
-  const date = toLocalDate(time, city);
-  const timeText = date === today ? `at ${formatClockTime(time, city)}` : formatDate(date);
-  return `${reviewedAt ? 'Reviewed' : 'Sent'} ${timeText}`;
+  const changedAt = reviewedAt ?? submittedAt;
+  const changedOn = toLocalDate(changedAt, city);
+  if (changedOn === today) {
+    const time = formatClockTime(changedAt, city);
+    return reviewedAt
+      ? t('documents.dates.reviewedAt', { time })
+      : t('documents.dates.sentAt', { time });
+  }
+  const date = formatDate(changedOn);
+  return reviewedAt
+    ? t('documents.dates.reviewedOn', { date })
+    : t('documents.dates.sentOn', { date });
 }
 
 /** Describes the most urgent document that needs a new file, if any. */
@@ -44,9 +67,3 @@ export function describeDocumentProblem(documents) {
     .filter(({ message }) => message);
   return problems.find(({ tone }) => tone === 'bad') ?? problems[0];
 }
-
-export const CAPTURE_HINTS = {
-  licence: 'Show the front, with all four corners.',
-  registration: 'Make sure the plate is readable.',
-  photo: 'Face the camera in good light.',
-};

@@ -1,7 +1,14 @@
-/** The props of a Badge for each driver status. */
-export const DRIVER_STATUS_BADGES = {
-  pending_review: { label: 'In review', tone: 'warning' },
-  approved: { label: 'Approved', tone: 'good' },
-  rejected: { label: 'Not approved', tone: 'bad' },
-  suspended: { label: 'Suspended', tone: 'bad' },
+import { t } from '@flagfall/rules/i18n/translate.js';
+
+const STATUS_BADGES = {
+  pending_review: { getLabel: () => t('profile.status.inReview'), tone: 'warning' },
+  approved: { getLabel: () => t('profile.status.approved'), tone: 'good' },
+  rejected: { getLabel: () => t('profile.status.rejected'), tone: 'bad' },
+  suspended: { getLabel: () => t('profile.status.suspended'), tone: 'bad' },
 };
+
+/** Returns the props of a Badge for a driver's status. */
+export function describeDriverStatus(status) {
+  const { getLabel, tone } = STATUS_BADGES[status];
+  return { label: getLabel(), tone };
+}

@@ -1,18 +1,22 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney, NO_BREAK_SPACE } from '@flagfall/rules/money.js';
 
-export const PAYOUT_KIND_NAMES = { bank: 'Bank', wallet: 'Wallet' };
+export const PAYOUT_KIND_NAMES = {
+  bank: () => t('payouts.method.bank'),
+  wallet: () => t('payouts.method.wallet'),
+};
 
 export function formatAccount({ kind, accountRef }) {
-  return `${PAYOUT_KIND_NAMES[kind]} ${accountRef}`.replaceAll(' ', NO_BREAK_SPACE);
+  return `${PAYOUT_KIND_NAMES[kind]()} ${accountRef}`.replaceAll(' ', NO_BREAK_SPACE);
 }
 
 export function formatTransferReference({ providerRef }) {
-  return providerRef && `Reference ${providerRef}`;
+  return providerRef && t('payouts.reference', { reference: providerRef });
 }
 
 export function describeBalance(balance, city) {
   return {
-    label: balance < 0 ? 'You owe' : 'Payout balance',
+    label: balance < 0 ? t('earnings.balance.owed') : t('earnings.balance.payable'),
     amount: formatMoney(Math.abs(balance), city),
   };
 }

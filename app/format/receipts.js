@@ -1,5 +1,6 @@
 import { isWrittenOff } from '@flagfall/rules/bill.js';
 import { describeDropOff } from '@flagfall/rules/destinations.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { listPassengerLines } from './bills.js';
 import { formatClockTime, formatDate, toLocalDate } from './dates.js';
@@ -16,22 +17,36 @@ function describePassengerPayment(trip, city) {
   const { paymentMethod, paymentState, amountDue, cashKept } = trip;
   if (paymentState === 'cash_collected') {
     // Dispatch may have changed the bill after the cash was handed over.
-    return cashKept === amountDue ? 'Paid in cash' : `${formatMoney(cashKept, city)} paid in cash`;
+    return cashKept === amountDue
+      ? t('receipt.payment.cash')
+      : t('receipt.payment.cashAmount', { amount: formatMoney(cashKept, city) });
   }
-  if (isWrittenOff(trip)) return 'Nothing to pay';
-  if (paymentState === 'paid') return paymentMethod === 'online' ? 'Paid online' : 'Paid';
-  if (paymentMethod === 'online') return 'To be paid online';
-  return trip.status === 'completed' && !trip.isReportedUnpaid ? 'To be paid in cash' : 'Not paid';
+  if (isWrittenOff(trip)) return t('receipt.payment.writtenOff');
+  if (paymentState === 'paid') {
+    return paymentMethod === 'online' ? t('receipt.payment.online') : t('receipt.payment.paid');
+  }
+  if (paymentMethod === 'online') return t('receipt.payment.onlineDue');
+  return trip.status === 'completed' && !trip.isReportedUnpaid
+    ? t('receipt.payment.cashDue')
+    : t('receipt.payment.unpaid');
 }
 
 function listStops(trip, city) {
   const endTime = formatClockTime(getTripEndTime(trip), city);
   if (trip.status === 'cancelled') {
-    return [{ label: `Pickup cancelled at ${endTime}`, address: trip.pickupAddress }];
+    return [
+      { label: t('receipt.stops.cancelled', { time: endTime }), address: trip.pickupAddress },
+    ];
   }
   return [
-    { label: `Pickup at ${formatClockTime(trip.startedAt, city)}`, address: trip.pickupAddress },
-    { label: `Drop-off at ${endTime}`, address: describeDropOff(trip) ?? 'No address recorded' },
+    {
+      label: t('receipt.stops.pickup', { time: formatClockTime(trip.startedAt, city) }),
+      address: trip.pickupAddress,
+    },
+    {
+      label: t('receipt.stops.dropOff', { time: endTime }),
+      address: describeDropOff(trip) ?? t('receipt.stops.noAddress'),
+    },
   ];
 }
 
@@ -41,9 +56,9 @@ export function createReceipt(trip, city) {
   const formatAmount = (amount) => formatMoney(amount, city, { fixedDecimals: true });
   const date = formatDate(toLocalDate(trip.startedAt ?? getTripEndTime(trip), city));
   return {
-    networkName: city.networkName ?? `Flagfall ${city.name}`,
+    networkName: city.networkName ?? t('receipt.defaultNetworkName', { city: city.name }),
     details: [
-      `Receipt ${trip.id.slice(0, RECEIPT_NUMBER_LENGTH).toUpperCase()} · ${date}`,
+      t('receipt.number', { number: trip.id.slice(0, RECEIPT_NUMBER_LENGTH).toUpperCase(), date }),
       vehicle && `${vehicle.make} ${vehicle.model} · ${vehicle.colour} · ${vehicle.plate}`,
       trip.status === 'completed' && formatRoute(trip),
     ].filter(Boolean),
@@ -52,7 +67,10 @@ export function createReceipt(trip, city) {
       label,
       value: formatAmount(amount),
     })),
-    total: { label: `Total (${city.currency})`, value: formatAmount(amountDue + tip) },
+    total: {
+      label: t('receipt.total', { currency: city.currency }),
+      value: formatAmount(amountDue + tip),
+    },
     payment: describePassengerPayment(trip, city),
   };
 }

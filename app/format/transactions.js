@@ -1,5 +1,6 @@
 import { describeDropOff } from '@flagfall/rules/destinations.js';
 import { describeEntry } from '@flagfall/rules/entries.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { formatAccount } from './payouts.js';
 
@@ -12,9 +13,9 @@ const ENTRY_ICONS = {
 };
 
 const SUMMARIES_BY_CAUSE = {
-  unpaid: { icon: 'alert-circle', title: 'Fare not paid' },
-  payment: { icon: 'checkmark-circle', title: 'Fare paid late' },
-  correction: { icon: 'create', title: 'Bill corrected' },
+  unpaid: { icon: 'alert-circle', getTitle: () => t('earnings.transaction.unpaid') },
+  payment: { icon: 'checkmark-circle', getTitle: () => t('earnings.transaction.paidLate') },
+  correction: { icon: 'create', getTitle: () => t('earnings.transaction.corrected') },
 };
 
 export function formatBalanceChange(amount, city) {
@@ -27,9 +28,17 @@ export function describeTransactionLine({ cause, trip }, line) {
 
 function summarizeBill({ trip, lines, amount }) {
   const title = describeDropOff(trip) ?? trip.pickupAddress;
-  if (trip.paymentMethod === 'online') return { icon: 'car', title, detail: 'Online' };
+  if (trip.paymentMethod === 'online') {
+    return { icon: 'car', title, detail: t('earnings.transaction.online') };
+  }
   const isCommissionOnly = amount === lines.find(({ type }) => type === 'commission')?.amount;
-  return { icon: 'cash', title, detail: isCommissionOnly ? 'Cash · commission' : 'Cash' };
+  return {
+    icon: 'cash',
+    title,
+    detail: isCommissionOnly
+      ? t('earnings.transaction.cashCommission')
+      : t('earnings.transaction.cash'),
+  };
 }
 
 /** Returns the {icon, title, detail} of a transaction's row. */
@@ -41,7 +50,7 @@ export function summarizeTransaction(transaction) {
 
   const dropOff = trip && firstLine.type !== 'cancellation_fee' ? describeDropOff(trip) : null;
   const detail = payout ? formatAccount(payout) : (note ?? dropOff ?? trip?.pickupAddress);
-  return icon
-    ? { icon, title: describeTransactionLine(transaction, firstLine), detail }
-    : { ...SUMMARIES_BY_CAUSE[cause], detail };
+  if (icon) return { icon, title: describeTransactionLine(transaction, firstLine), detail };
+  const summary = SUMMARIES_BY_CAUSE[cause];
+  return { icon: summary.icon, title: summary.getTitle(), detail };
 }

@@ -42,10 +42,6 @@ export function formatFileSize(sizeBytes) {
   return sizeKb < 1000 ? `${sizeKb} KB` : `${formatDecimal(sizeKb / 1024, 1)} MB`;
 }
 
-export function formatCount(count, noun) {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** Formats a duration for a narrow tile, as "38 h 20". */
 export function formatShortDuration(durationMs) {
   const minutes = Math.floor(durationMs / MINUTE_MS);

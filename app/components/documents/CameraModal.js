@@ -1,8 +1,9 @@
-import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useEffect } from 'react';
 import { Modal } from 'react-native';
 import { usePlatform } from '../../context/RuntimeContext.js';
 import { useSessionState } from '../../context/SessionContext.js';
+import { DOCUMENT_TEXTS } from '../../format/documentTexts.js';
 import { useModalDismissal } from '../../hooks/useModalDismissal.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { Button } from '../Button.js';
@@ -27,16 +28,16 @@ export function CameraModal({ type, isPreparing, onCapture, onChooseFile, onClos
 
   const header = (
     <Row>
-      <IconButton icon="close" label="Close the camera" onPress={onClose} />
+      <IconButton icon="close" label={t('documents.camera.close')} onPress={onClose} />
       <Text role="heading" variant="heading">
-        {DOCUMENT_NAMES[type]}
+        {DOCUMENT_TEXTS[type].getName()}
       </Text>
     </Row>
   );
   return (
     <Modal
       visible={modal.isVisible && !hasOffer}
-      aria-label="Camera"
+      aria-label={t('documents.camera.title')}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
@@ -47,14 +48,14 @@ export function CameraModal({ type, isPreparing, onCapture, onChooseFile, onClos
       ) : (
         <Screen
           header={header}
-          footer={<Button title="Choose a file instead" onPress={modal.dismiss} />}
+          footer={<Button title={t('documents.camera.chooseFile')} onPress={modal.dismiss} />}
         >
           {permission === 'denied' ? (
             <EmptyState
               icon="camera-outline"
-              title="The camera is off"
-              message="Allow it for Flagfall in Settings, or choose a file that you already have."
-              actionTitle="Open Settings"
+              title={t('documents.camera.denied.title')}
+              message={t('documents.camera.denied.message')}
+              actionTitle={t('documents.camera.denied.action')}
               onAction={links.openSettings}
             />
           ) : (

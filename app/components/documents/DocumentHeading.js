@@ -1,6 +1,6 @@
-import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii } from '../../constants/theme.js';
+import { DOCUMENT_TEXTS } from '../../format/documentTexts.js';
 import { Icon } from '../Icon.js';
 import { Column, Row } from '../Layout.js';
 import { Text } from '../Text.js';
@@ -27,7 +27,7 @@ export function DocumentHeading({ type, thumbnailUri, caption, badge, children }
         )}
       </View>
       <Column isFlexible>
-        <Text variant="strong">{DOCUMENT_NAMES[type]}</Text>
+        <Text variant="strong">{DOCUMENT_TEXTS[type].getName()}</Text>
         <Text variant="caption" color="muted">
           {caption}
         </Text>

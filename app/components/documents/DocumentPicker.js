@@ -1,5 +1,4 @@
-import { DOCUMENT_NAMES } from '@flagfall/rules/documents.js';
-import { CAPTURE_HINTS } from '../../format/documents.js';
+import { DOCUMENT_TEXTS } from '../../format/documentTexts.js';
 import { formatFileSize } from '../../format/units.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { Card } from '../Card.js';
@@ -11,7 +10,7 @@ import { DocumentSourceButtons } from './DocumentSourceButtons.js';
 
 function ChosenFile({ type, file, isRefused, ...touchableProps }) {
   return (
-    <Touchable aria-label={`Replace ${DOCUMENT_NAMES[type].toLowerCase()}`} {...touchableProps}>
+    <Touchable aria-label={DOCUMENT_TEXTS[type].getReplaceLabel()} {...touchableProps}>
       <DocumentHeading
         type={type}
         thumbnailUri={file.mimeType === 'image/jpeg' ? file.uri : null}
@@ -37,7 +36,7 @@ export function DocumentPicker({ type, file, errorMessage, isDisabled, onChange 
   return (
     <Card
       role="group"
-      aria-label={DOCUMENT_NAMES[type]}
+      aria-label={DOCUMENT_TEXTS[type].getName()}
       border={errorMessage ? 'bad' : neutralBorder}
       isCompact
     >
@@ -50,7 +49,7 @@ export function DocumentPicker({ type, file, errorMessage, isDisabled, onChange 
           onPress={replacement.isOpen ? replacement.close : replacement.open}
         />
       ) : (
-        <DocumentHeading type={type} caption={CAPTURE_HINTS[type]} />
+        <DocumentHeading type={type} caption={DOCUMENT_TEXTS[type].getCaptureHint()} />
       )}
       <ErrorText message={errorMessage} />
       {needsFile && !isDisabled && <DocumentSourceButtons type={type} onFile={handleFile} />}

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { usePlatform } from '../../context/RuntimeContext.js';
@@ -35,10 +36,15 @@ export function DocumentSourceButtons({ type, onFile }) {
     <>
       <ErrorText message={error && getErrorMessage(error)} />
       <Row gap={10}>
-        <Button icon="camera-outline" title="Take photo" onPress={camera.open} {...buttonProps} />
+        <Button
+          icon="camera-outline"
+          title={t('documents.takePhoto')}
+          onPress={camera.open}
+          {...buttonProps}
+        />
         <Button
           icon="folder-open-outline"
-          title="Choose file"
+          title={t('documents.chooseFile')}
           onPress={picking.mutate}
           {...buttonProps}
         />

@@ -1,4 +1,5 @@
-import { DOCUMENT_NAMES, isDocumentTypeValid } from '@flagfall/rules/documents.js';
+import { isDocumentTypeValid } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useState } from 'react';
 import { useCity, useSessionState } from '../../context/SessionContext.js';
 import {
@@ -6,6 +7,7 @@ import {
   describeDocumentDates,
   getLatestDocuments,
 } from '../../format/documents.js';
+import { DOCUMENT_TEXTS } from '../../format/documentTexts.js';
 import { getErrorMessage } from '../../format/errors.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -30,7 +32,7 @@ function DocumentUploader({ type }) {
         <Banner
           tone="bad"
           message={getErrorMessage(upload.error)}
-          actionTitle={upload.error.isTransient ? 'Retry' : null}
+          actionTitle={upload.error.isTransient ? t('common.retry') : null}
           onAction={() => upload.mutate(upload.variables)}
         />
       )}
@@ -52,7 +54,7 @@ function StoredDocument({ document, hasValidPredecessor }) {
   return (
     <Card
       role="group"
-      aria-label={DOCUMENT_NAMES[type]}
+      aria-label={DOCUMENT_TEXTS[type].getName()}
       border={tone === 'bad' ? 'bad' : 'card'}
       isCompact
     >
@@ -70,13 +72,13 @@ function StoredDocument({ document, hasValidPredecessor }) {
       {rejectReason && <Text>{rejectReason}</Text>}
       {hasValidPredecessor && (
         <Text variant="caption" color="muted">
-          Your approved one stays valid meanwhile.
+          {t('documents.predecessorValid')}
         </Text>
       )}
       {uploader.isOpen && <DocumentUploader type={type} />}
       {!uploader.isOpen && message && (
         <Button
-          title={rejectReason ? 'Upload again' : 'Upload the new one'}
+          title={rejectReason ? t('documents.upload.again') : t('documents.upload.renewal')}
           onPress={uploader.open}
         />
       )}

@@ -1,9 +1,10 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../constants/theme.js';
 import { usePlatform } from '../../context/RuntimeContext.js';
-import { CAPTURE_HINTS } from '../../format/documents.js';
+import { DOCUMENT_TEXTS } from '../../format/documentTexts.js';
 import { Button } from '../Button.js';
 import { ErrorText } from '../forms/ErrorText.js';
 import { MutationButton } from '../forms/MutationButton.js';
@@ -21,14 +22,23 @@ export function Viewfinder({ type, header, isPreparing, onCapture }) {
 
   const footer = photo ? (
     <>
-      <Button title="Use photo" isLoading={isPreparing} onPress={() => onCapture(photo)} />
-      <Button variant="outline" title="Retake" isDisabled={isPreparing} onPress={capture.reset} />
+      <Button
+        title={t('documents.camera.usePhoto')}
+        isLoading={isPreparing}
+        onPress={() => onCapture(photo)}
+      />
+      <Button
+        variant="outline"
+        title={t('documents.camera.retake')}
+        isDisabled={isPreparing}
+        onPress={capture.reset}
+      />
     </>
   ) : (
     <MutationButton
       mutation={capture}
       icon="camera"
-      title="Capture"
+      title={t('documents.camera.capture')}
       isDisabled={cameraState !== 'ready'}
     />
   );
@@ -44,7 +54,7 @@ export function Viewfinder({ type, header, isPreparing, onCapture }) {
         />
         {photo ? (
           <Image
-            alt="The photo you took"
+            alt={t('documents.camera.preview')}
             source={{ uri: photo.uri }}
             resizeMode="contain"
             style={styles.preview}
@@ -53,11 +63,9 @@ export function Viewfinder({ type, header, isPreparing, onCapture }) {
           <View style={[styles.frame, isPortrait && styles.portraitFrame]} />
         )}
       </View>
-      {cameraState === 'failed' && (
-        <ErrorText message="The camera didn’t start. Close this and choose a file." />
-      )}
+      {cameraState === 'failed' && <ErrorText message={t('documents.camera.failed')} />}
       <Text color="muted" align="center">
-        {photo ? 'Is it sharp, with no glare?' : CAPTURE_HINTS[type]}
+        {photo ? t('documents.camera.checkPhoto') : DOCUMENT_TEXTS[type].getCaptureHint()}
       </Text>
     </Screen>
   );

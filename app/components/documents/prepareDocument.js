@@ -1,9 +1,5 @@
-import {
-  DAMAGED_FILE_MESSAGE,
-  describePixelLimit,
-  MAX_DOCUMENT_BYTES,
-  MAX_MEGAPIXELS,
-} from '@flagfall/rules/documents.js';
+import { MAX_DOCUMENT_BYTES, MAX_MEGAPIXELS } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { inspectImage } from './imageStructure.js';
 
@@ -15,10 +11,14 @@ export function getAcceptedMimeTypes(type) {
 
 /** A decoder fills in the rest of a truncated image, so the server would see an intact one. */
 function requireDecodableImage({ mimeType, pixelCount, isComplete }) {
-  if (!isComplete) throw new Refusal('invalid_file', { message: DAMAGED_FILE_MESSAGE });
+  if (!isComplete) {
+    throw new Refusal('invalid_file', { message: () => t('validation.file.damaged') });
+  }
   const maxMegapixels = MAX_MEGAPIXELS[mimeType];
   if (pixelCount > maxMegapixels * 1e6) {
-    throw new Refusal('invalid_file', { message: describePixelLimit(maxMegapixels) });
+    throw new Refusal('invalid_file', {
+      message: () => t('validation.file.tooManyPixels', { maxMegapixels }),
+    });
   }
 }
 
@@ -28,15 +28,19 @@ async function convertToJpeg(files, type, uri) {
   try {
     return await files.shrinkImage(uri);
   } catch {
-    const formats = type === 'photo' ? 'JPEG or PNG' : 'JPEG, PNG or PDF';
-    throw new Refusal('invalid_file', { message: `We can’t read that file. Use a ${formats}.` });
+    throw new Refusal('invalid_file', {
+      message: () =>
+        type === 'photo'
+          ? t('documents.upload.unreadablePhoto')
+          : t('documents.upload.unreadableFile'),
+    });
   }
 }
 
 /** Turns a picked or captured `source` into a kept {uri, name, mimeType, sizeBytes} under the limit. */
 export async function prepareDocument(files, type, source) {
   if ((await files.getFileSize(source.uri)) === 0) {
-    throw new Refusal('invalid_file', { message: 'That file is empty.' });
+    throw new Refusal('invalid_file', { message: () => t('validation.file.empty') });
   }
   const isPdf = type !== 'photo' && source.mimeType === PDF_MIME_TYPE;
   const uri = isPdf ? source.uri : await convertToJpeg(files, type, source.uri);

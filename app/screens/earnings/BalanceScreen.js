@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useState } from 'react';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -32,7 +33,7 @@ function BalanceSummary({ query }) {
         <DebtDetails />
       ) : (
         <Text variant="caption" color="muted">
-          You already hold your cash fares, so only their commission counts here.
+          {t('earnings.balance.cashHint')}
         </Text>
       )}
     </Card>
@@ -43,7 +44,7 @@ export function BalanceScreen() {
   const [openTransaction, setOpenTransaction] = useState(null);
   const balanceQuery = useEarnings('day');
   return (
-    <Screen isScrollable={false} header={<ScreenHeader title="Balance" />}>
+    <Screen isScrollable={false} header={<ScreenHeader title={t('earnings.balance.title')} />}>
       <PagedList
         query={useTransactions()}
         listName="transactions"
@@ -58,8 +59,8 @@ export function BalanceScreen() {
         emptyState={
           <EmptyState
             icon="receipt-outline"
-            title="Nothing here yet"
-            message="Every trip, bonus and payout will be listed here."
+            title={t('earnings.balance.empty.title')}
+            message={t('earnings.balance.empty.message')}
           />
         }
       />

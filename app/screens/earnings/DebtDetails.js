@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { DetailLine } from '../../components/DetailLine.js';
 import { Column, Divider } from '../../components/Layout.js';
@@ -8,12 +9,12 @@ import { useCity } from '../../context/SessionContext.js';
 import { useDebt } from '../../services/earnings.service.js';
 
 const CAUSE_LABELS = {
-  cash_commission: 'Commission on cash trips',
-  unpaid_commission: 'Commission on unpaid trips',
-  correction: 'Bills lowered by dispatch',
-  bonus: 'Bonuses taken back',
-  adjustment: 'Adjustments by dispatch',
-  earlier: 'From your earlier balance',
+  cash_commission: () => t('earnings.debt.cashCommission'),
+  unpaid_commission: () => t('earnings.debt.unpaidCommission'),
+  correction: () => t('earnings.debt.correction'),
+  bonus: () => t('earnings.debt.bonus'),
+  adjustment: () => t('earnings.debt.adjustment'),
+  earlier: () => t('earnings.debt.earlier'),
 };
 
 /** What a negative balance consists of, and how to settle it. */
@@ -23,16 +24,16 @@ export function DebtDetails() {
   return (
     <Column gap={8}>
       {query.data?.causes.map(({ cause, amount }) => (
-        <DetailLine key={cause} label={CAUSE_LABELS[cause]} value={formatMoney(amount, city)} />
+        <DetailLine key={cause} label={CAUSE_LABELS[cause]()} value={formatMoney(amount, city)} />
       ))}
-      <LoadFailureBanner query={query} message="We couldn’t load what you owe this for." />
+      <LoadFailureBanner query={query} message={t('earnings.debt.loadFailed')} />
       <Text variant="caption" color="muted">
-        Online fares pay it back. To settle it now or to question it, contact dispatch.
+        {t('earnings.debt.explanation')}
       </Text>
       {city.supportPhone && (
         <>
           <Divider />
-          <SupportRow title="Call dispatch" phone={city.supportPhone} />
+          <SupportRow title={t('earnings.debt.callDispatch')} phone={city.supportPhone} />
         </>
       )}
     </Column>

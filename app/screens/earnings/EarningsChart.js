@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,7 +10,6 @@ import { Touchable } from '../../components/Touchable.js';
 import { colors, fonts, sizes } from '../../constants/theme.js';
 import { useCity } from '../../context/SessionContext.js';
 import { formatDate } from '../../format/dates.js';
-import { formatCount } from '../../format/units.js';
 
 const CHART_HEIGHT = 146;
 // BarChart's fixed padding, which negative margins cancel so that the plot spans the page.
@@ -81,13 +81,13 @@ function BarLabel({ centerX, maxWidth, children }) {
 function DayTargets({ days, selectedIndex, onSelect }) {
   const city = useCity();
   return (
-    <Row role="radiogroup" aria-label="Daily earnings" gap={0} style={StyleSheet.absoluteFill}>
+    <Row role="radiogroup" aria-label={t('earnings.chart')} gap={0} style={StyleSheet.absoluteFill}>
       {days.map(({ date, earnings, tripCount }, index) => (
         <Touchable
           key={date}
           role="radio"
           aria-checked={index === selectedIndex}
-          aria-label={`${formatDate(date, 'EEEE d MMMM')}: ${formatMoney(earnings, city)}, ${formatCount(tripCount, 'trip')}`}
+          aria-label={`${formatDate(date, 'EEEE d MMMM')}: ${formatMoney(earnings, city)}, ${t('common.tripCount', { count: tripCount })}`}
           onPress={() => onSelect(date)}
           style={styles.target}
         />

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { IconButton } from '../../components/IconButton.js';
 import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
@@ -16,10 +17,10 @@ import { PeriodEarnings } from './PeriodEarnings.js';
 import { RecentPayouts } from './RecentPayouts.js';
 import { YearStatements } from './YearStatements.js';
 
-const PERIOD_OPTIONS = [
-  { value: 'day', label: 'Today' },
-  { value: 'week', label: 'This week' },
-  { value: 'month', label: 'This month' },
+const listPeriodOptions = () => [
+  { value: 'day', label: t('common.today') },
+  { value: 'week', label: t('common.thisWeek') },
+  { value: 'month', label: t('common.thisMonth') },
 ];
 
 function StatementButton({ period }) {
@@ -30,7 +31,7 @@ function StatementButton({ period }) {
   return (
     <IconButton
       icon="download-outline"
-      label="Share the statement"
+      label={t('earnings.statement.share')}
       isDisabled={!period || sharing.isPending}
       onPress={shareStatement}
     />
@@ -45,12 +46,12 @@ export function EarningsScreen({ navigation, route }) {
   const refetchServerData = useServerDataRefetch();
   const header = (
     <>
-      <ScreenHeader isRoot title="Earnings">
+      <ScreenHeader isRoot title={t('menu.tabs.earnings')}>
         <StatementButton period={periodQuery.isPlaceholderData ? null : periodQuery.data?.period} />
       </ScreenHeader>
       <SegmentedControl
-        label="Period"
-        options={PERIOD_OPTIONS}
+        label={t('earnings.period.label')}
+        options={listPeriodOptions()}
         value={offset === 0 ? period : null}
         onChange={(value) => navigation.setParams({ period: value, offset: 0 })}
       />

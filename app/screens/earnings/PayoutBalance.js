@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -31,7 +32,9 @@ export function PayoutBalance({ query }) {
         </Touchable>
         <Button
           variant="link"
-          title={summary.payoutMethod ? formatAccount(summary.payoutMethod) : 'Add payout method'}
+          title={
+            summary.payoutMethod ? formatAccount(summary.payoutMethod) : t('payouts.method.add')
+          }
           onPress={() => navigation.navigate('PayoutMethod')}
         />
       </Row>

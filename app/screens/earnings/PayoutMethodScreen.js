@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { payoutMethodInputSchema } from '@flagfall/rules/schemas/payouts.js';
 import { useController } from 'react-hook-form';
 import { FormScreen } from '../../components/forms/FormScreen.js';
@@ -12,14 +13,18 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useEarnings } from '../../services/earnings.service.js';
 import { usePayoutMethodUpdate } from '../../services/payouts.service.js';
 
-const KIND_OPTIONS = Object.entries(PAYOUT_KIND_NAMES).map(([value, label]) => ({ value, label }));
-const ACCOUNT_LABELS = { bank: 'Account number or IBAN', wallet: 'Wallet number or ID' };
+const listKindOptions = () =>
+  Object.entries(PAYOUT_KIND_NAMES).map(([value, getName]) => ({ value, label: getName() }));
+const ACCOUNT_LABELS = {
+  bank: () => t('payouts.method.bankAccount'),
+  wallet: () => t('payouts.method.walletAccount'),
+};
 
 export function PayoutMethodScreen() {
   const { fullName } = useDriver();
   const savedMethod = useEarnings('day').data?.payoutMethod;
   const update = usePayoutMethodUpdate();
-  const finishEditing = useFinishEditing('Payout method saved.');
+  const finishEditing = useFinishEditing(t('payouts.method.saved'));
   const form = useSchemaForm({
     schema: payoutMethodInputSchema,
     defaultValues: {
@@ -36,7 +41,7 @@ export function PayoutMethodScreen() {
   }).field;
 
   return (
-    <FormScreen form={form} title="Payout method">
+    <FormScreen form={form} title={t('payouts.method.title')}>
       {savedMethod && (
         <RowGroup>
           <GroupRow
@@ -47,13 +52,11 @@ export function PayoutMethodScreen() {
         </RowGroup>
       )}
       <Text color="muted">
-        {savedMethod
-          ? 'Enter another account to replace it. A payout that is on its way keeps the old one.'
-          : 'Where should we send your payouts?'}
+        {savedMethod ? t('payouts.method.replaceHint') : t('payouts.method.question')}
       </Text>
       <SegmentedControl
-        label="Account type"
-        options={KIND_OPTIONS}
+        label={t('payouts.method.kind')}
+        options={listKindOptions()}
         value={kind}
         onChange={setKind}
       />
@@ -61,7 +64,7 @@ export function PayoutMethodScreen() {
         form={form}
         name="holderName"
         nextName="accountRef"
-        label="Account holder"
+        label={t('payouts.method.holder')}
         icon="person-outline"
         autoComplete="name"
         autoCapitalize="words"
@@ -70,12 +73,12 @@ export function PayoutMethodScreen() {
         form={form}
         name="accountRef"
         nextName="password"
-        label={ACCOUNT_LABELS[kind]}
+        label={ACCOUNT_LABELS[kind]()}
         icon="card-outline"
         autoComplete="off"
         autoCapitalize="none"
       />
-      <PasswordField form={form} hint="To make sure it’s you." />
+      <PasswordField form={form} hint={t('payouts.method.passwordHint')} />
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { getPayoutRefusal } from '@flagfall/rules/payouts.js';
 import { Button } from '../../components/Button.js';
@@ -16,16 +17,19 @@ function AllowedPayoutRequest({ summary: { balance, payoutMethod } }) {
   const dialog = useDisclosure();
   return (
     <>
-      <Button title="Request payout" onPress={dialog.open} />
+      <Button title={t('payouts.request.start')} onPress={dialog.open} />
       <Dialog
         isOpen={dialog.isOpen}
         onClose={dialog.close}
-        title={`Pay out ${formatMoney(balance, city)}?`}
-        message={`Your whole balance goes to ${payoutMethod.holderName}, ${formatAccount(payoutMethod)}.`}
+        title={t('payouts.request.question', { amount: formatMoney(balance, city) })}
+        message={t('payouts.request.message', {
+          holderName: payoutMethod.holderName,
+          account: formatAccount(payoutMethod),
+        })}
         actions={
           <MutationButton
             mutation={request}
-            title="Confirm payout"
+            title={t('payouts.request.confirm')}
             isTapGuarded
             onPress={() => request.mutate(balance, { onSuccess: dialog.close })}
           />
@@ -40,7 +44,7 @@ export function PayoutRequest({ summary }) {
   if (!refusal) return <AllowedPayoutRequest summary={summary} />;
   return (
     <>
-      <Button title="Request payout" isDisabled />
+      <Button title={t('payouts.request.start')} isDisabled />
       <Text variant="caption" color="muted" align="center">
         {refusal.message}
       </Text>

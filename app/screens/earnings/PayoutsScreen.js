@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { PagedList } from '../../components/PagedList.js';
 import { Screen } from '../../components/Screen.js';
@@ -7,7 +8,7 @@ import { PayoutRow } from './PayoutRow.js';
 
 export function PayoutsScreen() {
   return (
-    <Screen isScrollable={false} header={<ScreenHeader title="Payouts" />}>
+    <Screen isScrollable={false} header={<ScreenHeader title={t('menu.payouts')} />}>
       <PagedList
         query={usePayouts()}
         listName="payouts"
@@ -15,8 +16,8 @@ export function PayoutsScreen() {
         emptyState={
           <EmptyState
             icon="card-outline"
-            title="No payouts yet"
-            message="Request one from Earnings, and follow it here."
+            title={t('payouts.empty.title')}
+            message={t('payouts.empty.message')}
           />
         }
       />

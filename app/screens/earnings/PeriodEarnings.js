@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton.js';
@@ -12,14 +13,33 @@ import { EarningsChart } from './EarningsChart.js';
 import { FittedAmount } from './FittedAmount.js';
 import { PeriodBreakdown, PeriodFigures } from './PeriodFigures.js';
 
+const UNIT_TEXTS = {
+  day: {
+    getPreviousLabel: () => t('earnings.period.day.previous'),
+    getNextLabel: () => t('earnings.period.day.next'),
+    getFailureMessage: () => t('earnings.period.day.loadFailed'),
+  },
+  week: {
+    getPreviousLabel: () => t('earnings.period.week.previous'),
+    getNextLabel: () => t('earnings.period.week.next'),
+    getFailureMessage: () => t('earnings.period.week.loadFailed'),
+  },
+  month: {
+    getPreviousLabel: () => t('earnings.period.month.previous'),
+    getNextLabel: () => t('earnings.period.month.next'),
+    getFailureMessage: () => t('earnings.period.month.loadFailed'),
+  },
+};
+
 /** Either total is negative in a period that corrects an earlier one. */
 function describeTotals({ commission, bonuses }, city) {
   const formatAbsolute = (amount) => formatMoney(Math.abs(amount), city);
   const notes = [
-    commission >= 0 && `after ${formatAbsolute(commission)} commission`,
-    commission < 0 && `with ${formatAbsolute(commission)} commission returned`,
-    bonuses > 0 && `with ${formatAbsolute(bonuses)} in bonuses`,
-    bonuses < 0 && `after ${formatAbsolute(bonuses)} in bonuses taken back`,
+    commission >= 0 && t('earnings.totals.commission', { amount: formatAbsolute(commission) }),
+    commission < 0 &&
+      t('earnings.totals.commissionReturned', { amount: formatAbsolute(commission) }),
+    bonuses > 0 && t('earnings.totals.bonuses', { amount: formatAbsolute(bonuses) }),
+    bonuses < 0 && t('earnings.totals.bonusesReversed', { amount: formatAbsolute(bonuses) }),
   ];
   return notes.filter(Boolean).join(',\n');
 }
@@ -60,7 +80,7 @@ export function PeriodEarnings({ query, unit, offset, onOffsetChange }) {
       <Row gap={0} style={styles.stepper}>
         <IconButton
           icon="chevron-back"
-          label={`Previous ${unit}`}
+          label={UNIT_TEXTS[unit].getPreviousLabel()}
           isRepeatable
           background="transparent"
           isDisabled={!summary?.period.hasEarlier}
@@ -74,14 +94,14 @@ export function PeriodEarnings({ query, unit, offset, onOffsetChange }) {
         </Column>
         <IconButton
           icon="chevron-forward"
-          label={`Next ${unit}`}
+          label={UNIT_TEXTS[unit].getNextLabel()}
           isRepeatable
           background="transparent"
           isDisabled={offset === 0}
           onPress={() => onOffsetChange(offset - 1)}
         />
       </Row>
-      <LoadFailureBanner query={query} message={`We couldn’t load this ${unit}.`} />
+      <LoadFailureBanner query={query} message={UNIT_TEXTS[unit].getFailureMessage()} />
       {summary && <PeriodDetails summary={summary} style={isLoading && styles.outdated} />}
     </Column>
   );

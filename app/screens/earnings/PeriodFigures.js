@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney, roundToMajorUnit } from '@flagfall/rules/money.js';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
@@ -13,11 +14,13 @@ export function PeriodBreakdown({ totals: { fares, commission, fees, tips, bonus
   const formatLine = (amount) => formatMoney(amount, city, { fixedDecimals: true });
   return (
     <Card isCompact gap={4}>
-      <DetailLine label="Fares" value={formatLine(fares)} />
-      <DetailLine label="Commission" value={formatLine(-commission)} />
-      {fees !== 0 && <DetailLine label="Fees" value={formatLine(fees)} />}
-      {tips !== 0 && <DetailLine label="Tips" value={formatLine(tips)} />}
-      {bonuses !== 0 && <DetailLine label="Bonuses" value={formatLine(bonuses)} />}
+      <DetailLine label={t('earnings.figures.fares')} value={formatLine(fares)} />
+      <DetailLine label={t('earnings.figures.commission')} value={formatLine(-commission)} />
+      {fees !== 0 && <DetailLine label={t('earnings.figures.fees')} value={formatLine(fees)} />}
+      {tips !== 0 && <DetailLine label={t('earnings.figures.tips')} value={formatLine(tips)} />}
+      {bonuses !== 0 && (
+        <DetailLine label={t('earnings.figures.bonuses')} value={formatLine(bonuses)} />
+      )}
     </Card>
   );
 }
@@ -39,9 +42,9 @@ export function PeriodFigures({ totals: { tripCount, onlineMs, earningsPerHour }
     earningsPerHour === null ? NO_DATA : formatMoney(roundToMajorUnit(earningsPerHour, city), city);
   return (
     <Row gap={8} style={styles.figures}>
-      <Figure value={String(tripCount)} label={tripCount === 1 ? 'Trip' : 'Trips'} />
-      <Figure value={formatShortDuration(onlineMs)} label="Online" />
-      <Figure value={hourlyPay} label="Per hour" />
+      <Figure value={String(tripCount)} label={t('earnings.figures.trips', { count: tripCount })} />
+      <Figure value={formatShortDuration(onlineMs)} label={t('earnings.figures.online')} />
+      <Figure value={hourlyPay} label={t('earnings.figures.perHour')} />
     </Row>
   );
 }

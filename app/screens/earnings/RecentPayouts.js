@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button.js';
 import { Column, Row } from '../../components/Layout.js';
@@ -16,18 +17,20 @@ export function RecentPayouts() {
     <Column>
       <Row isSpread>
         <Text role="heading" variant="subheading">
-          Payouts
+          {t('menu.payouts')}
         </Text>
-        <Button variant="link" title="See all" onPress={() => navigation.navigate('Payouts')} />
+        <Button
+          variant="link"
+          title={t('payouts.seeAll')}
+          onPress={() => navigation.navigate('Payouts')}
+        />
       </Row>
       {query.isLoading && <Spinner isCompact />}
-      <LoadFailureBanner query={query} message="We couldn’t load your payouts." />
+      <LoadFailureBanner query={query} message={t('payouts.loadFailed')} />
       {payouts?.map((payout) => (
         <PayoutRow key={payout.id} payout={payout} />
       ))}
-      {payouts?.length === 0 && (
-        <Text color="muted">Payouts that you request will be listed here.</Text>
-      )}
+      {payouts?.length === 0 && <Text color="muted">{t('payouts.noneRecent')}</Text>}
     </Column>
   );
 }

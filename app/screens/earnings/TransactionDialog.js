@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -33,8 +34,12 @@ export function TransactionDialog({ transaction, onClose }) {
       onClose={onClose}
       title={title}
       message={[day, formatClockTime(createdAt, city), detail].filter(Boolean).join(' · ')}
-      closeTitle="Close"
-      actions={trip && <Button variant="outline" title="Open the trip" onPress={openTrip} />}
+      closeTitle={t('common.close')}
+      actions={
+        trip && (
+          <Button variant="outline" title={t('earnings.transaction.openTrip')} onPress={openTrip} />
+        )
+      }
     >
       <Card gap={8}>
         {lines.map((line, index) => (
@@ -47,7 +52,7 @@ export function TransactionDialog({ transaction, onClose }) {
         <Divider />
         <DetailLine
           isTotal
-          label="Change in balance"
+          label={t('earnings.transaction.balanceChange')}
           value={formatBalanceChange(amount, city)}
           valueColor={amount > 0 ? 'good' : 'text'}
         />

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Icon } from '../../components/Icon.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { useRuntime } from '../../context/RuntimeContext.js';
@@ -27,8 +28,8 @@ export function YearStatements() {
         <GroupRow
           key={period.year}
           icon="document-text-outline"
-          title={`Statement for ${period.year}`}
-          subtitle="With kilometres, for your taxes"
+          title={t('earnings.statement.year', { year: period.year })}
+          subtitle={t('earnings.statement.yearHint')}
           accessory={<Icon name="download-outline" size={20} />}
           hasChevron={false}
           disabled={sharing.isPending}

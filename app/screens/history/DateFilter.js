@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -11,7 +12,7 @@ import { formatDateRange, listDatePresets } from '../../format/dates.js';
 import { useToday } from '../../hooks/useToday.js';
 import { RangeCalendar } from './RangeCalendar.js';
 
-/** Chooses {label, from, to} from presets or a calendar. */
+/** Chooses one of `listDatePresets`, or {from, to} on a calendar. */
 export function DateFilter({ value, onChange }) {
   const today = useToday();
   const [view, setView] = useState(null);
@@ -27,31 +28,32 @@ export function DateFilter({ value, onChange }) {
     setView('calendar');
   }
 
+  const valueLabel = value.label ?? formatDateRange(value.from, value.to, today);
   const rangeLabel = range && formatDateRange(range.from, range.to, today);
   const applyButton = (
     <Button
-      title={range ? `Show ${rangeLabel}` : 'Tap the first and last day'}
+      title={range ? t('history.dates.apply', { range: rangeLabel }) : t('history.dates.prompt')}
       isDisabled={!range}
-      onPress={() => chooseRange({ ...range, label: rangeLabel })}
+      onPress={() => chooseRange(range)}
     />
   );
   return (
     <>
       <Touchable
-        aria-label={`Dates: ${value.label}`}
+        aria-label={t('history.dates.label', { range: valueLabel })}
         onPress={() => setView('presets')}
         style={styles.chip}
       >
         <Icon name="calendar-outline" size={18} />
         <Text variant="label" numberOfLines={2}>
-          {value.label}
+          {valueLabel}
         </Text>
         <Icon name="chevron-down" size={16} color="text" />
       </Touchable>
       <Dialog
         isOpen={Boolean(view)}
         onClose={() => setView(null)}
-        title="Show trips from"
+        title={t('history.dates.title')}
         actions={view === 'calendar' && applyButton}
       >
         {view === 'calendar' ? (
@@ -60,13 +62,17 @@ export function DateFilter({ value, onChange }) {
           <RowGroup>
             {listDatePresets(today).map((preset) => (
               <RadioRow
-                key={preset.label}
+                key={preset.id}
                 title={preset.label}
-                isSelected={preset.label === value.label}
+                isSelected={preset.id === value.id}
                 onPress={() => chooseRange(preset)}
               />
             ))}
-            <GroupRow icon="calendar-outline" title="Choose dates" onPress={openCalendar} />
+            <GroupRow
+              icon="calendar-outline"
+              title={t('history.dates.choose')}
+              onPress={openCalendar}
+            />
           </RowGroup>
         )}
       </Dialog>

@@ -1,39 +1,44 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Divider, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 
 const FLAG_TITLES = {
-  estimated_fare: 'Estimated fare',
-  early_end: 'Fixed fare ended early',
-  high_fare: 'Fare far above the estimate',
-  amount_mismatch: 'Amount changed after syncing',
-  cash_mismatch: 'Cash differs from the bill',
-  implausible_speed: 'Unusual speed',
-  mocked_location: 'Mock location',
-  stage_mismatch: 'Trip doesn’t match GPS',
-  uncertain_time: 'Trip time unconfirmed',
-  remote_start: 'Started away from the pickup',
-  unsafe: 'You didn’t feel safe',
-  late_stage: 'Ended while you had no signal',
-  pin_unavailable: 'Driven without a PIN',
-  unpaid: 'Passenger didn’t pay',
-  problem: 'Your report',
+  estimated_fare: () => t('history.flagReasons.estimatedFare'),
+  early_end: () => t('history.flagReasons.earlyEnd'),
+  high_fare: () => t('history.flagReasons.highFare'),
+  amount_mismatch: () => t('history.flagReasons.amountMismatch'),
+  cash_mismatch: () => t('history.flagReasons.cashMismatch'),
+  implausible_speed: () => t('history.flagReasons.implausibleSpeed'),
+  mocked_location: () => t('history.flagReasons.mockedLocation'),
+  stage_mismatch: () => t('history.flagReasons.stageMismatch'),
+  uncertain_time: () => t('history.flagReasons.uncertainTime'),
+  remote_start: () => t('history.flagReasons.remoteStart'),
+  unsafe: () => t('history.flagReasons.unsafe'),
+  late_stage: () => t('history.flagReasons.lateStage'),
+  pin_unavailable: () => t('history.flagReasons.pinUnavailable'),
+  unpaid: () => t('history.flagReasons.unpaid'),
+  problem: () => t('history.flagReasons.problem'),
 };
 
 export function FlagCard({ flag: { reason, note, answer } }) {
   return (
     <Card gap={8}>
       <Row isSpread>
-        <Text variant="strong">{FLAG_TITLES[reason] ?? 'Sent to dispatch'}</Text>
-        {answer ? <Badge label="Answered" tone="good" /> : <Badge label="In review" />}
+        <Text variant="strong">{FLAG_TITLES[reason]?.() ?? t('history.flag.sent')}</Text>
+        {answer ? (
+          <Badge label={t('history.flag.answered')} tone="good" />
+        ) : (
+          <Badge label={t('history.flag.inReview')} />
+        )}
       </Row>
       {note && <Text color="muted">{note}</Text>}
       {answer && (
         <>
           <Divider />
           <Text variant="overline" color="muted">
-            Dispatch
+            {t('history.flag.dispatch')}
           </Text>
           <Text>{answer}</Text>
         </>

@@ -12,10 +12,10 @@ import { useTripHistory } from '../../services/trips.service.js';
 import { DateFilter } from './DateFilter.js';
 import { HistoryItem } from './HistoryItem.js';
 
-const STATUS_OPTIONS = [
-  { value: undefined, label: 'All' },
-  { value: 'completed', label: 'Completed' },
-  { value: 'cancelled', label: 'Cancelled' },
+const listStatusOptions = () => [
+  { value: undefined, label: t('history.status.all') },
+  { value: 'completed', label: t('history.status.completed') },
+  { value: 'cancelled', label: t('history.status.cancelled') },
 ];
 
 export function HistoryScreen({ navigation }) {
@@ -38,12 +38,12 @@ export function HistoryScreen({ navigation }) {
 
   const header = (
     <>
-      <ScreenHeader isRoot title="History">
+      <ScreenHeader isRoot title={t('menu.tabs.history')}>
         <DateFilter value={dateRange} onChange={setChosenRange} />
       </ScreenHeader>
       <SegmentedControl
-        label="Status"
-        options={STATUS_OPTIONS}
+        label={t('history.status.label')}
+        options={listStatusOptions()}
         value={status}
         onChange={setStatus}
       />
@@ -53,24 +53,24 @@ export function HistoryScreen({ navigation }) {
     status || dateRange.from ? (
       <EmptyState
         icon="search-outline"
-        title="No matching trips"
-        message="Try other dates, or another status."
-        actionTitle="Show all trips"
+        title={t('history.noMatches.title')}
+        message={t('history.noMatches.message')}
+        actionTitle={t('history.noMatches.action')}
         onAction={clearFilters}
       />
     ) : (
       <EmptyState
         icon="car-outline"
-        title="No trips yet"
-        message="Go online and your finished trips will be listed here."
-        actionTitle="Go to Home"
+        title={t('history.empty.title')}
+        message={t('history.empty.message')}
+        actionTitle={t('history.empty.action')}
         onAction={() => navigation.navigate('Home')}
       />
     );
   return (
     <Screen isInTabs isScrollable={false} header={header}>
       <PagedList
-        key={`${status}${dateRange.label}`}
+        key={[status, dateRange.from, dateRange.to].join()}
         query={query}
         listName="trips"
         hasDividers={false}

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { getCashDue } from '@flagfall/rules/stages.js';
 import { Button } from '../../components/Button.js';
@@ -17,13 +18,24 @@ export function LatePayment({ trip }) {
 
   return (
     <>
-      <Button variant="outline" icon="cash" title="Record a late payment" onPress={dialog.open} />
+      <Button
+        variant="outline"
+        icon="cash"
+        title={t('history.latePayment.record')}
+        onPress={dialog.open}
+      />
       <Dialog
         isOpen={dialog.isOpen}
         onClose={dialog.close}
-        title="Did the passenger pay you?"
-        message="Record it only if you received the whole amount yourself. Dispatch records what is paid to them."
-        actions={<Button isTapGuarded title={`I collected ${amount}`} onPress={confirmPayment} />}
+        title={t('history.latePayment.question')}
+        message={t('history.latePayment.message')}
+        actions={
+          <Button
+            isTapGuarded
+            title={t('history.latePayment.confirm', { amount })}
+            onPress={confirmPayment}
+          />
+        }
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
@@ -12,9 +13,9 @@ import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { colors, radii, sizes } from '../../constants/theme.js';
-import { formatDate, toDateString } from '../../format/dates.js';
+import { formatDate, formatWeekday, toDateString } from '../../format/dates.js';
 
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const CELL_WIDTH_PERCENT = 14.28;
 
 function DayCell({ date, range, isDisabled, onPress }) {
@@ -57,21 +58,21 @@ export function RangeCalendar({ today, range, onChange }) {
       <Row isSpread>
         <IconButton
           icon="chevron-back"
-          label="Previous month"
+          label={t('history.dates.previousMonth')}
           isRepeatable
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
         <Text variant="strong">{formatDate(dates[0], 'MMMM yyyy')}</Text>
         <IconButton
           icon="chevron-forward"
-          label="Next month"
+          label={t('history.dates.nextMonth')}
           isRepeatable
           isDisabled={monthOffset === 0}
           onPress={() => setMonthOffset(monthOffset + 1)}
         />
       </Row>
       <Row gap={0} style={styles.grid}>
-        {WEEKDAYS.map((weekday) => (
+        {ISO_WEEKDAYS.map((weekday) => (
           <Text
             key={weekday}
             variant="caption"
@@ -80,7 +81,7 @@ export function RangeCalendar({ today, range, onChange }) {
             numberOfLines={1}
             style={styles.weekday}
           >
-            {weekday}
+            {formatWeekday(weekday, 'EEE')}
           </Text>
         ))}
         <View style={{ width: `${(getISODay(monthStart) - 1) * CELL_WIDTH_PERCENT}%` }} />

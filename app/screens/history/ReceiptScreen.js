@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -55,7 +56,7 @@ function ReceiptCard({ receipt: { networkName, details, stops, lines, total, pay
 }
 
 function ReceiptPage(props) {
-  return <Screen header={<ScreenHeader title="Receipt" />} {...props} />;
+  return <Screen header={<ScreenHeader title={t('receipt.title')} />} {...props} />;
 }
 
 function TripReceipt({ trip }) {
@@ -65,7 +66,11 @@ function TripReceipt({ trip }) {
   if (!hasReceipt(trip)) {
     return (
       <ReceiptPage>
-        <EmptyState icon="receipt-outline" title="No receipt" message="This trip has no bill." />
+        <EmptyState
+          icon="receipt-outline"
+          title={t('receipt.missing.title')}
+          message={t('receipt.missing.message')}
+        />
       </ReceiptPage>
     );
   }
@@ -73,7 +78,7 @@ function TripReceipt({ trip }) {
   const shareReceipt = () => links.shareText(formatReceiptText(receipt));
   return (
     <ReceiptPage
-      footer={<Button icon="share-outline" title="Share receipt" onPress={shareReceipt} />}
+      footer={<Button icon="share-outline" title={t('receipt.share')} onPress={shareReceipt} />}
     >
       <ReceiptCard receipt={receipt} />
     </ReceiptPage>

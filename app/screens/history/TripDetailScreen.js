@@ -1,6 +1,7 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
 import { hasDropOff } from '@flagfall/rules/destinations.js';
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { getCashDue } from '@flagfall/rules/stages.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -54,20 +55,20 @@ function TripDetail({ trip: fetchedTrip, flags }) {
         {trip.status === 'completed' && (
           <GroupRow
             icon="cash-outline"
-            title="Payment"
+            title={t('history.trip.payment')}
             accessory={<Badge {...describePayment(trip)} />}
           />
         )}
         {trip.ratingByPassenger && (
           <GroupRow
             icon="star-outline"
-            title="Rating"
+            title={t('history.trip.rating')}
             accessory={<Stars rating={trip.ratingByPassenger} size={18} />}
           />
         )}
         <GroupRow
           icon="chatbubble-ellipses-outline"
-          title={`Chat with ${getFirstName(trip.passengerName)}`}
+          title={t('history.trip.chat', { name: getFirstName(trip.passengerName) })}
           onPress={() => navigation.navigate('Chat', { tripId })}
         />
       </RowGroup>
@@ -82,7 +83,7 @@ function TripDetail({ trip: fetchedTrip, flags }) {
 export function TripDetailScreen({ route }) {
   const query = useTripDetail(route.params.tripId);
   const header = (
-    <ScreenHeader title="Trip">
+    <ScreenHeader title={t('history.trip.title')}>
       {query.data && <ReceiptButton trip={query.data.trip} />}
     </ScreenHeader>
   );

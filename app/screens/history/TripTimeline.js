@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
@@ -14,10 +15,10 @@ export function TripTimeline({ trip }) {
   const today = useToday();
   const badge = describeOutcome(trip);
   const stages = [
-    { label: 'Accepted', time: trip.acceptedAt },
-    { label: 'Arrived', time: trip.arrivedAt },
-    { label: 'Started', time: trip.startedAt },
-    { label: 'Ended', time: getTripEndTime(trip) },
+    { label: t('history.stages.accepted'), time: trip.acceptedAt },
+    { label: t('history.stages.arrived'), time: trip.arrivedAt },
+    { label: t('history.stages.started'), time: trip.startedAt },
+    { label: t('history.stages.ended'), time: getTripEndTime(trip) },
   ].filter(({ time }) => time);
 
   return (

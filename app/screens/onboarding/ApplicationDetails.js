@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useNavigation } from '@react-navigation/native';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { useDriver, useSessionState } from '../../context/SessionContext.js';
@@ -11,13 +12,13 @@ export function ApplicationDetails() {
       <GroupRow
         icon="person-outline"
         title={fullName}
-        subtitle="Correct your name or contacts"
+        subtitle={t('onboarding.application.correctDetails')}
         onPress={() => navigation.navigate('PersonalDetails')}
       />
       <GroupRow
         icon="car-outline"
         title={`${make} ${model} · ${plate}`}
-        subtitle="Correct your vehicle’s details"
+        subtitle={t('onboarding.application.correctVehicle')}
         onPress={() => navigation.navigate('Vehicle')}
       />
     </RowGroup>

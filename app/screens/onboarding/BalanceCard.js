@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { useState } from 'react';
 import { Card } from '../../components/Card.js';
@@ -27,13 +28,13 @@ export function BalanceCard() {
     <Card gap={8}>
       <DetailLine isTotal label={label} value={amount} />
       {pendingPayout && (
-        <DetailLine label="Payout on its way" value={formatMoney(pendingPayout.amount, city)} />
+        <DetailLine label={t('payouts.pending')} value={formatMoney(pendingPayout.amount, city)} />
       )}
       <Divider />
       <Row isSpread>
         <IconButton
           icon="chevron-back"
-          label="Previous month"
+          label={t('earnings.period.month.previous')}
           background="transparent"
           isDisabled={!period?.hasEarlier}
           onPress={() => setOffset(offset + 1)}
@@ -41,18 +42,18 @@ export function BalanceCard() {
         <Text>{period ? formatPeriod(period, today) : NO_DATA}</Text>
         <IconButton
           icon="chevron-forward"
-          label="Next month"
+          label={t('earnings.period.month.next')}
           background="transparent"
           isDisabled={offset === 0}
           onPress={() => setOffset(offset - 1)}
         />
       </Row>
-      <LoadFailureBanner query={query} message="We couldn’t load this month." />
+      <LoadFailureBanner query={query} message={t('earnings.period.month.loadFailed')} />
       <MutationButton
         mutation={sharing}
         variant="outline"
         icon="download-outline"
-        title="Share the statement"
+        title={t('earnings.statement.share')}
         isDisabled={!period}
         onPress={() => sharing.mutate(period)}
       />

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Dialog } from '../../components/Dialog.js';
@@ -19,19 +20,27 @@ export function CityField({ form, cities }) {
   }
 
   return (
-    <FieldFrame label="City" icon="business-outline" errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      label={t('onboarding.city.label')}
+      icon="business-outline"
+      errorMessage={fieldState.error?.message}
+    >
       <Touchable
-        aria-label={`City: ${cityName ?? 'not chosen'}`}
+        aria-label={
+          cityName
+            ? t('onboarding.city.chosen', { city: cityName })
+            : t('onboarding.city.notChosen')
+        }
         onPress={dialog.open}
         style={styles.value}
       >
         <Text color={cityName ? 'text' : 'placeholder'} style={styles.text}>
-          {cityName ?? 'Where will you drive?'}
+          {cityName ?? t('onboarding.city.question')}
         </Text>
         <Icon name="chevron-down" size={18} color="muted" />
       </Touchable>
-      <Dialog isOpen={dialog.isOpen} onClose={dialog.close} title="Where will you drive?">
-        <RowGroup role="radiogroup" aria-label="Cities">
+      <Dialog isOpen={dialog.isOpen} onClose={dialog.close} title={t('onboarding.city.question')}>
+        <RowGroup role="radiogroup" aria-label={t('onboarding.city.list')}>
           {cities.map(({ id, name }) => (
             <RadioRow
               key={id}

@@ -1,4 +1,5 @@
 import { formatPhone } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { contactConfirmationSchema } from '@flagfall/rules/schemas/accounts.js';
 import { useEffect } from 'react';
 import { Button } from '../../components/Button.js';
@@ -14,12 +15,25 @@ import {
 } from '../../services/profile.service.js';
 import { AuthShell } from '../auth/AuthShell.js';
 
+const CHANNEL_TEXTS = {
+  phone: {
+    getTitle: () => t('onboarding.confirmContact.phone.title'),
+    getChangeTitle: () => t('onboarding.confirmContact.phone.change'),
+    getNotice: () => t('onboarding.confirmContact.phone.confirmed'),
+  },
+  email: {
+    getTitle: () => t('onboarding.confirmContact.email.title'),
+    getChangeTitle: () => t('onboarding.confirmContact.email.change'),
+    getNotice: () => t('onboarding.confirmContact.email.confirmed'),
+  },
+};
+
 export function ConfirmContactScreen({ navigation, route }) {
   const { channel } = route.params;
   const driver = useDriver();
   const delivery = useCodeDelivery(useConfirmationCodeRequest().mutateAsync);
   const confirmation = useContactConfirmation(channel);
-  const finishEditing = useFinishEditing(`Your ${channel} is confirmed.`);
+  const finishEditing = useFinishEditing(CHANNEL_TEXTS[channel].getNotice());
   const form = useSchemaForm({
     schema: contactConfirmationSchema,
     defaultValues: { code: '' },
@@ -34,18 +48,18 @@ export function ConfirmContactScreen({ navigation, route }) {
   const footer = (
     <Button
       variant="link"
-      title={`Change my ${channel}`}
+      title={CHANNEL_TEXTS[channel].getChangeTitle()}
       onPress={() => navigation.popTo('PersonalDetails')}
     />
   );
   return (
     <AuthShell
-      title={`Confirm your ${channel}`}
-      subtitle={`Enter the 6-digit code sent to ${contact}. You can then use it to sign in or reset your password.`}
+      title={CHANNEL_TEXTS[channel].getTitle()}
+      subtitle={t('onboarding.confirmContact.instructions', { contact })}
       footer={footer}
     >
       <CodeField form={form} />
-      <SubmitButton form={form} title="Confirm" />
+      <SubmitButton form={form} title={t('common.confirm')} />
       <ResendCodeButton delivery={delivery} recipient={channel} />
     </AuthShell>
   );

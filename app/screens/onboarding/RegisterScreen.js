@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -66,13 +67,13 @@ export function RegisterScreen() {
     );
   }
   return (
-    <Screen header={<ScreenHeader title="Create account" />}>
+    <Screen header={<ScreenHeader title={t('onboarding.createAccount')} />}>
       {cityCount === 0 ? (
         <EmptyState
           icon="business-outline"
-          title="Sign-up isn’t open yet"
-          message="The network hasn’t opened a city. Try again later."
-          actionTitle="Retry"
+          title={t('onboarding.closed.title')}
+          message={t('onboarding.closed.message')}
+          actionTitle={t('common.retry')}
           onAction={citiesQuery.refetch}
         />
       ) : (

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { isAwaitingCash } from '@flagfall/rules/stages.js';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
@@ -25,12 +26,16 @@ import { StatusSummary } from './StatusSummary.js';
 function LookAroundButton() {
   const navigation = useNavigation();
   const openApp = () => navigation.navigate('Main');
-  return <Button variant="outline" title="Look around the app" onPress={openApp} />;
+  return <Button variant="outline" title={t('onboarding.status.lookAround')} onPress={openApp} />;
 }
 
 function ResubmitButton() {
   return (
-    <MutationButton mutation={useResubmission()} variant="outline" title="Ask for a new review" />
+    <MutationButton
+      mutation={useResubmission()}
+      variant="outline"
+      title={t('onboarding.status.resubmit')}
+    />
   );
 }
 
@@ -61,13 +66,17 @@ export function StatusScreen({ navigation }) {
   const header = (
     <Row isSpread>
       <Logo size={30} />
-      <Button variant="quiet" title="Sign out" onPress={signOutDialog.open} />
+      <Button variant="quiet" title={t('profile.signOut.title')} onPress={signOutDialog.open} />
     </Row>
   );
   return (
     <Screen header={header} footer={FOOTERS[status]} onRefresh={refreshState}>
       {isOutOfDate && (
-        <Banner message="This may be out of date." actionTitle="Retry" onAction={refreshState} />
+        <Banner
+          message={t('onboarding.status.outOfDate')}
+          actionTitle={t('common.retry')}
+          onAction={refreshState}
+        />
       )}
       {trip && isAwaitingCash(trip) && <PaymentCard trip={trip} />}
       <StatusSummary />
@@ -93,7 +102,7 @@ export function StatusScreen({ navigation }) {
           <GroupRow
             icon="trash-outline"
             color="bad"
-            title="Delete account"
+            title={t('profile.deletion.title')}
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </RowGroup>

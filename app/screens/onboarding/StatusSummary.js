@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Row } from '../../components/Layout.js';
@@ -5,27 +6,27 @@ import { ProgressBar } from '../../components/ProgressBar.js';
 import { Text } from '../../components/Text.js';
 import { useDriver, useSessionState } from '../../context/SessionContext.js';
 import { getLatestDocuments } from '../../format/documents.js';
-import { DRIVER_STATUS_BADGES } from '../../format/drivers.js';
+import { describeDriverStatus } from '../../format/drivers.js';
 
 const STATUS_TEXTS = {
   pending_review: {
-    title: 'We’re reviewing your documents',
-    message: 'We’ll tell you as soon as you can drive.',
+    getTitle: () => t('onboarding.status.inReview.title'),
+    getMessage: () => t('onboarding.status.inReview.message'),
   },
   rejected: {
-    title: 'We couldn’t approve you',
-    message: 'Correct your documents, name or vehicle below, and we’ll look again.',
+    getTitle: () => t('onboarding.status.rejected.title'),
+    getMessage: () => t('onboarding.status.rejected.message'),
   },
   suspended: {
-    title: 'Your account is suspended',
-    message: 'You can’t drive for now. Support can tell you more.',
+    getTitle: () => t('onboarding.status.suspended.title'),
+    getMessage: () => t('onboarding.status.suspended.message'),
   },
 };
 const REJECTION_TITLES = [
   null,
-  'One document needs another try',
-  'Two documents need another try',
-  'Your documents need another try',
+  () => t('onboarding.status.oneRejected'),
+  () => t('onboarding.status.twoRejected'),
+  () => t('onboarding.status.allRejected'),
 ];
 
 export function StatusSummary() {
@@ -33,24 +34,26 @@ export function StatusSummary() {
   const documents = getLatestDocuments(useSessionState((state) => state.documents));
   const countDocuments = (state) => documents.filter((document) => document.state === state).length;
   const isInReview = status === 'pending_review';
-  const { title, message } = STATUS_TEXTS[status];
+  const { getTitle, getMessage } = STATUS_TEXTS[status];
   return (
     <Card background="navy" gap={10}>
       <Row>
-        <Badge {...DRIVER_STATUS_BADGES[status]} />
+        <Badge {...describeDriverStatus(status)} />
       </Row>
       <Text role="heading" variant="title">
-        {(isInReview && REJECTION_TITLES[countDocuments('rejected')]) || title}
+        {(isInReview && REJECTION_TITLES[countDocuments('rejected')]?.()) || getTitle()}
       </Text>
       {statusReason && <Text>{statusReason}</Text>}
-      <Text color="muted">{message}</Text>
+      <Text color="muted">{getMessage()}</Text>
       {isInReview && (
         <>
           <ProgressBar ratio={countDocuments('approved') / documents.length} />
-          <Text
-            variant="label"
-            color="amber"
-          >{`${countDocuments('approved')} of ${documents.length} approved`}</Text>
+          <Text variant="label" color="amber">
+            {t('onboarding.status.progress', {
+              approvedCount: countDocuments('approved'),
+              totalCount: documents.length,
+            })}
+          </Text>
         </>
       )}
     </Card>

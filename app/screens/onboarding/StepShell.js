@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Row } from '../../components/Layout.js';
@@ -12,9 +13,11 @@ function StepBanner({ stepIndex, stepCount, validRatio }) {
       <Row>
         <BackButton background="shade" />
         <Text variant="subheading" style={styles.flexible}>
-          Create account
+          {t('onboarding.createAccount')}
         </Text>
-        <Text variant="label" color="amber">{`Step ${stepIndex + 1} of ${stepCount}`}</Text>
+        <Text variant="label" color="amber">
+          {t('onboarding.steps.position', { stepNumber: stepIndex + 1, stepCount })}
+        </Text>
       </Row>
       <Row gap={6}>
         {Array.from({ length: stepCount }, (_, index) => (
@@ -39,7 +42,11 @@ export function StepShell({ position, check, buttonProps, footer, ...shellProps 
               {requirement}
             </Text>
           )}
-          <Button title="Next" isDisabled={Boolean(requirement)} {...buttonProps} />
+          <Button
+            title={t('onboarding.steps.next')}
+            isDisabled={Boolean(requirement)}
+            {...buttonProps}
+          />
         </>
       }
       {...shellProps}

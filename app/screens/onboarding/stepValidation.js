@@ -1,6 +1,6 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import * as z from 'zod';
-
-const FIELD_NAMES = { fullName: 'name', phone: 'phone number' };
+import { FIELD_PROMPTS } from './fieldPrompts.js';
 
 /** Lists {name, value, message} for each submitted field that `refusal` concerns. */
 export function listRefusedFields(refusal, submission) {
@@ -28,9 +28,9 @@ export function excludeRefusedValues(schema, refusedFields) {
 
 function describeRequirement(invalidNames, values) {
   const filledName = invalidNames.find((name) => values[name]);
-  if (!filledName && invalidNames.length > 1) return 'Complete this step to continue.';
-  const name = filledName ?? invalidNames[0];
-  return `${filledName ? 'Check' : 'Add'} the ${FIELD_NAMES[name] ?? name} to continue.`;
+  if (filledName) return FIELD_PROMPTS[filledName].invalid();
+  if (invalidNames.length > 1) return t('onboarding.steps.incomplete');
+  return FIELD_PROMPTS[invalidNames[0]].missing();
 }
 
 /** Returns the share of valid fields, and the `requirement` that blocks the step, if any. */

@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import {
   createPersonalDetailsSchema,
   createVehicleSchema,
@@ -39,18 +40,18 @@ export function PersonalStep({ position, network, submission, ...step }) {
   const { form, check } = useStepForm(schema, { ...step, values });
 
   const footer = submission.error?.code === 'contact_taken' && (
-    <Button variant="link" title="Go to sign-in" onPress={() => navigation.replace('SignIn')} />
+    <Button
+      variant="link"
+      title={t('onboarding.personal.goToSignIn')}
+      onPress={() => navigation.replace('SignIn')}
+    />
   );
   return (
     <StepShell
       position={position}
       check={check}
-      title="About you"
-      subtitle={
-        isRestored
-          ? 'We kept everything but your password.'
-          : 'Use the name on your driving licence.'
-      }
+      title={t('onboarding.personal.title')}
+      subtitle={isRestored ? t('onboarding.personal.restored') : t('onboarding.personal.subtitle')}
       footer={footer}
       buttonProps={{ onPress: form.submit }}
     >
@@ -68,8 +69,8 @@ export function VehicleStep({ position, ...step }) {
     <StepShell
       position={position}
       check={check}
-      title="Your vehicle"
-      subtitle="As it appears on its registration."
+      title={t('onboarding.vehicle.title')}
+      subtitle={t('onboarding.vehicle.subtitle')}
       buttonProps={{ onPress: form.submit }}
     >
       <VehicleFields form={form} />
@@ -90,11 +91,11 @@ export function DocumentsStep({ position, values, refusedFields, submission, onC
     <StepShell
       position={position}
       check={checkStep(excludeRefusedValues(documentsSchema, refusedFields), values)}
-      title="Your documents"
-      subtitle="JPEG, PNG or PDF, up to 10 MB each."
+      title={t('onboarding.documents.title')}
+      subtitle={t('onboarding.documents.subtitle')}
       footer={footer}
       buttonProps={{
-        title: isRetry ? 'Retry' : 'Submit for review',
+        title: isRetry ? t('common.retry') : t('profile.submitForReview'),
         isLoading: isPending,
         onPress: onNext,
       }}
@@ -112,7 +113,7 @@ export function DocumentsStep({ position, values, refusedFields, submission, onC
       <Row gap={8}>
         <Icon name="lock-closed" size={16} color="muted" />
         <Text variant="caption" color="muted">
-          Only the network’s review team sees these.
+          {t('onboarding.documents.privacy')}
         </Text>
       </Row>
       <PrivacyPolicyLink />

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney, roundToMajorUnit } from '@flagfall/rules/money.js';
 import { Card } from '../../components/Card.js';
 import { DetailLine } from '../../components/DetailLine.js';
@@ -6,31 +7,29 @@ import { ProgressBar } from '../../components/ProgressBar.js';
 import { LoadFailureBanner } from '../../components/QueryState.js';
 import { Text } from '../../components/Text.js';
 import { useCity } from '../../context/SessionContext.js';
-import { formatDate } from '../../format/dates.js';
+import { formatWeekday } from '../../format/dates.js';
 import { useBestHours } from '../../services/performance.service.js';
 
 function formatSlot({ weekday, startHour, endHour }) {
   const formatHour = (hour) => `${String(hour).padStart(2, '0')}:00`;
-  // January 2024 began on a Monday.
-  const weekdayName = formatDate(`2024-01-0${weekday}`, 'EEEE');
-  return `${weekdayName} ${formatHour(startHour)}–${formatHour(endHour)}`;
+  return `${formatWeekday(weekday, 'EEEE')} ${formatHour(startHour)}–${formatHour(endHour)}`;
 }
 
 export function BestHours() {
   const city = useCity();
   const query = useBestHours();
   if (!query.data) {
-    return <LoadFailureBanner query={query} message="We couldn’t load your best hours." />;
+    return <LoadFailureBanner query={query} message={t('performance.bestHours.loadFailed')} />;
   }
   const { slots, weekCount } = query.data;
   return (
-    <Card role="group" aria-label="Your best hours">
+    <Card role="group" aria-label={t('performance.bestHours.title')}>
       <Column gap={2}>
-        <Text variant="strong">Your best hours</Text>
+        <Text variant="strong">{t('performance.bestHours.title')}</Text>
         <Text variant="caption" color="muted">
           {slots.length > 0
-            ? `Earned per hour online, in the last ${weekCount} weeks`
-            : 'Drive for a few weeks, and you’ll see which hours pay you most.'}
+            ? t('performance.bestHours.subtitle', { weekCount })
+            : t('performance.bestHours.empty')}
         </Text>
       </Column>
       {slots.map((slot) => (

@@ -1,3 +1,5 @@
+import { formatDecimal } from '@flagfall/rules/i18n/formats.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { NO_BREAK_SPACE } from '@flagfall/rules/money.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,30 +8,34 @@ import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
-import { formatCount, formatPercent, formatShortDuration, NO_DATA } from '../../format/units.js';
+import { formatPercent, formatShortDuration, NO_DATA } from '../../format/units.js';
 import { usePerformance } from '../../services/performance.service.js';
 import { useServerDataRefetch } from '../../services/queryHooks.js';
 import { BestHours } from './BestHours.js';
 import { MetricTile, RateCard, RatingCard } from './metricCards.js';
 
-const PERIOD_OPTIONS = [7, 30].map((days) => ({ value: days, label: `Last ${days} days` }));
+const listPeriodOptions = () =>
+  [7, 30].map((days) => ({ value: days, label: t('performance.lastDays', { days }) }));
 
 function describeOffers({ acceptedCount, declinedCount, expiredCount }) {
   const offerCount = acceptedCount + declinedCount + expiredCount;
-  if (offerCount === 0) return 'No offers in this period';
-  return `Accepted ${acceptedCount} of ${formatCount(offerCount, 'offer')}\n${declinedCount} declined, ${expiredCount} missed`;
+  if (offerCount === 0) return t('performance.acceptance.none');
+  return [
+    t('performance.acceptance.accepted', { acceptedCount, count: offerCount }),
+    t('performance.acceptance.notAccepted', { declinedCount, expiredCount }),
+  ].join('\n');
 }
 
 function describeCancellations({ acceptedCount, cancelledCount }) {
-  if (acceptedCount === 0) return 'No accepted rides in this period';
-  return `You cancelled ${cancelledCount} of ${acceptedCount} accepted`;
+  if (acceptedCount === 0) return t('performance.cancellation.none');
+  return t('performance.cancellation.cancelled', { cancelledCount, acceptedCount });
 }
 
 /** Returns null if the period before has no value for the metric. */
 function describePrevious({ days, previous }, metricName, formatValue) {
   if (previous.onlineMs === 0 || previous[metricName] === null) return null;
   const value = formatValue(previous[metricName]).replaceAll(' ', NO_BREAK_SPACE);
-  return `Previous ${days} days: ${value}`;
+  return t('performance.previousDays', { days, value });
 }
 
 export function PerformanceScreen() {
@@ -38,8 +44,13 @@ export function PerformanceScreen() {
   const refetchServerData = useServerDataRefetch();
   const header = (
     <>
-      <ScreenHeader isRoot title="Performance" />
-      <SegmentedControl label="Period" options={PERIOD_OPTIONS} value={days} onChange={setDays} />
+      <ScreenHeader isRoot title={t('menu.tabs.performance')} />
+      <SegmentedControl
+        label={t('performance.period')}
+        options={listPeriodOptions()}
+        value={days}
+        onChange={setDays}
+      />
     </>
   );
   return (
@@ -49,17 +60,19 @@ export function PerformanceScreen() {
           <>
             <RatingCard
               metrics={metrics}
-              comparison={describePrevious(metrics, 'averageRating', (rating) => rating.toFixed(1))}
+              comparison={describePrevious(metrics, 'averageRating', (rating) =>
+                formatDecimal(rating, 1),
+              )}
             />
             <RateCard
-              title="Acceptance rate"
+              title={t('performance.acceptance.title')}
               rate={metrics.acceptanceRate}
               color="good"
               detail={describeOffers(metrics)}
               comparison={describePrevious(metrics, 'acceptanceRate', formatPercent)}
             />
             <RateCard
-              title="Cancellation rate"
+              title={t('performance.cancellation.title')}
               rate={metrics.cancellationRate}
               detail={describeCancellations(metrics)}
               comparison={describePrevious(metrics, 'cancellationRate', formatPercent)}
@@ -67,13 +80,13 @@ export function PerformanceScreen() {
             <Row style={styles.tiles}>
               <MetricTile
                 icon="car"
-                label="Completed trips"
+                label={t('performance.completedTrips')}
                 value={metrics.completedTripCount || NO_DATA}
                 comparison={describePrevious(metrics, 'completedTripCount', String)}
               />
               <MetricTile
                 icon="time"
-                label="Online hours"
+                label={t('performance.onlineHours')}
                 value={metrics.onlineMs ? formatShortDuration(metrics.onlineMs) : NO_DATA}
                 comparison={describePrevious(metrics, 'onlineMs', formatShortDuration)}
               />

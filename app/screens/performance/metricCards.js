@@ -1,3 +1,5 @@
+import { formatDecimal } from '@flagfall/rules/i18n/formats.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
@@ -5,22 +7,29 @@ import { Column, Row } from '../../components/Layout.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Stars } from '../../components/Stars.js';
 import { Text } from '../../components/Text.js';
-import { formatCount, formatPercent, NO_DATA } from '../../format/units.js';
+import { formatPercent, NO_DATA } from '../../format/units.js';
 
 function Comparison({ text }) {
   return text && <Text variant="caption">{text}</Text>;
 }
 
 export function RatingCard({ metrics: { averageRating, ratingCount, ratings }, comparison }) {
-  const average = averageRating?.toFixed(1);
+  const average = Number(averageRating?.toFixed(1) ?? 0);
   return (
-    <Card role="group" aria-label="Average rating" background="navy" border="amberMuted">
+    <Card
+      role="group"
+      aria-label={t('performance.rating.title')}
+      background="navy"
+      border="amberMuted"
+    >
       <Row gap={24}>
         <Column isCentered gap={2} style={styles.average}>
-          <Text variant="money">{average ?? NO_DATA}</Text>
-          <Stars rating={Number(average ?? 0)} />
+          <Text variant="money">{average > 0 ? formatDecimal(average, 1) : NO_DATA}</Text>
+          <Stars rating={average} />
           <Text variant="caption" color="muted">
-            {ratingCount > 0 ? formatCount(ratingCount, 'rating') : 'No ratings'}
+            {ratingCount > 0
+              ? t('performance.rating.count', { count: ratingCount })
+              : t('performance.rating.none')}
           </Text>
         </Column>
         <Column isFlexible gap={2}>
@@ -29,7 +38,7 @@ export function RatingCard({ metrics: { averageRating, ratingCount, ratings }, c
               key={stars}
               accessible
               role="img"
-              aria-label={`${formatCount(stars, 'star')}: ${count}`}
+              aria-label={t('performance.rating.stars', { count: stars, ratingCount: count })}
               gap={6}
             >
               <Text variant="caption" color="muted" style={styles.stars}>

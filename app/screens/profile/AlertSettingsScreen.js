@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { ALERT_KINDS } from '@flagfall/rules/schemas/accounts.js';
 import { Banner } from '../../components/Banner.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
@@ -12,32 +13,43 @@ import { usePermission } from '../../hooks/usePermission.js';
 import { usePreferencesUpdate } from '../../services/profile.service.js';
 
 const ALERT_ROWS = {
-  offer: { icon: 'car-outline', title: 'Ride offers', subtitle: 'Ring and vibrate' },
+  offer: {
+    icon: 'car-outline',
+    getTitle: () => t('profile.alerts.offer.title'),
+    getSubtitle: () => t('profile.alerts.offer.subtitle'),
+  },
   message: {
     icon: 'chatbubble-ellipses-outline',
-    title: 'Messages',
-    subtitle: 'From your passenger',
+    getTitle: () => t('profile.alerts.message.title'),
+    getSubtitle: () => t('profile.alerts.message.subtitle'),
   },
   trip_update: {
     icon: 'navigate-outline',
-    title: 'Trip updates',
-    subtitle: 'Cancellations and ratings',
+    getTitle: () => t('profile.alerts.tripUpdate.title'),
+    getSubtitle: () => t('profile.alerts.tripUpdate.subtitle'),
   },
-  document: { icon: 'document-text-outline', title: 'Documents', subtitle: 'Reviews and expiry' },
-  payout: { icon: 'wallet-outline', title: 'Money', subtitle: 'Payouts and balance changes' },
+  document: {
+    icon: 'document-text-outline',
+    getTitle: () => t('profile.alerts.document.title'),
+    getSubtitle: () => t('profile.alerts.document.subtitle'),
+  },
+  payout: {
+    icon: 'wallet-outline',
+    getTitle: () => t('profile.alerts.payout.title'),
+    getSubtitle: () => t('profile.alerts.payout.subtitle'),
+  },
 };
 
 const PERMISSION_WARNINGS = {
-  undetermined: 'Allow notifications to hear offers while Flagfall is in the background.',
-  denied:
-    'Your phone blocks Flagfall’s alerts, so offers show only while the app is open. Turn on Notifications for Flagfall in Settings.',
+  undetermined: () => t('profile.alerts.permissionNeeded'),
+  denied: () => t('profile.alerts.permissionDenied'),
 };
 
 function AlertToggleRow({ kind }) {
   const { showNotice } = useRuntime();
   const isOn = useDriver().alertSettings[kind];
   const update = usePreferencesUpdate();
-  const row = ALERT_ROWS[kind];
+  const { icon, getTitle, getSubtitle } = ALERT_ROWS[kind];
 
   function toggleAlert() {
     update.mutate(
@@ -48,9 +60,11 @@ function AlertToggleRow({ kind }) {
 
   return (
     <GroupRow
-      {...row}
+      icon={icon}
+      title={getTitle()}
+      subtitle={getSubtitle()}
       accessory={
-        <Toggle label={row.title} isOn={isOn} isLoading={update.isPending} onPress={toggleAlert} />
+        <Toggle label={getTitle()} isOn={isOn} isLoading={update.isPending} onPress={toggleAlert} />
       }
     />
   );
@@ -58,9 +72,9 @@ function AlertToggleRow({ kind }) {
 
 export function AlertSettingsScreen() {
   const { permission, upgrade } = usePermission('alerts');
-  const warning = PERMISSION_WARNINGS[permission];
+  const warning = PERMISSION_WARNINGS[permission]?.();
   return (
-    <Screen header={<ScreenHeader title="Alert settings" />}>
+    <Screen header={<ScreenHeader title={t('profile.alerts.title')} />}>
       {warning && (
         <Banner
           icon="notifications-off"
@@ -75,8 +89,7 @@ export function AlertSettingsScreen() {
         ))}
       </RowGroup>
       <Text variant="caption" color="muted">
-        Whatever you turn off still shows in the app, silently. You’re always alerted when dispatch
-        answers you or changes a trip, and when you’re taken offline, suspended or approved.
+        {t('profile.alerts.explanation')}
       </Text>
     </Screen>
   );

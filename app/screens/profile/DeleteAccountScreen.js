@@ -1,4 +1,5 @@
 import { isDriverRestricted } from '@flagfall/rules/drivers.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { getPayoutRefusal } from '@flagfall/rules/payouts.js';
 import { Button } from '../../components/Button.js';
@@ -23,9 +24,11 @@ function RemainingBalance({ balance, pendingPayout }) {
   return (
     <Card gap={4}>
       <DetailLine isTotal label={label} value={amount} />
-      {balance !== 0 && <Text color="muted">The network has 30 days to settle this with you.</Text>}
+      {balance !== 0 && <Text color="muted">{t('profile.deletion.settlement')}</Text>}
       {pendingPayout && (
-        <Text color="muted">{`Your payout of ${formatMoney(pendingPayout.amount, city)} will still be sent.`}</Text>
+        <Text color="muted">
+          {t('profile.deletion.pendingPayout', { amount: formatMoney(pendingPayout.amount, city) })}
+        </Text>
       )}
     </Card>
   );
@@ -47,7 +50,7 @@ function BalanceWithPayout() {
   }
   return (
     <>
-      <Text variant="strong">Take your money first</Text>
+      <Text variant="strong">{t('profile.deletion.takeMoney')}</Text>
       <PayoutBalance query={query} />
     </>
   );
@@ -59,8 +62,8 @@ export function DeleteAccountScreen() {
   const dialog = useDisclosure();
   return (
     <Screen
-      header={<ScreenHeader title="Delete account" />}
-      footer={<Button variant="danger" title="Delete my account" onPress={dialog.open} />}
+      header={<ScreenHeader title={t('profile.deletion.title')} />}
+      footer={<Button variant="danger" title={t('profile.deletion.start')} onPress={dialog.open} />}
     >
       {isDriverRestricted(driver) ? (
         <RemainingBalance balance={driver.balance} />
@@ -70,27 +73,33 @@ export function DeleteAccountScreen() {
       <RowGroup>
         <GroupRow
           icon="log-out-outline"
-          title="You’re signed out at once"
-          subtitle="Location sharing stops, and this phone is cleared."
+          title={t('profile.deletion.signedOut.title')}
+          subtitle={t('profile.deletion.signedOut.subtitle')}
         />
         <GroupRow
           icon="trash-outline"
-          title="Your details are erased"
-          subtitle="Contacts, documents, routes and chats go once your money is settled."
+          title={t('profile.deletion.erased.title')}
+          subtitle={t('profile.deletion.erased.subtitle')}
         />
         <GroupRow
           icon="receipt-outline"
-          title="Amounts stay"
-          subtitle="The network keeps them for its books, without your name."
+          title={t('profile.deletion.kept.title')}
+          subtitle={t('profile.deletion.kept.subtitle')}
         />
       </RowGroup>
       <Dialog
         isOpen={dialog.isOpen}
         onClose={dialog.close}
-        title="Delete your account?"
-        message="This can’t be undone."
-        actions={<MutationButton mutation={deletion} variant="danger" title="Delete for good" />}
-        closeTitle="Keep my account"
+        title={t('profile.deletion.question')}
+        message={t('profile.deletion.warning')}
+        actions={
+          <MutationButton
+            mutation={deletion}
+            variant="danger"
+            title={t('profile.deletion.confirm')}
+          />
+        }
+        closeTitle={t('profile.deletion.cancel')}
       />
     </Screen>
   );

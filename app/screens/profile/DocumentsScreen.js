@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Banner } from '../../components/Banner.js';
 import { StoredDocuments } from '../../components/documents/StoredDocuments.js';
 import { Screen } from '../../components/Screen.js';
@@ -10,13 +11,12 @@ export function DocumentsScreen() {
   const { account, documents } = useOfferBlockers();
   const blocker = account ?? documents;
   return (
-    <Screen header={<ScreenHeader title="Documents" />} onRefresh={useSession().refreshState}>
+    <Screen
+      header={<ScreenHeader title={t('menu.documents')} />}
+      onRefresh={useSession().refreshState}
+    >
       {blocker && <Banner message={blocker} />}
-      <Text color="muted">
-        {blocker
-          ? 'Tap a document to replace it.'
-          : 'Tap a document to replace it. You can keep driving while we review a renewal.'}
-      </Text>
+      <Text color="muted">{blocker ? t('documents.replaceHint') : t('documents.renewalHint')}</Text>
       <StoredDocuments />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Column } from '../../components/Layout.js';
 import { MapsAppOptions } from '../../components/MapsAppOptions.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
@@ -8,10 +9,10 @@ import { Text } from '../../components/Text.js';
 import { Toggle } from '../../components/Toggle.js';
 import { useSession, useSessionState } from '../../context/SessionContext.js';
 
-const MAP_THEME_OPTIONS = [
-  { value: 'auto', label: 'Automatic' },
-  { value: 'day', label: 'Day' },
-  { value: 'night', label: 'Night' },
+const listMapThemeOptions = () => [
+  { value: 'auto', label: t('profile.navigation.automatic') },
+  { value: 'day', label: t('profile.navigation.day') },
+  { value: 'night', label: t('profile.navigation.night') },
 ];
 
 function Section({ title, caption, children }) {
@@ -33,26 +34,28 @@ export function NavigationSettingsScreen() {
   const { isVoiceOn, mapTheme, mapsApp } = useSessionState((state) => state.navigationSettings);
   const toggleVoice = () => updateSettings({ isVoiceOn: !isVoiceOn });
   return (
-    <Screen header={<ScreenHeader title="Navigation" />}>
+    <Screen header={<ScreenHeader title={t('profile.navigation.title')} />}>
       <RowGroup>
         <GroupRow
           icon="volume-high-outline"
-          title="Voice"
-          subtitle="Turns, offers, messages and cancellations"
-          accessory={<Toggle label="Voice" isOn={isVoiceOn} onPress={toggleVoice} />}
+          title={t('profile.navigation.voice')}
+          subtitle={t('profile.navigation.voiceHint')}
+          accessory={
+            <Toggle label={t('profile.navigation.voice')} isOn={isVoiceOn} onPress={toggleVoice} />
+          }
         />
       </RowGroup>
-      <Section title="Map" caption="Automatic shows the day map from sunrise to sunset.">
+      <Section title={t('profile.navigation.map')} caption={t('profile.navigation.mapHint')}>
         <SegmentedControl
-          label="Map"
-          options={MAP_THEME_OPTIONS}
+          label={t('profile.navigation.map')}
+          options={listMapThemeOptions()}
           value={mapTheme}
           onChange={(value) => updateSettings({ mapTheme: value })}
         />
       </Section>
       <Section
-        title="Your maps app"
-        caption="The amber arrow on a trip opens it. Flagfall is then quiet about turns until the next stop."
+        title={t('profile.navigation.mapsApp')}
+        caption={t('profile.navigation.mapsAppHint')}
       >
         <MapsAppOptions value={mapsApp} onChange={(value) => updateSettings({ mapsApp: value })} />
       </Section>

@@ -1,4 +1,5 @@
 import { formatPhone } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { listChangedContacts, needsNameReview } from '@flagfall/rules/profileChanges.js';
 import { createDetailsUpdateSchema } from '@flagfall/rules/schemas/accounts.js';
 import { Banner } from '../../components/Banner.js';
@@ -28,7 +29,7 @@ export function PersonalDetailsScreen({ navigation }) {
     );
     await update.mutateAsync(details);
     const isInReview = needsNameReview(driver, details);
-    showNotice(isInReview ? 'Your new name is in review.' : 'Your details are saved.', 'good');
+    showNotice(isInReview ? t('profile.details.nameInReview') : t('profile.details.saved'), 'good');
     if (!navigation.isFocused()) return;
     if (channel) navigation.replace('ConfirmContact', { channel });
     else navigation.goBack();
@@ -51,16 +52,14 @@ export function PersonalDetailsScreen({ navigation }) {
   return (
     <FormScreen
       form={form}
-      title="Personal details"
-      submitTitle={needsReview ? 'Submit for review' : 'Save'}
+      title={t('profile.details.title')}
+      submitTitle={needsReview ? t('profile.submitForReview') : t('common.save')}
     >
       <RejectionReason />
       <ContactFields form={form} isSmsEnabled={isSmsEnabled} />
-      {needsReview && (
-        <Banner message="A new name goes to review, and you can’t go online until it’s approved." />
-      )}
+      {needsReview && <Banner message={t('profile.details.nameWarning')} />}
       {needsPassword ? (
-        <PasswordField form={form} hint="Needed to make this change." />
+        <PasswordField form={form} hint={t('profile.details.passwordHint')} />
       ) : (
         <UnconfirmedContacts />
       )}

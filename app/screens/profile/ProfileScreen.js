@@ -19,32 +19,40 @@ export function ProfileScreen({ navigation }) {
   const languageDialog = useDisclosure();
   const linkTo = (route) => () => navigation.navigate(route);
   return (
-    <Screen header={<ScreenHeader title="Profile" />} onRefresh={refreshState}>
+    <Screen header={<ScreenHeader title={t('profile.title')} />} onRefresh={refreshState}>
       <DriverIdentity avatarSize={76} />
       <RowGroup>
         <GroupRow
           icon="person-outline"
-          title="Personal details"
+          title={t('profile.details.title')}
           onPress={linkTo('PersonalDetails')}
         />
-        <GroupRow icon="car-outline" title="Vehicle" onPress={linkTo('Vehicle')} />
+        <GroupRow
+          icon="car-outline"
+          title={t('profile.vehicle.title')}
+          onPress={linkTo('Vehicle')}
+        />
         <GroupRow
           icon="document-text-outline"
-          title="Documents"
+          title={t('menu.documents')}
           accessory={documentProblem && <Badge {...documentProblem} />}
           onPress={linkTo('Documents')}
         />
-        <GroupRow icon="card-outline" title="Payout method" onPress={linkTo('PayoutMethod')} />
+        <GroupRow
+          icon="card-outline"
+          title={t('payouts.method.title')}
+          onPress={linkTo('PayoutMethod')}
+        />
       </RowGroup>
       <RowGroup>
         <GroupRow
           icon="notifications-outline"
-          title="Alert settings"
+          title={t('profile.alerts.title')}
           onPress={linkTo('AlertSettings')}
         />
         <GroupRow
           icon="navigate-outline"
-          title="Navigation"
+          title={t('profile.navigation.title')}
           onPress={linkTo('NavigationSettings')}
         />
         <GroupRow
@@ -53,15 +61,23 @@ export function ProfileScreen({ navigation }) {
           accessory={<Text color="muted">{getCatalogue().name}</Text>}
           onPress={languageDialog.open}
         />
-        <GroupRow icon="pulse-outline" title="Ready to drive?" onPress={linkTo('Readiness')} />
-        <GroupRow icon="lock-closed-outline" title="Password" onPress={linkTo('Password')} />
+        <GroupRow icon="pulse-outline" title={t('menu.readiness')} onPress={linkTo('Readiness')} />
+        <GroupRow
+          icon="lock-closed-outline"
+          title={t('common.password')}
+          onPress={linkTo('Password')}
+        />
       </RowGroup>
       <RowGroup>
-        <GroupRow icon="log-out-outline" title="Sign out" onPress={signOutDialog.open} />
+        <GroupRow
+          icon="log-out-outline"
+          title={t('profile.signOut.title')}
+          onPress={signOutDialog.open}
+        />
         <GroupRow
           icon="trash-outline"
           color="bad"
-          title="Delete account"
+          title={t('profile.deletion.title')}
           onPress={linkTo('DeleteAccount')}
         />
       </RowGroup>

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Button } from '../../components/Button.js';
 import { RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
@@ -25,22 +26,26 @@ export function ReadinessScreen({ navigation }) {
     alerts.showNotification({
       id: 'test',
       kind: 'trip_update',
-      title: 'Test alert',
-      body: 'Flagfall can reach you.',
+      title: t('readiness.testAlert.title'),
+      body: t('readiness.testAlert.body'),
     });
     setTimeout(alerts.stopRinging, TEST_RING_DURATION_MS);
   }
 
   return (
-    <Screen header={<ScreenHeader title="Ready to drive?" />}>
-      <Text color="muted">Offers reach you when you’re online and all of these work.</Text>
+    <Screen header={<ScreenHeader title={t('menu.readiness')} />}>
+      <Text color="muted">{t('readiness.introduction')}</Text>
       <RowGroup>
         <AccountCheck
           blockers={blockers}
           onOpenDocuments={() => navigation.navigate('Documents')}
         />
         {blockers.update && (
-          <CheckRow icon="download-outline" title="App version" subtitle={blockers.update} />
+          <CheckRow
+            icon="download-outline"
+            title={t('readiness.appVersion')}
+            subtitle={blockers.update}
+          />
         )}
         <LocationCheck blocker={blockers.location} />
         <AlertCheck onOpenSettings={() => navigation.navigate('AlertSettings')} />
@@ -50,7 +55,7 @@ export function ReadinessScreen({ navigation }) {
       <Button
         variant="outline"
         icon="volume-high-outline"
-        title="Play a test alert"
+        title={t('readiness.testAlert.play')}
         onPress={playTestAlert}
       />
     </Screen>

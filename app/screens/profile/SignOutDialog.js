@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Dialog } from '../../components/Dialog.js';
 import { MutationButton } from '../../components/forms/MutationButton.js';
 import { useSignOut } from '../../services/auth.service.js';
@@ -7,9 +8,9 @@ export function SignOutDialog({ onClose }) {
     <Dialog
       isOpen
       onClose={onClose}
-      title="Sign out?"
-      message="You’ll go offline, and your details will be removed from this phone."
-      actions={<MutationButton mutation={useSignOut()} title="Sign out" />}
+      title={t('profile.signOut.question')}
+      message={t('profile.signOut.message')}
+      actions={<MutationButton mutation={useSignOut()} title={t('profile.signOut.title')} />}
     />
   );
 }

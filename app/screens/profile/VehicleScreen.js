@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { isRegistrationRenewal } from '@flagfall/rules/profileChanges.js';
 import { createFieldRefusal } from '@flagfall/rules/refusals.js';
 import { createVehicleSchema } from '@flagfall/rules/schemas/accounts.js';
@@ -15,18 +16,14 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useVehicleChange } from '../../services/profile.service.js';
 
-const RENEWAL_HINT =
-  'A renewed registration alone doesn’t take you offline. Changing a detail sends you back to review.';
-const CHANGE_HINT = 'A change goes back to review, and you can’t go online until it’s approved.';
-
 export function VehicleScreen() {
   const driver = useDriver();
   const storedVehicle = useSessionState((state) => state.vehicle);
   const { make, model, year, colour, plate, seats } = storedVehicle;
   const isRenewal = (vehicle) => isRegistrationRenewal(driver, storedVehicle, vehicle);
   const change = useVehicleChange();
-  const finishChange = useFinishEditing('Your vehicle is in review.');
-  const finishRenewal = useFinishEditing('Your new registration is in review.');
+  const finishChange = useFinishEditing(t('profile.vehicle.inReview'));
+  const finishRenewal = useFinishEditing(t('profile.vehicle.renewalInReview'));
   const [registration, setRegistration] = useState(null);
   const [progress, setProgress] = useState(0);
   const schema = createVehicleSchema(Number(useToday().slice(0, 4)));
@@ -35,10 +32,8 @@ export function VehicleScreen() {
     defaultValues: { make, model, colour, plate, year: String(year), seats: String(seats) },
     async onSubmit(vehicle) {
       if (!registration) {
-        throw createFieldRefusal(
-          'invalid_file',
-          'registration',
-          'Add this vehicle’s registration.',
+        throw createFieldRefusal('invalid_file', 'registration', () =>
+          t('profile.vehicle.missingRegistration'),
         );
       }
       await change.mutateAsync({ vehicle, registration, onProgress: setProgress });
@@ -49,12 +44,20 @@ export function VehicleScreen() {
   const typedVehicle = useParsedValues(form, schema);
 
   return (
-    <FormScreen form={form} title="Vehicle" submitTitle="Submit for review">
+    <FormScreen
+      form={form}
+      title={t('profile.vehicle.title')}
+      submitTitle={t('profile.submitForReview')}
+    >
       <RejectionReason />
       <Banner
         icon="information-circle"
         tone="neutral"
-        message={isRenewal(typedVehicle) ? RENEWAL_HINT : CHANGE_HINT}
+        message={
+          isRenewal(typedVehicle)
+            ? t('profile.vehicle.renewalHint')
+            : t('profile.vehicle.changeHint')
+        }
       />
       <VehicleFields form={form} />
       <DocumentPicker type="registration" file={registration} onChange={setRegistration} />

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { isAccurateFix, MAX_FIX_AGE_MS } from '@flagfall/rules/pings.js';
 import { Platform } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -27,14 +28,16 @@ export function CheckRow({ isPassed, fixTitle, onFix, ...row }) {
 }
 
 export function AccountCheck({ blockers: { account, documents }, onOpenDocuments }) {
-  if (account) return <CheckRow icon="person-outline" title="Account" subtitle={account} />;
+  if (account) {
+    return <CheckRow icon="person-outline" title={t('readiness.account')} subtitle={account} />;
+  }
   return (
     <CheckRow
       icon="document-text-outline"
-      title="Documents"
-      subtitle={documents ?? 'Approved and valid'}
+      title={t('readiness.documents.title')}
+      subtitle={documents ?? t('readiness.documents.valid')}
       isPassed={!documents}
-      fixTitle="Open"
+      fixTitle={t('readiness.documents.open')}
       onFix={onOpenDocuments}
     />
   );
@@ -43,12 +46,14 @@ export function AccountCheck({ blockers: { account, documents }, onOpenDocuments
 export function LocationCheck({ blocker }) {
   const { upgrade, disclosureProps } = useLocationAccess();
   const runsWhileClosed = !upgrade && Platform.OS !== 'ios';
-  const detail = runsWhileClosed ? 'Allowed all the time' : 'Offers stop when the app is closed';
+  const detail = runsWhileClosed
+    ? t('readiness.location.always')
+    : t('readiness.location.whileOpen');
   return (
     <>
       <CheckRow
         icon="location-outline"
-        title="Location"
+        title={t('readiness.location.title')}
         subtitle={blocker ?? detail}
         isPassed={!upgrade}
         fixTitle={upgrade?.title}
@@ -62,18 +67,23 @@ export function LocationCheck({ blocker }) {
 export function AlertCheck({ onOpenSettings }) {
   const { permission, upgrade } = usePermission('alerts');
   const isEnabled = useDriver().alertSettings.offer;
-  const row = { icon: 'notifications-outline', title: 'Offer alerts' };
+  const row = { icon: 'notifications-outline', title: t('readiness.alerts.title') };
   if (permission !== 'granted') {
     return (
-      <CheckRow {...row} subtitle="Not allowed" fixTitle={upgrade.title} onFix={upgrade.start} />
+      <CheckRow
+        {...row}
+        subtitle={t('readiness.alerts.notAllowed')}
+        fixTitle={upgrade.title}
+        onFix={upgrade.start}
+      />
     );
   }
   return (
     <CheckRow
       {...row}
-      subtitle={isEnabled ? 'On' : 'Turned off'}
+      subtitle={isEnabled ? t('readiness.alerts.on') : t('readiness.alerts.off')}
       isPassed={isEnabled}
-      fixTitle="Turn on"
+      fixTitle={t('readiness.alerts.turnOn')}
       onFix={onOpenSettings}
     />
   );
@@ -89,15 +99,17 @@ export function GpsCheck({ blocker }) {
   const isFresh = ageS * 1000 < MAX_FIX_AGE_MS;
   const subtitle =
     ageS === Infinity
-      ? 'No position yet'
-      : `Last position ${isFresh ? `${ageS} s` : formatDuration(ageS * 1000)} ago`;
+      ? t('readiness.gps.noPosition')
+      : t('readiness.gps.lastPosition', {
+          age: isFresh ? `${ageS} s` : formatDuration(ageS * 1000),
+        });
   return (
     <CheckRow
       icon="locate-outline"
       title="GPS"
-      subtitle={isInaccurate ? 'Your position is too rough for offers' : (blocker ?? subtitle)}
+      subtitle={isInaccurate ? t('readiness.gps.inaccurate') : (blocker ?? subtitle)}
       isPassed={isFresh && !isInaccurate && !blocker}
-      fixTitle="Locate me"
+      fixTitle={t('readiness.gps.locate')}
       onFix={tracking.locateOnce}
     />
   );
@@ -108,10 +120,10 @@ export function ConnectionCheck({ blocker }) {
   return (
     <CheckRow
       icon="cellular-outline"
-      title="Connection"
-      subtitle={blocker ?? 'Connected to dispatch'}
+      title={t('readiness.connection.title')}
+      subtitle={blocker ?? t('readiness.connection.connected')}
       isPassed={!blocker}
-      fixTitle="Reconnect"
+      fixTitle={t('readiness.connection.reconnect')}
       onFix={socket.reconnect}
     />
   );

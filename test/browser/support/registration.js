@@ -1,5 +1,6 @@
+import { DOCUMENT_TEXTS } from '@flagfall/app/format/documentTexts.js';
 import { SAMPLE_DOCUMENTS } from '@flagfall/dev/seed/sampleDocuments.js';
-import { DOCUMENT_NAMES, DOCUMENT_TYPES } from '@flagfall/rules/documents.js';
+import { DOCUMENT_TYPES } from '@flagfall/rules/documents.js';
 import { expect } from '@playwright/test';
 
 // `app` is a DriverApp.
@@ -41,7 +42,7 @@ export async function openDocumentsStep(app, personalOverrides) {
 }
 
 export function getDocumentCard(app, type) {
-  return app.page.getByRole('group', { name: DOCUMENT_NAMES[type] });
+  return app.page.getByRole('group', { name: DOCUMENT_TEXTS[type].getName() });
 }
 
 export async function chooseFile(app, type, buffer, mimeType = 'image/jpeg') {

@@ -1,1 +1,42 @@
-export default {};
+export default {
+  fare: {
+    total: 'Fare',
+    estimated: 'Fare, estimated',
+    fixed: 'Fixed fare',
+    base: 'Base fare',
+    baseWithTariff: 'Base fare · {{tariffName}}',
+    rounding: 'Rounding',
+    minimum: 'Up to the minimum fare',
+    writtenOff: 'Written off by dispatch',
+    corrected: 'Corrected by dispatch',
+  },
+  waiting: 'Waiting',
+  waitingMinutes: 'Waiting, {{minutes}} paid min × {{rate}}',
+  cancellationFee: 'Cancellation fee',
+  tip: 'Tip',
+  commission: 'Commission, {{commissionPercent, number}}%',
+  commissionOnFare: 'Commission, {{commissionPercent, number}}% of the fare',
+  passengerTotal: 'Passenger pays',
+  earnings: 'You keep',
+  earningsIfPaid: 'Yours if paid',
+  changedByDispatch: 'Changed by dispatch',
+  estimatedNote: 'GPS was missing for part of this trip, so the fare is estimated.',
+  unbookedFareNote:
+    'Dispatch ended this trip before you did. Your meter read {{amount}}, and the difference went to dispatch for review.',
+  extras: {
+    toll: 'Toll',
+    tollCost: 'Toll that you paid',
+    parking: 'Parking',
+    parkingCost: 'Parking that you paid',
+    other: 'Other costs',
+    otherCost: 'Other costs that you paid',
+  },
+  settlement: {
+    none: 'This trip doesn’t change your balance.',
+    credit: '{{amount}} goes to your balance.',
+    unpaid:
+      '{{amount}} comes off your balance for commission, unless dispatch writes the fare off.',
+    commission: 'You hold the cash, so the {{amount}} commission comes off your balance.',
+    cash: 'You hold {{cash}} in cash, so {{amount}} comes off your balance.',
+  },
+};

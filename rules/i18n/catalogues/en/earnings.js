@@ -1,1 +1,74 @@
-export default {};
+export default {
+  period: {
+    label: 'Period',
+    day: {
+      previous: 'Previous day',
+      next: 'Next day',
+      loadFailed: 'We couldn’t load this day.',
+    },
+    week: {
+      previous: 'Previous week',
+      next: 'Next week',
+      loadFailed: 'We couldn’t load this week.',
+    },
+    month: {
+      previous: 'Previous month',
+      next: 'Next month',
+      loadFailed: 'We couldn’t load this month.',
+    },
+  },
+  chart: 'Daily earnings',
+  totals: {
+    commission: 'after {{amount}} commission',
+    commissionReturned: 'with {{amount}} commission returned',
+    bonuses: 'with {{amount}} in bonuses',
+    bonusesReversed: 'after {{amount}} in bonuses taken back',
+  },
+  figures: {
+    fares: 'Fares',
+    commission: 'Commission',
+    fees: 'Fees',
+    tips: 'Tips',
+    bonuses: 'Bonuses',
+    trips_one: 'Trip',
+    trips_other: 'Trips',
+    online: 'Online',
+    perHour: 'Per hour',
+  },
+  balance: {
+    title: 'Balance',
+    owed: 'You owe',
+    payable: 'Payout balance',
+    cashHint: 'You already hold your cash fares, so only their commission counts here.',
+    empty: {
+      title: 'Nothing here yet',
+      message: 'Every trip, bonus and payout will be listed here.',
+    },
+  },
+  transaction: {
+    online: 'Online',
+    cash: 'Cash',
+    unpaid: 'Fare not paid',
+    paidLate: 'Fare paid late',
+    corrected: 'Bill corrected',
+    cashCommission: 'Cash · commission',
+    openTrip: 'Open the trip',
+    balanceChange: 'Change in balance',
+  },
+  debt: {
+    cashCommission: 'Commission on cash trips',
+    unpaidCommission: 'Commission on unpaid trips',
+    correction: 'Bills lowered by dispatch',
+    bonus: 'Bonuses taken back',
+    adjustment: 'Adjustments by dispatch',
+    earlier: 'From your earlier balance',
+    loadFailed: 'We couldn’t load what you owe this for.',
+    explanation: 'Online fares pay it back. To settle it now or to question it, contact dispatch.',
+    callDispatch: 'Call dispatch',
+  },
+  statement: {
+    share: 'Share the statement',
+    year: 'Statement for {{year}}',
+    yearHint: 'With kilometres, for your taxes',
+  },
+};

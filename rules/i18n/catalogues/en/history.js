@@ -1,1 +1,69 @@
-export default {};
+export default {
+  status: {
+    label: 'Status',
+    all: 'All',
+    completed: 'Completed',
+    cancelled: 'Cancelled',
+  },
+  dates: {
+    label: 'Dates: {{range}}',
+    title: 'Show trips from',
+    choose: 'Choose dates',
+    prompt: 'Tap the first and last day',
+    apply: 'Show {{range}}',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+  },
+  noMatches: {
+    title: 'No matching trips',
+    message: 'Try other dates, or another status.',
+    action: 'Show all trips',
+  },
+  empty: {
+    title: 'No trips yet',
+    message: 'Go online and your finished trips will be listed here.',
+    action: 'Go to Home',
+  },
+  trip: {
+    title: 'Trip',
+    payment: 'Payment',
+    rating: 'Rating',
+    chat: 'Chat with {{name}}',
+  },
+  stages: {
+    accepted: 'Accepted',
+    arrived: 'Arrived',
+    started: 'Started',
+    ended: 'Ended',
+  },
+  latePayment: {
+    record: 'Record a late payment',
+    question: 'Did the passenger pay you?',
+    message:
+      'Record it only if you received the whole amount yourself. Dispatch records what is paid to them.',
+    confirm: 'I collected {{amount}}',
+  },
+  flag: {
+    sent: 'Sent to dispatch',
+    answered: 'Answered',
+    inReview: 'In review',
+    dispatch: 'Dispatch',
+  },
+  flagReasons: {
+    estimatedFare: 'Estimated fare',
+    earlyEnd: 'Fixed fare ended early',
+    highFare: 'Fare far above the estimate',
+    amountMismatch: 'Amount changed after syncing',
+    cashMismatch: 'Cash differs from the bill',
+    implausibleSpeed: 'Unusual speed',
+    mockedLocation: 'Mock location',
+    stageMismatch: 'Trip doesn’t match GPS',
+    uncertainTime: 'Trip time unconfirmed',
+    remoteStart: 'Started away from the pickup',
+    unsafe: 'You didn’t feel safe',
+    lateStage: 'Ended while you had no signal',
+    pinUnavailable: 'Driven without a PIN',
+    unpaid: 'Passenger didn’t pay',
+    problem: 'Your report',
+  },
+};

@@ -1,1 +1,69 @@
-export default {};
+export default {
+  status: {
+    label: 'Estado',
+    all: 'Todos',
+    completed: 'Finalizados',
+    cancelled: 'Cancelados',
+  },
+  dates: {
+    label: 'Fechas: {{range}}',
+    title: 'Ver viajes de',
+    choose: 'Elegir fechas',
+    prompt: 'Toca el primer y el último día',
+    apply: 'Ver {{range}}',
+    previousMonth: 'Mes anterior',
+    nextMonth: 'Mes siguiente',
+  },
+  noMatches: {
+    title: 'Ningún viaje coincide',
+    message: 'Prueba con otras fechas u otro estado.',
+    action: 'Ver todos los viajes',
+  },
+  empty: {
+    title: 'Aún no hay viajes',
+    message: 'Conéctate, y aquí verás los viajes que finalices.',
+    action: 'Ir a Inicio',
+  },
+  trip: {
+    title: 'Viaje',
+    payment: 'Pago',
+    rating: 'Calificación',
+    chat: 'Chat con {{name}}',
+  },
+  stages: {
+    accepted: 'Aceptado',
+    arrived: 'Llegada',
+    started: 'Inicio',
+    ended: 'Fin',
+  },
+  latePayment: {
+    record: 'Registrar pago atrasado',
+    question: '¿El pasajero te pagó?',
+    message:
+      'Regístralo solo si tú recibiste todo el monto. La central registra lo que le pagan a ella.',
+    confirm: 'Cobré {{amount}}',
+  },
+  flag: {
+    sent: 'Enviado a la central',
+    answered: 'Respondido',
+    inReview: 'En revisión',
+    dispatch: 'La central',
+  },
+  flagReasons: {
+    estimatedFare: 'Tarifa estimada',
+    earlyEnd: 'Viaje de tarifa fija terminado antes',
+    highFare: 'Tarifa muy superior a la estimada',
+    amountMismatch: 'El monto cambió al enviarse',
+    cashMismatch: 'El efectivo no coincide con el total',
+    implausibleSpeed: 'Velocidad inusual',
+    mockedLocation: 'Ubicación simulada',
+    stageMismatch: 'El viaje no coincide con el GPS',
+    uncertainTime: 'Hora del viaje sin confirmar',
+    remoteStart: 'Iniciado lejos del origen',
+    unsafe: 'Te sentiste en peligro',
+    lateStage: 'Terminó cuando no tenías señal',
+    pinUnavailable: 'Viaje hecho sin PIN',
+    unpaid: 'El pasajero no pagó',
+    problem: 'Tu reporte',
+  },
+};

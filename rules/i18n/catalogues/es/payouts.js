@@ -1,1 +1,38 @@
-export default {};
+export default {
+  pending: 'Retiro en camino',
+  seeAll: 'Ver todos',
+  loadFailed: 'No pudimos cargar tus retiros.',
+  noneRecent: 'Aquí verás los retiros que pidas.',
+  returned: 'Devuelto a tu saldo',
+  reference: 'Referencia {{reference}}',
+  empty: {
+    title: 'Aún no hay retiros',
+    message: 'Pide uno en Ganancias y síguelo aquí.',
+  },
+  states: {
+    requested: 'Solicitado',
+    processing: 'En proceso',
+    paid: 'Pagado',
+    failed: 'Falló',
+  },
+  request: {
+    start: 'Pedir retiro',
+    question: '¿Retirar {{amount}}?',
+    message: 'Todo tu saldo va a {{holderName}}, {{account}}.',
+    confirm: 'Confirmar retiro',
+  },
+  method: {
+    title: 'Cuenta de retiro',
+    add: 'Agregar cuenta de retiro',
+    saved: 'Cuenta de retiro guardada.',
+    replaceHint: 'Ingresa otra cuenta para reemplazarla. Un retiro en camino irá a la anterior.',
+    question: '¿Adónde enviamos tus retiros?',
+    kind: 'Tipo de cuenta',
+    bank: 'Banco',
+    wallet: 'Billetera',
+    holder: 'Titular de la cuenta',
+    bankAccount: 'Número de cuenta o IBAN',
+    walletAccount: 'Número o ID de la billetera',
+    passwordHint: 'Para confirmar que eres tú.',
+  },
+};

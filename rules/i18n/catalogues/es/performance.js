@@ -1,1 +1,36 @@
-export default {};
+export default {
+  period: 'Período',
+  lastDays: 'Últimos {{days}} días',
+  previousDays: '{{days}} días anteriores: {{value}}',
+  completedTrips: 'Viajes finalizados',
+  onlineHours: 'Horas en línea',
+  rating: {
+    title: 'Calificación promedio',
+    none: 'Sin calificaciones',
+    count_one: '{{count, number}} calificación',
+    count_many: '{{count, number}} de calificaciones',
+    count_other: '{{count, number}} calificaciones',
+    stars_one: '{{count, number}} estrella: {{ratingCount}}',
+    stars_many: '{{count, number}} de estrellas: {{ratingCount}}',
+    stars_other: '{{count, number}} estrellas: {{ratingCount}}',
+  },
+  acceptance: {
+    title: 'Tasa de aceptación',
+    none: 'Sin ofertas en este período',
+    accepted_one: 'Aceptaste {{acceptedCount}} de {{count, number}} oferta',
+    accepted_many: 'Aceptaste {{acceptedCount}} de {{count, number}} de ofertas',
+    accepted_other: 'Aceptaste {{acceptedCount}} de {{count, number}} ofertas',
+    notAccepted: 'Rechazaste {{declinedCount}} y perdiste {{expiredCount}}',
+  },
+  cancellation: {
+    title: 'Tasa de cancelación',
+    none: 'Sin viajes aceptados en este período',
+    cancelled: 'Cancelaste {{cancelledCount}} de {{acceptedCount}} que aceptaste',
+  },
+  bestHours: {
+    title: 'Tus mejores horarios',
+    subtitle: 'Ganancia por hora en línea, en las últimas {{weekCount}} semanas',
+    empty: 'Maneja unas semanas y verás qué horarios te rinden más.',
+    loadFailed: 'No pudimos cargar tus mejores horarios.',
+  },
+};

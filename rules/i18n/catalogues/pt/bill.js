@@ -1,1 +1,41 @@
-export default {};
+export default {
+  fare: {
+    total: 'Tarifa',
+    estimated: 'Tarifa estimada',
+    fixed: 'Tarifa fixa',
+    base: 'Bandeirada',
+    baseWithTariff: 'Bandeirada · {{tariffName}}',
+    rounding: 'Arredondamento',
+    minimum: 'Ajuste para a tarifa mínima',
+    writtenOff: 'Anulada pela central',
+    corrected: 'Corrigida pela central',
+  },
+  waiting: 'Espera',
+  waitingMinutes: 'Espera cobrada, {{minutes}} min × {{rate}}',
+  cancellationFee: 'Taxa de cancelamento',
+  tip: 'Gorjeta',
+  commission: 'Comissão, {{commissionPercent, number}}%',
+  commissionOnFare: 'Comissão, {{commissionPercent, number}}% da tarifa',
+  passengerTotal: 'O passageiro paga',
+  earnings: 'Fica com você',
+  earningsIfPaid: 'Seu, se for pago',
+  changedByDispatch: 'Alterado pela central',
+  estimatedNote: 'Faltou GPS em parte desta corrida, então a tarifa é estimada.',
+  unbookedFareNote:
+    'A central finalizou esta corrida antes de você. Seu taxímetro marcou {{amount}}, e a diferença foi para análise da central.',
+  extras: {
+    toll: 'Pedágio',
+    tollCost: 'Pedágio que você pagou',
+    parking: 'Estacionamento',
+    parkingCost: 'Estacionamento que você pagou',
+    other: 'Outras despesas',
+    otherCost: 'Outras despesas que você pagou',
+  },
+  settlement: {
+    none: 'Esta corrida não muda o seu saldo.',
+    credit: 'Seu saldo aumenta em {{amount}}.',
+    unpaid: 'A comissão de {{amount}} sai do seu saldo, a não ser que a central anule a tarifa.',
+    commission: 'O dinheiro fica com você, então a comissão de {{amount}} sai do seu saldo.',
+    cash: 'Você fica com {{cash}} em dinheiro, então seu saldo diminui em {{amount}}.',
+  },
+};

@@ -1,1 +1,77 @@
-export default {};
+export default {
+  period: {
+    label: 'Período',
+    day: {
+      previous: 'Dia anterior',
+      next: 'Próximo dia',
+      loadFailed: 'Não foi possível carregar este dia.',
+    },
+    week: {
+      previous: 'Semana anterior',
+      next: 'Próxima semana',
+      loadFailed: 'Não foi possível carregar esta semana.',
+    },
+    month: {
+      previous: 'Mês anterior',
+      next: 'Próximo mês',
+      loadFailed: 'Não foi possível carregar este mês.',
+    },
+  },
+  chart: 'Ganhos por dia',
+  totals: {
+    commission: 'após {{amount}} de comissão',
+    commissionReturned: 'com {{amount}} de comissão devolvida',
+    bonuses: 'com {{amount}} em bônus',
+    bonusesReversed: 'após {{amount}} em bônus estornados',
+  },
+  figures: {
+    fares: 'Tarifas',
+    commission: 'Comissão',
+    fees: 'Taxas',
+    tips: 'Gorjetas',
+    bonuses: 'Bônus',
+    trips_one: 'Corrida',
+    trips_zero: 'Corridas',
+    trips_many: 'Corridas',
+    trips_other: 'Corridas',
+    online: 'Online',
+    perHour: 'Por hora',
+  },
+  balance: {
+    title: 'Saldo',
+    owed: 'Você deve',
+    payable: 'Saldo para saque',
+    cashHint: 'O dinheiro já está com você: aqui só conta a comissão dele.',
+    empty: {
+      title: 'Nada por aqui ainda',
+      message: 'Cada corrida, bônus e saque vai aparecer aqui.',
+    },
+  },
+  transaction: {
+    online: 'Online',
+    cash: 'Dinheiro',
+    unpaid: 'Corrida não paga',
+    paidLate: 'Corrida paga depois',
+    corrected: 'Cobrança corrigida',
+    cashCommission: 'Dinheiro · comissão',
+    openTrip: 'Ver a corrida',
+    balanceChange: 'Mudança no saldo',
+  },
+  debt: {
+    cashCommission: 'Comissão de corridas em dinheiro',
+    unpaidCommission: 'Comissão de corridas não pagas',
+    correction: 'Cobranças reduzidas pela central',
+    bonus: 'Bônus estornados',
+    adjustment: 'Ajustes da central',
+    earlier: 'Do seu saldo anterior',
+    loadFailed: 'Não foi possível carregar os detalhes do que você deve.',
+    explanation:
+      'O valor é abatido das corridas pagas online. Para quitar agora ou contestar, fale com a central.',
+    callDispatch: 'Ligar para a central',
+  },
+  statement: {
+    share: 'Compartilhar extrato',
+    year: 'Extrato de {{year}}',
+    yearHint: 'Com quilômetros, para seus impostos',
+  },
+};

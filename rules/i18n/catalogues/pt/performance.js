@@ -1,1 +1,39 @@
-export default {};
+export default {
+  period: 'Período',
+  lastDays: 'Últimos {{days}} dias',
+  previousDays: '{{days}} dias anteriores: {{value}}',
+  completedTrips: 'Corridas finalizadas',
+  onlineHours: 'Horas online',
+  rating: {
+    title: 'Nota média',
+    none: 'Sem notas',
+    count_one: '{{count, number}} nota',
+    count_zero: '{{count, number}} notas',
+    count_many: '{{count, number}} de notas',
+    count_other: '{{count, number}} notas',
+    stars_one: '{{count, number}} estrela: {{ratingCount}}',
+    stars_zero: '{{count, number}} estrelas: {{ratingCount}}',
+    stars_many: '{{count, number}} de estrelas: {{ratingCount}}',
+    stars_other: '{{count, number}} estrelas: {{ratingCount}}',
+  },
+  acceptance: {
+    title: 'Taxa de aceitação',
+    none: 'Nenhuma oferta neste período',
+    accepted_one: 'Você aceitou {{acceptedCount}} de {{count, number}} oferta',
+    accepted_zero: 'Você aceitou {{acceptedCount}} de {{count, number}} ofertas',
+    accepted_many: 'Você aceitou {{acceptedCount}} de {{count, number}} de ofertas',
+    accepted_other: 'Você aceitou {{acceptedCount}} de {{count, number}} ofertas',
+    notAccepted: 'Recusou {{declinedCount}} e perdeu {{expiredCount}}',
+  },
+  cancellation: {
+    title: 'Índice de cancelamento',
+    none: 'Nenhuma corrida aceita neste período',
+    cancelled: 'Você cancelou {{cancelledCount}} de {{acceptedCount}} que aceitou',
+  },
+  bestHours: {
+    title: 'Seus melhores horários',
+    subtitle: 'Ganho por hora online, nas últimas {{weekCount}} semanas',
+    empty: 'Dirija por algumas semanas para ver quais horários rendem mais.',
+    loadFailed: 'Não foi possível carregar seus melhores horários.',
+  },
+};
