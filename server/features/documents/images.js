@@ -7,8 +7,9 @@ import { encodeImage } from './imageEncoding.js';
 const MAX_PROGRESSIVE_MEGAPIXELS = 17;
 // Any other image is decoded some hundreds of rows at a time.
 const MAX_WIDTH_PX = 17_000;
-// The app shrinks its photos to less than this.
-const MAX_IN_PROCESS_MEGAPIXELS = 5;
+// The app shrinks its photos to less than these.
+const MAX_IN_PROCESS_PIXELS = 5e6;
+const MAX_IN_PROCESS_BYTES = 2e6;
 const CHILD_PROCESS_TIMEOUT_MS = 30_000;
 
 const describeDamage = () => t('validation.file.damaged');
@@ -46,7 +47,8 @@ export async function normalizeImage(buffer, maxMegapixels) {
   const problem = header ? findSizeProblem(header, maxMegapixels) : describeDamage;
   if (problem) return { problem };
 
-  const isLarge = header.width * header.height > MAX_IN_PROCESS_MEGAPIXELS * 1e6;
+  const isLarge =
+    header.width * header.height > MAX_IN_PROCESS_PIXELS || buffer.length > MAX_IN_PROCESS_BYTES;
   const image = await (isLarge ? encodeInChildProcess(buffer) : encodeImage(buffer));
   return image ?? { problem: describeDamage };
 }
