@@ -1,5 +1,6 @@
 // A phone without signal goes on driving to a drop-off that dispatch has moved. The trip therefore
 // keeps `previousDropOffs`, each with its route, its fares and the time `replacedAt`.
+import { t } from './i18n/translate.js';
 import { isAtDropOff, needsDropOffAnswer } from './meter.js';
 import { parseAccurateFixes } from './pings.js';
 import { toEpochMs, toIsoString } from './time.js';
@@ -62,5 +63,7 @@ export function hasEndedEarly(trip, pings, endedAt) {
 }
 
 export function describeDropOff({ dropAddress, isEndedEarly }) {
-  return isEndedEarly && dropAddress ? `Ended early, before ${dropAddress}` : dropAddress;
+  return isEndedEarly && dropAddress
+    ? t('ride.destination.endedEarly', { address: dropAddress })
+    : dropAddress;
 }

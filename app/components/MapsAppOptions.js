@@ -11,7 +11,7 @@ export function MapsAppOptions({ value, onChange }) {
       {links.mapsAppIds.map((id) => (
         <RadioRow
           key={id}
-          title={MAPS_APPS[id].name}
+          title={MAPS_APPS[id].getName()}
           isSelected={id === value}
           onPress={() => onChange(id)}
         />

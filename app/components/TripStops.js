@@ -1,4 +1,5 @@
 import { describeDropOff } from '@flagfall/rules/destinations.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/theme.js';
 import { IconCircle } from './IconCircle.js';
@@ -29,7 +30,7 @@ export function TripStops({ trip, pickupDetail, dropDetail, isExpanded }) {
     <View>
       <Stop
         icon="navigate"
-        label="Pickup"
+        label={t('guidance.stop.pickup')}
         detail={pickupDetail}
         address={trip.pickupAddress}
         isExpanded={isExpanded}
@@ -37,7 +38,7 @@ export function TripStops({ trip, pickupDetail, dropDetail, isExpanded }) {
       />
       <Stop
         icon="location"
-        label="Drop-off"
+        label={t('guidance.stop.dropOff')}
         detail={dropDetail}
         address={describeDropOff(trip)}
         isExpanded={isExpanded}

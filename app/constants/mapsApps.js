@@ -1,3 +1,5 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
+
 // A destination is {position, address}. Without a position, the app is given the address to find.
 
 function formatDestination({ position, address }) {
@@ -9,23 +11,23 @@ function formatDestination({ position, address }) {
 /** An https link opens the app, or its web page on a phone that lacks it. */
 export const MAPS_APPS = {
   google: {
-    name: 'Google Maps',
+    getName: () => 'Google Maps',
     getUrl: (destination) =>
       `https://www.google.com/maps/dir/?api=1&destination=${formatDestination(destination)}&travelmode=driving&dir_action=navigate`,
   },
   waze: {
-    name: 'Waze',
+    getName: () => 'Waze',
     getUrl: (destination) =>
       `https://waze.com/ul?${destination.position ? 'll' : 'q'}=${formatDestination(destination)}&navigate=yes`,
   },
   apple: {
-    name: 'Apple Maps',
+    getName: () => 'Apple Maps',
     getUrl: (destination) =>
       `https://maps.apple.com/?daddr=${formatDestination(destination)}&dirflg=d`,
   },
   // Android offers every installed app that handles geo: links.
   other: {
-    name: 'Another maps app',
+    getName: () => t('guidance.mapsApp.other'),
     getUrl: (destination) => `geo:0,0?q=${formatDestination(destination)}`,
   },
 };

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
@@ -32,7 +33,7 @@ export const files = {
   async toUploadPart({ uri, name, mimeType }) {
     // An iOS update changes the app's paths, and XHR reports a missing file as a network error.
     if (!new File(uri).exists) {
-      const message = `We can’t find ${name} on this phone. Add that document again.`;
+      const message = t('alerts.storage.missingFile', { name });
       throw new Refusal('invalid_file', { message });
     }
     return { uri, name, type: mimeType };

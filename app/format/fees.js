@@ -1,24 +1,27 @@
 import { billWaiting, getFreeWaitEnd, MAX_PAID_WAIT_MIN } from '@flagfall/rules/fees.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney, sumAmounts } from '@flagfall/rules/money.js';
 import { SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
 import { formatTimer } from './units.js';
 
 export function describeExtra({ kind, amount }, city) {
   const price = formatMoney(amount, city);
-  return kind === 'toll' ? `Toll ${price}` : `Parking ${price}`;
+  return kind === 'toll'
+    ? t('ride.extras.tollWithPrice', { price })
+    : t('ride.extras.parkingWithPrice', { price });
 }
 
 /** Where waiting is paid, the free wait counts down and then the fee counts up. */
 export function describeWait(trip, nowMs, city) {
   const waited = formatTimer((nowMs - toEpochMs(trip.arrivedAt)) / SECOND_MS);
-  if (trip.fees.waitPerMin === 0) return `Waiting ${waited}`;
+  if (trip.fees.waitPerMin === 0) return t('ride.waiting.elapsed', { timer: waited });
   const paidSeconds = Math.floor((nowMs - getFreeWaitEnd(trip).getTime()) / SECOND_MS);
-  if (paidSeconds < 0) return `Paid waiting starts in ${formatTimer(-paidSeconds)}`;
+  if (paidSeconds < 0) return t('ride.waiting.paidStartsIn', { timer: formatTimer(-paidSeconds) });
   const { waitingMin, waitingFee } = billWaiting(trip, nowMs);
   const fee = formatMoney(waitingFee, city);
   return waitingMin < MAX_PAID_WAIT_MIN
-    ? `Paid waiting ${formatTimer(paidSeconds)} · ${fee}`
-    : `Paid waiting has reached its limit of ${fee}`;
+    ? t('ride.waiting.paid', { timer: formatTimer(paidSeconds), fee })
+    : t('ride.waiting.limitReached', { fee });
 }
 
 /** Lists what a running trip's total includes beside its fare. */
@@ -27,8 +30,8 @@ export function listRunningCharges({ waitingFee, extras }, city) {
   const tolls = sumExtras('toll');
   const parking = sumExtras('parking');
   return [
-    waitingFee > 0 && `${formatMoney(waitingFee, city)} waiting`,
-    tolls > 0 && `${formatMoney(tolls, city)} toll`,
-    parking > 0 && `${formatMoney(parking, city)} parking`,
+    waitingFee > 0 && t('ride.meter.waitingCharge', { amount: formatMoney(waitingFee, city) }),
+    tolls > 0 && t('ride.meter.tollCharge', { amount: formatMoney(tolls, city) }),
+    parking > 0 && t('ride.meter.parkingCharge', { amount: formatMoney(parking, city) }),
   ].filter(Boolean);
 }

@@ -1,11 +1,12 @@
 import { isDocumentTypeValid } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { getLatestDocuments } from './documents.js';
 
 const LOCATION_BLOCKERS = {
-  denied: 'No offers until you allow location',
-  undetermined: 'No offers until you allow location',
-  servicesDisabled: 'No offers until you switch Location on',
+  denied: () => t('home.blockers.locationPermission'),
+  undetermined: () => t('home.blockers.locationPermission'),
+  servicesDisabled: () => t('home.blockers.locationServices'),
 };
 
 function describeInvalidDocuments(documents) {
@@ -14,8 +15,8 @@ function describeInvalidDocuments(documents) {
   );
   if (replacements.length === 0) return null;
   return replacements.every(({ state }) => state === 'submitted')
-    ? 'Offers resume once your new document is approved'
-    : 'No offers until your documents are valid';
+    ? t('home.blockers.documentInReview')
+    : t('home.blockers.invalidDocuments');
 }
 
 /**
@@ -35,9 +36,9 @@ export function describeOfferBlockers({
     account: isApproved ? null : new Refusal('not_approved').message,
     documents: isApproved ? describeInvalidDocuments(documents) : null,
     update: isUpdateRequired ? new Refusal('update_required').message : null,
-    location: LOCATION_BLOCKERS[locationPermission] ?? null,
-    connection: isDisconnected ? 'Offers resume when you reconnect' : null,
-    gps: isGpsLost ? 'No offers until GPS is back' : null,
+    location: LOCATION_BLOCKERS[locationPermission]?.() ?? null,
+    connection: isDisconnected ? t('home.blockers.connection') : null,
+    gps: isGpsLost ? t('home.blockers.gps') : null,
   };
 }
 

@@ -1,4 +1,5 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { toMinorUnits } from '@flagfall/rules/money.js';
 import { describeTurn, roundTurnDistanceM } from './turns.js';
 
@@ -9,39 +10,39 @@ const MAX_IMMEDIATE_DISTANCE_M = 25;
 const MAX_SPOKEN_MESSAGE_LENGTH = 120;
 
 function phraseDistance(distanceM) {
-  if (distanceM < 1000) return `${Math.round(distanceM)} metres`;
-  const distanceKm = Math.round(distanceM / 100) / 10;
-  return distanceKm === 1 ? '1 kilometre' : `${distanceKm} kilometres`;
+  if (distanceM < 1000) return t('speech.metres', { count: Math.round(distanceM) });
+  return t('speech.kilometres', { count: Math.round(distanceM / 100) / 10 });
 }
 
 export function phraseAnnouncement({ kind, turn, distanceM }) {
-  if (kind === 'stretch') return `Continue for ${phraseDistance(distanceM)}.`;
+  if (kind === 'stretch') return t('speech.stretch', { distance: phraseDistance(distanceM) });
   const instruction = describeTurn(turn);
-  if (kind === 'following') return `Then: ${instruction}.`;
+  if (kind === 'following') return t('speech.followingTurn', { instruction });
   if (distanceM <= MAX_IMMEDIATE_DISTANCE_M) return `${instruction}.`;
-  return `In ${phraseDistance(roundTurnDistanceM(distanceM))}: ${instruction}.`;
+  return t('speech.nextTurn', {
+    distance: phraseDistance(roundTurnDistanceM(distanceM)),
+    instruction,
+  });
 }
 
 export function phraseDetour(isConnected) {
-  return isConnected
-    ? 'Finding a new route.'
-    : 'You’re off the route, and there’s no signal to find a new one.';
+  return isConnected ? t('speech.rerouting') : t('speech.offRoute');
 }
 
 export function phraseOffer({ estFare }, pickupRoute, city) {
   const fare = estFare / toMinorUnits(1, city);
   const distance = phraseDistance(pickupRoute.distanceKm * 1000);
-  return `New ride. The fare is ${fare}. The pickup is ${distance} away.`;
+  return t('speech.offer', { fare, distance });
 }
 
 export function phraseMessage({ passengerName }, { body }) {
   const name = getFirstName(passengerName);
-  if (body.length > MAX_SPOKEN_MESSAGE_LENGTH) return `${name} sent you a long message.`;
-  return `${name} says: ${body}`;
+  if (body.length > MAX_SPOKEN_MESSAGE_LENGTH) return t('speech.longMessage', { name });
+  return t('speech.message', { name, body });
 }
 
 export function phraseCancellation({ cancelledBy, passengerName }) {
   return cancelledBy === 'passenger'
-    ? `${getFirstName(passengerName)} cancelled the trip.`
-    : 'Dispatch cancelled the trip.';
+    ? t('speech.cancelledByPassenger', { name: getFirstName(passengerName) })
+    : t('speech.cancelledByDispatch');
 }

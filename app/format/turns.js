@@ -1,29 +1,64 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
+
 // Each maneuver's instruction, without a street and with one.
 const INSTRUCTIONS = {
-  left: [() => 'Turn left', ({ name }) => `Turn left onto ${name}`],
-  right: [() => 'Turn right', ({ name }) => `Turn right onto ${name}`],
-  slightLeft: [() => 'Bear left', ({ name }) => `Bear left onto ${name}`],
-  slightRight: [() => 'Bear right', ({ name }) => `Bear right onto ${name}`],
-  sharpLeft: [() => 'Turn sharp left', ({ name }) => `Turn sharp left onto ${name}`],
-  sharpRight: [() => 'Turn sharp right', ({ name }) => `Turn sharp right onto ${name}`],
-  straight: [() => 'Go straight on', ({ name }) => `Go straight onto ${name}`],
-  uTurn: [() => 'Make a U-turn', ({ name }) => `Make a U-turn onto ${name}`],
-  keepLeft: [() => 'Keep left', ({ name }) => `Keep left onto ${name}`],
-  keepRight: [() => 'Keep right', ({ name }) => `Keep right onto ${name}`],
-  mergeLeft: [() => 'Merge left', ({ name }) => `Merge left onto ${name}`],
-  mergeRight: [() => 'Merge right', ({ name }) => `Merge right onto ${name}`],
-  exitLeft: [() => 'Exit on the left', ({ name }) => `Exit on the left onto ${name}`],
-  exitRight: [() => 'Exit on the right', ({ name }) => `Exit on the right onto ${name}`],
+  left: [() => t('guidance.turns.left'), ({ name }) => t('guidance.turns.leftOnto', { name })],
+  right: [() => t('guidance.turns.right'), ({ name }) => t('guidance.turns.rightOnto', { name })],
+  slightLeft: [
+    () => t('guidance.turns.slightLeft'),
+    ({ name }) => t('guidance.turns.slightLeftOnto', { name }),
+  ],
+  slightRight: [
+    () => t('guidance.turns.slightRight'),
+    ({ name }) => t('guidance.turns.slightRightOnto', { name }),
+  ],
+  sharpLeft: [
+    () => t('guidance.turns.sharpLeft'),
+    ({ name }) => t('guidance.turns.sharpLeftOnto', { name }),
+  ],
+  sharpRight: [
+    () => t('guidance.turns.sharpRight'),
+    ({ name }) => t('guidance.turns.sharpRightOnto', { name }),
+  ],
+  straight: [
+    () => t('guidance.turns.straight'),
+    ({ name }) => t('guidance.turns.straightOnto', { name }),
+  ],
+  uTurn: [() => t('guidance.turns.uTurn'), ({ name }) => t('guidance.turns.uTurnOnto', { name })],
+  keepLeft: [
+    () => t('guidance.turns.keepLeft'),
+    ({ name }) => t('guidance.turns.keepLeftOnto', { name }),
+  ],
+  keepRight: [
+    () => t('guidance.turns.keepRight'),
+    ({ name }) => t('guidance.turns.keepRightOnto', { name }),
+  ],
+  mergeLeft: [
+    () => t('guidance.turns.mergeLeft'),
+    ({ name }) => t('guidance.turns.mergeLeftOnto', { name }),
+  ],
+  mergeRight: [
+    () => t('guidance.turns.mergeRight'),
+    ({ name }) => t('guidance.turns.mergeRightOnto', { name }),
+  ],
+  exitLeft: [
+    () => t('guidance.turns.exitLeft'),
+    ({ name }) => t('guidance.turns.exitLeftOnto', { name }),
+  ],
+  exitRight: [
+    () => t('guidance.turns.exitRight'),
+    ({ name }) => t('guidance.turns.exitRightOnto', { name }),
+  ],
   roundabout: [
-    ({ exit }) => `Take exit ${exit} at the roundabout`,
-    ({ exit, name }) => `Take exit ${exit} at the roundabout onto ${name}`,
+    ({ exit }) => t('guidance.turns.roundabout', { exit }),
+    ({ exit, name }) => t('guidance.turns.roundaboutOnto', { exit, name }),
   ],
-  enterRoundabout: [() => 'Enter the roundabout'],
+  enterRoundabout: [() => t('guidance.turns.enterRoundabout')],
   leaveRoundabout: [
-    () => 'Leave the roundabout',
-    ({ name }) => `Leave the roundabout onto ${name}`,
+    () => t('guidance.turns.leaveRoundabout'),
+    ({ name }) => t('guidance.turns.leaveRoundaboutOnto', { name }),
   ],
-  arrive: [() => 'Arrive at your stop'],
+  arrive: [() => t('guidance.turns.arrive')],
 };
 
 /** Returns the whole instruction for a turn of a route plan, as "Turn left onto Durazno". */

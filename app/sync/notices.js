@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 
 /** Ends a notice that would read as news of the next ride or shift, and announces a last ride's end. */
@@ -16,7 +17,7 @@ export function startNotices({ store, showNotice, dismissNotice }) {
     if (previousState.shift) wasLastRide = previousState.shift.isLastRide;
     if (!wasLastRide || shift || trip) return;
     wasLastRide = false;
-    showNotice('That was your last ride. You’re offline now.', 'neutral');
+    showNotice(t('alerts.lastRide.ended'), 'neutral');
   }
 
   const dismissOnNewId = (id) => id && dismissNotice();

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { describeAction } from '@flagfall/rules/tripActions.js';
 import {
   getKey,
@@ -9,8 +10,6 @@ import {
 } from './outboxEntries.js';
 
 const MAX_PINGS_PER_ENTRY = 100;
-const QUARANTINE_NOTICE =
-  'Part of your saved work was damaged. Check your last trip, and report a problem if it’s wrong.';
 
 /** Opens one driver's durable, ordered queue of actions and pings. */
 export async function loadOutbox({ storage, showNotice }) {
@@ -18,7 +17,7 @@ export async function loadOutbox({ storage, showNotice }) {
     KEY_PREFIX,
     storedEntrySchema.parse,
   );
-  if (quarantinedCount > 0) showNotice(QUARANTINE_NOTICE);
+  if (quarantinedCount > 0) showNotice(t('alerts.storage.damaged'));
   let entries = values
     .map(parseStoredEntry)
     .sort((first, second) => first.sequence - second.sequence);
@@ -128,7 +127,7 @@ export async function loadOutbox({ storage, showNotice }) {
     async quarantineEntry(entry) {
       await storage.quarantineValue(getKey(entry));
       await removeEntry(entry);
-      showNotice(QUARANTINE_NOTICE);
+      showNotice(t('alerts.storage.damaged'));
     },
 
     removeSentPings({ exceptTripId }) {

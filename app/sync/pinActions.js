@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { describeAction } from '@flagfall/rules/tripActions.js';
 
 const PIN_RESPONSE_TIMEOUT_MS = 4000;
@@ -81,7 +82,7 @@ export function createPinActions(
         completion ? outbox.updateEntry(completion, { action }) : outbox.addAction(action),
         outbox.removeEntries((entry) => entry !== completion && replacedEntries.includes(entry)),
       ]);
-      showNotice('Sent for review. Dispatch will answer in your inbox.', 'neutral');
+      showNotice(t('alerts.trip.sentForReview'), 'neutral');
       actionQueue.flushOutbox();
     },
   };

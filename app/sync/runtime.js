@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { createStore } from 'zustand/vanilla';
@@ -115,12 +116,12 @@ export function createRuntime(platform) {
     if (isTripActive(session.store.getState().trip)) throw new Refusal('trip_active');
     await session.alarm.syncAlarm();
     if (session.store.getState().alarm?.receivedAt === null) {
-      const message = 'Your alarm hasn’t been sent yet. Try again when you have signal.';
+      const message = t('alerts.signOut.unsentAlarm');
       throw new Refusal('no_connection', { message });
     }
     await session.actionQueue.flushOutbox();
     if (session.store.getState().queuedActionCount > 0) {
-      const message = 'Your last trip hasn’t synced yet. Try again when you have signal.';
+      const message = t('alerts.signOut.unsentTrip');
       throw new Refusal('no_connection', { message });
     }
     await session.api.delete(path);

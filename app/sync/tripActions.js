@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { getCashDue, NO_SHOW_REASON } from '@flagfall/rules/stages.js';
@@ -12,8 +13,8 @@ import { createPinActions } from './pinActions.js';
 
 function describeRecordedNoShow({ trip, city }) {
   return trip.fees.cancellation > 0
-    ? `No-show recorded. ${formatMoney(trip.fees.cancellation, city)} goes to your earnings.`
-    : 'No-show recorded. It doesn’t count against you.';
+    ? t('alerts.trip.noShowWithFee', { amount: formatMoney(trip.fees.cancellation, city) })
+    : t('alerts.trip.noShow');
 }
 
 export function createTripActions(
@@ -80,7 +81,7 @@ export function createTripActions(
       const isNoShow = reason === NO_SHOW_REASON;
       const position = isNoShow ? tracking.getGoodPosition() : null;
       if (!(await queueTripAction('cancel', { reason, ...position }))) return;
-      showNotice(isNoShow ? describeRecordedNoShow(state) : 'You cancelled the trip.', 'neutral');
+      showNotice(isNoShow ? describeRecordedNoShow(state) : t('alerts.trip.cancelled'), 'neutral');
       await dismissTrip();
     },
 
@@ -97,7 +98,7 @@ export function createTripActions(
 
     async reportUnpaid() {
       if (!(await queueTripAction('report-unpaid'))) return;
-      showNotice('Reported as unpaid. Dispatch will answer in your inbox.', 'neutral');
+      showNotice(t('alerts.trip.reportedUnpaid'), 'neutral');
       await dismissTrip();
     },
 

@@ -1,10 +1,22 @@
-const REPLIES = new Map([
-  ['On my way', 'Great. I’m by the main door, in a blue jacket.'],
-  ['Arrived', 'Coming out now!'],
-  ['In traffic', 'No problem, I’ll wait.'],
-  ['Where are you?', 'Right at the entrance, by the kiosk.'],
-]);
+import { QUICK_REPLY_IDS, translateQuickReply } from '@flagfall/app/format/quickReplies.js';
+import { CATALOGUES } from '@flagfall/rules/i18n/languages.js';
+
+const REPLIES_BY_QUICK_REPLY_ID = {
+  onMyWay: 'Great. I’m by the main door, in a blue jacket.',
+  arrived: 'Coming out now!',
+  inTraffic: 'No problem, I’ll wait.',
+  whereAreYou: 'Right at the entrance, by the kiosk.',
+};
 const DEFAULT_REPLY = 'Okay, thanks!';
+
+function findReply({ body }) {
+  const quickReplyId = QUICK_REPLY_IDS.find((id) =>
+    Object.keys(CATALOGUES).some(
+      (passengerLanguage) => translateQuickReply(id, { passengerLanguage }) === body,
+    ),
+  );
+  return REPLIES_BY_QUICK_REPLY_ID[quickReplyId] ?? DEFAULT_REPLY;
+}
 
 /** Returns what the passenger writes next in a chat of `messages`, or null. */
 export function getPassengerReply(trip, messages) {
@@ -13,5 +25,5 @@ export function getPassengerReply(trip, messages) {
     return pinMessage;
   }
   const lastMessage = messages.at(-1);
-  return lastMessage?.sender === 'driver' ? (REPLIES.get(lastMessage.body) ?? DEFAULT_REPLY) : null;
+  return lastMessage?.sender === 'driver' ? findReply(lastMessage) : null;
 }

@@ -1,3 +1,4 @@
+import { renderInLanguage } from '@flagfall/rules/i18n/translate.js';
 import { expect, jest, test } from '@jest/globals';
 import { Linking, Platform } from 'react-native';
 import { links } from '../../app/device/links.js';
@@ -22,6 +23,12 @@ test('a sentence reaches the native speech module with its language and its own 
     language: 'en',
     useApplicationAudioSession: false,
   });
+});
+
+test('the voice speaks in the driver’s language', () => {
+  renderInLanguage('pt', () => speech.speak('Vire à esquerda.'));
+  const [, , options] = nativeSpeech.speak.mock.lastCall;
+  expect(options.language).toBe('pt');
 });
 
 test('stopping the voice stops the native speech module', async () => {

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Divider, Row } from '../../components/Layout.js';
@@ -9,26 +10,29 @@ import { useNextStop } from '../ride/useNextStop.js';
 
 function TripProgress({ trip }) {
   const { isPickup, route } = useNextStop(trip);
-  if (trip.status === 'arrived') return 'You’re at the pickup';
-  if (!route) return 'On your way';
-  return `${isPickup ? 'Pickup' : 'Drop-off'} in ${formatMinutes(route.durationMin)}`;
+  if (trip.status === 'arrived') return t('chat.progress.atPickup');
+  if (!route) return t('chat.progress.onTheWay');
+  const duration = formatMinutes(route.durationMin);
+  return isPickup
+    ? t('chat.progress.toPickup', { duration })
+    : t('chat.progress.toDropOff', { duration });
 }
 
 export function ChatHeader({ trip }) {
   const links = useLinks();
-  if (!trip) return <ScreenHeader title="Chat" />;
+  if (!trip) return <ScreenHeader title={t('chat.title')} />;
   return (
     <>
       <Row>
         <BackButton />
         <PassengerIdentity
           trip={trip}
-          caption={isTripActive(trip) ? <TripProgress trip={trip} /> : 'Trip ended'}
+          caption={isTripActive(trip) ? <TripProgress trip={trip} /> : t('chat.progress.ended')}
         />
         {trip.passengerPhone && (
           <IconButton
             icon="call"
-            label="Call the passenger"
+            label={t('chat.callPassenger')}
             color="amber"
             onPress={() => links.callNumber(trip.passengerPhone)}
           />

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { useEffect } from 'react';
 import { Banner } from '../../components/Banner.js';
@@ -13,11 +14,7 @@ function ChatLayout({ trip, children }) {
   const footer = isTripActive(trip) ? (
     <Composer trip={trip} />
   ) : (
-    <Banner
-      icon="lock-closed"
-      tone="neutral"
-      message="This trip has ended, so the chat is read-only."
-    />
+    <Banner icon="lock-closed" tone="neutral" message={t('chat.readOnly')} />
   );
   return (
     <Screen isScrollable={false} header={<ChatHeader trip={trip} />} footer={footer}>

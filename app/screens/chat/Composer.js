@@ -1,4 +1,5 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { MAX_MESSAGE_LENGTH, messageBodySchema } from '@flagfall/rules/schemas/trips.js';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -8,8 +9,8 @@ import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { colors, radii, sizes } from '../../constants/theme.js';
 import { useSession, useSessionState } from '../../context/SessionContext.js';
+import { describeQuickReply, QUICK_REPLY_IDS } from '../../format/quickReplies.js';
 
-const QUICK_REPLIES = ['On my way', 'Arrived', 'In traffic', 'Where are you?'];
 const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH - 100;
 
 export function Composer({ trip }) {
@@ -17,7 +18,7 @@ export function Composer({ trip }) {
   const draft = useSessionState((state) => state.messageDraft);
   const { data: body } = messageBodySchema.safeParse(draft);
   const length = draft.trim().length;
-  const label = `Message ${getFirstName(trip.passengerName)}`;
+  const label = t('chat.composer.label', { name: getFirstName(trip.passengerName) });
 
   function sendDraft() {
     if (!body) return;
@@ -34,20 +35,22 @@ export function Composer({ trip }) {
         style={styles.replyScroller}
         contentContainerStyle={styles.replies}
       >
-        {QUICK_REPLIES.map((reply) => (
+        {QUICK_REPLY_IDS.map((replyId) => (
           <Button
-            key={reply}
+            key={replyId}
             variant="outline"
             textVariant="label"
-            title={reply}
-            onPress={() => chat.sendMessage(reply)}
+            title={describeQuickReply(replyId)}
+            onPress={() => chat.sendQuickReply(replyId)}
             style={styles.reply}
           />
         ))}
       </ScrollView>
       {length > COUNTER_THRESHOLD && (
         <Text variant="caption" align="right" color={body ? 'muted' : 'bad'}>
-          {`${body ? '' : 'Too long: '}${length} of ${MAX_MESSAGE_LENGTH} characters`}
+          {body
+            ? t('chat.composer.length', { length, limit: MAX_MESSAGE_LENGTH })
+            : t('chat.composer.tooLong', { length, limit: MAX_MESSAGE_LENGTH })}
         </Text>
       )}
       <Row gap={10}>
@@ -63,7 +66,7 @@ export function Composer({ trip }) {
         />
         <IconButton
           icon="send"
-          label="Send"
+          label={t('chat.composer.send')}
           size={52}
           color="onAmber"
           background={body ? 'amber' : 'amberMuted'}

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { FlashList } from '@shopify/flash-list';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -7,8 +8,13 @@ import { Touchable } from '../../components/Touchable.js';
 import { colors, sizes } from '../../constants/theme.js';
 import { useCity, useIsDisconnected } from '../../context/SessionContext.js';
 import { formatClockTime } from '../../format/dates.js';
+import { describeQuickReply } from '../../format/quickReplies.js';
 
-const DELIVERY_LABELS = { sending: 'Sending…', sent: 'Sent', failed: 'Not sent' };
+const DELIVERY_LABELS = {
+  sending: () => t('chat.delivery.sending'),
+  sent: () => t('chat.delivery.sent'),
+  failed: () => t('chat.delivery.failed'),
+};
 const SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 1 };
 
 function MessageStatus({ message, onRetry }) {
@@ -17,9 +23,9 @@ function MessageStatus({ message, onRetry }) {
     return (
       <Touchable onPress={onRetry} style={styles.retry}>
         <Text variant="label" color="bad">
-          Not sent ·{' '}
+          {t('chat.delivery.failed')} ·{' '}
           <Text variant="label" color="bad" style={styles.underlined}>
-            Retry
+            {t('common.retry')}
           </Text>
         </Text>
       </Touchable>
@@ -27,19 +33,26 @@ function MessageStatus({ message, onRetry }) {
   }
   return (
     <Text variant="caption" color="muted">
-      {message.sender === 'driver' ? `${time} · ${DELIVERY_LABELS[message.delivery]}` : time}
+      {message.sender === 'driver' ? `${time} · ${DELIVERY_LABELS[message.delivery]()}` : time}
     </Text>
   );
 }
 
 function MessageBubble({ message, onRetry }) {
   const isOwn = message.sender === 'driver';
+  const { body, quickReplyId } = message;
+  const shownBody = quickReplyId ? describeQuickReply(quickReplyId) : body;
   return (
     <Column gap={3} style={[styles.message, isOwn && styles.ownMessage]}>
       <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.passengerBubble]}>
         <Text selectable color={isOwn ? 'onAmber' : 'text'} style={styles.body}>
-          {message.body}
+          {shownBody}
         </Text>
+        {shownBody !== body && (
+          <Text variant="caption" color="onAmber">
+            {t('chat.delivery.translation', { body })}
+          </Text>
+        )}
       </View>
       <MessageStatus message={message} onRetry={onRetry} />
     </Column>
@@ -47,10 +60,8 @@ function MessageBubble({ message, onRetry }) {
 }
 
 function describeEmptyChat({ isOpen, isDisconnected }) {
-  if (isOpen) return 'Tap a quick reply to let your passenger know where you are.';
-  return isDisconnected
-    ? 'Any that came while you had no signal will show when you reconnect.'
-    : 'Nothing was sent on this trip.';
+  if (isOpen) return t('chat.empty.open');
+  return isDisconnected ? t('chat.empty.disconnected') : t('chat.empty.closed');
 }
 
 /** Without `onRetry` the chat is read-only. */
@@ -60,7 +71,7 @@ export function MessageList({ messages, onRetry }) {
     const message = describeEmptyChat({ isOpen: Boolean(onRetry), isDisconnected });
     return (
       <ScrollView tabIndex={0} contentContainerStyle={styles.emptyContent}>
-        <EmptyState icon="chatbubbles-outline" title="No messages" message={message} />
+        <EmptyState icon="chatbubbles-outline" title={t('chat.empty.title')} message={message} />
       </ScrollView>
     );
   }

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Layout.js';
@@ -23,10 +24,12 @@ export function DailyGoal() {
       <Touchable onPress={dialog.open} style={styles.goal}>
         <Row isSpread gap={2} style={styles.labels}>
           <Text variant="caption" color="muted">
-            {ratio >= 1 ? 'Daily goal reached' : 'Daily goal'}
+            {ratio >= 1 ? t('home.goal.reached') : t('home.goal.title')}
           </Text>
           <Text variant="label" color={dailyGoal ? 'text' : 'amber'}>
-            {dailyGoal ? `${earned} of ${formatMoney(dailyGoal, city)}` : 'Set a goal'}
+            {dailyGoal
+              ? t('home.goal.progress', { earned, goal: formatMoney(dailyGoal, city) })
+              : t('home.goal.set')}
           </Text>
         </Row>
         <ProgressBar ratio={ratio} color={ratio >= 1 ? 'good' : 'amber'} />

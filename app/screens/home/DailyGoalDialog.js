@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { toMinorUnits } from '@flagfall/rules/money.js';
 import { createDailyGoalSchema } from '@flagfall/rules/schemas/amounts.js';
 import { Dialog } from '../../components/Dialog.js';
@@ -24,16 +25,16 @@ export function DailyGoalDialog({ onClose }) {
     <Dialog
       isOpen
       onClose={onClose}
-      title="Daily goal"
-      message="What do you want to keep each day, after commission?"
+      title={t('home.goal.title')}
+      message={t('home.goal.question')}
       actions={
         <>
-          <SubmitButton form={form} title="Save goal" />
+          <SubmitButton form={form} title={t('home.goal.save')} />
           {dailyGoal && (
             <MutationButton
               mutation={removal}
               variant="outline"
-              title="Remove goal"
+              title={t('home.goal.remove')}
               onPress={removeGoal}
             />
           )}
@@ -43,7 +44,7 @@ export function DailyGoalDialog({ onClose }) {
       <TextField
         form={form}
         name="dailyGoal"
-        label={`Amount in ${city.currency}`}
+        label={t('home.goal.amount', { currency: city.currency })}
         icon="flag-outline"
         inputMode="numeric"
       />

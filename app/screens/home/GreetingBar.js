@@ -1,4 +1,5 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { DriverAvatar } from '../../components/Avatar.js';
@@ -18,12 +19,12 @@ export function GreetingBar() {
   const isOnDayMap = useMapTheme() === 'day';
   return (
     <Row gap={10} style={isOnDayMap && styles.pill}>
-      <Touchable aria-label="Profile" onPress={() => navigation.navigate('Profile')}>
+      <Touchable aria-label={t('home.profile')} onPress={() => navigation.navigate('Profile')}>
         <DriverAvatar />
       </Touchable>
       <Column isFlexible>
         <Text role="heading" variant="subheading" numberOfLines={1}>
-          Hello, {getFirstName(driver.fullName)}
+          {t('home.greeting', { name: getFirstName(driver.fullName) })}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={1}>
           {city.name}
@@ -31,11 +32,11 @@ export function GreetingBar() {
       </Column>
       <IconButton
         icon="notifications-outline"
-        label="Notifications"
+        label={t('menu.notifications')}
         count={unreadCount}
         onPress={() => navigation.navigate('Inbox')}
       />
-      <IconButton icon="menu" label="Menu" onPress={navigation.openDrawer} />
+      <IconButton icon="menu" label={t('home.menu')} onPress={navigation.openDrawer} />
     </Row>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useNavigation } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { Banner } from '../../components/Banner.js';
@@ -24,7 +25,7 @@ export function HomeWarnings() {
       icon="document-text"
       tone={documentProblem.tone}
       message={documentProblem.message}
-      actionTitle="Update"
+      actionTitle={t('home.warnings.updateDocuments')}
       onAction={() => navigation.navigate('Documents')}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner.js';
@@ -15,11 +16,11 @@ import { LocationRefusal } from './locationWarnings.js';
 import { useGoOnline } from './useGoOnline.js';
 
 function describeAvailability(isOnline, blockers) {
-  if (!isOnline) return { message: getShiftBlocker(blockers) ?? 'Go online to get rides' };
+  if (!isOnline) return { message: getShiftBlocker(blockers) ?? t('home.availability.goOnline') };
   const blocker = Object.values(blockers).find(Boolean);
   return blocker
     ? { message: blocker, indicatorStyle: styles.blockedIndicator }
-    : { message: 'Looking for rides near you', indicatorStyle: styles.onlineIndicator };
+    : { message: t('home.availability.searching'), indicatorStyle: styles.onlineIndicator };
 }
 
 export function OnlineControl() {
@@ -43,11 +44,13 @@ export function OnlineControl() {
       <Row gap={10}>
         <View style={[styles.indicator, indicatorStyle]} />
         <Column isFlexible>
-          <Text variant="heading">{isOnline ? 'You’re online' : 'You’re offline'}</Text>
+          <Text variant="heading">
+            {isOnline ? t('home.availability.online') : t('home.availability.offline')}
+          </Text>
           <Text color="muted">{message}</Text>
         </Column>
         <Toggle
-          label="Online"
+          label={t('home.availability.toggle')}
           icon="power"
           size={48}
           isOn={isOnline}
@@ -59,7 +62,7 @@ export function OnlineControl() {
       {blockers.account && (
         <Button
           variant="outline"
-          title="See my application"
+          title={t('home.availability.seeApplication')}
           onPress={() => navigation.popTo('Status')}
         />
       )}
@@ -67,7 +70,7 @@ export function OnlineControl() {
         <Banner
           tone="bad"
           message={getErrorMessage(error)}
-          actionTitle={error.code === 'update_required' ? null : 'Retry'}
+          actionTitle={error.code === 'update_required' ? null : t('common.retry')}
           onAction={beginGoingOnline}
         />
       )}

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { SECOND_MS, toEpochMs } from '@flagfall/rules/time.js';
 import { useNavigation } from '@react-navigation/native';
@@ -38,7 +39,7 @@ function ShiftDurationChip({ startedAt }) {
       icon="time"
       value={duration}
       role="img"
-      aria-label={`Online for ${duration}`}
+      aria-label={t('home.shift.onlineDuration', { duration })}
     />
   );
 }
@@ -55,7 +56,7 @@ export function ShiftChips() {
         <Chip
           icon="wallet"
           value={query.data ? formatMoney(query.data.totals.earnings, city) : NO_DATA}
-          caption={dataAge ? `today · ${dataAge}` : 'today'}
+          caption={dataAge ? t('home.shift.todayWithAge', { dataAge }) : t('home.shift.today')}
         />
       </Touchable>
       {startedAt && <ShiftDurationChip startedAt={startedAt} />}

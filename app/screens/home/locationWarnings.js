@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useQuery } from '@tanstack/react-query';
 import { Banner } from '../../components/Banner.js';
 import { LocationDisclosure } from '../../components/LocationDisclosure.js';
@@ -8,10 +9,10 @@ import { useLocationAccess } from '../../hooks/useLocationAccess.js';
 const DISMISSAL_KEY = 'cache/isClosedAppWarningDismissed';
 
 const LOCATION_WARNINGS = {
-  whileInUse: 'Offers stop when the app is closed. Set location to “Always”.',
-  denied: 'Precise location is off for Flagfall, so you won’t get offers.',
-  undetermined: 'Flagfall needs your location to send you offers.',
-  servicesDisabled: 'Location is switched off on this phone.',
+  whileInUse: () => t('home.warnings.locationWhileInUse'),
+  denied: () => t('home.warnings.locationDenied'),
+  undetermined: () => t('home.warnings.locationUndetermined'),
+  servicesDisabled: () => t('home.warnings.locationServicesDisabled'),
 };
 
 /** Takes the result of `useLocationAccess`. */
@@ -20,7 +21,7 @@ export function LocationWarning({ permission, upgrade, disclosureProps }) {
     <>
       <Banner
         icon="location"
-        message={LOCATION_WARNINGS[permission]}
+        message={LOCATION_WARNINGS[permission]()}
         actionTitle={upgrade.title}
         onAction={upgrade.start}
       />
@@ -38,8 +39,8 @@ export function LocationRefusal() {
     <Banner
       tone="bad"
       icon="location"
-      message="You can’t go online without location. Allow precise location in Settings."
-      actionTitle="Settings"
+      message={t('home.warnings.locationRefused')}
+      actionTitle={t('common.settings')}
       onAction={links.openSettings}
     />
   );
@@ -57,8 +58,8 @@ export function ClosedAppWarning() {
   return (
     <Banner
       icon="location"
-      message="Offers stop when the app is closed. You can use other apps, but don’t swipe Flagfall away."
-      actionTitle="OK"
+      message={t('home.warnings.closedApp')}
+      actionTitle={t('home.warnings.dismiss')}
       onAction={() => storage.cacheValue(DISMISSAL_KEY, true).then(() => refetch())}
     />
   );

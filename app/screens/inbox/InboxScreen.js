@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useState } from 'react';
 import { Button } from '../../components/Button.js';
@@ -12,23 +13,30 @@ import { openAlertTarget } from '../../navigation/alertTargets.js';
 import { useMarkNotificationsRead, useInboxPages } from '../../services/notifications.service.js';
 import { NotificationRow } from './NotificationRow.js';
 
-const GROUP_OPTIONS = [
-  { value: 'updates', label: 'Updates' },
-  { value: 'offers', label: 'Offers' },
-];
-const EMPTY_STATES = {
-  updates: {
-    icon: 'notifications-outline',
-    title: 'Nothing new',
-    message: 'Payouts, ratings and news about your documents will be listed here.',
-  },
-  offers: {
-    icon: 'car-outline',
-    title: 'No offers yet',
-    message: 'Each ride that you’re offered will be listed here, with what became of it.',
-  },
-};
 const getCreationTime = (notification) => notification.createdAt;
+
+function listGroupOptions() {
+  return [
+    { value: 'updates', label: t('inbox.updates.label') },
+    { value: 'offers', label: t('inbox.offers.label') },
+  ];
+}
+
+function EmptyInbox({ group }) {
+  return group === 'offers' ? (
+    <EmptyState
+      icon="car-outline"
+      title={t('inbox.offers.emptyTitle')}
+      message={t('inbox.offers.emptyMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon="notifications-outline"
+      title={t('inbox.updates.emptyTitle')}
+      message={t('inbox.updates.emptyMessage')}
+    />
+  );
+}
 
 export function InboxScreen() {
   const session = useSession();
@@ -48,17 +56,22 @@ export function InboxScreen() {
 
   const header = (
     <>
-      <ScreenHeader title="Notifications">
+      <ScreenHeader title={t('menu.notifications')}>
         {hasUnread && (
           <Button
             variant="link"
-            title="Mark all read"
+            title={t('inbox.markAllRead')}
             isDisabled={markRead.isPending}
             onPress={markAllRead}
           />
         )}
       </ScreenHeader>
-      <SegmentedControl label="Show" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
+      <SegmentedControl
+        label={t('inbox.filter')}
+        options={listGroupOptions()}
+        value={group}
+        onChange={setGroup}
+      />
     </>
   );
   return (
@@ -73,7 +86,7 @@ export function InboxScreen() {
             onPress={() => openNotification(notification)}
           />
         )}
-        emptyState={<EmptyState {...EMPTY_STATES[group]} />}
+        emptyState={<EmptyInbox group={group} />}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Column } from '../../components/Layout.js';
@@ -15,10 +16,10 @@ const KIND_ICONS = {
 };
 const TOPIC_ICONS = { rating: 'star', cancellation: 'close-circle' };
 const OFFER_BADGES = {
-  accepted: { label: 'Accepted', tone: 'good' },
-  declined: { label: 'Declined', tone: 'neutral' },
-  expired: { label: 'Missed', tone: 'warning' },
-  withdrawn: { label: 'Withdrawn', tone: 'neutral' },
+  accepted: { getLabel: () => t('inbox.offers.accepted'), tone: 'good' },
+  declined: { getLabel: () => t('inbox.offers.declined'), tone: 'neutral' },
+  expired: { getLabel: () => t('inbox.offers.expired'), tone: 'warning' },
+  withdrawn: { getLabel: () => t('inbox.offers.withdrawn'), tone: 'neutral' },
 };
 
 export function NotificationRow({ notification, onPress }) {
@@ -32,7 +33,7 @@ export function NotificationRow({ notification, onPress }) {
       iconBackground={read ? 'card' : 'navy'}
       title={title}
       titleVariant={read ? 'body' : 'strong'}
-      titleAccessory={badge && <Badge {...badge} />}
+      titleAccessory={badge && <Badge label={badge.getLabel()} tone={badge.tone} />}
       subtitle={body}
       onPress={onPress}
     >
@@ -40,7 +41,7 @@ export function NotificationRow({ notification, onPress }) {
         <Text variant="caption" color="muted">
           {formatClockTime(createdAt, city)}
         </Text>
-        {!read && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
+        {!read && <View role="img" aria-label={t('inbox.unread')} style={styles.unreadDot} />}
       </Column>
     </ListRow>
   );

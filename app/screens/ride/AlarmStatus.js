@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { useCity, useSessionState } from '../../context/SessionContext.js';
 import { formatClockTime } from '../../format/dates.js';
@@ -7,23 +8,23 @@ function describeAlarm({ receivedAt, acknowledgedAt }, city) {
     return {
       icon: 'checkmark-done',
       color: 'good',
-      title: `Dispatch saw your alarm at ${formatClockTime(acknowledgedAt, city)}`,
-      subtitle: 'If you’re in danger, call emergency too.',
+      title: t('safety.alarm.acknowledged', { time: formatClockTime(acknowledgedAt, city) }),
+      subtitle: t('safety.alarm.acknowledgedHint'),
     };
   }
   if (receivedAt) {
     return {
       icon: 'checkmark',
       color: 'amber',
-      title: `Alarm sent at ${formatClockTime(receivedAt, city)}`,
-      subtitle: 'No answer from dispatch yet. If you’re in danger, call emergency.',
+      title: t('safety.alarm.sent', { time: formatClockTime(receivedAt, city) }),
+      subtitle: t('safety.alarm.sentHint'),
     };
   }
   return {
     icon: 'time-outline',
     color: 'bad',
-    title: 'Alarm not sent yet',
-    subtitle: 'Your phone keeps trying. If you’re in danger, call emergency.',
+    title: t('safety.alarm.unsent'),
+    subtitle: t('safety.alarm.unsentHint'),
   };
 }
 

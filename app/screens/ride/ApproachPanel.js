@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { ARRIVAL_RADIUS_M } from '@flagfall/rules/stages.js';
 import { Panel } from '../../components/Panel.js';
 import { StageButton } from '../../components/StageButton.js';
@@ -8,10 +9,12 @@ import { StartHereSuggestion } from './StartHereSuggestion.js';
 import { TripShortcuts } from './TripShortcuts.js';
 import { usePickupRefusalCode } from './usePickupRefusalCode.js';
 
-const CAPTIONS_BY_REFUSAL_CODE = {
-  no_gps: 'Arrived needs a GPS signal',
-  too_far_from_pickup: `Arrived unlocks within ${ARRIVAL_RADIUS_M} m`,
-};
+function describeArrival(refusalCode) {
+  if (!refusalCode) return t('ride.approach.inRange');
+  return refusalCode === 'no_gps'
+    ? t('ride.approach.noGps')
+    : t('ride.approach.outOfRange', { radiusM: ARRIVAL_RADIUS_M });
+}
 
 export function ApproachPanel({ trip, onLayout }) {
   const { tripActions } = useSession();
@@ -23,17 +26,14 @@ export function ApproachPanel({ trip, onLayout }) {
         <>
           <StartHereSuggestion trip={trip} refusalCode={refusalCode} />
           <StageButton
-            title="Arrived"
+            title={t('ride.approach.arrive')}
             isDisabled={Boolean(refusalCode)}
             onPress={tripActions.arriveAtPickup}
           />
         </>
       }
     >
-      <PassengerRow
-        trip={trip}
-        caption={CAPTIONS_BY_REFUSAL_CODE[refusalCode] ?? 'You’re at the pickup'}
-      />
+      <PassengerRow trip={trip} caption={describeArrival(refusalCode)} />
       <BookingDetails ride={trip} />
       <TripShortcuts trip={trip} />
     </Panel>

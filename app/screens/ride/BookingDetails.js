@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
@@ -6,16 +7,18 @@ import { colors, radii } from '../../constants/theme.js';
 import { useCity } from '../../context/SessionContext.js';
 import { formatClockTime } from '../../format/dates.js';
 
-function describePassengerCount(count) {
-  return count === 1 ? '1 passenger' : `${count} passengers`;
-}
-
 /** The optional parts of a booking. `ride` is a trip, or an offer, which has no note. */
 export function BookingDetails({ ride: { pickupAt, passengerCount, note } }) {
   const city = useCity();
   const details = [
-    { icon: 'time-outline', text: pickupAt && `Pickup at ${formatClockTime(pickupAt, city)}` },
-    { icon: 'people-outline', text: passengerCount && describePassengerCount(passengerCount) },
+    {
+      icon: 'time-outline',
+      text: pickupAt && t('ride.booking.pickupTime', { time: formatClockTime(pickupAt, city) }),
+    },
+    {
+      icon: 'people-outline',
+      text: passengerCount && t('ride.booking.passengerCount', { count: passengerCount }),
+    },
     { icon: 'document-text-outline', text: note },
   ].filter(({ text }) => text);
   if (details.length === 0) return null;

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { getNoShowTime, NO_SHOW_REASON } from '@flagfall/rules/stages.js';
 import { useState } from 'react';
@@ -12,14 +13,14 @@ import { useSecondsUntil } from '../../hooks/useServerTime.js';
 import { usePickupRefusalCode } from './usePickupRefusalCode.js';
 
 const SUBTITLES_BY_REFUSAL_CODE = {
-  no_gps: 'Needs a GPS signal at the pickup',
-  too_far_from_pickup: 'Only available at the pickup',
+  no_gps: () => t('ride.noShow.noGps'),
+  too_far_from_pickup: () => t('ride.noShow.outOfRange'),
 };
 
 function describeNoShow({ fees }, city) {
   return fees.cancellation > 0
-    ? `Pays you ${formatMoney(fees.cancellation, city)}, and doesn’t count against you`
-    : 'Doesn’t count against you';
+    ? t('ride.noShow.withFee', { amount: formatMoney(fees.cancellation, city) })
+    : t('ride.noShow.withoutFee');
 }
 
 function NoShowRow({ trip, ...props }) {
@@ -28,18 +29,17 @@ function NoShowRow({ trip, ...props }) {
   const refusalCode = usePickupRefusalCode(trip);
   const disabledReason =
     secondsLeft > 0
-      ? `Available in ${formatTimer(secondsLeft)}`
-      : SUBTITLES_BY_REFUSAL_CODE[refusalCode];
+      ? t('ride.noShow.availableIn', { timer: formatTimer(secondsLeft) })
+      : SUBTITLES_BY_REFUSAL_CODE[refusalCode]?.();
   return (
     <RadioRow
       subtitle={disabledReason ?? describeNoShow(trip, city)}
       accessory={
         disabledReason &&
         trip.fees.cancellation > 0 && (
-          <Text
-            variant="label"
-            color="muted"
-          >{`Pays ${formatMoney(trip.fees.cancellation, city)}`}</Text>
+          <Text variant="label" color="muted">
+            {t('ride.noShow.fee', { amount: formatMoney(trip.fees.cancellation, city) })}
+          </Text>
         )
       }
       isDisabled={Boolean(disabledReason)}
@@ -52,7 +52,7 @@ export function CancelDialog({ trip, onClose }) {
   const { tripActions } = useSession();
   const [selectedReason, setSelectedReason] = useState(null);
   const getRowProps = (reason) => ({
-    title: DRIVER_CANCEL_REASONS[reason],
+    title: DRIVER_CANCEL_REASONS[reason](),
     isSelected: reason === selectedReason,
     onPress: () => setSelectedReason(reason),
   });
@@ -64,23 +64,21 @@ export function CancelDialog({ trip, onClose }) {
     <Dialog
       isOpen
       onClose={onClose}
-      title="Why are you cancelling?"
+      title={t('ride.cancel.title')}
       message={
-        trip.status === 'arrived'
-          ? 'Any reason but a no-show counts towards your cancellation rate.'
-          : 'Choose a reason. It counts towards your cancellation rate.'
+        trip.status === 'arrived' ? t('ride.cancel.messageAtPickup') : t('ride.cancel.message')
       }
       actions={
         <Button
           variant="danger"
-          title="Cancel trip"
+          title={t('ride.cancel.submit')}
           isDisabled={!selectedReason}
           onPress={() => tripActions.cancelTrip(selectedReason)}
         />
       }
-      closeTitle="Keep trip"
+      closeTitle={t('ride.cancel.keepTrip')}
     >
-      <RowGroup role="radiogroup" aria-label="Reason">
+      <RowGroup role="radiogroup" aria-label={t('ride.cancel.reason')}>
         {trip.status === 'arrived' && <NoShowRow trip={trip} {...getRowProps(NO_SHOW_REASON)} />}
         {ownReasons.map((reason) => (
           <RadioRow key={reason} {...getRowProps(reason)} />

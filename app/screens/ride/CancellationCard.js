@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
@@ -14,26 +15,27 @@ export function CancellationCard({ trip }) {
   return (
     <Card background="navy" gap={4}>
       <Text variant="subheading">{describeCancellation(trip)}</Text>
-      {writtenReason && <Text>{`Reason: ${writtenReason}`}</Text>}
+      {writtenReason && (
+        <Text>{t('ride.cancellation.writtenReason', { reason: writtenReason })}</Text>
+      )}
       <Text color="muted">
         {trip.cancelledBy === 'driver'
-          ? 'This counts towards your cancellation rate.'
-          : 'This doesn’t count against you.'}
+          ? t('ride.cancellation.counted')
+          : t('ride.cancellation.notCounted')}
       </Text>
       {wasDriven && (
         <Text color="muted">
-          The meter read {formatMoney(trip.meteredFare, city)}. The route you drove went to dispatch
-          for review.
+          {t('ride.cancellation.meteredFare', { amount: formatMoney(trip.meteredFare, city) })}
         </Text>
       )}
       {trip.paymentState === 'cash_collected' && (
-        <Text color="muted">You collected the fare in cash.</Text>
+        <Text color="muted">{t('ride.cancellation.cashCollected')}</Text>
       )}
       {wasDriven && city.supportPhone && (
         <Button
           variant="link"
           icon="headset"
-          title="Call dispatch"
+          title={t('ride.callDispatch')}
           onPress={() => links.callNumber(city.supportPhone)}
         />
       )}

@@ -1,4 +1,5 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { getCashDue, needsCashConfirmation } from '@flagfall/rules/stages.js';
 import { Banner } from '../../components/Banner.js';
@@ -12,7 +13,7 @@ export function CashConfirmationButton({ trip }) {
   const { confirmCash } = useSession().tripActions;
   return (
     <StageButton
-      title={`I collected ${formatMoney(getCashDue(trip), useCity())}`}
+      title={t('ride.collection.confirm', { amount: formatMoney(getCashDue(trip), useCity()) })}
       onPress={confirmCash}
     />
   );
@@ -27,8 +28,11 @@ export function CashReminder() {
   return (
     <Banner
       icon="cash"
-      message={`First collect ${formatMoney(getCashDue(trip), city)} from ${getFirstName(trip.passengerName)}`}
-      actionTitle="Collected"
+      message={t('ride.collection.reminder', {
+        amount: formatMoney(getCashDue(trip), city),
+        name: getFirstName(trip.passengerName),
+      })}
+      actionTitle={t('ride.collection.confirmReminder')}
       onAction={confirmCash}
     />
   );
@@ -39,13 +43,13 @@ export function UnpaidReport() {
   const dialog = useDisclosure();
   return (
     <>
-      <Button isTapGuarded variant="quiet" title="Passenger didn’t pay" onPress={dialog.open} />
+      <Button isTapGuarded variant="quiet" title={t('ride.unpaid.open')} onPress={dialog.open} />
       <Dialog
         isOpen={dialog.isOpen}
         onClose={dialog.close}
-        title="Report this fare as unpaid?"
-        message="Dispatch will follow it up, and answer in your inbox."
-        actions={<Button variant="danger" title="Report as unpaid" onPress={reportUnpaid} />}
+        title={t('ride.unpaid.title')}
+        message={t('ride.unpaid.message')}
+        actions={<Button variant="danger" title={t('ride.unpaid.submit')} onPress={reportUnpaid} />}
       />
     </>
   );

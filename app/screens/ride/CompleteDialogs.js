@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { useState } from 'react';
 import { Button } from '../../components/Button.js';
@@ -12,14 +13,14 @@ export function EarlyEndDialog({ trip, onClose }) {
     <Dialog
       isOpen
       onClose={onClose}
-      title="End the trip here?"
+      title={t('ride.earlyEnd.title')}
       message={
         trip.fixedFare
-          ? `You haven’t reached ${trip.dropAddress}. The fixed fare stays, and dispatch will review it.`
-          : `You haven’t reached ${trip.dropAddress}. The fare covers what you’ve driven so far.`
+          ? t('ride.earlyEnd.fixedFareMessage', { address: trip.dropAddress })
+          : t('ride.earlyEnd.meteredMessage', { address: trip.dropAddress })
       }
-      actions={<StageButton title="End trip here" onPress={() => completeTrip()} />}
-      closeTitle="Keep driving"
+      actions={<StageButton title={t('ride.earlyEnd.submit')} onPress={() => completeTrip()} />}
+      closeTitle={t('ride.complete.keepDriving')}
     />
   );
 }
@@ -30,27 +31,27 @@ export function DropOffQuestionDialog({ trip, onClose }) {
     <Dialog
       isOpen
       onClose={onClose}
-      title="Are you at the drop-off?"
+      title={t('ride.dropOffQuestion.title')}
       message={
         trip.fixedFare
-          ? `GPS can’t confirm that you’re at ${trip.dropAddress}. The fixed fare stays the same.`
-          : `GPS can’t confirm where you are. If you’re at ${trip.dropAddress}, the fare includes an estimate of the way there.`
+          ? t('ride.dropOffQuestion.fixedFareMessage', { address: trip.dropAddress })
+          : t('ride.dropOffQuestion.meteredMessage', { address: trip.dropAddress })
       }
       actions={
         <>
           <StageButton
-            title="I’m at the drop-off"
+            title={t('ride.dropOffQuestion.confirm')}
             onPress={() => completeTrip({ isAtDropOff: true })}
           />
           <Button
             isTapGuarded
             variant="outline"
-            title="No, end trip here"
+            title={t('ride.dropOffQuestion.deny')}
             onPress={() => completeTrip({ isAtDropOff: false })}
           />
         </>
       }
-      closeTitle="Keep driving"
+      closeTitle={t('ride.complete.keepDriving')}
     />
   );
 }
@@ -67,20 +68,23 @@ export function EndTimeDialog({ onClose }) {
     <Dialog
       isOpen
       onClose={onClose}
-      title="When did the trip end?"
-      message={`You reached the drop-off at ${time}, with ${formatMoney(amountDue, city)} on the meter. It has kept running since.`}
+      title={t('ride.endTime.title')}
+      message={t('ride.endTime.message', { time, amount: formatMoney(amountDue, city) })}
       actions={
         <>
-          <StageButton title={`It ended at ${time}`} onPress={() => completeTrip({ at })} />
+          <StageButton
+            title={t('ride.endTime.earlier', { time })}
+            onPress={() => completeTrip({ at })}
+          />
           <Button
             isTapGuarded
             variant="outline"
-            title="It ends now"
+            title={t('ride.endTime.now')}
             onPress={() => completeTrip()}
           />
         </>
       }
-      closeTitle="Keep driving"
+      closeTitle={t('ride.complete.keepDriving')}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { destinationSchema } from '@flagfall/rules/schemas/trips.js';
 import { Dialog } from '../../components/Dialog.js';
 import { SubmitButton } from '../../components/forms/SubmitButton.js';
@@ -19,15 +20,15 @@ export function DestinationDialog({ trip, onClose }) {
     <Dialog
       isOpen
       onClose={onClose}
-      title="Change the destination"
+      title={t('ride.destination.title')}
       message={
         trip.fixedFare
-          ? 'Tell the passenger that the meter replaces the fixed fare, from the start of the trip.'
-          : 'The meter keeps running. Your maps app can find the way.'
+          ? t('ride.destination.fixedFareMessage')
+          : t('ride.destination.meteredMessage')
       }
-      actions={<SubmitButton form={form} title="Save destination" />}
+      actions={<SubmitButton form={form} title={t('ride.destination.submit')} />}
     >
-      <TextField autoFocus form={form} name="address" label="New address or place" />
+      <TextField autoFocus form={form} name="address" label={t('ride.destination.address')} />
     </Dialog>
   );
 }

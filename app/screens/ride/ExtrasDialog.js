@@ -1,4 +1,5 @@
 import { getRemainingExtrasLimit } from '@flagfall/rules/fees.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { createExtraFormSchema } from '@flagfall/rules/schemas/amounts.js';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,11 +16,12 @@ import { useCity, useSession } from '../../context/SessionContext.js';
 import { describeExtra } from '../../format/fees.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
-const KIND_OPTIONS = [
-  { value: 'toll', label: 'Toll' },
-  { value: 'parking', label: 'Parking' },
-];
-const SUBMIT_TITLES = { toll: 'Add toll', parking: 'Add parking' };
+function listKindOptions() {
+  return [
+    { value: 'toll', label: t('ride.extras.toll') },
+    { value: 'parking', label: t('ride.extras.parking') },
+  ];
+}
 
 function AddedExtras({ extras }) {
   const city = useCity();
@@ -34,7 +36,7 @@ function AddedExtras({ extras }) {
           accessory={
             <IconButton
               icon="trash-outline"
-              label={`Remove ${describeExtra(extra, city)}`}
+              label={t('ride.extras.remove', { extra: describeExtra(extra, city) })}
               background="transparent"
               onPress={() => removeExtra(index)}
             />
@@ -58,7 +60,7 @@ function RecentExtras({ maxAmount, onSelect }) {
   return (
     <Column gap={8}>
       <Text variant="overline" color="muted">
-        Add again
+        {t('ride.extras.addAgain')}
       </Text>
       <Row gap={8} style={styles.recentExtras}>
         {allowedExtras.map((extra) => (
@@ -86,27 +88,28 @@ export function ExtrasDialog({ trip, onClose }) {
     defaultValues: { amount: '' },
     onSubmit: ({ amount }) => addExtra({ kind, amount }),
   });
+  const submitTitle = kind === 'toll' ? t('ride.extras.addToll') : t('ride.extras.addParking');
 
   return (
     <Dialog
       isOpen
       onClose={onClose}
-      title="Tolls and parking"
-      message="The passenger repays these in full."
-      actions={<SubmitButton form={form} title={SUBMIT_TITLES[kind]} />}
-      closeTitle="Close"
+      title={t('ride.extras.title')}
+      message={t('ride.extras.message')}
+      actions={<SubmitButton form={form} title={submitTitle} />}
+      closeTitle={t('common.close')}
     >
       <RecentExtras maxAmount={maxAmount} onSelect={addExtra} />
       <SegmentedControl
-        label="Kind of cost"
-        options={KIND_OPTIONS}
+        label={t('ride.extras.kind')}
+        options={listKindOptions()}
         value={kind}
         onChange={setKind}
       />
       <TextField
         form={form}
         name="amount"
-        label={`Amount in ${city.currency}`}
+        label={t('ride.extras.amount', { currency: city.currency })}
         icon="cash-outline"
         inputMode={city.currencyDecimals > 0 ? 'decimal' : 'numeric'}
       />

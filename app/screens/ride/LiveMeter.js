@@ -1,4 +1,6 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
+import { formatDecimal } from '@flagfall/rules/i18n/formats.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../components/Layout.js';
@@ -23,22 +25,23 @@ function Reading({ value, caption }) {
 export function LiveMeter({ trip }) {
   const city = useCity();
   const { fare, distanceKm, durationMin, isEstimated } = useLiveFare(trip);
-  const meteredLabel = fare === trip.rates.minimum ? 'Minimum fare' : 'Fare so far';
+  const meteredLabel =
+    fare === trip.rates.minimum ? t('ride.meter.minimumFare') : t('ride.meter.fareSoFar');
   return (
     <Row isSpread gap={4} style={styles.meter}>
       <Column accessible>
         <Text variant="overline" color="muted">
-          {isEstimated ? 'Estimated fare' : meteredLabel}
+          {isEstimated ? t('ride.meter.estimatedFare') : meteredLabel}
         </Text>
         <Text variant="money" color="amber">
           {formatMoney(fare, city)}
         </Text>
       </Column>
       <Row gap={18}>
-        <Reading value={`${distanceKm.toFixed(1)} km`} caption="driven" />
+        <Reading value={`${formatDecimal(distanceKm, 1)} km`} caption={t('ride.meter.driven')} />
         <Reading
           value={formatMinutes(durationMin)}
-          caption={`with ${getFirstName(trip.passengerName)}`}
+          caption={t('ride.meter.withPassenger', { name: getFirstName(trip.passengerName) })}
         />
       </Row>
     </Row>

@@ -1,4 +1,6 @@
 import { sumBill } from '@flagfall/rules/bill.js';
+import { formatDecimal } from '@flagfall/rules/i18n/formats.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../components/Layout.js';
@@ -9,8 +11,8 @@ import { formatMinutes } from '../../format/units.js';
 import { useLiveFare } from './useLiveFare.js';
 
 function getTotalLabel({ fixedFare }, { isEstimated, hasCharges }) {
-  if (!hasCharges) return 'Fixed fare';
-  return isEstimated && !fixedFare ? 'Estimated total' : 'Total so far';
+  if (!hasCharges) return t('ride.meter.fixedFare');
+  return isEstimated && !fixedFare ? t('ride.meter.estimatedTotal') : t('ride.meter.totalSoFar');
 }
 
 /** Replaces LiveMeter on a trip with a fixed fare, paid waiting or extras. */
@@ -31,11 +33,11 @@ export function LiveTotal({ trip }) {
       </Column>
       <Column accessible isFlexible style={styles.details}>
         <Text variant="subheading" align="right" style={styles.figures}>
-          {`${distanceKm.toFixed(1)} km · ${formatMinutes(durationMin)}`}
+          {`${formatDecimal(distanceKm, 1)} km · ${formatMinutes(durationMin)}`}
         </Text>
         {hasCharges && (
           <Text variant="caption" color="muted" align="right">
-            {`with ${charges.join(', ')}`}
+            {t('ride.meter.withCharges', { charges: charges.join(', ') })}
           </Text>
         )}
       </Column>

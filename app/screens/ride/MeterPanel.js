@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner.js';
 import { Panel } from '../../components/Panel.js';
@@ -29,10 +30,11 @@ export function MeterPanel({ trip, onLayout }) {
   }
 
   return (
-    <Panel onLayout={onLayout} footer={<StageButton title="Complete" onPress={handleComplete} />}>
-      {isCompleteOverdue && (
-        <Banner icon="time" message="You reached the drop-off, and the meter is still running." />
-      )}
+    <Panel
+      onLayout={onLayout}
+      footer={<StageButton title={t('ride.complete.submit')} onPress={handleComplete} />}
+    >
+      {isCompleteOverdue && <Banner icon="time" message={t('ride.meter.overdue')} />}
       {isMeteredFareOnly ? <LiveMeter trip={trip} /> : <LiveTotal trip={trip} />}
       <TripShortcuts trip={trip} />
       {QuestionDialog && <QuestionDialog trip={trip} onClose={() => setQuestion(null)} />}

@@ -1,10 +1,9 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
+import { MISSING_PIN_NOTE } from '@flagfall/rules/stages.js';
 import { Button } from '../../components/Button.js';
 import { Dialog } from '../../components/Dialog.js';
 import { useCity, useSession } from '../../context/SessionContext.js';
 import { useLinks } from '../../hooks/useLinks.js';
-
-// Dispatch reads this, so it stays in English.
-const REPORT_NOTE = 'The passenger is at the car and has no PIN.';
 
 export function MissingPinDialog({ trip, onClose }) {
   const { tripActions, showNotice } = useSession();
@@ -17,24 +16,30 @@ export function MissingPinDialog({ trip, onClose }) {
   }
 
   async function messageDispatch() {
-    await tripActions.reportProblem(trip.id, REPORT_NOTE);
+    await tripActions.reportProblem(trip.id, MISSING_PIN_NOTE);
     onClose();
-    showNotice('Reported. Dispatch will answer in your inbox.', 'good');
+    showNotice(t('alerts.trip.problemReported'), 'good');
   }
 
   return (
     <Dialog
       isOpen
       onClose={onClose}
-      title="The passenger has no PIN"
-      message="The PIN came with the booking, so whoever booked the ride has it. Dispatch can check who the passenger is and give it again."
+      title={t('ride.missingPin.title')}
+      message={t('ride.missingPin.message')}
       actions={
         <>
-          {supportPhone && <Button icon="headset" title="Call dispatch" onPress={callDispatch} />}
-          <Button variant="outline" title="Message dispatch" onPress={messageDispatch} />
+          {supportPhone && (
+            <Button icon="headset" title={t('ride.callDispatch')} onPress={callDispatch} />
+          )}
+          <Button
+            variant="outline"
+            title={t('ride.missingPin.messageDispatch')}
+            onPress={messageDispatch}
+          />
         </>
       }
-      closeTitle="Close"
+      closeTitle={t('common.close')}
     />
   );
 }

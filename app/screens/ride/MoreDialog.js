@@ -1,4 +1,5 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { isBeforeStart } from '@flagfall/rules/stages.js';
 import { useRef } from 'react';
 import { Dialog } from '../../components/Dialog.js';
@@ -31,50 +32,54 @@ export function MoreDialog({ trip, onOpenDialog, onClose }) {
       isOpen={modal.isVisible}
       onDismiss={modal.onDismiss}
       onClose={onClose}
-      title="More"
+      title={t('ride.more.title')}
       message={isBeforeStart(trip) ? null : trip.note}
-      closeTitle="Close"
+      closeTitle={t('common.close')}
     >
       <RowGroup>
         {trip.status === 'assigned' && (
           <GroupRow
             icon="person"
-            title={`${getFirstName(trip.passengerName)} is with me`}
-            subtitle="Wrong place or no GPS? Use the PIN"
+            title={t('ride.start.withPassenger', { name: getFirstName(trip.passengerName) })}
+            subtitle={t('ride.start.withPassengerHint')}
             onPress={() => openDialog('startHere')}
           />
         )}
         {trip.fees.maxExtras > 0 && (
           <GroupRow
             icon="cash"
-            title="Tolls and parking"
-            subtitle="Add what you paid to the bill"
+            title={t('ride.extras.title')}
+            subtitle={t('ride.extras.hint')}
             onPress={() => openDialog('extras')}
           />
         )}
         {trip.status === 'in_progress' && (
           <GroupRow
             icon="location"
-            title="Change the destination"
+            title={t('ride.destination.title')}
             onPress={() => openDialog('destination')}
           />
         )}
         {supportPhone && (
           <GroupRow
             icon="headset"
-            title="Call dispatch"
-            subtitle={isBeforeStart(trip) ? 'For the PIN, or to move the pickup' : null}
+            title={t('ride.callDispatch')}
+            subtitle={isBeforeStart(trip) ? t('ride.more.callDispatchHint') : null}
             onPress={() => links.callNumber(supportPhone)}
           />
         )}
         {isBeforeStart(trip) && (
           <GroupRow
             icon="moon"
-            title={isLastRide ? 'Stay online after this ride' : 'Make this my last ride'}
+            title={isLastRide ? t('ride.more.disableLastRide') : t('ride.more.enableLastRide')}
             onPress={handleLastRide}
           />
         )}
-        <GroupRow icon="flag" title="Report a problem" onPress={() => openDialog('problem')} />
+        <GroupRow
+          icon="flag"
+          title={t('ride.problem.title')}
+          onPress={() => openDialog('problem')}
+        />
       </RowGroup>
     </Dialog>
   );

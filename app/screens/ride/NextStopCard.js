@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Dialog } from '../../components/Dialog.js';
 import { IconButton } from '../../components/IconButton.js';
 import { MapsAppOptions } from '../../components/MapsAppOptions.js';
@@ -30,7 +31,7 @@ export function NextStopCard({ trip }) {
   const mapsAppButton = (
     <IconButton
       icon="navigate"
-      label="Open in external navigation"
+      label={t('guidance.mapsApp.open')}
       size={52}
       color="onAmber"
       background="amber"
@@ -43,8 +44,8 @@ export function NextStopCard({ trip }) {
       <Dialog
         isOpen={chooser.isOpen}
         onClose={chooser.close}
-        title="Which maps app do you use?"
-        message="We’ll open it from now on. You can change it in Profile, under Navigation."
+        title={t('guidance.mapsApp.question')}
+        message={t('guidance.mapsApp.hint')}
       >
         <MapsAppOptions value={chosenMapsApp} onChange={chooseMapsApp} />
       </Dialog>

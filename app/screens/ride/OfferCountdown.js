@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -17,7 +18,7 @@ export function OfferCountdown({ expiresAt }) {
     <View
       accessible
       role="timer"
-      aria-label={`${secondsLeft} seconds left`}
+      aria-label={t('offer.secondsLeft', { count: secondsLeft })}
       style={styles.countdown}
     >
       <Svg width={SIZE} height={SIZE} style={styles.ring}>

@@ -1,4 +1,5 @@
 import { calculateNetFare, estimateHourlyPay } from '@flagfall/rules/fare.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney, roundToMajorUnit } from '@flagfall/rules/money.js';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge.js';
@@ -8,15 +9,15 @@ import { Text } from '../../components/Text.js';
 import { TripStops } from '../../components/TripStops.js';
 import { colors, radii } from '../../constants/theme.js';
 import { useCity } from '../../context/SessionContext.js';
-import { PAYMENT_METHOD_NAMES } from '../../format/trips.js';
+import { describePaymentMethod } from '../../format/trips.js';
 import { formatRoute } from '../../format/units.js';
 import { useOfferPickupRoute } from '../../services/trips.service.js';
 import { BookingDetails } from './BookingDetails.js';
 import { OfferCountdown } from './OfferCountdown.js';
 
 function describeFareBasis({ fixedFare, tariffName }) {
-  if (fixedFare) return 'fixed fare';
-  return tariffName ? `estimated fare · ${tariffName}` : 'estimated fare';
+  if (fixedFare) return t('offer.fixedFare');
+  return tariffName ? t('offer.estimatedFareWithTariff', { tariffName }) : t('offer.estimatedFare');
 }
 
 export function OfferDetails({ offer }) {
@@ -29,9 +30,9 @@ export function OfferDetails({ offer }) {
         <Column isFlexible>
           <Row gap={8}>
             <Text role="heading" variant="overline" color="muted">
-              New ride
+              {t('offer.title')}
             </Text>
-            <Badge label={PAYMENT_METHOD_NAMES[offer.paymentMethod]} />
+            <Badge label={describePaymentMethod(offer.paymentMethod)} />
           </Row>
           <Row gap={8} style={styles.fare}>
             <Text variant="money" color="amber">
@@ -46,17 +47,18 @@ export function OfferDetails({ offer }) {
         <Row gap={10}>
           <Icon name="wallet-outline" size={20} />
           <Text>
-            You keep <Text variant="strong">{formatMoney(calculateNetFare(offer), city)}</Text>
+            {t('offer.netFareLabel')}{' '}
+            <Text variant="strong">{formatMoney(calculateNetFare(offer), city)}</Text>
           </Text>
         </Row>
         <Text variant="caption" color="muted">
-          about {formatMoney(hourlyPay, city)} an hour
+          {t('offer.hourlyPay', { amount: formatMoney(hourlyPay, city) })}
         </Text>
       </Row>
       <BookingDetails ride={offer} />
       <TripStops
         trip={offer}
-        pickupDetail={`${formatRoute(pickupRoute)} away`}
+        pickupDetail={t('offer.pickupDistance', { route: formatRoute(pickupRoute) })}
         dropDetail={formatRoute(offer.route)}
       />
     </>

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect } from 'react';
@@ -35,15 +36,13 @@ function OfferActions({ offerId }) {
     <>
       {isDisconnected && (
         <Text variant="caption" color="amber" align="center">
-          {isAccepting
-            ? 'Reconnecting to confirm your ride…'
-            : 'You can accept once you’re connected again.'}
+          {isAccepting ? t('offer.reconnecting') : t('offer.disconnected')}
         </Text>
       )}
       <View style={[styles.buttons, isWindowShort && styles.buttonRow]}>
         <Column isFlexible={isWindowShort}>
           <StageButton
-            title="Accept"
+            title={t('offer.accept')}
             isLoading={isAccepting}
             isDisabled={isDisconnected}
             onPress={() => offers.acceptOffer(offerId)}
@@ -51,7 +50,7 @@ function OfferActions({ offerId }) {
         </Column>
         <Button
           variant="outline"
-          title="Decline"
+          title={t('offer.decline')}
           isTapGuarded
           isDisabled={isAccepting}
           onPress={() => offers.declineOffer(offerId)}
@@ -85,7 +84,7 @@ function OpenOfferSheet({ offer }) {
       // By default the sheet is one accessible slider, which hides its buttons from screen readers.
       accessible={false}
       accessibilityRole="alert"
-      accessibilityLabel="Ride offer"
+      accessibilityLabel={t('offer.label')}
       animateOnMount={!isMotionReduced}
       enableContentPanningGesture={false}
       handleComponent={null}

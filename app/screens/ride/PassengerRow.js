@@ -3,7 +3,7 @@ import { Avatar } from '../../components/Avatar.js';
 import { Badge } from '../../components/Badge.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
-import { PAYMENT_METHOD_NAMES } from '../../format/trips.js';
+import { describePaymentMethod } from '../../format/trips.js';
 
 export function PassengerIdentity({ trip, caption }) {
   const firstName = getFirstName(trip.passengerName);
@@ -26,7 +26,7 @@ export function PassengerRow({ trip, caption }) {
   return (
     <Row>
       <PassengerIdentity trip={trip} caption={caption} />
-      <Badge label={PAYMENT_METHOD_NAMES[trip.paymentMethod]} />
+      <Badge label={describePaymentMethod(trip.paymentMethod)} />
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge.js';
@@ -7,20 +8,23 @@ import { Text } from '../../components/Text.js';
 import { useCity, useSessionState } from '../../context/SessionContext.js';
 import { describePayment } from '../../format/trips.js';
 
-const PENDING_BALANCE_BADGE = { label: 'Goes to your balance', tone: 'good' };
-
 function describeCollection(trip) {
-  const firstName = getFirstName(trip.passengerName);
-  if (trip.paymentMethod === 'online') return `${firstName} pays online. Collect nothing`;
-  if (trip.paymentState === 'paid') return `${firstName} paid dispatch. Collect nothing`;
-  if (trip.paymentState === 'cash_collected') return `${firstName} paid in cash`;
-  return trip.amountDue > 0 ? `Collect in cash from ${firstName}` : 'Nothing to collect';
+  const name = getFirstName(trip.passengerName);
+  if (trip.paymentMethod === 'online') return t('ride.collection.paysOnline', { name });
+  if (trip.paymentState === 'paid') return t('ride.collection.paidDispatch', { name });
+  if (trip.paymentState === 'cash_collected') return t('ride.collection.paidInCash', { name });
+  return trip.amountDue > 0
+    ? t('ride.collection.cashDue', { name })
+    : t('ride.collection.nothingDue');
 }
 
 export function PaymentCard({ trip }) {
   const city = useCity();
   const hasUnsentTrip = useSessionState((state) => state.hasUnsentTrip);
   const isBalancePending = hasUnsentTrip && trip.paymentMethod === 'online';
+  const badge = isBalancePending
+    ? { label: t('ride.paymentStates.balancePending'), tone: 'good' }
+    : describePayment(trip);
   return (
     <Card background="navy" border="amberMuted" gap={2} isCentered style={styles.card}>
       <Text variant="overline" color="muted" align="center">
@@ -35,7 +39,7 @@ export function PaymentCard({ trip }) {
       >
         {formatMoney(trip.paymentState === 'cash_collected' ? trip.cashKept : trip.amountDue, city)}
       </Text>
-      <Badge {...(isBalancePending ? PENDING_BALANCE_BADGE : describePayment(trip))} />
+      <Badge {...badge} />
     </Card>
   );
 }

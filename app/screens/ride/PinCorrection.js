@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useState } from 'react';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
@@ -13,30 +14,28 @@ function RefusedPinPrompt() {
 
   const steps = {
     retype: {
-      title: 'That PIN was wrong',
-      message:
-        'You started without signal, so we could only check it now. Ask the passenger again. Your time and distance are kept.',
-      closeTitle: 'Later',
+      title: t('ride.refusedPin.title'),
+      message: t('ride.refusedPin.message'),
+      closeTitle: t('ride.refusedPin.later'),
       onClose: () => setStep(null),
       children: <PinField {...fieldProps} />,
       actions: (
         <>
-          <Button title="Check PIN" {...buttonProps} />
+          <Button title={t('ride.refusedPin.submit')} {...buttonProps} />
           <Button
             variant="outline"
-            title="I can’t get the PIN"
+            title={t('ride.refusedPin.unavailable')}
             onPress={() => setStep('abandon')}
           />
         </>
       ),
     },
     abandon: {
-      title: 'Send this trip to dispatch?',
-      message:
-        'The trip ends here. Dispatch gets its route and metered fare, and decides what you’re paid.',
-      closeTitle: 'Back',
+      title: t('ride.refusedPin.abandonTitle'),
+      message: t('ride.refusedPin.abandonMessage'),
+      closeTitle: t('common.back'),
       onClose: () => setStep('retype'),
-      actions: <Button title="Send for review" onPress={tripActions.abandonTrip} />,
+      actions: <Button title={t('ride.refusedPin.abandon')} onPress={tripActions.abandonTrip} />,
     },
   };
 
@@ -45,8 +44,8 @@ function RefusedPinPrompt() {
       <Banner
         tone="bad"
         icon="keypad"
-        message="This trip needs the right PIN."
-        actionTitle="Enter PIN"
+        message={t('ride.refusedPin.banner')}
+        actionTitle={t('ride.refusedPin.open')}
         onAction={() => setStep('retype')}
       />
       {step && <Dialog isOpen {...steps[step]} />}

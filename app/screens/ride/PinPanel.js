@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Button } from '../../components/Button.js';
 import { Panel } from '../../components/Panel.js';
 import { StageButton } from '../../components/StageButton.js';
@@ -14,10 +15,13 @@ export function PinPanel({ trip, onLayout }) {
   const { fieldProps, buttonProps } = usePinEntry(useSession().tripActions.startTrip);
   const pinHelp = useDisclosure();
   return (
-    <Panel onLayout={onLayout} footer={<StageButton title="Start trip" {...buttonProps} />}>
-      <PassengerRow trip={trip} caption="Ask for the 4-digit PIN" />
+    <Panel
+      onLayout={onLayout}
+      footer={<StageButton title={t('ride.start.submit')} {...buttonProps} />}
+    >
+      <PassengerRow trip={trip} caption={t('ride.pin.prompt')} />
       <PinField {...fieldProps} />
-      <Button variant="link" title="Passenger has no PIN?" onPress={pinHelp.open} />
+      <Button variant="link" title={t('ride.missingPin.open')} onPress={pinHelp.open} />
       <BookingDetails ride={trip} />
       <TripShortcuts trip={trip} />
       {pinHelp.isOpen && <MissingPinDialog trip={trip} onClose={pinHelp.close} />}

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { problemReportSchema } from '@flagfall/rules/schemas/trips.js';
 import { useEffect } from 'react';
 import { Button } from '../../components/Button.js';
@@ -20,7 +21,7 @@ export function ProblemDialog({ trip: { id: tripId }, onClose }) {
       await tripActions.reportProblem(tripId, note);
       form.reset({ note: '' });
       onClose();
-      showNotice('Reported. Dispatch will answer in your inbox.', 'good');
+      showNotice(t('alerts.trip.problemReported'), 'good');
     },
   });
   const { getValues } = form;
@@ -32,11 +33,11 @@ export function ProblemDialog({ trip: { id: tripId }, onClose }) {
     <Dialog
       isOpen
       onClose={onClose}
-      title="Report a problem"
-      message="Dispatch sees this with the trip’s route and fare."
-      actions={<SubmitButton form={form} title="Send report" />}
+      title={t('ride.problem.title')}
+      message={t('ride.problem.message')}
+      actions={<SubmitButton form={form} title={t('ride.problem.submit')} />}
     >
-      <TextField form={form} name="note" label="What happened?" multiline />
+      <TextField form={form} name="note" label={t('ride.problem.note')} multiline />
     </Dialog>
   );
 }
@@ -45,7 +46,7 @@ export function ProblemReport({ tripId }) {
   const dialog = useDisclosure();
   return (
     <>
-      <Button isTapGuarded variant="quiet" title="Report a problem" onPress={dialog.open} />
+      <Button isTapGuarded variant="quiet" title={t('ride.problem.title')} onPress={dialog.open} />
       {dialog.isOpen && <ProblemDialog trip={{ id: tripId }} onClose={dialog.close} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { IconButton } from '../../components/IconButton.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 import { SafetyDialog } from './SafetyDialog.js';
@@ -6,7 +7,7 @@ export function SafetyButton({ ButtonComponent = IconButton }) {
   const dialog = useDisclosure();
   return (
     <>
-      <ButtonComponent icon="shield-checkmark" label="Safety" onPress={dialog.open} />
+      <ButtonComponent icon="shield-checkmark" label={t('safety.title')} onPress={dialog.open} />
       {dialog.isOpen && <SafetyDialog onClose={dialog.close} />}
     </>
   );

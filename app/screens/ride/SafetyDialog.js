@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Dialog } from '../../components/Dialog.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
 import { useCity, useSession, useSessionState } from '../../context/SessionContext.js';
@@ -12,11 +13,10 @@ const DEFAULT_EMERGENCY_PHONE = '112';
 
 function formatPositionMessage({ position, vehicle, city }) {
   const [lat, lng] = [position.lat.toFixed(5), position.lng.toFixed(5)];
-  return (
-    `I’m driving my ${vehicle.colour} ${vehicle.make} ${vehicle.model}, plate ${vehicle.plate}. ` +
-    `At ${formatClockTime(position.timeMs, city)} I was at ${lat}, ${lng}: ` +
-    `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}`
-  );
+  const { colour, make, model, plate } = vehicle;
+  const time = formatClockTime(position.timeMs, city);
+  const url = `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}`;
+  return t('safety.position.message', { colour, make, model, plate, time, lat, lng, url });
 }
 
 export function SafetyDialog({ onClose }) {
@@ -38,36 +38,36 @@ export function SafetyDialog({ onClose }) {
       isOpen={modal.isVisible}
       onDismiss={modal.onDismiss}
       onClose={onClose}
-      title="Safety"
-      closeTitle="Close"
+      title={t('safety.title')}
+      closeTitle={t('common.close')}
     >
       <AlarmStatus />
       <RowGroup>
         <GroupRow
           icon="warning"
           color="bad"
-          title={`Call emergency, ${emergencyPhone}`}
+          title={t('safety.callEmergency', { phone: emergencyPhone })}
           onPress={() => links.callNumber(emergencyPhone)}
         />
         <GroupRow
           icon="radio"
-          title="Send silent alarm"
-          subtitle="Tells dispatch that you need help"
+          title={t('safety.alarm.send')}
+          subtitle={t('safety.alarm.sendHint')}
           hasChevron={false}
           onPress={() => alarm.raiseAlarm(tracking.getGoodPosition())}
         />
         {city.supportPhone && (
           <GroupRow
             icon="headset"
-            title="Call dispatch"
+            title={t('ride.callDispatch')}
             onPress={() => links.callNumber(city.supportPhone)}
           />
         )}
         {hasPosition && (
           <GroupRow
             icon="share-social"
-            title="Share my position"
-            subtitle="With your car and plate"
+            title={t('safety.position.share')}
+            subtitle={t('safety.position.shareHint')}
             onPress={modal.dismiss}
           />
         )}

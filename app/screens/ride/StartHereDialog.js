@@ -1,4 +1,5 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Dialog } from '../../components/Dialog.js';
 import { StageButton } from '../../components/StageButton.js';
 import { useSession } from '../../context/SessionContext.js';
@@ -11,10 +12,10 @@ export function StartHereDialog({ trip, onClose }) {
     <Dialog
       isOpen
       onClose={onClose}
-      title="Start the trip here"
-      message={`Ask ${getFirstName(trip.passengerName)} for the 4-digit PIN. The meter starts where you are.`}
-      actions={<StageButton title="Start trip" {...buttonProps} />}
-      closeTitle="Close"
+      title={t('ride.start.hereTitle')}
+      message={t('ride.start.hereMessage', { name: getFirstName(trip.passengerName) })}
+      actions={<StageButton title={t('ride.start.submit')} {...buttonProps} />}
+      closeTitle={t('common.close')}
     >
       <PinField {...fieldProps} />
     </Dialog>

@@ -1,4 +1,5 @@
 import { getFirstName } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { hasStoodNearPickup } from '@flagfall/rules/pickups.js';
 import { Button } from '../../components/Button.js';
 import { useSessionState } from '../../context/SessionContext.js';
@@ -21,7 +22,7 @@ export function StartHereSuggestion({ trip, refusalCode }) {
         <Button
           variant="outline"
           icon="person"
-          title={`${getFirstName(trip.passengerName)} is with me`}
+          title={t('ride.start.withPassenger', { name: getFirstName(trip.passengerName) })}
           onPress={dialog.open}
         />
       )}

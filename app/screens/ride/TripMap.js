@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useState } from 'react';
 import { MapButton } from '../../components/map/MapControls.js';
 import { RideMap } from '../../components/map/RideMap.js';
@@ -17,7 +18,7 @@ function VoiceButton() {
   return (
     <MapButton
       icon={isSilenced ? 'volume-mute' : 'volume-high'}
-      label={isSilenced ? 'Turn the voice on' : 'Mute the voice'}
+      label={isSilenced ? t('guidance.controls.unmute') : t('guidance.controls.mute')}
       color={isSilenced ? 'amber' : 'text'}
       onPress={toggleVoice}
     />
@@ -36,7 +37,7 @@ export function TripMap({ trip, ...insets }) {
       <VoiceButton />
       <MapButton
         icon={isOverview ? 'navigate-outline' : 'map-outline'}
-        label={isOverview ? 'Follow the car' : 'Show the whole route'}
+        label={isOverview ? t('guidance.controls.followCar') : t('guidance.controls.showRoute')}
         onPress={() => setOverviewStatus(isOverview ? null : trip.status)}
       />
     </>

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { isBeforeStart } from '@flagfall/rules/stages.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -56,7 +57,7 @@ function LastRideShortcut() {
     <Shortcut
       role="switch"
       icon="moon"
-      title="Last ride"
+      title={t('ride.shortcuts.lastRide')}
       isOn={isLastRide}
       onPress={toggleLastRide}
     />
@@ -73,20 +74,32 @@ export function TripShortcuts({ trip }) {
     <Row gap={0}>
       <Shortcut
         icon="chatbubble-ellipses"
-        title="Chat"
+        title={t('chat.title')}
         count={unreadCount}
         onPress={() => navigation.navigate('Chat', { tripId: trip.id })}
       />
       {trip.passengerPhone && (
-        <Shortcut icon="call" title="Call" onPress={() => links.callNumber(trip.passengerPhone)} />
+        <Shortcut
+          icon="call"
+          title={t('ride.shortcuts.call')}
+          onPress={() => links.callNumber(trip.passengerPhone)}
+        />
       )}
-      <Shortcut icon="shield-checkmark" title="Safety" onPress={() => setDialogName('safety')} />
+      <Shortcut
+        icon="shield-checkmark"
+        title={t('ride.shortcuts.safety')}
+        onPress={() => setDialogName('safety')}
+      />
       {isBeforeStart(trip) ? (
-        <Shortcut icon="close" title="Cancel" onPress={() => setDialogName('cancel')} />
+        <Shortcut icon="close" title={t('common.cancel')} onPress={() => setDialogName('cancel')} />
       ) : (
         <LastRideShortcut />
       )}
-      <Shortcut icon="ellipsis-horizontal" title="More" onPress={() => setDialogName('more')} />
+      <Shortcut
+        icon="ellipsis-horizontal"
+        title={t('ride.more.title')}
+        onPress={() => setDialogName('more')}
+      />
       {OpenDialog && (
         <OpenDialog trip={trip} onOpenDialog={setDialogName} onClose={() => setDialogName(null)} />
       )}

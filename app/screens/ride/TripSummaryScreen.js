@@ -1,4 +1,5 @@
 import { describeDropOff } from '@flagfall/rules/destinations.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { isTripActive, needsCashConfirmation } from '@flagfall/rules/stages.js';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -33,12 +34,21 @@ function SummaryActions({ trip }) {
       {needsCash ? (
         <CashConfirmationButton trip={trip} />
       ) : (
-        <StageButton title="Back to Home" isDisabled={isPinRefused} onPress={dismissTrip} />
+        <StageButton
+          title={t('ride.summary.backToHome')}
+          isDisabled={isPinRefused}
+          onPress={dismissTrip}
+        />
       )}
       <View style={styles.links}>
         {needsCash && <UnpaidReport />}
         {needsCash && trip.status === 'cancelled' && (
-          <Button isTapGuarded variant="quiet" title="Back to Home" onPress={dismissTrip} />
+          <Button
+            isTapGuarded
+            variant="quiet"
+            title={t('ride.summary.backToHome')}
+            onPress={dismissTrip}
+          />
         )}
         <ProblemReport tripId={trip.id} />
       </View>
@@ -60,7 +70,7 @@ export function TripSummaryScreen({ navigation }) {
       <Row gap={8} style={styles.heading}>
         <Column isFlexible style={styles.title}>
           <Text role="heading" variant="title">
-            {isCompleted ? 'Trip complete' : 'Trip cancelled'}
+            {isCompleted ? t('ride.summary.completed') : t('ride.summary.cancelled')}
           </Text>
           <Text color="muted" numberOfLines={2}>
             {`${formatClockTime(getTripEndTime(trip), city)} · ${wasDriven ? describeDropOff(trip) : trip.pickupAddress}`}
@@ -71,7 +81,7 @@ export function TripSummaryScreen({ navigation }) {
           <ReceiptButton trip={trip} />
           <IconButton
             icon="chatbubble-ellipses-outline"
-            label="Chat"
+            label={t('chat.title')}
             count={unreadCount}
             onPress={() => navigation.navigate('Chat', { tripId: trip.id })}
           />

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Banner } from '../../components/Banner.js';
 import { useSessionState } from '../../context/SessionContext.js';
 
@@ -8,9 +9,5 @@ function countFailedMessages({ messages }) {
 export function UnsentMessageBanner() {
   const count = useSessionState(countFailedMessages);
   if (count === 0) return null;
-  const message =
-    count === 1
-      ? 'Your message isn’t sent yet. We’ll keep trying.'
-      : `${count} messages aren’t sent yet. We’ll keep trying.`;
-  return <Banner icon="chatbubble-ellipses" message={message} />;
+  return <Banner icon="chatbubble-ellipses" message={t('chat.delivery.unsent', { count })} />;
 }

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { useSession, useSessionState } from '../../context/SessionContext.js';
 
 export function useLastRide() {
@@ -6,10 +7,7 @@ export function useLastRide() {
 
   function toggleLastRide() {
     shiftActions.setLastRide(!isLastRide);
-    showNotice(
-      isLastRide ? 'You’ll stay online after this trip.' : 'You’ll go offline after this trip.',
-      'good',
-    );
+    showNotice(isLastRide ? t('alerts.lastRide.disabled') : t('alerts.lastRide.enabled'), 'good');
   }
 
   return { isLastRide, toggleLastRide };

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { PIN_LENGTH } from '@flagfall/rules/stages.js';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -8,8 +9,7 @@ import { useIsBefore } from '../../hooks/useServerTime.js';
 function describePinError(error) {
   if (!error || error.code === 'pin_locked') return null;
   if (error.code !== 'wrong_pin') return getErrorMessage(error);
-  const { attemptsLeft } = error.details;
-  return `Wrong PIN. ${attemptsLeft} ${attemptsLeft === 1 ? 'try' : 'tries'} left.`;
+  return t('ride.pin.wrong', { count: error.details.attemptsLeft });
 }
 
 /** Returns the props of a PinField and of the button that calls `submitPin(pin)`. */

@@ -13,6 +13,6 @@ export const links = {
 
   openNavigation(mapsAppId, { position, address }) {
     const destination = position ? `${position.lat}, ${position.lng}` : address;
-    return showSystemDialog(`${MAPS_APPS[mapsAppId].name} would navigate to ${destination}.`);
+    return showSystemDialog(`${MAPS_APPS[mapsAppId].getName()} would navigate to ${destination}.`);
   },
 };

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.js';
 import { Column, Row } from '../../../components/Layout.js';
@@ -8,7 +9,11 @@ import { formatRoute } from '../../../format/units.js';
 import { useServerTimeValue } from '../../../hooks/useServerTime.js';
 
 const MAX_SHORT_ADDRESS_LENGTH = 44;
-const STAGE_LABELS = { assigned: 'Pickup', arrived: 'At pickup', in_progress: 'Drop-off' };
+const STAGE_LABELS = {
+  assigned: () => t('guidance.stop.pickup'),
+  arrived: () => t('guidance.stop.atPickup'),
+  in_progress: () => t('guidance.stop.dropOff'),
+};
 
 function WaitingTime({ trip }) {
   const city = useCity();
@@ -16,8 +21,8 @@ function WaitingTime({ trip }) {
 }
 
 function describeRoute({ stop, route }) {
-  if (!stop) return 'Your maps app can find it.';
-  return route ? formatRoute(route) : 'Finding your position…';
+  if (!stop) return t('guidance.stop.withoutPosition');
+  return route ? formatRoute(route) : t('guidance.stop.locating');
 }
 
 /** The next stop without a turn: at the pickup, without GPS, or on a route that has no steps. */
@@ -30,7 +35,7 @@ export function AddressCard({ trip, nextStop, accessory }) {
       <Row>
         <Column isFlexible>
           <Text variant="overline" color="muted">
-            {STAGE_LABELS[trip.status]}
+            {STAGE_LABELS[trip.status]()}
           </Text>
           <Text role="heading" variant={addressVariant} numberOfLines={4}>
             {address}

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from '../../../components/Icon.js';
@@ -16,12 +17,12 @@ const MAX_SHORT_NAME_LENGTH = 30;
 
 function describeDistance({ maneuver }, distanceM) {
   if (distanceM > 0) return formatDistance(distanceM / 1000);
-  return maneuver === 'arrive' ? 'Here' : 'Now';
+  return maneuver === 'arrive' ? t('guidance.distance.here') : t('guidance.distance.now');
 }
 
 function describeStreet(turn, distanceM) {
   if (turn.maneuver !== 'arrive') return turn.name || describeTurn(turn);
-  return distanceM > 0 ? 'Your stop is ahead' : 'This is your stop';
+  return distanceM > 0 ? t('guidance.stop.ahead') : t('guidance.stop.reached');
 }
 
 function NextTurn({ turn, isCompact }) {
@@ -50,10 +51,10 @@ function OffRouteNotice() {
       <Icon name="warning" size={36} />
       <Column isFlexible>
         <Text role="heading" variant="heading">
-          Off the route
+          {t('guidance.offRoute.title')}
         </Text>
         <Text variant="caption" color="muted">
-          {isDisconnected ? 'A new one needs signal.' : 'Finding a new one…'}
+          {isDisconnected ? t('guidance.offRoute.disconnected') : t('guidance.offRoute.rerouting')}
         </Text>
       </Column>
     </>
@@ -83,7 +84,9 @@ export function TurnCard({ nextStop, accessory }) {
       </Row>
       <Row isSpread style={styles.stop}>
         <Text variant={isCompact ? 'caption' : 'label'} numberOfLines={3}>
-          {isPickup ? `Pickup · ${address}` : `Drop-off · ${address}`}
+          {isPickup
+            ? t('guidance.stop.pickupAddress', { address })
+            : t('guidance.stop.dropOffAddress', { address })}
         </Text>
         {turn && route.distanceKm > 0 && <Arrival isPickup={isPickup} route={route} />}
       </Row>

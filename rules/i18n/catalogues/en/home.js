@@ -1,1 +1,47 @@
-export default {};
+export default {
+  greeting: 'Hello, {{name}}',
+  profile: 'Profile',
+  menu: 'Menu',
+  availability: {
+    toggle: 'Online',
+    online: 'You’re online',
+    offline: 'You’re offline',
+    goOnline: 'Go online to get rides',
+    searching: 'Looking for rides near you',
+    seeApplication: 'See my application',
+  },
+  blockers: {
+    locationPermission: 'No offers until you allow location',
+    locationServices: 'No offers until you switch Location on',
+    documentInReview: 'Offers resume once your new document is approved',
+    invalidDocuments: 'No offers until your documents are valid',
+    connection: 'Offers resume when you reconnect',
+    gps: 'No offers until GPS is back',
+  },
+  shift: {
+    onlineDuration: 'Online for {{duration}}',
+    today: 'today',
+    todayWithAge: 'today · {{dataAge}}',
+  },
+  goal: {
+    title: 'Daily goal',
+    reached: 'Daily goal reached',
+    progress: '{{earned}} of {{goal}}',
+    set: 'Set a goal',
+    question: 'What do you want to keep each day, after commission?',
+    amount: 'Amount in {{currency}}',
+    save: 'Save goal',
+    remove: 'Remove goal',
+  },
+  warnings: {
+    updateDocuments: 'Update',
+    locationWhileInUse: 'Offers stop when the app is closed. Set location to “Always”.',
+    locationDenied: 'Precise location is off for Flagfall, so you won’t get offers.',
+    locationUndetermined: 'Flagfall needs your location to send you offers.',
+    locationServicesDisabled: 'Location is switched off on this phone.',
+    locationRefused: 'You can’t go online without location. Allow precise location in Settings.',
+    closedApp:
+      'Offers stop when the app is closed. You can use other apps, but don’t swipe Flagfall away.',
+    dismiss: 'OK',
+  },
+};

@@ -1,1 +1,16 @@
-export default {};
+export default {
+  label: 'Ride offer',
+  title: 'New ride',
+  fixedFare: 'fixed fare',
+  estimatedFare: 'estimated fare',
+  estimatedFareWithTariff: 'estimated fare · {{tariffName}}',
+  netFareLabel: 'You keep',
+  hourlyPay: 'about {{amount}} an hour',
+  pickupDistance: '{{route}} away',
+  secondsLeft_one: '{{count}} second left',
+  secondsLeft_other: '{{count}} seconds left',
+  accept: 'Accept',
+  decline: 'Decline',
+  reconnecting: 'Reconnecting to confirm your ride…',
+  disconnected: 'You can accept once you’re connected again.',
+};

@@ -1,1 +1,17 @@
-export default {};
+export default {
+  label: 'Oferta de viaje',
+  title: 'Nuevo viaje',
+  fixedFare: 'tarifa fija',
+  estimatedFare: 'tarifa estimada',
+  estimatedFareWithTariff: 'tarifa estimada · {{tariffName}}',
+  netFareLabel: 'Ganas',
+  hourlyPay: 'aprox. {{amount}} por hora',
+  pickupDistance: 'a {{route}}',
+  secondsLeft_one: 'Queda {{count}} segundo',
+  secondsLeft_many: 'Quedan {{count}} de segundos',
+  secondsLeft_other: 'Quedan {{count}} segundos',
+  accept: 'Aceptar',
+  decline: 'Rechazar',
+  reconnecting: 'Reconectando para confirmar tu viaje…',
+  disconnected: 'Podrás aceptar cuando vuelva la señal.',
+};

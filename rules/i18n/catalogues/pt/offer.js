@@ -1,1 +1,18 @@
-export default {};
+export default {
+  label: 'Oferta de corrida',
+  title: 'Nova corrida',
+  fixedFare: 'tarifa fixa',
+  estimatedFare: 'tarifa estimada',
+  estimatedFareWithTariff: 'tarifa estimada · {{tariffName}}',
+  netFareLabel: 'Você ganha',
+  hourlyPay: 'cerca de {{amount}} por hora',
+  pickupDistance: 'a {{route}}',
+  secondsLeft_one: 'Falta {{count}} segundo',
+  secondsLeft_zero: 'Faltam {{count}} segundos',
+  secondsLeft_many: 'Faltam {{count}} de segundos',
+  secondsLeft_other: 'Faltam {{count}} segundos',
+  accept: 'Aceitar',
+  decline: 'Recusar',
+  reconnecting: 'Reconectando para confirmar sua corrida…',
+  disconnected: 'Você poderá aceitar quando o sinal voltar.',
+};

@@ -1,1 +1,21 @@
-export default {};
+export default {
+  metres_one: '{{count}} metro',
+  metres_zero: '{{count}} metros',
+  metres_many: '{{count}} de metros',
+  metres_other: '{{count}} metros',
+  kilometres_one: '{{count, number}} quilômetro',
+  kilometres_zero: '{{count, number}} quilômetros',
+  kilometres_many: '{{count, number}} de quilômetros',
+  kilometres_other: '{{count, number}} quilômetros',
+  stretch: 'Continue por {{distance}}.',
+  nextTurn: 'Em {{distance}}: {{instruction}}.',
+  followingTurn: 'Depois: {{instruction}}.',
+  rerouting: 'Recalculando a rota.',
+  offRoute: 'Você saiu da rota e não há sinal para buscar outra.',
+  offer:
+    'Nova corrida. A tarifa é {{fare, number(useGrouping: false)}}. O embarque fica a {{distance}}.',
+  message: '{{name}} diz: {{body}}',
+  longMessage: '{{name}} mandou uma mensagem longa.',
+  cancelledByPassenger: '{{name}} cancelou a corrida.',
+  cancelledByDispatch: 'A central cancelou a corrida.',
+};
