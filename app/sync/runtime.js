@@ -158,7 +158,7 @@ export function createRuntime(platform) {
     },
 
     signOut: () => leaveAccount('/sessions/current'),
-    deleteAccount: () => leaveAccount('/me', 'We’ve received your request to delete your account.'),
+    deleteAccount: () => leaveAccount('/me', t('alerts.signOut.deletionRequested')),
 
     async receiveFixes(fixes) {
       await ready;

@@ -25,6 +25,7 @@ export default {
     missingFile: 'We can’t find {{name}} on this phone. Add that document again.',
   },
   signOut: {
+    deletionRequested: 'We’ve received your request to delete your account.',
     unsentAlarm: 'Your alarm hasn’t been sent yet. Try again when you have signal.',
     unsentTrip: 'Your last trip hasn’t synced yet. Try again when you have signal.',
   },

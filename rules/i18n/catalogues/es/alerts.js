@@ -25,6 +25,7 @@ export default {
     missingFile: 'No encontramos {{name}} en este celular. Agrega ese documento de nuevo.',
   },
   signOut: {
+    deletionRequested: 'Recibimos tu solicitud para eliminar tu cuenta.',
     unsentAlarm: 'Tu alarma aún no se envió. Inténtalo de nuevo cuando tengas señal.',
     unsentTrip: 'Tu último viaje aún no se envió. Inténtalo de nuevo cuando tengas señal.',
   },

@@ -26,6 +26,7 @@ export default {
     missingFile: 'Não encontramos {{name}} neste celular. Adicione esse documento de novo.',
   },
   signOut: {
+    deletionRequested: 'Recebemos seu pedido para excluir sua conta.',
     unsentAlarm: 'Seu alarme ainda não foi enviado. Tente de novo quando tiver sinal.',
     unsentTrip: 'Sua última corrida ainda não foi enviada. Tente de novo quando tiver sinal.',
   },
