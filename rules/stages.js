@@ -12,6 +12,9 @@ export const PASSENGER_ASKED_REASON = 'passenger_asked';
 export const UNSAFE_REASON = 'unsafe';
 export const PIN_UNAVAILABLE_REASON = 'pin_unavailable';
 
+// Dispatch reads this note of a problem report, so it stays in English.
+export const MISSING_PIN_NOTE = 'The passenger is at the car and has no PIN.';
+
 const REMOTE_START_DISTANCE_M = 500;
 const ACTIVE_STATUSES = ['assigned', 'arrived', 'in_progress'];
 

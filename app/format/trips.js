@@ -46,8 +46,9 @@ export function describePaymentMethod(paymentMethod) {
 export function describePayment(trip) {
   const { paymentMethod, paymentState, isReportedUnpaid } = trip;
   if (isWrittenOff(trip)) return { label: t('ride.paymentStates.writtenOff'), tone: 'neutral' };
-  if (paymentState === 'cash_collected')
+  if (paymentState === 'cash_collected') {
     return { label: t('ride.paymentStates.cashCollected'), tone: 'good' };
+  }
   if (paymentState === 'paid') {
     return {
       label:
@@ -57,8 +58,9 @@ export function describePayment(trip) {
       tone: 'good',
     };
   }
-  if (paymentMethod === 'online')
+  if (paymentMethod === 'online') {
     return { label: t('ride.paymentStates.addedToBalance'), tone: 'good' };
+  }
   if (isReportedUnpaid) return { label: t('ride.paymentStates.reportedUnpaid'), tone: 'bad' };
   return { label: t('ride.paymentStates.notCollected'), tone: 'warning' };
 }

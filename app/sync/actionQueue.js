@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { measureTrack } from '@flagfall/rules/meter.js';
 import { isBeforeStart, isTripActive } from '@flagfall/rules/stages.js';
 import { toIsoString } from '@flagfall/rules/time.js';
@@ -132,7 +133,7 @@ export function createActionQueue(environment, { outbox, driverState, refreshSta
     async queueAction(action, pinState) {
       const isSaved = await outbox.addAction(action, pinState);
       if (!isSaved) {
-        showNotice('Your phone’s storage is full. Keep Flagfall open until it has synced.');
+        showNotice(t('alerts.storage.full'));
       }
       flushOutbox();
     },

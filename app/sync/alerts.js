@@ -1,5 +1,6 @@
 import { isAlertEnabled } from '@flagfall/rules/alerts.js';
 import { getFirstName } from '@flagfall/rules/contacts.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { toEpochMs } from '@flagfall/rules/time.js';
@@ -53,7 +54,7 @@ export function startAlerts({ store, clock, events, platform, showNotice }) {
       id: offer.id,
       kind: 'offer',
       refId: offer.id,
-      title: `New ride · ${formatMoney(offer.estFare, store.getState().city)}`,
+      title: t('alerts.newOffer', { fare: formatMoney(offer.estFare, store.getState().city) }),
       body: offer.pickupAddress,
       timeoutMs: toEpochMs(offer.expiresAt) - clock.now(),
     });

@@ -1,6 +1,7 @@
 import { isDriverRestricted } from '@flagfall/rules/drivers.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { toEpochMs, toIsoString } from '@flagfall/rules/time.js';
+import { translateQuickReply } from '../format/quickReplies.js';
 
 const MESSAGES_KEY = 'cache/chat';
 const DRAFT_KEY = 'cache/chatDraft';
@@ -79,6 +80,19 @@ export async function loadChat(
     transmitNextMessage();
   }
 
+  function enqueueMessage(content) {
+    const message = {
+      ...content,
+      id: platform.createId(),
+      tripId: getTrip().id,
+      sender: 'driver',
+      sentAt: toIsoString(clock.now()),
+      delivery: 'sending',
+    };
+    setMessages([...getMessages(), message]);
+    sendUnsentMessages();
+  }
+
   function receiveMessage(message) {
     const knownMessage = getMessages().find(({ id }) => id === message.id);
     if (!knownMessage) {
@@ -119,17 +133,11 @@ export async function loadChat(
       for (const message of messages) receiveMessage({ ...message, isRead: isTripReopened });
     },
 
-    sendMessage(body) {
-      const message = {
-        id: platform.createId(),
-        tripId: getTrip().id,
-        sender: 'driver',
-        body,
-        sentAt: toIsoString(clock.now()),
-        delivery: 'sending',
-      };
-      setMessages([...getMessages(), message]);
-      sendUnsentMessages();
+    sendMessage: (body) => enqueueMessage({ body }),
+
+    /** Only the phone keeps `quickReplyId`, to show the message in the driver's language. */
+    sendQuickReply(quickReplyId) {
+      enqueueMessage({ body: translateQuickReply(quickReplyId, getTrip()), quickReplyId });
     },
 
     setDraft,

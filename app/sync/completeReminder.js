@@ -1,4 +1,5 @@
 import { findOverdueDropOffTime } from '@flagfall/rules/dropOffVisits.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 
 const CHECK_INTERVAL_MS = 15_000;
 
@@ -26,8 +27,8 @@ export function startCompleteReminder({ store, clock, events, platform }) {
       id: notificationId,
       kind: 'trip_update',
       refId: tripId,
-      title: 'The meter is still running',
-      body: 'You reached the drop-off. Tap Complete if the trip is over.',
+      title: t('alerts.completeReminder.title'),
+      body: t('alerts.completeReminder.body'),
     });
   }
 

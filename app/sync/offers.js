@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
 import { toEpochMs } from '@flagfall/rules/time.js';
 
@@ -26,7 +27,7 @@ export function createOffers({ store, clock, events, showNotice, signal }, { soc
 
   function expireOffer(offerId) {
     // An accept that is still in flight may yet win, and then its trip opens.
-    if (store.getState().isAcceptingOffer) showNotice('We couldn’t confirm that ride in time.');
+    if (store.getState().isAcceptingOffer) showNotice(t('alerts.offerUnconfirmed'));
     closeOffer(offerId);
   }
 

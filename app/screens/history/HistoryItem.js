@@ -13,7 +13,7 @@ import {
   describeCancellation,
   describeOutcome,
   getTripEndTime,
-  PAYMENT_METHOD_NAMES,
+  describePaymentMethod,
 } from '../../format/trips.js';
 import { formatDistance, NO_DATA } from '../../format/units.js';
 
@@ -21,7 +21,7 @@ export function HistoryItem({ trip, onPress }) {
   const city = useCity();
   const isCompleted = trip.status === 'completed';
   const outcome = isCompleted
-    ? `${formatDistance(trip.distanceKm)} · ${PAYMENT_METHOD_NAMES[trip.paymentMethod]}`
+    ? `${formatDistance(trip.distanceKm)} · ${describePaymentMethod(trip.paymentMethod)}`
     : describeCancellation(trip);
   return (
     <Touchable onPress={onPress} style={styles.item}>
