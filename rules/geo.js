@@ -2,6 +2,8 @@ import CheapRuler from 'cheap-ruler';
 
 // A position is {lat, lng}. A coordinate is GeoJSON's [lng, lat].
 
+export const KMH_PER_MPS = 3.6;
+
 export function toCoordinate({ lat, lng }) {
   return [lng, lat];
 }

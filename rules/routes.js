@@ -1,4 +1,4 @@
-import { getDistanceM, getPathLengthM, toCoordinate, toRoundedKm } from './geo.js';
+import { getDistanceM, getPathLengthM, KMH_PER_MPS, toCoordinate, toRoundedKm } from './geo.js';
 
 // A route is {coordinates, distanceKm, durationMin, isApproximate}.
 
@@ -6,7 +6,7 @@ const STRAIGHT_LINE_FACTOR = 1.3;
 const AVERAGE_CITY_SPEED_KMH = 25;
 
 function estimateDurationS(distanceM) {
-  return distanceM / (AVERAGE_CITY_SPEED_KMH / 3.6);
+  return distanceM / (AVERAGE_CITY_SPEED_KMH / KMH_PER_MPS);
 }
 
 export function buildRoute({

@@ -1,3 +1,4 @@
+import { KMH_PER_MPS } from '@flagfall/rules/geo.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { TRIP_PING_INTERVAL_MS } from '@flagfall/rules/pings.js';
 import * as Location from 'expo-location';
@@ -37,7 +38,7 @@ function toFix({ coords, timestamp, mocked }) {
     lng: coords.longitude,
     // Android reports an unknown heading as 0.
     heading: coords.heading || null,
-    speedKmh: coords.speed === null ? null : coords.speed * 3.6,
+    speedKmh: coords.speed === null ? null : coords.speed * KMH_PER_MPS,
     accuracyM: coords.accuracy,
     isMocked: mocked,
     timestamp,

@@ -2,6 +2,7 @@ import {
   createRuler,
   getDistanceM,
   getPathLengthM,
+  KMH_PER_MPS,
   toCoordinate,
   toPosition,
 } from '@flagfall/rules/geo.js';
@@ -31,7 +32,7 @@ export function createCar(startPosition) {
     updatedAtMs = Date.now();
     if (!drive) return;
     const ruler = createRuler(position.lat);
-    drive.travelledM += (CAR_SPEEDS_KMH[pace] / 3.6) * elapsedS;
+    drive.travelledM += (CAR_SPEEDS_KMH[pace] / KMH_PER_MPS) * elapsedS;
     const coordinate = ruler.along(drive.coordinates, drive.travelledM);
     if (getDistanceM(position, toPosition(coordinate)) > 0.5) {
       heading = (ruler.bearing(toCoordinate(position), coordinate) + 360) % 360;

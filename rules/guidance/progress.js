@@ -1,3 +1,4 @@
+import { KMH_PER_MPS } from '../geo.js';
 import { SECOND_MS } from '../time.js';
 import { matchFix } from './routeMatching.js';
 
@@ -27,7 +28,7 @@ function getElapsedS(progress, fix) {
 }
 
 function getReportedSpeedMps({ speedKmh }) {
-  return typeof speedKmh === 'number' ? speedKmh / 3.6 : null;
+  return typeof speedKmh === 'number' ? speedKmh / KMH_PER_MPS : null;
 }
 
 // The range starts near the furthest point reached, so a car that turns round leaves the route.

@@ -1,4 +1,4 @@
-import { toPosition } from '../geo.js';
+import { KMH_PER_MPS, toPosition } from '../geo.js';
 import { buildRoute } from '../routes.js';
 import {
   findNextTurnIndex,
@@ -25,7 +25,7 @@ export function predictRemainingRoute(plan, progress, elapsedS) {
     car: {
       ...toPosition(getCoordinateAt(plan, offsetM)),
       heading: getHeadingAt(plan, offsetM),
-      speedKmh: speedMps * 3.6,
+      speedKmh: speedMps * KMH_PER_MPS,
     },
     route: buildRoute({ coordinates, distanceM, durationS }),
     turn: turn && { ...turn, distanceM: turn.offsetM - offsetM },

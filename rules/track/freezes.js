@@ -1,11 +1,5 @@
-import {
-  getHop,
-  getSpeedMps,
-  isSamePosition,
-  KMH_PER_MPS,
-  listHops,
-  POSITION_TOLERANCE_M,
-} from './hops.js';
+import { KMH_PER_MPS } from '../geo.js';
+import { getHop, getSpeedMps, isSamePosition, listHops, POSITION_TOLERANCE_M } from './hops.js';
 import { isMoving, isStanding } from './quality.js';
 import { isGapDuration } from './segments.js';
 import { getReachFromRestM, STANDSTILL_RADIUS_M } from './standstill.js';

@@ -8,7 +8,6 @@ import { SECOND_MS } from '../time.js';
 export const POSITION_TOLERANCE_M = 20;
 /** The ping at Start has the time of the tap, and the position of the last fix before it. */
 export const MAX_START_FIX_AGE_S = TRIP_PING_INTERVAL_MS / SECOND_MS;
-export const KMH_PER_MPS = 3.6;
 
 // A turn of more than about 105 degrees, so that a right-angle corner is not a reversal.
 const MAX_REVERSAL_COSINE = -0.25;

@@ -1,4 +1,5 @@
-import { createHop, getHop, getSpeedMps, KMH_PER_MPS, listHops } from './hops.js';
+import { KMH_PER_MPS } from '../geo.js';
+import { createHop, getHop, getSpeedMps, listHops } from './hops.js';
 
 // A jump is a hop whose velocity disagrees with both adjacent hops and with the trend. A hard
 // corner can be one too, so a jump counts against its fixes only by its excess length.
