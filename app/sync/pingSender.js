@@ -40,7 +40,7 @@ export function createPingSender({ api, events, platform }, { socket }) {
   }
 
   return {
-    /** Returns how much longer a busy server wants pings to be kept, unless they are urgent. */
+    /** Returns the time left of the server's `holdS`, which does not apply to urgent pings. */
     getRemainingHoldMs: () => Math.max(0, heldUntilMs - getMonotonicMs()),
 
     /** Resolves once the pings are stored. They are urgent if an action waits behind them. */

@@ -28,7 +28,7 @@ export function createSocket({ platform, store, events, signal }, { getToken }) 
     events.emit(connection);
   }
 
-  /** A busy server sends no heartbeat during the `holdS` for which it wants no pings. */
+  /** A busy server sends no heartbeat during the `holdS` that it has set on pings. */
   function restartSilenceTimer(holdS = 0) {
     const timeoutMs = SILENCE_TIMEOUT_MS + holdS * SECOND_MS;
     silenceDeadlineMs = getMonotonicMs() + timeoutMs;

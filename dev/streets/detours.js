@@ -10,8 +10,10 @@ function listEdgesStraightOn(firstEdge) {
   while (edge && lengthM < DETOUR_LENGTH_M) {
     edges.push(edge);
     lengthM += edge.lengthM;
-    const getBend = ({ heading }) => Math.abs(getTurnAngle(edges.at(-1).heading, heading));
-    [edge] = listOnwardEdges(edge).sort((first, second) => getBend(first) - getBend(second));
+    const getHeadingChange = ({ heading }) => Math.abs(getTurnAngle(edges.at(-1).heading, heading));
+    [edge] = listOnwardEdges(edge).sort(
+      (first, second) => getHeadingChange(first) - getHeadingChange(second),
+    );
   }
   return edges;
 }

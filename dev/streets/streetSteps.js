@@ -31,13 +31,13 @@ function findManeuver(edges, index) {
   }
 
   const hasChoice = listOnwardEdges(previous).length > 1;
-  const isGentle = /straight|slight/.test(modifier);
+  const isNearlyStraight = /straight|slight/.test(modifier);
   if (edge.street.name === previous.street.name) {
-    const isTurn = modifier === 'uturn' || (hasChoice && !isGentle);
+    const isTurn = modifier === 'uturn' || (hasChoice && !isNearlyStraight);
     return isTurn ? { type: 'continue', modifier } : null;
   }
-  const isObvious = modifier === 'straight' || (isGentle && !hasChoice);
-  return { type: isObvious ? 'new name' : 'turn', modifier };
+  const isOnlyNameChange = modifier === 'straight' || (isNearlyStraight && !hasChoice);
+  return { type: isOnlyNameChange ? 'new name' : 'turn', modifier };
 }
 
 function createStep({ name }, maneuver) {

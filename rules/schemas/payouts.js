@@ -6,7 +6,7 @@ import { createLineSchema, createTooLongMessage } from './fields.js';
 
 const ACCOUNT_MESSAGE = { error: () => t('validation.payout.account') };
 const IBAN_PATTERN = /^(?:IBAN:?)?([A-Z]{2}\d{2}[A-Z\d]{11,30})$/;
-// A slip in the country or the check digits, or a missing part, must not pass as another format.
+// A typo in the country or the check digits, or a missing part, must not pass as another format.
 const IBAN_LIKE_PATTERNS = [
   /^IBAN\b/i,
   /^[A-Z]{2}(\d[A-Z\d]|[A-Z]\d)([ .-]?[A-Z\d]){11,}$/i,

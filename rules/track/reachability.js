@@ -11,7 +11,7 @@ const CITY_SPEED_MPS = 15;
 const SCORE_PER_FIX_M = 0.01;
 // After Arrived, a car may still drive about this far to its passenger.
 const PICKUP_AREA_RADIUS_M = 750;
-// A worse chain loses even without a rival, as when a jammer holds the whole trip.
+// A chain below this score is dropped even if it is the only one, as when a whole trip is jammed.
 const MIN_SCORE_M = -2000;
 // A segment can extend this many of the latest chains, and of the best chain and its predecessors.
 const CANDIDATE_COUNT = 8;

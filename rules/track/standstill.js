@@ -2,7 +2,7 @@ import { getHop, getSpeedMps, listHops } from './hops.js';
 import { MAX_HOP_DURATION_S } from './segments.js';
 
 // A frozen position that reports no speed looks like a standstill. Only what follows tells them
-// apart: a jump, or the driver's word that the car is at the drop-off.
+// apart: a jump, or the driver's confirmation that the car is at the drop-off.
 
 export const STANDSTILL_RADIUS_M = 50;
 

@@ -52,8 +52,9 @@ export function startVoice({ store, events, platform, signal }) {
   function handleTripChange(trip, previousTrip) {
     if (!isTripActive(previousTrip) || isTripActive(trip)) return;
     speech.stop();
-    const isOwnDoing = trip?.cancelledBy === 'driver' || trip?.cancelReason === NO_SHOW_REASON;
-    if (trip?.status === 'cancelled' && !isOwnDoing) {
+    const isCancelledByDriver =
+      trip?.cancelledBy === 'driver' || trip?.cancelReason === NO_SHOW_REASON;
+    if (trip?.status === 'cancelled' && !isCancelledByDriver) {
       speakAlert('trip_update', phraseCancellation(trip));
     }
   }
@@ -61,9 +62,11 @@ export function startVoice({ store, events, platform, signal }) {
   function handleDetour() {
     const { guidance, connection } = store.getState();
     const isConnected = connection === 'connected';
-    // A route that the car was never on is replaced without a word.
-    const isWorthSaying = guidance.progress.matchedAtMs > 0 || !isConnected;
-    if (isWorthSaying && guidance.plan.turns.length > 0) speakDirections(phraseDetour(isConnected));
+    // A route that the car was never on is replaced without an announcement.
+    const shouldAnnounce = guidance.progress.matchedAtMs > 0 || !isConnected;
+    if (shouldAnnounce && guidance.plan.turns.length > 0) {
+      speakDirections(phraseDetour(isConnected));
+    }
   }
 
   const selectOpenOffer = ({ city, trip, offer }) => (city && !isTripActive(trip) ? offer : null);

@@ -63,7 +63,7 @@ export function createMultipartParser({ jsonField, fileFields }) {
   };
 }
 
-/** Wraps `handleRequest` so that it waits its turn, and then finds buffers in `request.files`. */
+/** Wraps `handleRequest` so that it runs in the upload queue, with buffers in `request.files`. */
 export function queueUploads(handleRequest) {
   return (request, response) => {
     if (uploadQueue.pendingCount >= MAX_WAITING_UPLOADS) {

@@ -19,7 +19,7 @@ export const fleetRoutes = [
     handle: ({ db }, { query }) => listWorkingCars(db, query),
   },
   {
-    // Apart from the trip, so that polling a trip does not call the router.
+    // A separate route, so that polling a trip does not call the router.
     method: 'get',
     path: '/dispatch/trips/:id/car',
     summary: 'Get a trip’s driver and vehicle, and the minutes to the pickup',

@@ -41,7 +41,7 @@ export function lockNearestAvailableDriver(db, trip, { radiiM, oldestFixTime, no
   const nearbySelects = listSearchLongitudes(trip, radiiM.at(-1)).map((pickupLng) =>
     selectNearbyPositions({ ...trip, pickupLng }, sql`radius_m`, oldestFixTime),
   );
-  // A withdrawn offer may be made again: if it never arrived, once the phone has been heard from.
+  // A withdrawn offer may be made again: if it never arrived, once the phone has pinged again.
   const isRepeatable = sql`response = 'withdrawn' and (is_delivered or sent_at < nearby.received_at)`;
   const lockDriverIfAvailable = sql`
     select id from drivers

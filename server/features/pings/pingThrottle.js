@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@flagfall/rules/time.js';
 
 const SAMPLE_INTERVAL_MS = 500;
-// Beyond it, each of a transaction's round trips waits in line for the event loop.
+// Above this, event loop delay adds to each of a transaction's round trips.
 const MAX_EVENT_LOOP_UTILIZATION = 0.7;
 // Fewer ping requests than this are not what keeps a process busy.
 const MIN_THROTTLED_REQUESTS_PER_S = 300;

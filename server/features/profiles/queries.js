@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 
-/** Moves an applicant to `city`. Returns null for any other account, or one that has worked or has books. */
+/** Moves an applicant to `city`. Returns null for any other account, or one with shifts or entries. */
 export function updateApplicantCity(db, driverId, city) {
   return db.queryRow(sql`
     update drivers set city = ${city}

@@ -11,7 +11,7 @@ import { hasRefusedMeterStart } from './actionQueries.js';
 const TIME_TOLERANCE_MS = MINUTE_MS;
 const ARRIVAL_WINDOW_MS = 30 * SECOND_MS;
 const POSITION_TOLERANCE_M = 100;
-const APPROACH_SPEED_M_PER_S = 15;
+const APPROACH_SPEED_MPS = 15;
 
 async function listAccurateFixes(db, driverId, from, to) {
   return parseAccurateFixes(await listPings(db, driverId, from, to));
@@ -38,7 +38,7 @@ export async function isArrivalContradicted(db, trip) {
 
   function isOutOfReach(fix) {
     const intervalS = Math.abs(fix.timeMs - toEpochMs(trip.arrivedAt)) / SECOND_MS;
-    const reachM = ARRIVAL_RADIUS_M + POSITION_TOLERANCE_M + APPROACH_SPEED_M_PER_S * intervalS;
+    const reachM = ARRIVAL_RADIUS_M + POSITION_TOLERANCE_M + APPROACH_SPEED_MPS * intervalS;
     return getDistanceM(fix, getPickup(trip)) > reachM;
   }
 

@@ -4,7 +4,7 @@ import { rowTypes } from './rows.js';
 export const CONNECT_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 10_000;
 const POOL_SIZE = 10;
-// A new connection must prepare every statement again, so the pool outlasts lulls between bursts.
+// A new connection must prepare every statement again, so idle ones are kept between bursts.
 const IDLE_TIMEOUT_MS = 120_000;
 
 const SESSION_SETTINGS = {
@@ -29,7 +29,7 @@ const TRANSIENT_SQLSTATES = [
   '40',
   '53',
 ];
-// Only a new connection reaches a promoted primary, but one per refused write would be a storm.
+// Only a new connection reaches a promoted primary, but one per refused write is too many.
 const READ_ONLY_CONNECTION_LIFETIME_MS = 3000;
 
 export class DatabaseUnavailableError extends Error {
