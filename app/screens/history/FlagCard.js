@@ -1,4 +1,5 @@
 import { t } from '@flagfall/rules/i18n/translate.js';
+import { MISSING_PIN_NOTE } from '@flagfall/rules/stages.js';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Divider, Row } from '../../components/Layout.js';
@@ -23,6 +24,7 @@ const FLAG_TITLES = {
 };
 
 export function FlagCard({ flag: { reason, note, answer } }) {
+  const shownNote = note === MISSING_PIN_NOTE ? t('ride.missingPin.reportNote') : note;
   return (
     <Card gap={8}>
       <Row isSpread>
@@ -33,7 +35,7 @@ export function FlagCard({ flag: { reason, note, answer } }) {
           <Badge label={t('history.flag.inReview')} />
         )}
       </Row>
-      {note && <Text color="muted">{note}</Text>}
+      {note && <Text color="muted">{shownNote}</Text>}
       {answer && (
         <>
           <Divider />

@@ -38,6 +38,7 @@ export default {
     lockedFor: 'Three wrong PINs. Start is locked for {{secondsLeft}} s.',
   },
   missingPin: {
+    reportNote: 'The passenger is at the car and has no PIN.',
     open: 'Passenger has no PIN?',
     title: 'The passenger has no PIN',
     message:

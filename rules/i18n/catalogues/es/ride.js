@@ -40,6 +40,7 @@ export default {
     lockedFor: 'Tres PIN incorrectos. Inicio bloqueado por {{secondsLeft}} s.',
   },
   missingPin: {
+    reportNote: 'El pasajero está junto al auto y no tiene PIN.',
     open: '¿El pasajero no tiene PIN?',
     title: 'El pasajero no tiene PIN',
     message:

@@ -43,6 +43,7 @@ export default {
     lockedFor: 'Três PINs errados. Início bloqueado por {{secondsLeft}} s.',
   },
   missingPin: {
+    reportNote: 'O passageiro está ao lado do carro e não tem o PIN.',
     open: 'Passageiro sem PIN?',
     title: 'O passageiro não tem o PIN',
     message:
