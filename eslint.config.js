@@ -71,7 +71,7 @@ const serverLayerZones = ['infrastructure', 'api', 'cli']
     message: `server/${layer} may import only from the directories before it in SERVER_LAYERS.`,
   }));
 
-const TRANSLATED_FILES = ['app/{navigation,screens/auth,components/forms}/**'];
+const TRANSLATED_FILES = ['app/**'];
 
 function forbidImports(files, patterns, ignores = []) {
   return {

@@ -3,6 +3,7 @@ import { describeEntry } from '@flagfall/rules/entries.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
 import { formatAccount } from './payouts.js';
+import { describePaymentMethod } from './trips.js';
 
 const ENTRY_ICONS = {
   cancellation_fee: 'time',
@@ -29,7 +30,7 @@ export function describeTransactionLine({ cause, trip }, line) {
 function summarizeBill({ trip, lines, amount }) {
   const title = describeDropOff(trip) ?? trip.pickupAddress;
   if (trip.paymentMethod === 'online') {
-    return { icon: 'car', title, detail: t('earnings.transaction.online') };
+    return { icon: 'car', title, detail: describePaymentMethod('online') };
   }
   const isCommissionOnly = amount === lines.find(({ type }) => type === 'commission')?.amount;
   return {
@@ -37,7 +38,7 @@ function summarizeBill({ trip, lines, amount }) {
     title,
     detail: isCommissionOnly
       ? t('earnings.transaction.cashCommission')
-      : t('earnings.transaction.cash'),
+      : describePaymentMethod('cash'),
   };
 }
 

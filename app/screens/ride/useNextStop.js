@@ -38,8 +38,9 @@ export function useNextStop(trip) {
 
   if (!plan) return { ...nextStop, line: straightRoute };
   const { car, route, turn } = predictRemainingRoute(plan, progress, predictionTimeMs / SECOND_MS);
-  if (progress.isOffRoute)
+  if (progress.isOffRoute) {
     return { ...nextStop, line: route, isOffRoute: Boolean(turn) && !isGpsLost };
+  }
   if (progress.matchedAtMs === 0) return { ...nextStop, line: route, route };
   // Without GPS, the turn on the card could be one that the car has already passed.
   return { ...nextStop, line: route, route, car, turn: isGpsLost ? null : turn };

@@ -46,8 +46,6 @@ export default {
     },
   },
   transaction: {
-    online: 'Online',
-    cash: 'Cash',
     unpaid: 'Fare not paid',
     paidLate: 'Fare paid late',
     corrected: 'Bill corrected',

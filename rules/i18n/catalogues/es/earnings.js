@@ -47,8 +47,6 @@ export default {
     },
   },
   transaction: {
-    online: 'En línea',
-    cash: 'Efectivo',
     unpaid: 'Viaje sin pagar',
     paidLate: 'Viaje pagado después',
     corrected: 'Cobro corregido',

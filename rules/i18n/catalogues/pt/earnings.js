@@ -48,8 +48,6 @@ export default {
     },
   },
   transaction: {
-    online: 'Online',
-    cash: 'Dinheiro',
     unpaid: 'Corrida não paga',
     paidLate: 'Corrida paga depois',
     corrected: 'Cobrança corrigida',
