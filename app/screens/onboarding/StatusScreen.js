@@ -20,7 +20,7 @@ import { YearStatements } from '../earnings/YearStatements.js';
 import { SignOutDialog } from '../profile/SignOutDialog.js';
 import { PaymentCard } from '../ride/PaymentCard.js';
 import { ApplicationDetails } from './ApplicationDetails.js';
-import { BalanceCard } from './BalanceCard.js';
+import { StatusBalance } from './StatusBalance.js';
 import { StatusSummary } from './StatusSummary.js';
 
 function LookAroundButton() {
@@ -83,7 +83,7 @@ export function StatusScreen({ navigation }) {
       {status === 'suspended' ? (
         <>
           {support}
-          <BalanceCard />
+          <StatusBalance />
           <YearStatements />
           <StoredDocuments />
         </>
@@ -94,7 +94,7 @@ export function StatusScreen({ navigation }) {
           {canResetPassword && <UnconfirmedContacts />}
           <ApplicationDetails />
           {support}
-          {status === 'rejected' && <BalanceCard />}
+          {status === 'rejected' && <StatusBalance />}
         </>
       )}
       {status !== 'pending_review' && (

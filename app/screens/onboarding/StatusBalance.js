@@ -16,7 +16,7 @@ import { useToday } from '../../hooks/useToday.js';
 import { useBrowsedEarnings, useStatementSharing } from '../../services/earnings.service.js';
 
 /** The money of a driver who has only the status screen: the balance, and any month's statement. */
-export function BalanceCard() {
+export function StatusBalance() {
   const city = useCity();
   const today = useToday();
   const { label, amount } = describeBalance(useDriver().balance, city);
