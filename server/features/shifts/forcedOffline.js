@@ -9,7 +9,7 @@ const MAX_SILENCE_MS = 10 * MINUTE_MS;
 async function lockSilentBatch({ db, now, uptime }, excludedIds) {
   const drivers = await lockSilentDrivers(db, addMs(now, -MAX_SILENCE_MS), excludedIds);
   uptime.recordCheck();
-  // No phone could be heard during an outage of the server or its database.
+  // No ping could be stored during an outage of the server or its database.
   return uptime.getDurationMs() < MAX_SILENCE_MS ? [] : drivers;
 }
 

@@ -11,7 +11,7 @@ import { max } from 'date-fns/max';
 import { findCityCurrency } from '../cities/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { findLatestMeterStop } from './actionQueries.js';
-import { changeTrip, requireStatus } from './dispatchChanges.js';
+import { changeTrip, isTripAnonymized, requireStatus } from './dispatchChanges.js';
 import { findRefusedStartTimes } from './metering.js';
 import { queueBillWebhook, saveTransition } from './transitions.js';
 
@@ -21,7 +21,7 @@ function requireDriverAccount(trip) {
       message: 'No driver accepted the trip, so it has no bill.',
     });
   }
-  if (!trip.passengerName) throw new Refusal('account_deleted');
+  if (isTripAnonymized(trip)) throw new Refusal('account_deleted');
 }
 
 function checkAmounts(trip, { finalFare, waitingFee, cancellationFee, cashKept }) {
@@ -55,7 +55,7 @@ async function saveCorrection(tx, trip, correctedTrip, { template, changes, note
   return savedTrip;
 }
 
-/** A first tip is the passenger's thanks, and not a correction of the bill. */
+/** A first tip is not recorded as a correction of the bill. */
 function isNewTip({ field, from }) {
   return field === 'tip' && from === 0;
 }

@@ -10,7 +10,12 @@ import { notifyDriver } from '../notifications/notifications.js';
 import { listTripOffers } from '../offers/queries.js';
 import { findDriverPosition, listPings } from '../pings/queries.js';
 import { completeDrivenCancellation } from './corrections.js';
-import { changeLatestTrip, changeTrip, requireStatus } from './dispatchChanges.js';
+import {
+  changeLatestTrip,
+  changeTrip,
+  isTripAnonymized,
+  requireStatus,
+} from './dispatchChanges.js';
 import { meterAndReviewTrip } from './metering.js';
 import { findTrip } from './queries.js';
 import { cancelTrip, saveTransition } from './transitions.js';
@@ -75,7 +80,7 @@ export function recordRating(context, tripId, rating) {
   return changeTrip(context, tripId, async (tx, trip) => {
     if (trip.ratingByPassenger === rating) return trip;
     requireStatus(trip, ['completed']);
-    if (!trip.passengerName) throw new Refusal('account_deleted');
+    if (isTripAnonymized(trip)) throw new Refusal('account_deleted');
     await addToRatingTotals(tx.db, trip.driverId, {
       sumDelta: rating - (trip.ratingByPassenger ?? 0),
       countDelta: trip.ratingByPassenger ? 0 : 1,

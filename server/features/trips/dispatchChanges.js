@@ -17,6 +17,11 @@ export function changeLatestTrip(context, tripId, change) {
   });
 }
 
+/** Every booking has a passenger's name until its personal data is erased. */
+export function isTripAnonymized(trip) {
+  return !trip.passengerName;
+}
+
 export function requireStatus(trip, allowedStatuses) {
   if (allowedStatuses.includes(trip.status)) return;
   const message = `The trip is ${trip.status}; expected ${allowedStatuses.join(' or ')}.`;

@@ -3,7 +3,7 @@ import { isDrivenCancellation } from '@flagfall/rules/stages.js';
 import { applyTripAction } from '@flagfall/rules/tripActions.js';
 import { findCityCurrency } from '../cities/queries.js';
 import { notifyDriver } from '../notifications/notifications.js';
-import { changeLatestTrip, requireStatus } from './dispatchChanges.js';
+import { changeLatestTrip, isTripAnonymized, requireStatus } from './dispatchChanges.js';
 import { saveTransition } from './transitions.js';
 
 /** Returns who has the money, or is the only one who can receive it. Pending cash gives null. */
@@ -42,8 +42,7 @@ async function recordCashTripPayment(tx, trip, receivedBy = 'driver') {
       : applyTripAction(trip, { type: 'collect-cash', at: tx.now });
   const savedTrip = await saveTransition(tx, trip, paidTrip);
   const isUnexpected = trip.isReportedUnpaid || receivedBy === 'network';
-  const isAnonymized = !trip.passengerName;
-  if (isUnexpected && trip.finalFare > 0 && !isAnonymized) {
+  if (isUnexpected && trip.finalFare > 0 && !isTripAnonymized(trip)) {
     await notifyOfPayment(tx, trip, receivedBy);
   }
   return savedTrip;
