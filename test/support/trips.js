@@ -33,7 +33,7 @@ export function getDispatchView(server, trip) {
 }
 
 /** Until the server has recorded the socket's pong, an unanswered offer closes as withdrawn. */
-export function waitForOfferDelivery(server, offer) {
+function waitForOfferDelivery(server, offer) {
   return waitUntil(async () => {
     const { offers } = await getDispatchView(server, { id: offer.tripId });
     return offers.some(({ id, isDelivered }) => id === offer.id && isDelivered);
