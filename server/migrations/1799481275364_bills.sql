@@ -16,6 +16,9 @@ alter table trips
   add cash_kept bigint not null default 0 check (cash_kept >= 0),
   -- [{correctedAt, note, changes: [{field, from, to}]}]
   add corrections jsonb not null default '[]',
+  -- Stops a 1.0.0 process that is still running from completing a trip without its bill.
+  add constraint trips_completed_with_total check (status <> 'completed' or amount_due is not null)
+    not valid,
   -- A cash trip is `paid` when the network received its fare afterwards.
   drop constraint trips_payment_state_matches_method,
   add constraint trips_payment_state_matches_method check (
@@ -51,6 +54,7 @@ from (
 where id = trip_id;
 
 update trips set amount_due = 0 where status = 'cancelled';
+alter table trips validate constraint trips_completed_with_total;
 
 -- A trip's entries are now differences, so a type can repeat with either sign.
 drop index earning_entries_once_per_trip;

@@ -35,6 +35,10 @@ const VIOLATIONS_BY_CONSTRAINT = {
   ),
   trips_driver_matches_status: buildTripUpdate(startedRide, sql`driver_id = null`),
   trips_completed_with_fare: buildTripUpdate(startedRide, sql`status = 'completed'`),
+  trips_completed_with_total: buildTripUpdate(
+    startedRide,
+    sql`status = 'completed', completed_at = started_at, final_fare = 1, distance_km = 1, duration_min = 1`,
+  ),
   trips_cancelled_with_actor: buildTripUpdate(startedRide, sql`status = 'cancelled'`),
   trips_payment_state_matches_method: buildTripUpdate(startedRide, sql`payment_state = 'paid'`),
   shifts_one_open_per_driver: sql`
