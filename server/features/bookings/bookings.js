@@ -56,7 +56,7 @@ export async function bookTrip(context, input) {
     }
     // Checked only for a new trip, so that a late repeat still gets its answer.
     if (trip.pickupAt) checkPickupTime(trip.pickupAt, tx.now);
-    await matchTrip(tx, trip);
+    await matchTrip(tx, trip, { city, pendingOffers: [] });
     return trip;
   });
 }

@@ -52,21 +52,24 @@ async function offerToNearestDriver(tx, trip, city) {
   return true;
 }
 
-/** Offers a locked, requested trip to one more driver, and schedules the next attempt. */
-export async function matchTrip(tx, trip) {
+/**
+ * Offers a locked, requested trip to one more driver, and schedules the next attempt. `preloaded`
+ * holds the trip's {city, pendingOffers}, if the caller has them.
+ */
+export async function matchTrip(tx, trip, preloaded = {}) {
   const pickupTime = max([trip.requestedAt, trip.pickupAt ?? trip.requestedAt]);
   const firstMatchAt = addMs(pickupTime, -ADVANCE_MATCHING_MS);
   if (tx.now < firstMatchAt) {
     await updateNextMatchTime(tx.db, trip.id, firstMatchAt);
     return;
   }
-  const city = await findCity(tx.db, trip.city);
+  const city = preloaded.city ?? (await findCity(tx.db, trip.city));
   if (tx.now >= addMs(pickupTime, city.matchTimeoutMin * MINUTE_MS)) {
     await cancelTrip(tx, trip, { cancelledBy: 'dispatch', reason: 'no_driver' });
     await queueWebhook(tx, 'trip.unmatched', { tripId: trip.id, reference: trip.reference });
     return;
   }
-  const pendingOffers = await listPendingTripOffers(tx.db, trip.id);
+  const pendingOffers = preloaded.pendingOffers ?? (await listPendingTripOffers(tx.db, trip.id));
   const isOffered =
     pendingOffers.length < MAX_PENDING_OFFERS && (await offerToNearestDriver(tx, trip, city));
   const nextMatchAt = addMs(tx.now, isOffered ? NEXT_DRIVER_DELAY_MS : SEARCH_RETRY_DELAY_MS);

@@ -3,15 +3,15 @@ import { isTripActive } from '@flagfall/rules/stages.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { findVehicleDescription, updateOnlineState } from '../drivers/queries.js';
 import { closeDriverOffer, isOfferOverdue } from '../offers/closing.js';
-import { findOffer } from '../offers/queries.js';
-import { lockTrip } from '../trips/queries.js';
+import { lockTripByOffer } from '../trips/queries.js';
 import { saveTransition } from '../trips/transitions.js';
 import { matchTrip } from './matching.js';
 
 async function lockOfferedTrip(tx, driverId, offerId) {
-  const offer = await findOffer(tx.db, driverId, offerId);
-  if (!offer) throw new Refusal('ride_unavailable');
-  return { trip: await lockTrip(tx.db, offer.tripId), isOverdue: isOfferOverdue(offer, tx.now) };
+  const row = await lockTripByOffer(tx.db, driverId, offerId);
+  if (!row) throw new Refusal('ride_unavailable');
+  const { expiresAt, ...trip } = row;
+  return { trip, isOverdue: isOfferOverdue({ expiresAt }, tx.now) };
 }
 
 export function acceptOffer(context, driverId, offerId) {

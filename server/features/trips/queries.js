@@ -1,7 +1,9 @@
 import sql from 'sql-template-tag';
-import { toAssignments } from '../../infrastructure/database/rows.js';
+import { toAssignments, toColumnList } from '../../infrastructure/database/rows.js';
 
 const IS_ACTIVE = sql`status in ('assigned', 'arrived', 'in_progress')`;
+// `ended_at` is generated, and the matcher sets `next_match_at` without a new version.
+const ALWAYS_RETURNED_KEYS = ['endedAt', 'nextMatchAt'];
 
 export function findTrip(db, tripId) {
   return db.queryRow(sql`select * from trips where id = ${tripId}`);
@@ -9,6 +11,15 @@ export function findTrip(db, tripId) {
 
 export function lockTrip(db, tripId) {
   return db.queryRow(sql`select * from trips where id = ${tripId} for no key update`);
+}
+
+/** Returns the trip of the driver's offer, with the offer's `expiresAt`. */
+export function lockTripByOffer(db, driverId, offerId) {
+  return db.queryRow(sql`
+    select trip.*, offer.expires_at
+    from ride_offers as offer,
+      lateral (select * from trips where id = offer.trip_id for no key update) as trip
+    where offer.id = ${offerId} and offer.driver_id = ${driverId}`);
 }
 
 export function lockActiveTrip(db, driverId) {
@@ -30,11 +41,14 @@ export function findCurrentTrip(db, driverId) {
 
 /**
  * Writes each property of `changedTrip` that differs from the locked `trip`. A property that has no
- * column fails the statement, so no change is dropped silently.
+ * column fails the statement, so no change is dropped silently. Only the written columns are read
+ * back, because pg's cost for a row grows with its number of columns.
  */
-export function updateTrip(db, trip, changedTrip) {
+export async function updateTrip(db, trip, changedTrip) {
   const changes = Object.entries(changedTrip).filter(([key, value]) => value !== trip[key]);
-  return db.queryRow(sql`
-    update trips set ${toAssignments({ ...Object.fromEntries(changes), version: sql`version + 1` })}
-    where id = ${trip.id} returning *`);
+  const values = { ...Object.fromEntries(changes), version: sql`version + 1` };
+  const storedValues = await db.queryRow(sql`
+    update trips set ${toAssignments(values)} where id = ${trip.id}
+    returning ${toColumnList([...Object.keys(values), ...ALWAYS_RETURNED_KEYS])}`);
+  return { ...trip, ...storedValues };
 }

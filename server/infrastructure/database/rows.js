@@ -42,6 +42,11 @@ function toColumnIdentifier(key) {
   return raw(pg.escapeIdentifier(key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)));
 }
 
+/** Converts camelCase keys to the column list of a SELECT or RETURNING. */
+export function toColumnList(keys) {
+  return join(keys.map(toColumnIdentifier), ', ');
+}
+
 /** Converts an object with camelCase keys to the `column = value` list of an UPDATE. */
 export function toAssignments(values) {
   const assignments = Object.entries(values).map(([key, value]) => {
