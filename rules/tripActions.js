@@ -109,7 +109,9 @@ export const TRIP_ACTIONS = {
   'start-here': {
     summary: 'Record Arrived and Start together with the PIN, and move the pickup to the car',
     bodySchema: startHereSchema,
-    isAllowed: (trip) => trip.status === 'assigned',
+    // After a moved pickup, the phone may not know whether its Arrived has counted.
+    isAllowed: (trip) =>
+      trip.status === 'assigned' || (isBeforeStart(trip) && trip.previousPickups?.length > 0),
     getChanges: (trip, { at, lat, lng }) => ({
       ...findPreviousPickup(trip, { lat, lng }),
       status: 'in_progress',

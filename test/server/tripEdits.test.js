@@ -166,3 +166,14 @@ test('a trip whose end GPS did not see is not called early', async () => {
 
   assert.equal((await getDispatchView(server, ride.trip)).trip.isEndedEarly, false);
 });
+
+test('start-here is accepted after an Arrived that a second move of the pickup made valid', async () => {
+  const ride = await createAssignedRide(server);
+  await movePickup(server, ride.trip);
+  await movePickup(server, ride.trip, { northM: 60 });
+  await performAction(server, ride, 'arrive', ORIGIN);
+
+  const trip = await performAction(server, ride, 'start-here', { pin: ride.trip.pin, ...ORIGIN });
+
+  assert.equal(trip.status, 'in_progress');
+});
