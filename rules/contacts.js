@@ -1,4 +1,4 @@
-import { getExampleNumber, parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { getExampleNumber, parsePhoneNumberFromString } from 'libphonenumber-js/mobile/es6';
 import mobileExamples from 'libphonenumber-js/mobile/examples';
 
 // Contact apps wrap copied numbers in invisible direction marks.
