@@ -5,7 +5,8 @@ import { FLAG_MARK } from '@flagfall/app/constants/mark.js';
 import { colors } from '@flagfall/app/constants/theme.js';
 import sharp from 'sharp';
 
-const SAMPLE_RATE_HZ = 11_025;
+// The lowest standard rate, and five times the highest note's frequency.
+const SAMPLE_RATE_HZ = 8000;
 const CHIME_DURATION_S = 1.6;
 // iOS plays a notification's sound once, so that file holds the repetitions.
 const NOTIFICATION_CHIME_COUNT = 6;

@@ -24,6 +24,8 @@ function createProject(platform) {
     rootDir: fileURLToPath(new URL('../..', import.meta.url)),
     roots: ['<rootDir>/test/native'],
     resolver: 'react-native-worklets/jest/resolver',
+    // The `es6` entry is exported only to `import`, and Jest loads modules with `require`.
+    moduleNameMapper: { '^libphonenumber-js/mobile/es6$': 'libphonenumber-js/mobile' },
     transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.js'],

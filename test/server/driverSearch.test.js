@@ -40,7 +40,13 @@ const positions = Array.from({ length: 2000 }, () => generatePosition(random));
 const drivers = await seedOnlineDrivers(crowdedDb, positions);
 
 function lockDriverNear(db, { lat, lng }) {
-  const trip = { id: randomUUID(), city: CITY_ID, pickupLat: lat, pickupLng: lng, excludedDriverIds: [] };
+  const trip = {
+    id: randomUUID(),
+    city: CITY_ID,
+    pickupLat: lat,
+    pickupLng: lng,
+    excludedDriverIds: [],
+  };
   return lockNearestAvailableDriver(db, trip, SEARCH);
 }
 
