@@ -108,6 +108,7 @@ export function PagedList({
   }
   return (
     <FlashList
+      tabIndex={0}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.item ? 'item' : 'heading')}

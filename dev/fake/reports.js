@@ -39,7 +39,8 @@ export function listTransactions(account) {
   const groups = groupBy(listEntries(account), (entry) => entry.tripId ?? entry.id);
   return [...groups].map(([id, lines]) => {
     const trip = account.trips.find((other) => other.id === id);
-    return { id, createdAt: lines[0].createdAt, amount: sumAmounts(lines), lines, trip };
+    const [{ createdAt, note }] = lines;
+    return { id, createdAt, note, amount: sumAmounts(lines), lines, trip };
   });
 }
 
