@@ -20,7 +20,7 @@ export function createRefresher(environment, { outbox, driverState, chat, offers
     if (isTripActive(serverTrip) || !knownTrip || serverTrip?.id === knownTrip.id) {
       return serverTrip;
     }
-    if (isDriverRestricted(driver)) return null;
+    if (isDriverRestricted(driver) && !isTripActive(knownTrip)) return null;
     const isDismissed = knownTrip.id === dismissedTripId && !isTripActive(knownTrip);
     return isDismissed ? (serverTrip ?? knownTrip) : (await api.get(`/trips/${knownTrip.id}`)).trip;
   }

@@ -36,6 +36,7 @@ const RESTRICTED_DRIVER_ROUTES = [
   'GET /earnings/statement',
   'GET /documents/:id/file',
   'GET /notifications',
+  'GET /trips/:id',
   'POST /pings',
   'POST /sos',
   'POST /shifts/end',

@@ -100,6 +100,19 @@ test('driving on is also metered when a response brings dispatch’s completion'
   assert.equal((await getServerView()).trip.meteredFare, 21_000);
 });
 
+test('driving on without signal after a suspension is metered', async (t) => {
+  const ride = await createStartedPhone(t, server, { booking: { paymentMethod: 'online' } });
+  const { phone, driver, getServerView } = ride;
+  phone.network.setSignal(false);
+  await server.dispatchApi.patch(`/dispatch/drivers/${driver.id}`, { status: 'suspended' });
+  await phone.driveEast();
+
+  await phone.synchronize();
+  await phone.session.actionQueue.flushOutbox();
+
+  assertProperties((await getServerView()).trip, { paymentMethod: 'online', meteredFare: 21_000 });
+});
+
 test('standing still without signal after dispatch’s completion reports nothing', async (t) => {
   const { phone, trip, getServerView } = await createStartedPhone(t, server);
   phone.network.setSignal(false);

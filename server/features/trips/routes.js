@@ -48,7 +48,8 @@ export const tripRoutes = [
     method: 'get',
     path: '/trips/:id',
     summary: 'Get a trip, with its review flags',
-    access: 'driver',
+    // A suspended driver's phone must learn when its trip ended, to report any later driving.
+    access: 'account',
     params: idParamsSchema,
     response: z.object({ trip: tripSchema, flags: z.array(flagSchema) }),
     handle: async (context, { driver, params, language }) => ({

@@ -49,9 +49,9 @@ export async function offerTrip(phone, booking) {
 
 // The functions below return {phone, driver, trip, getServerView}.
 
-export async function createAssignedPhone(t, server, deviceState) {
+export async function createAssignedPhone(t, server, { booking, ...deviceState } = {}) {
   const { phone, driver } = await createOnlinePhone(t, server, deviceState);
-  const trip = await offerTrip(phone);
+  const trip = await offerTrip(phone, booking);
   phone.session.offers.acceptOffer(phone.state.offer.id);
   await phone.waitForState((state) => state.trip);
   // The trip shows a moment before it is stored, and a test may kill the app at once.
@@ -60,15 +60,15 @@ export async function createAssignedPhone(t, server, deviceState) {
   return { phone, driver, trip, getServerView: () => getDispatchView(server, trip) };
 }
 
-export async function createArrivedPhone(t, server, deviceState) {
-  const ride = await createAssignedPhone(t, server, deviceState);
+export async function createArrivedPhone(t, server, options) {
+  const ride = await createAssignedPhone(t, server, options);
   await ride.phone.actions.arriveAtPickup();
   await ride.phone.synchronize();
   return ride;
 }
 
-export async function createStartedPhone(t, server, deviceState) {
-  const ride = await createArrivedPhone(t, server, deviceState);
+export async function createStartedPhone(t, server, options) {
+  const ride = await createArrivedPhone(t, server, options);
   await ride.phone.actions.startTrip(ride.trip.pin);
   await ride.phone.synchronize();
   return ride;
