@@ -37,7 +37,9 @@ export function SegmentedControl({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   control: { alignItems: 'stretch', borderRadius: radii.pill, backgroundColor: colors.card },
   segment: {
-    flex: 1,
+    // A longer label gets a wider segment.
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget + 2,
     justifyContent: 'center',
     paddingHorizontal: 2,

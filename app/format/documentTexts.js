@@ -4,6 +4,7 @@ import { t } from '@flagfall/rules/i18n/translate.js';
 export const DOCUMENT_TEXTS = {
   licence: {
     getName: () => t('documents.licence.name'),
+    getFileName: () => t('documents.licence.fileName'),
     getCaptureHint: () => t('documents.licence.captureHint'),
     getReplaceLabel: () => t('documents.licence.replace'),
     getRejectedMessage: () => t('documents.licence.rejected'),
@@ -13,6 +14,7 @@ export const DOCUMENT_TEXTS = {
   },
   registration: {
     getName: () => t('documents.registration.name'),
+    getFileName: () => t('documents.registration.fileName'),
     getCaptureHint: () => t('documents.registration.captureHint'),
     getReplaceLabel: () => t('documents.registration.replace'),
     getRejectedMessage: () => t('documents.registration.rejected'),
@@ -22,6 +24,7 @@ export const DOCUMENT_TEXTS = {
   },
   photo: {
     getName: () => t('documents.photo.name'),
+    getFileName: () => t('documents.photo.fileName'),
     getCaptureHint: () => t('documents.photo.captureHint'),
     getReplaceLabel: () => t('documents.photo.replace'),
     getRejectedMessage: () => t('documents.photo.rejected'),

@@ -1,3 +1,4 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { StyleSheet } from 'react-native';
 import { colors } from '../constants/theme.js';
@@ -17,6 +18,7 @@ export function MainDrawer() {
         drawerType: 'front',
         drawerStyle: styles.drawer,
         overlayColor: colors.scrim,
+        overlayAccessibilityLabel: t('menu.close'),
         // An edge swipe would compete with panning the map.
         swipeEnabled: false,
       }}

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { acknowledgeAlarm } from '../support/alarms.js';
 import { expect, test } from './support/fixtures.js';
 import { createScreenAuditor } from './support/screenAudit.js';
@@ -21,6 +22,27 @@ test('an alarm from Home, off shift, shows as sent and then as seen', async ({
   await acknowledgeAlarm(stack, alarms[0]);
   await expect(app.getText('Dispatch saw your alarm')).toBeVisible();
   await auditScreen('alarm-seen');
+});
+
+test('Safety on Home stays clear of the panel below three warnings', async ({
+  app,
+  page,
+  stack,
+}) => {
+  stack.gateway.updateDevice({ locationPermission: 'whileInUse' });
+  await page.clock.install();
+  await app.signIn();
+  await app.goOnline();
+  stack.gateway.updateDevice({ hasGps: false, signal: 'off' });
+  await expect(app.getText('No connection')).toBeVisible();
+  await expect(async () => {
+    await app.advanceTime(MINUTE_MS);
+    expect(await app.getText('No GPS signal').isVisible()).toBe(true);
+  }).toPass();
+
+  await app.getButton('Safety').click();
+
+  await expect(app.getButton(/Send silent alarm/)).toBeVisible();
 });
 
 test('an alarm from the summary shows as unsent until the server answers', async ({

@@ -1,6 +1,7 @@
 import { MAX_DOCUMENT_BYTES, MAX_MEGAPIXELS } from '@flagfall/rules/documents.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { Refusal } from '@flagfall/rules/refusals.js';
+import { DOCUMENT_TEXTS } from '../../format/documentTexts.js';
 import { inspectImage } from './imageStructure.js';
 
 const PDF_MIME_TYPE = 'application/pdf';
@@ -48,7 +49,7 @@ export async function prepareDocument(files, type, source) {
   if (sizeBytes > MAX_DOCUMENT_BYTES) throw new Refusal('file_too_large');
   return {
     uri: await files.keepFile(uri),
-    name: `${type}.${isPdf ? 'pdf' : 'jpg'}`,
+    name: `${DOCUMENT_TEXTS[type].getFileName()}.${isPdf ? 'pdf' : 'jpg'}`,
     mimeType: isPdf ? PDF_MIME_TYPE : 'image/jpeg',
     sizeBytes,
   };

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../constants/theme.js';
+import { colors, radii, sizes } from '../../constants/theme.js';
 import { IconButton } from '../IconButton.js';
 
 const GAP = 8;
@@ -17,8 +17,14 @@ export function MapControls({ insetTop, insetBottom, children }) {
   );
 }
 
+/** Goes between a map's overlay and its panel, so that they leave room for a row of controls. */
+export function MapControlsSpacer() {
+  return <View style={styles.spacer} />;
+}
+
 const styles = StyleSheet.create({
   button: { borderWidth: 1, borderColor: colors.placeholder, borderRadius: radii.pill },
+  spacer: { height: sizes.touchTarget + 2 * GAP, pointerEvents: 'none' },
   controls: {
     position: 'absolute',
     left: 16,

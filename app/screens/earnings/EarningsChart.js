@@ -114,6 +114,7 @@ export function EarningsChart({ days }) {
       </BarLabel>
       <View aria-hidden style={styles.chart}>
         <BarChart
+          accessibilityLabel={t('earnings.chart')}
           data={days}
           xKey="date"
           yKey="earnings"
@@ -124,7 +125,7 @@ export function EarningsChart({ days }) {
           barWidthRatio={0.7}
           showYAxisLabels={false}
           showHorizontalGridLines={false}
-          formatXLabel={(date) => formatDate(date, isMonth ? 'd' : 'EEEEE')}
+          formatXLabel={(date) => formatDate(date, isMonth ? 'd' : 'EEEEE').toUpperCase()}
           // Hidden labels still take up their width, unless they are empty.
           formatYLabel={() => ''}
           selectedBar={{ dataIndex: selectedIndex, seriesKey: 'earnings' }}

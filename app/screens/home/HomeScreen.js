@@ -2,6 +2,7 @@ import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../../components/Layout.js';
+import { MapControlsSpacer } from '../../components/map/MapControls.js';
 import { MapOverlay } from '../../components/map/MapOverlay.js';
 import { Panel } from '../../components/Panel.js';
 import { useDriver, useSessionState } from '../../context/SessionContext.js';
@@ -29,6 +30,7 @@ export function HomeScreen() {
         {!hasOffer && <ShiftChips />}
         {!hasOffer && <HomeWarnings />}
       </MapOverlay>
+      <MapControlsSpacer />
       <Panel isInTabs onLayout={onPanelLayout}>
         <OnlineControl />
         {isApproved && <Divider />}

@@ -3,12 +3,14 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useState } from 'react';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { IconButton } from '../../components/IconButton.js';
 import { PagedList } from '../../components/PagedList.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { useSession, useSessionState } from '../../context/SessionContext.js';
 import { getErrorMessage } from '../../format/errors.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { openAlertTarget } from '../../navigation/alertTargets.js';
 import { useMarkNotificationsRead, useInboxPages } from '../../services/notifications.service.js';
 import { NotificationRow } from './NotificationRow.js';
@@ -38,6 +40,12 @@ function EmptyInbox({ group }) {
   );
 }
 
+function MarkAllReadButton(props) {
+  const label = t('inbox.markAllRead');
+  if (useIsNarrow()) return <IconButton icon="checkmark-done" label={label} {...props} />;
+  return <Button variant="link" title={label} {...props} />;
+}
+
 export function InboxScreen() {
   const session = useSession();
   const navigationRef = use(NavigationContainerRefContext);
@@ -57,14 +65,7 @@ export function InboxScreen() {
   const header = (
     <>
       <ScreenHeader title={t('menu.notifications')}>
-        {hasUnread && (
-          <Button
-            variant="link"
-            title={t('inbox.markAllRead')}
-            isDisabled={markRead.isPending}
-            onPress={markAllRead}
-          />
-        )}
+        {hasUnread && <MarkAllReadButton isDisabled={markRead.isPending} onPress={markAllRead} />}
       </ScreenHeader>
       <SegmentedControl
         label={t('inbox.filter')}

@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { StoredDocuments } from '../../components/documents/StoredDocuments.js';
 import { MutationButton } from '../../components/forms/MutationButton.js';
+import { LanguageButton } from '../../components/LanguageButton.js';
 import { Row } from '../../components/Layout.js';
 import { Logo } from '../../components/Logo.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
@@ -73,7 +74,7 @@ export function StatusScreen({ navigation }) {
     <Screen header={header} footer={FOOTERS[status]} onRefresh={refreshState}>
       {isOutOfDate && (
         <Banner
-          message={t('onboarding.status.outOfDate')}
+          message={t('components.loading.outOfDate')}
           actionTitle={t('common.retry')}
           onAction={refreshState}
         />
@@ -107,6 +108,7 @@ export function StatusScreen({ navigation }) {
           />
         </RowGroup>
       )}
+      <LanguageButton />
       {signOutDialog.isOpen && <SignOutDialog onClose={signOutDialog.close} />}
     </Screen>
   );

@@ -18,6 +18,7 @@ import {
 } from '../../context/SessionContext.js';
 import { formatClockTime } from '../../format/dates.js';
 import { getTripEndTime } from '../../format/trips.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { CancellationCard } from './CancellationCard.js';
 import { CashConfirmationButton, UnpaidReport } from './CashActions.js';
 import { PaymentCard } from './PaymentCard.js';
@@ -60,6 +61,7 @@ export function TripSummaryScreen({ navigation }) {
   const city = useCity();
   const trip = useSessionState((state) => state.trip);
   const unreadCount = useSessionState((state) => state.unreadMessageCount);
+  const isNarrow = useIsNarrow();
   // The trip changes one render before the navigator removes this screen.
   if (!trip || isTripActive(trip)) return null;
 
@@ -67,16 +69,11 @@ export function TripSummaryScreen({ navigation }) {
   const wasDriven = isCompleted || trip.meteredFare !== null;
   return (
     <Screen header={<PinCorrection />} footer={<SummaryActions key={trip.id} trip={trip} />}>
-      <Row gap={8} style={styles.heading}>
-        <Column isFlexible style={styles.title}>
-          <Text role="heading" variant="title">
+      <Column>
+        <Row gap={8}>
+          <Text role="heading" variant={isNarrow ? 'heading' : 'title'} style={styles.title}>
             {isCompleted ? t('ride.summary.completed') : t('ride.summary.cancelled')}
           </Text>
-          <Text color="muted" numberOfLines={2}>
-            {`${formatClockTime(getTripEndTime(trip), city)} · ${wasDriven ? describeDropOff(trip) : trip.pickupAddress}`}
-          </Text>
-        </Column>
-        <Row gap={8}>
           <SafetyButton />
           <ReceiptButton trip={trip} />
           <IconButton
@@ -86,7 +83,10 @@ export function TripSummaryScreen({ navigation }) {
             onPress={() => navigation.navigate('Chat', { tripId: trip.id })}
           />
         </Row>
-      </Row>
+        <Text color="muted" numberOfLines={2}>
+          {`${formatClockTime(getTripEndTime(trip), city)} · ${wasDriven ? describeDropOff(trip) : trip.pickupAddress}`}
+        </Text>
+      </Column>
       {isCompleted ? <PaymentCard trip={trip} /> : <CancellationCard trip={trip} />}
       <TripBill trip={trip} />
     </Screen>
@@ -94,8 +94,6 @@ export function TripSummaryScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  // On a narrow phone the buttons move below the title.
-  heading: { flexWrap: 'wrap' },
-  title: { minWidth: 160 },
+  title: { flex: 1 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', columnGap: 16 },
 });

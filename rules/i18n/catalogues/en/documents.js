@@ -45,6 +45,7 @@ export default {
     unreadableFile: 'We can’t read that file. Use a JPEG, PNG or PDF.',
   },
   licence: {
+    fileName: 'licence',
     name: 'Driving licence',
     captureHint: 'Show the front, with all four corners.',
     replace: 'Replace driving licence',
@@ -55,6 +56,7 @@ export default {
     expiresIn_other: 'Driving licence expires in {{count, number}} days.',
   },
   registration: {
+    fileName: 'registration',
     name: 'Vehicle registration',
     captureHint: 'Make sure the plate is readable.',
     replace: 'Replace vehicle registration',
@@ -65,6 +67,7 @@ export default {
     expiresIn_other: 'Vehicle registration expires in {{count, number}} days.',
   },
   photo: {
+    fileName: 'photo',
     name: 'Profile photo',
     captureHint: 'Face the camera in good light.',
     replace: 'Replace profile photo',

@@ -32,7 +32,6 @@ export default {
   status: {
     lookAround: 'Look around the app',
     resubmit: 'Ask for a new review',
-    outOfDate: 'This may be out of date.',
     inReview: {
       title: 'We’re reviewing your documents',
       message: 'We’ll tell you as soon as you can drive.',

@@ -17,8 +17,8 @@ export default {
   commission: 'Comisión, {{commissionPercent, number}}%',
   commissionOnFare: 'Comisión, {{commissionPercent, number}}% de la tarifa',
   passengerTotal: 'El pasajero paga',
-  earnings: 'Te queda',
-  earningsIfPaid: 'Tuyo si se paga',
+  earnings: 'Tú ganas',
+  earningsIfPaid: 'Ganas si se paga',
   changedByDispatch: 'Cambio de la central',
   estimatedNote: 'Faltó el GPS en parte de este viaje, así que la tarifa es estimada.',
   unbookedFareNote:

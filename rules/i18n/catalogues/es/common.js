@@ -20,7 +20,7 @@ export default {
   yesterday: 'Ayer',
   thisWeek: 'Esta semana',
   thisMonth: 'Este mes',
-  allDates: 'Todas las fechas',
+  allDates: 'Todas',
   approximateRoute: 'aprox. {{summary}}',
   unexpectedError: 'Algo salió mal. Inténtalo de nuevo.',
 };

@@ -4,7 +4,7 @@ export default {
     'Toca un documento para reemplazarlo. Puedes seguir manejando mientras revisamos una renovación.',
   predecessorValid: 'Mientras tanto, sigue vigente el documento aprobado.',
   takePhoto: 'Tomar foto',
-  chooseFile: 'Elegir archivo',
+  chooseFile: 'Archivo',
   states: {
     submitted: 'Enviado',
     rejected: 'Rechazado',
@@ -46,6 +46,7 @@ export default {
     unreadableFile: 'No podemos leer ese archivo. Usa un JPEG, PNG o PDF.',
   },
   licence: {
+    fileName: 'licencia',
     name: 'Licencia de conducir',
     captureHint: 'Muestra el frente, con las cuatro esquinas.',
     replace: 'Reemplazar licencia de conducir',
@@ -57,6 +58,7 @@ export default {
     expiresIn_other: 'Tu licencia vence en {{count, number}} días.',
   },
   registration: {
+    fileName: 'vehiculo',
     name: 'Documento del vehículo',
     captureHint: 'Asegúrate de que se lea la matrícula.',
     replace: 'Reemplazar documento del vehículo',
@@ -68,6 +70,7 @@ export default {
     expiresIn_other: 'El documento del vehículo vence en {{count, number}} días.',
   },
   photo: {
+    fileName: 'foto',
     name: 'Foto de perfil',
     captureHint: 'Mira a la cámara, con buena luz.',
     replace: 'Reemplazar foto de perfil',

@@ -67,7 +67,7 @@ export default {
     callDispatch: 'Llamar a la central',
   },
   statement: {
-    share: 'Compartir estado de cuenta',
+    share: 'Enviar estado de cuenta',
     year: 'Estado de cuenta de {{year}}',
     yearHint: 'Con kilómetros, para tus impuestos',
   },

@@ -7,7 +7,7 @@ export default {
   },
   dates: {
     label: 'Fechas: {{range}}',
-    title: 'Ver viajes de',
+    title: 'Filtrar por fecha',
     choose: 'Elegir fechas',
     prompt: 'Toca el primer y el último día',
     apply: 'Ver {{range}}',
@@ -21,7 +21,7 @@ export default {
   },
   empty: {
     title: 'Aún no hay viajes',
-    message: 'Conéctate, y aquí verás los viajes que finalices.',
+    message: 'Conéctate y aquí verás los viajes que finalices.',
     action: 'Ir a Inicio',
   },
   trip: {

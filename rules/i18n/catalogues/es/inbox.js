@@ -1,5 +1,5 @@
 export default {
-  markAllRead: 'Leer todas',
+  markAllRead: 'Marcar leídas',
   unread: 'Sin leer',
   filter: 'Mostrar',
   updates: {

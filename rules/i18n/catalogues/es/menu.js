@@ -4,7 +4,7 @@ export default {
   notifications: 'Notificaciones',
   documents: 'Documentos',
   payouts: 'Retiros',
-  readiness: '¿Todo listo para manejar?',
+  readiness: '¿Todo listo?',
   tabs: {
     home: 'Inicio',
     earnings: 'Ganancias',

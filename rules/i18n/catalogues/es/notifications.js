@@ -71,9 +71,9 @@ export default {
     },
     failed: {
       title: 'El retiro falló',
-      bank: 'Devolvimos {{amount}} a tu saldo. Revisa la cuenta {{account}} y prueba de nuevo.',
+      bank: 'Devolvimos {{amount}} a tu saldo. Revisa la cuenta {{account}} e inténtalo de nuevo.',
       wallet:
-        'Devolvimos {{amount}} a tu saldo. Revisa la billetera {{account}} y prueba de nuevo.',
+        'Devolvimos {{amount}} a tu saldo. Revisa la billetera {{account}} e inténtalo de nuevo.',
     },
   },
   offline: {

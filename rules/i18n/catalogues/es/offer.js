@@ -4,7 +4,7 @@ export default {
   fixedFare: 'tarifa fija',
   estimatedFare: 'tarifa estimada',
   estimatedFareWithTariff: 'tarifa estimada · {{tariffName}}',
-  netFareLabel: 'Ganas',
+  netFareLabel: 'Tú ganas',
   hourlyPay: 'aprox. {{amount}} por hora',
   pickupDistance: 'a {{route}}',
   secondsLeft_one: 'Queda {{count}} segundo',

@@ -1,6 +1,6 @@
 export default {
   application: {
-    correctDetails: 'Corrige tu nombre o tus contactos',
+    correctDetails: 'Corrige tu nombre, celular o correo',
     correctVehicle: 'Corrige los datos de tu vehículo',
   },
   city: {
@@ -32,7 +32,6 @@ export default {
   status: {
     lookAround: 'Explorar la app',
     resubmit: 'Pedir otra revisión',
-    outOfDate: 'Esto puede estar desactualizado.',
     inReview: {
       title: 'Estamos revisando tus documentos',
       message: 'Te avisaremos en cuanto puedas manejar.',
@@ -67,7 +66,7 @@ export default {
   },
   documents: {
     title: 'Tus documentos',
-    subtitle: 'JPEG, PNG o PDF, de hasta 10 MB cada uno.',
+    subtitle: 'JPEG, PNG o PDF, de hasta 10 MB.',
     privacy: 'Solo los ve el equipo de revisión.',
   },
   fields: {
@@ -112,8 +111,8 @@ export default {
       invalid: 'Revisa la matrícula para continuar.',
     },
     seats: {
-      missing: 'Ingresa los asientos para continuar.',
-      invalid: 'Revisa los asientos para continuar.',
+      missing: 'Ingresa la cantidad de pasajeros para continuar.',
+      invalid: 'Revisa la cantidad de pasajeros para continuar.',
     },
     licence: {
       missing: 'Agrega la licencia para continuar.',

@@ -1,7 +1,7 @@
 export default {
   period: 'Período',
   lastDays: 'Últimos {{days}} días',
-  previousDays: '{{days}} días anteriores: {{value}}',
+  previousDays: '{{days}} días antes: {{value}}',
   completedTrips: 'Viajes finalizados',
   onlineHours: 'Horas en línea',
   rating: {

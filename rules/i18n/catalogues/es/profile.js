@@ -4,7 +4,7 @@ export default {
   status: {
     inReview: 'En revisión',
     approved: 'Cuenta aprobada',
-    rejected: 'Sin aprobar',
+    rejected: 'Cuenta no aprobada',
     suspended: 'Cuenta suspendida',
   },
   alerts: {
@@ -48,7 +48,7 @@ export default {
     },
     erased: {
       title: 'Tus datos se borran',
-      subtitle: 'Contactos, documentos, rutas y chats se borran al liquidar tu saldo.',
+      subtitle: 'Celular, correo, documentos, rutas y chats se borran al liquidar tu saldo.',
     },
     kept: {
       title: 'Los montos quedan',
@@ -76,7 +76,7 @@ export default {
     changed: 'Tu contraseña se cambió.',
     change: 'Cambiar contraseña',
     current: 'Contraseña actual',
-    new: 'Nueva contraseña',
+    new: 'Contraseña nueva',
   },
   details: {
     title: 'Datos personales',

@@ -3,7 +3,7 @@ export default {
   shortcuts: {
     call: 'Llamar',
     safety: 'SOS',
-    lastRide: 'Último viaje',
+    lastRide: 'Último',
   },
   booking: {
     pickupTime: 'Reserva para las {{time}}',
@@ -14,12 +14,12 @@ export default {
   approach: {
     arrive: 'Llegué',
     noGps: '“Llegué” necesita señal de GPS',
-    outOfRange: '“Llegué” se activa a {{radiusM}} m',
+    outOfRange: '“Llegué” se activa a {{radiusM}}\u00a0m',
     inRange: 'Toca “Llegué” al llegar',
   },
   waiting: {
     elapsed: 'Esperando {{timer}}',
-    paidStartsIn: 'La espera se cobra en {{timer}}',
+    paidStartsIn: 'Quedan {{timer}} de espera gratis',
     paid: 'Cobrando espera {{timer}} · {{fee}}',
     limitReached: 'La espera llegó a su tope de {{fee}}',
   },
@@ -31,7 +31,7 @@ export default {
     hereMessage: 'Pídele a {{name}} el PIN de 4 dígitos. El taxímetro arranca donde estás.',
   },
   pin: {
-    prompt: 'Pide el PIN de 4 dígitos',
+    prompt: 'Pídele el PIN',
     label: 'PIN del pasajero',
     wrong_one: 'PIN incorrecto. Queda {{count}} intento.',
     wrong_many: 'PIN incorrecto. Quedan {{count}} de intentos.',
@@ -79,12 +79,12 @@ export default {
   more: {
     title: 'Más',
     callDispatchHint: 'Por el PIN o para cambiar el origen',
-    enableLastRide: 'Que este sea mi último viaje',
+    enableLastRide: 'Es mi último viaje',
     disableLastRide: 'Seguir en línea después de este viaje',
   },
   extras: {
     title: 'Peajes y estacionamiento',
-    hint: 'Suma a la cuenta lo que pagaste',
+    hint: 'Suma al cobro lo que pagaste',
     message: 'El pasajero te devuelve el total de estos gastos.',
     kind: 'Tipo de gasto',
     toll: 'Peaje',
@@ -134,8 +134,8 @@ export default {
     availableIn: 'Disponible en {{timer}}',
     noGps: 'Necesita señal de GPS en el origen',
     outOfRange: 'Solo disponible en el origen',
-    fee: 'Cobras {{amount}}',
-    withFee: 'Cobras {{amount}} y no cuenta en tu contra',
+    fee: 'Recibes {{amount}}',
+    withFee: 'Recibes {{amount}} y no cuenta en tu contra',
     withoutFee: 'No cuenta en tu contra',
   },
   cancellation: {
@@ -191,7 +191,7 @@ export default {
     confirmReminder: 'Ya cobré',
   },
   unpaid: {
-    open: 'El pasajero no pagó',
+    open: 'No me pagó',
     title: '¿Reportar que no te pagaron?',
     message: 'La central se ocupará y te responderá en Notificaciones.',
     submit: 'Reportar que no pagó',
@@ -201,7 +201,7 @@ export default {
     online: 'En línea',
   },
   paymentStates: {
-    writtenOff: 'Incobrable',
+    writtenOff: 'Cobro anulado',
     cashCollected: 'Efectivo cobrado',
     paidToDispatch: 'Pagado a la central',
     paidOnline: 'Pagado en línea',

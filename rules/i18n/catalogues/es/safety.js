@@ -1,6 +1,6 @@
 export default {
   title: 'Seguridad',
-  callEmergency: 'Llamar a emergencias, {{phone}}',
+  callEmergency: 'Llamar al {{phone}}',
   alarm: {
     send: 'Enviar alarma silenciosa',
     sendHint: 'Avisa a la central que necesitas ayuda',

@@ -19,7 +19,7 @@ export default {
     year: 'Ingresa un año entre {{min}} y {{max}}.',
     colour: 'Ingresa el color.',
     plate: 'Usa de 4 a 12 letras y números.',
-    seats: 'Ingresa de 2 a 8 asientos.',
+    seats: 'Ingresa de 2 a 8 pasajeros.',
   },
   payout: {
     holderName: 'Ingresa el nombre del titular.',
@@ -47,7 +47,7 @@ export default {
   unknownCity: 'No trabajamos en esa ciudad.',
   nameNeedsPassword: 'Para cambiar el nombre necesitas tu contraseña.',
   identifier: {
-    incomplete: 'Escribe el celular o el correo completo.',
+    incomplete: 'Ingresa el celular o el correo completo.',
     ambiguous: 'Empieza el número con + y el código del país.',
   },
   file: {

@@ -17,8 +17,8 @@ export default {
   commission: 'Comissão, {{commissionPercent, number}}%',
   commissionOnFare: 'Comissão, {{commissionPercent, number}}% da tarifa',
   passengerTotal: 'O passageiro paga',
-  earnings: 'Fica com você',
-  earningsIfPaid: 'Seu, se for pago',
+  earnings: 'Você ganha',
+  earningsIfPaid: 'Você ganha se for pago',
   changedByDispatch: 'Alterado pela central',
   estimatedNote: 'Faltou GPS em parte desta corrida, então a tarifa é estimada.',
   unbookedFareNote:

@@ -5,7 +5,7 @@ export default {
   progress: {
     atPickup: 'Você está no embarque',
     onTheWay: 'A caminho',
-    toPickup: 'Embarque em {{duration}}',
+    toPickup: 'Embarque: {{duration}}',
     toDropOff: 'Destino em {{duration}}',
     ended: 'Corrida encerrada',
   },

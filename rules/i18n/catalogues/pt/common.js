@@ -21,7 +21,7 @@ export default {
   yesterday: 'Ontem',
   thisWeek: 'Esta semana',
   thisMonth: 'Este mês',
-  allDates: 'Todas as datas',
+  allDates: 'Todas',
   approximateRoute: 'cerca de {{summary}}',
   unexpectedError: 'Algo deu errado. Tente de novo.',
 };

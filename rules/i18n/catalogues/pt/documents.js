@@ -4,13 +4,13 @@ export default {
     'Toque em um documento para trocá-lo. Você pode continuar dirigindo enquanto analisamos uma renovação.',
   predecessorValid: 'Enquanto isso, o documento aprovado continua valendo.',
   takePhoto: 'Tirar foto',
-  chooseFile: 'Usar arquivo',
+  chooseFile: 'Arquivo',
   states: {
     submitted: 'Enviado',
     rejected: 'Recusado',
     approved: 'Aprovado',
     expired: 'Vencido',
-    expiresSoon: 'Vence logo',
+    expiresSoon: 'A vencer',
   },
   dates: {
     ended: 'Venceu em {{date}}',
@@ -46,6 +46,7 @@ export default {
     unreadableFile: 'Não conseguimos ler esse arquivo. Use um JPEG, PNG ou PDF.',
   },
   licence: {
+    fileName: 'habilitacao',
     name: 'Habilitação',
     captureHint: 'Mostre a frente, com os quatro cantos.',
     replace: 'Trocar habilitação',
@@ -58,6 +59,7 @@ export default {
     expiresIn_other: 'Sua habilitação vence em {{count, number}} dias.',
   },
   registration: {
+    fileName: 'veiculo',
     name: 'Documento do veículo',
     captureHint: 'Confira se dá para ler a placa.',
     replace: 'Trocar documento do veículo',
@@ -70,6 +72,7 @@ export default {
     expiresIn_other: 'O documento do veículo vence em {{count, number}} dias.',
   },
   photo: {
+    fileName: 'foto',
     name: 'Foto de perfil',
     captureHint: 'Olhe para a câmera, com boa luz.',
     replace: 'Trocar foto de perfil',

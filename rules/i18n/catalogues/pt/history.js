@@ -7,9 +7,9 @@ export default {
   },
   dates: {
     label: 'Datas: {{range}}',
-    title: 'Ver corridas de',
+    title: 'Filtrar por data',
     choose: 'Escolher datas',
-    prompt: 'Toque no primeiro e no último dia',
+    prompt: 'Escolha o início e o fim',
     apply: 'Ver {{range}}',
     previousMonth: 'Mês anterior',
     nextMonth: 'Próximo mês',
@@ -28,7 +28,7 @@ export default {
     title: 'Corrida',
     payment: 'Pagamento',
     rating: 'Nota',
-    chat: 'Conversa com {{name}}',
+    chat: 'Chat com {{name}}',
   },
   stages: {
     accepted: 'Aceita',

@@ -4,10 +4,10 @@ export default {
   menu: 'Menu',
   availability: {
     toggle: 'Online',
-    online: 'Você está online',
-    offline: 'Você está offline',
+    online: 'Online',
+    offline: 'Offline',
     goOnline: 'Fique online para receber corridas',
-    searching: 'Buscando corridas por perto',
+    searching: 'Buscando corridas',
     seeApplication: 'Ver meu cadastro',
   },
   blockers: {

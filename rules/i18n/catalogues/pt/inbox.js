@@ -1,5 +1,5 @@
 export default {
-  markAllRead: 'Ler todas',
+  markAllRead: 'Marcar lidas',
   unread: 'Não lida',
   filter: 'Mostrar',
   updates: {

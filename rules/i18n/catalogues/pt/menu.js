@@ -4,7 +4,7 @@ export default {
   notifications: 'Notificações',
   documents: 'Documentos',
   payouts: 'Saques',
-  readiness: 'Tudo pronto para dirigir?',
+  readiness: 'Tudo pronto?',
   tabs: {
     home: 'Início',
     earnings: 'Ganhos',

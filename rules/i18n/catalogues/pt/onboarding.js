@@ -1,6 +1,6 @@
 export default {
   application: {
-    correctDetails: 'Corrija seu nome ou seus contatos',
+    correctDetails: 'Corrija seu nome, celular ou e-mail',
     correctVehicle: 'Corrija os dados do seu veículo',
   },
   city: {
@@ -32,7 +32,6 @@ export default {
   status: {
     lookAround: 'Conhecer o app',
     resubmit: 'Pedir nova análise',
-    outOfDate: 'Isto pode estar desatualizado.',
     inReview: {
       title: 'Estamos analisando seus documentos',
       message: 'Vamos avisar assim que você puder dirigir.',
@@ -112,8 +111,8 @@ export default {
       invalid: 'Confira a placa para continuar.',
     },
     seats: {
-      missing: 'Informe os lugares para continuar.',
-      invalid: 'Confira os lugares para continuar.',
+      missing: 'Informe o número de passageiros para continuar.',
+      invalid: 'Confira o número de passageiros para continuar.',
     },
     licence: {
       missing: 'Adicione a habilitação para continuar.',

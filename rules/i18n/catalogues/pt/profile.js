@@ -49,7 +49,7 @@ export default {
     },
     erased: {
       title: 'Seus dados são apagados',
-      subtitle: 'Contatos, documentos, rotas e conversas são apagados após o acerto do saldo.',
+      subtitle: 'Celular, e-mail, documentos, rotas e chats são apagados após o acerto do saldo.',
     },
     kept: {
       title: 'Os valores ficam',

@@ -1,6 +1,6 @@
 export default {
   title: 'Segurança',
-  callEmergency: 'Ligar para a emergência, {{phone}}',
+  callEmergency: 'Ligar para o {{phone}}',
   alarm: {
     send: 'Enviar alarme silencioso',
     sendHint: 'Avisa a central que você precisa de ajuda',

@@ -19,7 +19,7 @@ export default {
     year: 'Digite um ano de {{min}} a {{max}}.',
     colour: 'Digite a cor.',
     plate: 'Use de 4 a 12 letras e números.',
-    seats: 'Digite de 2 a 8 lugares.',
+    seats: 'Digite de 2 a 8 passageiros.',
   },
   payout: {
     holderName: 'Digite o nome do titular.',
