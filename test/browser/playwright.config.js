@@ -1,8 +1,13 @@
+import { createPseudoCatalogue, PSEUDO_LANGUAGE } from '@flagfall/dev/pseudoLanguage.js';
+import { addCatalogue } from '@flagfall/rules/i18n/translate.js';
 import { defineConfig } from '@playwright/test';
 import { BROWSER_WORKER_COUNT } from '../concurrency.js';
 import { getLaunchOptions } from './support/chromium.js';
 
 const CAMERA_REFUSED_PATTERN = /camera permission refused/;
+
+// Each worker loads this file first, so the server's schemas accept the pseudo-language too.
+addCatalogue(PSEUDO_LANGUAGE, createPseudoCatalogue());
 
 export default defineConfig({
   globalSetup: './support/globalSetup.js',

@@ -1,6 +1,8 @@
 import { createTokenClient } from '@flagfall/dev/apiClient.js';
 import { CITY_ID, LOGINS } from '@flagfall/dev/seed/network.js';
 import { getPickup } from '@flagfall/rules/geo.js';
+import { DEFAULT_LANGUAGE } from '@flagfall/rules/i18n/languages.js';
+import { renderInLanguage, t } from '@flagfall/rules/i18n/translate.js';
 import { expect } from '@playwright/test';
 import { bookTrip } from '../../support/trips.js';
 
@@ -12,10 +14,12 @@ function storeSession({ token, driver }) {
 
 /** Operates the app as a driver does. Locators skip the screens that a navigator keeps hidden. */
 export class DriverApp {
-  constructor(page, stack) {
+  constructor(page, stack, language = DEFAULT_LANGUAGE) {
     this.page = page;
     this.stack = stack;
-    this.onlineSwitch = page.getByRole('switch', { name: 'Online' });
+    // The server runs in this process, so the process's own language must stay the default.
+    this.t = (key, values) => renderInLanguage(language, () => t(key, values));
+    this.onlineSwitch = page.getByRole('switch', { name: this.t('home.availability.toggle') });
   }
 
   getButton(name) {
@@ -28,6 +32,19 @@ export class DriverApp {
 
   getText(text) {
     return this.page.getByText(text).filter({ visible: true }).first();
+  }
+
+  /** Taps the button that the catalogue's text of `key` names. */
+  async tap(key, values) {
+    await this.getButton(this.t(key, values)).click();
+  }
+
+  /** Taps the first button whose name contains the catalogue's text of `key`. */
+  async tapRow(key) {
+    await this.page
+      .getByRole('button', { name: this.t(key) })
+      .first()
+      .click();
   }
 
   async open() {
@@ -101,8 +118,8 @@ export class DriverApp {
   }
 
   async submitPin(pin) {
-    await this.getField('Passenger PIN').fill(pin);
-    await this.getButton('Start trip').click();
+    await this.getField(this.t('ride.pin.label')).fill(pin);
+    await this.tap('ride.start.submit');
   }
 
   /** Moves the phone's and the server's clocks forward. Needs `page.clock.install()` before `open`. */

@@ -1,5 +1,6 @@
 import { serveBrowserBuild } from '@flagfall/dev/browserBuild.js';
 import { startDevStack } from '@flagfall/dev/devStack.js';
+import { matchLanguage } from '@flagfall/rules/i18n/languages.js';
 import { test as baseTest, expect } from '@playwright/test';
 import { createTestDatabase } from '../../support/database.js';
 import { DriverApp } from './DriverApp.js';
@@ -26,13 +27,13 @@ export const test = baseTest.extend({
   },
 
   /** The app, not yet opened. An uncaught error in the page fails the test. */
-  async app({ stack, page, hasStreetMap }, use) {
+  async app({ stack, page, hasStreetMap, locale }, use) {
     stack.gateway.updateDevice({ hasStreetMap });
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
     // Playwright intercepts file choosers only some time after a listener is added, so one stays on.
     page.on('filechooser', () => {});
-    await use(new DriverApp(page, stack));
+    await use(new DriverApp(page, stack, matchLanguage([locale])));
     expect(pageErrors).toEqual([]);
   },
 });

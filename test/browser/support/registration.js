@@ -1,25 +1,33 @@
-import { DOCUMENT_TEXTS } from '@flagfall/app/format/documentTexts.js';
 import { SAMPLE_DOCUMENTS } from '@flagfall/dev/seed/sampleDocuments.js';
 import { DOCUMENT_TYPES } from '@flagfall/rules/documents.js';
+import { t } from '@flagfall/rules/i18n/translate.js';
 import { expect } from '@playwright/test';
 
 // `app` is a DriverApp.
 
 export const APPLICANT = { fullName: 'Ana Torres', email: 'ana@example.com' };
-export const PERSONAL_FIELDS = {
-  'Full name': APPLICANT.fullName,
-  Phone: '091 234 567',
-  'Email (optional)': APPLICANT.email,
-  Password: 'correct horse',
-};
-export const VEHICLE_FIELDS = {
-  Make: 'Kia',
-  Model: 'Rio',
-  Year: '2020',
-  'Passenger seats': '4',
-  Colour: 'Blue',
-  Plate: 'sba 1234',
-};
+export const PERSONAL_FIELDS = getPersonalFields(t);
+export const VEHICLE_FIELDS = getVehicleFields(t);
+
+export function getPersonalFields(translate) {
+  return {
+    [translate('forms.fullName')]: APPLICANT.fullName,
+    [translate('forms.phone')]: '091 234 567',
+    [translate('forms.optionalEmail')]: APPLICANT.email,
+    [translate('common.password')]: 'correct horse',
+  };
+}
+
+export function getVehicleFields(translate) {
+  return {
+    [translate('forms.make')]: 'Kia',
+    [translate('forms.model')]: 'Rio',
+    [translate('forms.year')]: '2020',
+    [translate('forms.seats')]: '4',
+    [translate('forms.colour')]: 'Blue',
+    [translate('forms.plate')]: 'sba 1234',
+  };
+}
 
 export async function fillFields(app, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) await app.getField(label).fill(value);
@@ -27,12 +35,12 @@ export async function fillFields(app, valuesByLabel) {
 
 export async function completeStep(app, valuesByLabel) {
   await fillFields(app, valuesByLabel);
-  await app.getButton('Next').click();
+  await app.tap('onboarding.steps.next');
 }
 
 export async function openRegistration(app) {
   await app.open();
-  await app.getButton('Create account').click();
+  await app.tap('auth.createAccount');
 }
 
 export async function openDocumentsStep(app, personalOverrides) {
@@ -42,7 +50,7 @@ export async function openDocumentsStep(app, personalOverrides) {
 }
 
 export function getDocumentCard(app, type) {
-  return app.page.getByRole('group', { name: DOCUMENT_TEXTS[type].getName() });
+  return app.page.getByRole('group', { name: app.t(`documents.${type}.name`) });
 }
 
 export async function chooseFile(app, type, buffer, mimeType = 'image/jpeg') {
@@ -60,14 +68,22 @@ export async function addFile(app, type, buffer, mimeType) {
 }
 
 export async function openCamera(app, type) {
-  await getDocumentCard(app, type).getByRole('button', { name: 'Take photo' }).click();
+  await getDocumentCard(app, type)
+    .getByRole('button', { name: app.t('documents.takePhoto') })
+    .click();
+}
+
+export function getCaptureButton(app) {
+  return app.page
+    .getByRole('dialog')
+    .getByRole('button', { name: app.t('documents.camera.capture') });
 }
 
 /** Starts from the open camera. */
 export async function capturePhoto(app) {
-  await app.getButton('Capture').click();
-  await app.getButton('Use photo').click();
-  await expect(app.getButton('Use photo')).toBeHidden();
+  await getCaptureButton(app).click();
+  await app.tap('documents.camera.usePhoto');
+  await expect(app.getButton(app.t('documents.camera.usePhoto'))).toBeHidden();
 }
 
 export async function takePhoto(app, type) {

@@ -1,5 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
+import { DEFAULT_LANGUAGE } from '@flagfall/rules/i18n/languages.js';
+import { renderInLanguage, t } from '@flagfall/rules/i18n/translate.js';
 import { expect } from '@playwright/test';
 
 const SCREENSHOT_DIRECTORY = fileURLToPath(
@@ -33,8 +35,14 @@ function findOverflowingTexts() {
     .map((element) => element.textContent);
 }
 
+export async function waitForScreen(page, language) {
+  const name = renderInLanguage(language, () => t('common.loading'));
+  await expect(page.getByRole('progressbar', { name })).toHaveCount(0);
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+}
+
 /** Returns a function that saves a screenshot under `name`, and checks the screen's basic quality. */
-export function createScreenAuditor(page) {
+export function createScreenAuditor(page, language = DEFAULT_LANGUAGE) {
   const problems = [];
   page.on('console', (message) => {
     // Chromium itself logs every request that the server refuses.
@@ -49,10 +57,9 @@ export function createScreenAuditor(page) {
   });
 
   return async function auditScreen(name) {
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-    await page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await waitForScreen(page, language);
     await page.screenshot({
-      path: `${SCREENSHOT_DIRECTORY}/${page.viewportSize().width}/${name}.png`,
+      path: `${SCREENSHOT_DIRECTORY}/${language}-${page.viewportSize().width}/${name}.png`,
     });
 
     const { violations } = await runAxe(page);
