@@ -43,6 +43,7 @@ export async function startGateway({
   };
   const relay = createSocketRelay(apiUrl, device);
   const apiProxy = createProxyMiddleware({ target: apiUrl });
+  let requestHold = Promise.resolve();
 
   function updateDevice(changes) {
     Object.assign(device, changes);
@@ -56,9 +57,10 @@ export async function startGateway({
   }
 
   const app = express();
-  app.use('/api', (request, response, next) =>
-    passIfConnected(request.socket, () => apiProxy(request, response, next)),
-  );
+  app.use('/api', async (request, response, next) => {
+    await requestHold;
+    passIfConnected(request.socket, () => apiProxy(request, response, next));
+  });
   app.use('/desk', createDeskRouter(deskPage));
   app.use('/dev', express.json());
   app.get('/dev/streets', (request, response) =>
@@ -94,6 +96,8 @@ export async function startGateway({
   return {
     url: `http://localhost:${server.address().port}`,
     updateDevice,
+    /** Runs `work`, and delays the app's requests until it has resolved. */
+    holdRequestsDuring: (work) => (requestHold = work()),
     getSocketCount: relay.getSocketCount,
     stop() {
       server.close();

@@ -123,8 +123,11 @@ export class DriverApp {
   }
 
   /** Moves the phone's and the server's clocks forward. Needs `page.clock.install()` before `open`. */
-  async advanceTime(durationMs) {
-    await this.page.clock.fastForward(durationMs);
-    this.stack.clock.advance(durationMs);
+  advanceTime(durationMs) {
+    // A response between the two steps would set the app's clock back.
+    return this.stack.gateway.holdRequestsDuring(async () => {
+      await this.page.clock.fastForward(durationMs);
+      this.stack.clock.advance(durationMs);
+    });
   }
 }

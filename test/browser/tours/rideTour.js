@@ -55,10 +55,7 @@ async function tourMeter(app, auditScreen) {
 
 async function tourDropOff(app, auditScreen, trip) {
   // The position stays at the pickup, like a frozen one.
-  const durationMs = trip.route.durationMin * MINUTE_MS;
-  // The server's clock goes first, or a response in between would set the app's clock back.
-  app.stack.clock.advance(durationMs);
-  await app.page.clock.fastForward(durationMs);
+  await app.advanceTime(trip.route.durationMin * MINUTE_MS);
   await app.tap('ride.complete.submit');
   await auditScreen('trip-drop-off-question');
   await app.tap('ride.dropOffQuestion.confirm');
