@@ -19,14 +19,26 @@ function getHeadings({ currency }) {
   };
 }
 
+/** Translating is slow, and a month's entries have only a few distinct descriptions. */
+function createEntryDescriber() {
+  const descriptions = new Map();
+  return ({ type, amount, cause, paymentState, commissionPercent }) => {
+    const variant = { type, amount: Math.sign(amount), cause, paymentState, commissionPercent };
+    const cacheKey = Object.values(variant).join();
+    if (!descriptions.has(cacheKey)) descriptions.set(cacheKey, describeEntry(variant));
+    return descriptions.get(cacheKey);
+  };
+}
+
 function createStatementFile({ openingBalance, entries }, period, city) {
+  const getDescription = createEntryDescriber();
   let balance = openingBalance;
   const rows = [{ time: period.startsOn, description: t('statement.openingBalance'), balance }];
   for (const entry of entries) {
     const { localTime: time, pickupAddress, note, amount } = entry;
     const dropAddress = describeDropOff(entry);
     balance += amount;
-    const description = describeEntry(entry);
+    const description = getDescription(entry);
     rows.push({ time, description, pickupAddress, dropAddress, note, amount, balance });
   }
   rows.push({ time: period.endsOn, description: t('statement.closingBalance'), balance });
