@@ -13,8 +13,9 @@ function findManeuverIndex(coordinates, { startIndex, distanceM, location }) {
   let best = { index: startIndex, errorM: Infinity };
   let travelledM = 0;
   for (let index = startIndex; index < coordinates.length && travelledM <= maxDistanceM; index++) {
-    if (index > startIndex)
+    if (index > startIndex) {
       travelledM += ruler.distance(coordinates[index - 1], coordinates[index]);
+    }
     const errorM =
       ruler.distance(coordinates[index], location) + Math.abs(travelledM - distanceM) / 10;
     if (errorM < best.errorM) best = { index, errorM };

@@ -8,8 +8,9 @@ const NOTIFY_RETRY_DELAY_MS = 1000;
 const statementNamesByText = new Map();
 
 function getStatementName(text) {
-  if (!statementNamesByText.has(text))
+  if (!statementNamesByText.has(text)) {
     statementNamesByText.set(text, hash('sha256', text, 'base64url'));
+  }
   return statementNamesByText.get(text);
 }
 
