@@ -28,12 +28,12 @@ export function sumOnlineMsBySlot(db, driverId, { start, now }, timeZone) {
     group by 1, 2 order by 1, 2`);
 }
 
-/** Returns {weekday, startHour, type, amount} rows. A trip counts where it was accepted. */
-export function sumTripEntriesBySlot(db, driverId, start, timeZone) {
+/** Returns one summed bill per slot and `isReportedUnpaid`. A trip counts where it was accepted. */
+export function sumBillsBySlot(db, driverId, start, timeZone) {
   return db.queryRows(sql`
-    select ${buildSlotColumns(sql`accepted_at`, timeZone)}, type, sum(amount) as amount
-    from trips join earning_entries on trip_id = trips.id
-    where trips.driver_id = ${driverId} and ended_at >= ${start}
-      and earning_entries.driver_id = ${driverId} and created_at >= ${start}
+    select ${buildSlotColumns(sql`accepted_at`, timeZone)}, is_reported_unpaid,
+      sum(final_fare) as final_fare, sum(commission) as commission, sum(tip) as tip,
+      sum(waiting_fee) as waiting_fee, sum(cancellation_fee) as cancellation_fee
+    from trips where driver_id = ${driverId} and ended_at >= ${start}
     group by 1, 2, 3`);
 }
