@@ -1,9 +1,12 @@
+import { once } from 'node:events';
 import { joinUrl, sendRequest } from '../infrastructure/httpClient.js';
 import { DEFAULT_PORT } from '../infrastructure/settings.js';
 import { CommandError, createUsageError, EXIT_CODES } from './errors.js';
 
 const TIMEOUT_MS = 30_000;
 const MAX_PAGE_SIZE = 100;
+// The timeout does not keep Node running, so a request that has lost its socket would exit silently.
+const emptyEventLoop = once(process, 'beforeExit');
 
 function parseConnectionSettings({ DISPATCH_API_URL, DISPATCH_API_KEY, PORT }) {
   const apiUrl = DISPATCH_API_URL?.trim() || `http://127.0.0.1:${PORT?.trim() || DEFAULT_PORT}`;
@@ -32,13 +35,15 @@ async function toCommandError({ statusCode, body }, apiUrl) {
 
 async function requestBody(method, path, { data, params = {} } = {}) {
   const { apiUrl, apiKey } = parseConnectionSettings(process.env);
-  const response = await sendRequest(joinUrl(apiUrl, path), {
+  const request = sendRequest(joinUrl(apiUrl, path), {
     method: method.toUpperCase(),
     query: Object.fromEntries(Object.entries(params).filter(([, value]) => value !== undefined)),
     headers: { authorization: `Bearer ${apiKey}` },
     body: JSON.stringify(data),
     timeoutMs: TIMEOUT_MS,
-  }).catch((error) => {
+  });
+  const lostConnection = emptyEventLoop.then(() => Promise.reject(new Error('connection lost')));
+  const response = await Promise.race([request, lostConnection]).catch((error) => {
     throw createUnavailableError(apiUrl, error.message || error.code);
   });
   if (response.statusCode >= 300) throw await toCommandError(response, apiUrl);

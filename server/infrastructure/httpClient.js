@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { urlToHttpOptions } from 'node:url';
 import { request } from 'undici';
 
@@ -14,7 +15,8 @@ export function joinUrl(baseUrl, path) {
 
 /** Resolves to undici's response, whatever its status. `body` is JSON text. */
 export function sendRequest(url, { headers, timeoutMs, ...options }) {
-  return request(url, {
+  const signal = AbortSignal.timeout(timeoutMs);
+  const response = request(url, {
     ...options,
     headers: {
       authorization: getBasicAuthorization(url),
@@ -22,8 +24,11 @@ export function sendRequest(url, { headers, timeoutMs, ...options }) {
       'user-agent': 'Flagfall',
       ...headers,
     },
-    signal: AbortSignal.timeout(timeoutMs),
+    signal,
   });
+  // undici never settles a request whose connection is reset while its parser is still loading.
+  const timeout = once(signal, 'abort').then(() => signal.throwIfAborted());
+  return Promise.race([response, timeout]);
 }
 
 /** Posts `options.body` and discards the response. Rejects unless its status is 2xx. */
