@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { DAY_MS } from '@flagfall/rules/time.js';
 import sql, { raw } from 'sql-template-tag';
 import { createApprovedDriver, createOnlineDriver, registerDriver } from '../support/drivers.js';
 import { postEntry, requestPayout, savePayoutMethod, setPayoutState } from '../support/money.js';
 import { moveDropOff } from '../support/tripEdits.js';
 import {
+  createCompletedRide,
   createOfferedRide,
   createStartedRide,
   driveStandardTrack,
@@ -112,6 +114,19 @@ test('after anonymisation, no table of any schema holds personal data', async ()
   await deleteAndAnonymize(server, driver);
 
   assert.deepEqual(await searchDatabase(texts), []);
+});
+
+test('anonymisation erases the addresses that a closed month’s entries have kept', async () => {
+  const pickupAddress = 'Pasaje Ñandubay';
+  const ride = await createCompletedRide(server, { pickupAddress });
+  server.clock.advance(31 * DAY_MS);
+  await performAction(server, ride, 'collect-cash');
+  await postEntry(server, ride.driver, { type: 'adjustment', amount: 4200 });
+  assert.match((await searchDatabase([pickupAddress])).join(), /earning_entries/);
+
+  await deleteAndAnonymize(server, ride.driver);
+
+  assert.deepEqual(await searchDatabase([pickupAddress]), []);
 });
 
 test('after anonymisation, only the books refer to the driver', async () => {

@@ -3,22 +3,11 @@ import { test } from 'node:test';
 import { DAY_MS } from '@flagfall/rules/time.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { createApprovedDriver } from '../support/drivers.js';
-import { correctBill } from '../support/money.js';
+import { correctBill, getYearRows } from '../support/money.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { createCompletedRide } from '../support/trips.js';
 
 const server = await startSharedTestServer();
-
-async function getYearRows(driver, offset = 0) {
-  const csv = await driver.api.get('/earnings/statement', { params: { period: 'year', offset } });
-  const [headings, ...rows] = csv
-    .trim()
-    .split('\r\n')
-    .map((line) => line.split(','));
-  return rows.map((cells) =>
-    Object.fromEntries(cells.map((cell, index) => [headings[index], cell])),
-  );
-}
 
 test('a year’s statement has each month, and totals the money and the kilometres', async () => {
   const ride = await createCompletedRide(server, { paymentMethod: 'online' });

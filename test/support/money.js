@@ -51,6 +51,18 @@ export function parseStatement(csv) {
   });
 }
 
+/** Resolves to the rows of a year's statement, with the headings as keys. */
+export async function getYearRows(driver, offset = 0) {
+  const csv = await driver.api.get('/earnings/statement', { params: { period: 'year', offset } });
+  const [headings, ...rows] = csv
+    .trim()
+    .split('\r\n')
+    .map((line) => line.split(','));
+  return rows.map((cells) =>
+    Object.fromEntries(cells.map((cell, index) => [headings[index], cell])),
+  );
+}
+
 /** Follows `nextCursor` to the end, and returns every page. */
 export async function listPages(api, path, params) {
   const pages = [];

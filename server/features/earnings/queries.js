@@ -10,14 +10,19 @@ export function sumEntriesByDay(db, driverId, { start, end }, timeZone) {
     group by 1, 2`);
 }
 
-/** Returns {date, tripCount, distanceKm} rows. */
+/** Returns {date, tripCount, distanceKm} rows. A trip from a closed month counts when it was booked. */
 export function sumCompletedTripsByDay(db, driverId, { start, end }, timeZone) {
   return db.queryRows(sql`
-    select (ended_at at time zone ${timeZone})::date as date, count(*) as trip_count,
+    select (counted_at at time zone ${timeZone})::date as date, count(*) as trip_count,
       sum(distance_km) as distance_km
-    from trips
-    where driver_id = ${driverId} and ended_at >= ${start} and ended_at < ${end}
-      and completed_at is not null
+    from (
+      select ended_at as counted_at, distance_km from trips
+      where driver_id = ${driverId} and ended_at >= ${start} and ended_at < ${end}
+        and completed_at is not null and late_booked_at is null
+      union all
+      select late_booked_at, distance_km from trips
+      where driver_id = ${driverId} and late_booked_at >= ${start} and late_booked_at < ${end}
+    ) as counted_trips
     group by 1`);
 }
 

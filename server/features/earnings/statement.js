@@ -34,7 +34,8 @@ function createStatementFile({ openingBalance, entries }, period, city) {
   const getDescription = createEntryDescriber();
   let balance = openingBalance;
   const rows = [{ time: period.startsOn, description: t('statement.openingBalance'), balance }];
-  for (const entry of entries) {
+  for (const storedEntry of entries) {
+    const entry = { ...storedEntry, ...storedEntry.frozenTripDetails };
     const { localTime: time, pickupAddress, note, amount } = entry;
     const dropAddress = describeDropOff(entry);
     balance += amount;

@@ -3,13 +3,12 @@ import { HOUR_MS, MINUTE_MS } from '@flagfall/rules/time.js';
 import { findCity } from '../cities/queries.js';
 import { findPayoutMethod, findPendingPayout } from '../payouts/queries.js';
 import { sumOnlineMs } from '../shifts/queries.js';
-import { countEndedTripsByDay } from '../trips/listQueries.js';
 import { getPeriod } from './periods.js';
-import { sumEntriesByDay } from './queries.js';
+import { sumCompletedTripsByDay, sumEntriesByDay } from './queries.js';
 
 const MIN_ONLINE_MS_FOR_RATE = 15 * MINUTE_MS;
 
-/** Sums the rows of `sumEntriesByDay` and `countEndedTripsByDay`. */
+/** Sums the rows of `sumEntriesByDay` and `sumCompletedTripsByDay`. */
 function sumRows(entryRows, tripRows) {
   const tripCount = tripRows.reduce((sum, row) => sum + row.tripCount, 0);
   return { ...sumEarnings(entryRows), tripCount };
@@ -25,10 +24,9 @@ export async function getEarningsSummary({ db, clock }, driver, periodQuery) {
   const now = clock.now();
   const city = await findCity(db, driver.city);
   const period = getPeriod(periodQuery, now, city);
-  const tripFilters = { ...period, driverId: driver.id, status: 'completed' };
   const [entryRows, tripRows, onlineMs, payoutMethod, pendingPayout] = await Promise.all([
     sumEntriesByDay(db, driver.id, period, city.timeZone),
-    countEndedTripsByDay(db, tripFilters, city.timeZone),
+    sumCompletedTripsByDay(db, driver.id, period, city.timeZone),
     sumOnlineMs(db, driver.id, period, now),
     findPayoutMethod(db, driver.id),
     findPendingPayout(db, driver.id),

@@ -48,7 +48,7 @@ export function listEntriesInRange(db, driverId, { start, end }, timeZone) {
   return db.queryRows(sql`
     select to_char(created_at at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI') as local_time,
       type, amount, cause, note, pickup_address, drop_address, is_ended_early, payment_state,
-      commission_percent
+      commission_percent, frozen_trip_details
     from ${ENTRIES_WITH_TRIPS}
     where driver_id = ${driverId} and created_at >= ${start} and created_at < ${end}
     order by created_at, sequence`);

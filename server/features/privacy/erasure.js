@@ -49,7 +49,8 @@ export async function eraseDriverRecords({ db, now }, driverId) {
     ...TABLES_ERASED_BY_DRIVER.map(
       (table) => sql`delete from ${raw(table)} where driver_id = ${driverId}`,
     ),
-    sql`update earning_entries set note = null where driver_id = ${driverId} and note is not null`,
+    sql`update earning_entries set note = null, frozen_trip_details = null
+        where driver_id = ${driverId} and num_nonnulls(note, frozen_trip_details) > 0`,
     sql`update payouts set holder_name = null, encrypted_account_ref = null, masked_account_ref = null
         where driver_id = ${driverId}`,
     sql`update drivers set

@@ -4,6 +4,7 @@ import { getCancellationChanges } from '@flagfall/rules/tripActions.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
 import { closeFlag } from '../flags/flags.js';
+import { freezeTripDetails, markLateBooking } from '../ledger/closedMonths.js';
 import { postTripEntries } from '../ledger/tripEntries.js';
 import { notifyDriver } from '../notifications/notifications.js';
 import { withdrawTripOffers } from '../offers/closing.js';
@@ -46,11 +47,13 @@ async function closeUnpaidFlag(tx, previousTrip, trip) {
  * `options.note` goes on the ledger entries that the change causes.
  */
 export async function saveTransition(tx, previousTrip, changedTrip, options = {}) {
-  const trip = await updateTrip(tx.db, previousTrip, totalBill(changedTrip));
+  const billedTrip = await markLateBooking(tx, previousTrip, totalBill(changedTrip));
+  const trip = await updateTrip(tx.db, previousTrip, billedTrip);
   if (trip.driverId) await publishEvent(tx, trip.driverId, 'trip.updated', trip.id, trip);
   if (trip.status !== previousTrip.status) {
     await applyStatusEffects(tx, previousTrip, trip, options);
   }
+  await freezeTripDetails(tx, previousTrip, trip);
   await postTripEntries(tx, previousTrip, trip, options.note);
   await closeUnpaidFlag(tx, previousTrip, trip);
   return trip;
