@@ -7,7 +7,7 @@ import { createCity, createOnlineDriver } from '../support/drivers.js';
 import { listFlagReasons } from '../support/flags.js';
 import { correctBill, getBalance, getEarnings } from '../support/money.js';
 import { startSharedTestServer } from '../support/testServer.js';
-import { offsetPosition, ORIGIN } from '../support/tracks.js';
+import { createStraightTrack, offsetPosition, ORIGIN } from '../support/tracks.js';
 import {
   createArrivedRide,
   createAssignedRide,
@@ -161,14 +161,34 @@ test('a fixed fare that is completed beyond the drop-off is not flagged', async 
   assert.deepEqual(await listFlagReasons(server, ride.trip), []);
 });
 
-test('a fixed fare whose end only the driver confirms is flagged', async () => {
+/** GPS is lost after 2 of the 10 km, and Complete follows `gapMin` later. */
+async function completeFixedFareWithoutGps(gapMin, answer) {
   const ride = await createStartedRide(server, { fixedFare: 30_000 });
-  server.clock.advance(20 * MINUTE_MS);
+  const track = { startTime: server.clock.now(), distanceM: 2000, durationMs: 4 * MINUTE_MS };
+  server.clock.advance(track.durationMs + gapMin * MINUTE_MS);
+  await ride.driver.api.post('/pings', { pings: createStraightTrack(track) });
+  return performAction(server, ride, 'complete', answer);
+}
 
-  await performAction(server, ride, 'complete', { isAtDropOff: true });
+test('a fixed fare whose drop-off the driver confirms without GPS is not flagged', async () => {
+  const trip = await completeFixedFareWithoutGps(16, { isAtDropOff: true });
 
-  assert.deepEqual(await listFlagReasons(server, ride.trip), ['early_end']);
+  assert.deepEqual(await listFlagReasons(server, trip), []);
 });
+
+test('a fixed fare whose confirmed drop-off is out of reach of the last fix is flagged', async () => {
+  const trip = await completeFixedFareWithoutGps(2, { isAtDropOff: true });
+
+  assert.deepEqual(await listFlagReasons(server, trip), ['early_end']);
+});
+
+for (const isAtDropOff of [false, undefined]) {
+  test(`a fixed fare that ends without GPS is flagged if isAtDropOff is ${isAtDropOff}`, async () => {
+    const trip = await completeFixedFareWithoutGps(16, { isAtDropOff });
+
+    assert.deepEqual(await listFlagReasons(server, trip), ['early_end']);
+  });
+}
 
 test('a trip that was driven after its cancellation is booked with its waiting and extras', async () => {
   const ride = await createArrivedRide(server, { driver: await createDriver() });

@@ -1,6 +1,9 @@
+import { toRoundedKm } from '@flagfall/rules/geo.js';
 import { needsDropOffAnswer, needsEstimateReview } from '@flagfall/rules/meter.js';
 import { getCashDue } from '@flagfall/rules/stages.js';
 import { HOUR_MS, toEpochMs } from '@flagfall/rules/time.js';
+import { getDropOffDistanceM, isAtDropOff } from '@flagfall/rules/track/dropOff.js';
+import { buildTripTrack } from '@flagfall/rules/track/tripTrack.js';
 import { findCityCurrency } from '../cities/queries.js';
 import { flagTrip } from '../flags/flags.js';
 import { isArrivalContradicted } from './stageChecks.js';
@@ -13,14 +16,29 @@ function isFareHigh({ finalFare, estFare, rates }) {
   return finalFare > Math.max(2 * estFare, estFare + rates.minimum);
 }
 
-function isSpeedImplausible({ distanceKm, startedAt, completedAt }) {
-  const hours = (toEpochMs(completedAt) - toEpochMs(startedAt)) / HOUR_MS;
+function isDistanceImplausible(distanceKm, from, to) {
+  const hours = (toEpochMs(to) - toEpochMs(from)) / HOUR_MS;
   return distanceKm > MAX_AVERAGE_SPEED_KMH * hours + DISTANCE_TOLERANCE_KM;
 }
 
-/** The passenger pays a fixed fare in full however short the ride was, so GPS must confirm its end. */
+function isSpeedImplausible({ distanceKm, startedAt, completedAt }) {
+  return isDistanceImplausible(distanceKm, startedAt, completedAt);
+}
+
+function isDropOffUnreachable(trip, pings) {
+  const { path, lastFix } = buildTripTrack(trip, pings, trip.completedAt);
+  if (path.some((position) => isAtDropOff(trip, position))) return false;
+  const remainingKm = toRoundedKm(getDropOffDistanceM(trip, lastFix));
+  return isDistanceImplausible(remainingKm, lastFix.timeMs, trip.completedAt);
+}
+
+/**
+ * The passenger pays a fixed fare in full however short the ride was. So GPS must confirm its end,
+ * or else the driver, whose answer counts unless the pings rule it out.
+ */
 function isFixedFareEndedEarly(trip, pings) {
   if (!trip.fixedFare) return false;
+  if (trip.isAtDropOff) return isDropOffUnreachable(trip, pings);
   return trip.isEndedEarly || needsDropOffAnswer(trip, pings, trip.completedAt);
 }
 
