@@ -3,6 +3,7 @@
 import { t } from './i18n/translate.js';
 import { isAtDropOff, needsDropOffAnswer } from './meter.js';
 import { parseAccurateFixes } from './pings.js';
+import { getRestoredRoute } from './previousRoutes.js';
 import { toEpochMs, toIsoString } from './time.js';
 import { hasDropOff } from './track/dropOff.js';
 
@@ -51,7 +52,13 @@ function findReachedDropOff(trip, pings, endedAt) {
 export function getRestoredDropOff(trip, pings, { at, isAtDropOff: isConfirmed }) {
   if (!trip.previousDropOffs?.length) return {};
   const dropOff = findDropOffAt(trip, at) ?? (!isConfirmed && findReachedDropOff(trip, pings, at));
-  return dropOff ? pickDropOff(dropOff) : {};
+  if (!dropOff) return {};
+  // Its own route may begin at a pickup that the trip no longer has.
+  const hasPickupMoved = trip.previousPickups.length > 0;
+  return {
+    ...pickDropOff(dropOff),
+    ...(hasPickupMoved && getRestoredRoute({ ...trip, ...dropOff })),
+  };
 }
 
 /** Returns whether a trip, with its measurement, is known not to have reached its drop-off. */

@@ -2,6 +2,7 @@
 // keeps `previousPickups`, each {pickupAddress, pickupLat, pickupLng, arrivedAt}.
 import { getDistanceM, getPickup } from './geo.js';
 import { parseAccurateFixes } from './pings.js';
+import { getRestoredRoute } from './previousRoutes.js';
 import { isAtPickup, isRemoteStart } from './stages.js';
 import { SECOND_MS, toEpochMs, toIsoString } from './time.js';
 
@@ -42,12 +43,17 @@ export function getArrivalChanges(trip, action) {
   return { previousPickups };
 }
 
+/** Returns the changes that put `trip` back at a previous `pickup`, if there is one. */
+export function restorePickup(trip, pickup) {
+  return pickup && { ...pickup, ...getRestoredRoute({ ...trip, ...pickup }) };
+}
+
 /** A Start that follows an arrival at a previous pickup shows that the passenger was there. */
 export function getRestoredPickup(trip, startedAt) {
   const pickup = !trip.arrivedAt && findPreviousArrival(trip);
   if (!pickup) return {};
   const arrivedMs = Math.min(toEpochMs(pickup.arrivedAt), toEpochMs(startedAt));
-  return { ...pickup, arrivedAt: toIsoString(arrivedMs) };
+  return { ...restorePickup(trip, pickup), arrivedAt: toIsoString(arrivedMs) };
 }
 
 /** Returns whether `pings` end with a standstill within walking distance of the pickup. */

@@ -7,6 +7,7 @@ import {
   findPreviousPickup,
   getArrivalChanges,
   getRestoredPickup,
+  restorePickup,
 } from './pickups.js';
 import { positionSchema } from './schemas/fields.js';
 import {
@@ -71,6 +72,7 @@ function getCompletionChanges(trip, action, pings) {
  * - `findFlagReason(trip, action)`: the same, for an action that does so only in some cases.
  * - `usesStoredPosition`: the server takes its `lat` and `lng` from a good stored ping, if any.
  * - `recordsArrival`: waiting begins at its time.
+ * - `recordsDestination`: its `address` also counts for a trip that is driven after a refused start.
  * - `startsMeter`: it carries the PIN, and billing begins at its time.
  * - `stopsMeter`: billing ends at its time, so it must follow the trip's pings.
  * - `endsTrip`: the trip is no longer active after it.
@@ -113,7 +115,7 @@ export const TRIP_ACTIONS = {
     isAllowed: (trip) =>
       trip.status === 'assigned' || (isBeforeStart(trip) && trip.previousPickups?.length > 0),
     getChanges: (trip, { at, lat, lng }) => ({
-      ...findPreviousPickup(trip, { lat, lng }),
+      ...restorePickup(trip, findPreviousPickup(trip, { lat, lng })),
       status: 'in_progress',
       arrivedAt: at,
       startedAt: at,
@@ -131,6 +133,7 @@ export const TRIP_ACTIONS = {
     isAllowed: (trip) => trip.status === 'in_progress',
     getChanges: getTypedDestinationChanges,
     getLateChanges: getTypedDestinationChanges,
+    recordsDestination: true,
     recordsWork: true,
   },
 

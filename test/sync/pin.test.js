@@ -115,6 +115,26 @@ test('a trip that is abandoned without signal is metered on its whole track', as
   assert.equal((await getServerView()).trip.meteredFare, 21_000);
 });
 
+test('an abandoned trip keeps the destination that the driver typed', async (t) => {
+  const { phone, trip, getServerView } = await createArrivedPhone(t, server, {
+    booking: { fixedFare: 15_000 },
+  });
+  phone.network.setSignal(false);
+  await phone.actions.startTrip(getWrongPin(trip));
+  await phone.actions.changeDestination('Tres Cruces');
+  await phone.driveEast();
+  await phone.actions.completeTrip();
+  await phone.synchronize();
+
+  await phone.actions.abandonTrip();
+  await phone.synchronize();
+
+  assertProperties((await getServerView()).trip, {
+    dropAddress: 'Tres Cruces',
+    meteredFare: 21_000,
+  });
+});
+
 test('dispatch sees that cash was collected on an abandoned trip', async (t) => {
   const { phone, getServerView } = await createRefusedRide(t);
 

@@ -42,6 +42,13 @@ function getEditValues(trip, editedTrip) {
   };
 }
 
+/** Returns the `previousRoutes` of `trip` once its route has been replaced. */
+function appendPreviousRoute(trip) {
+  const { driverId, previousRoutes, pickupLat, pickupLng, dropLat, dropLng, route } = trip;
+  if (!driverId || !route) return previousRoutes;
+  return [...previousRoutes, { pickupLat, pickupLng, dropLat, dropLng, route }];
+}
+
 async function saveEdit(tx, trip, editedTrip) {
   const { isPickupMoved, isDropOffMoved } = compareTrips(trip, editedTrip);
   const changedTrip = {
@@ -50,7 +57,10 @@ async function saveEdit(tx, trip, editedTrip) {
     ...(isDropOffMoved && getMovedDropOffChanges(trip, tx.now)),
   };
   const isRerouted = isPickupMoved || isDropOffMoved;
-  if (isRerouted) changedTrip.estFare = getTripFare(changedTrip, changedTrip.route);
+  if (isRerouted) {
+    changedTrip.estFare = getTripFare(changedTrip, changedTrip.route);
+    changedTrip.previousRoutes = appendPreviousRoute(trip);
+  }
   const savedTrip = await saveTransition(tx, trip, changedTrip);
 
   if (trip.driverId) {

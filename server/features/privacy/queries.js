@@ -7,7 +7,8 @@ export const ERASED_TRIP_COLUMNS = sql`
   passenger_name = null, passenger_phone = null, pickup_address = null, pickup_lat = null,
   pickup_lng = null, drop_address = null, drop_lat = null, drop_lng = null, route = null,
   track = null, vehicle = null, booking = null, cancel_reason = null, corrections = '[]', note = null,
-  passenger_language = null, previous_pickups = '[]', previous_drop_offs = '[]'`;
+  passenger_language = null, previous_pickups = '[]', previous_drop_offs = '[]',
+  previous_routes = '[]'`;
 
 export function markDeletionRequested(db, driverId, requestedAt) {
   return db.queryRow(sql`

@@ -35,6 +35,10 @@ export function findLatestArrival(db, tripId) {
   return findLatestAction(db, tripId, 'recordsArrival');
 }
 
+export function findLatestDestination(db, tripId) {
+  return findLatestAction(db, tripId, 'recordsDestination');
+}
+
 export function findLatestMeterStart(db, tripId) {
   return findLatestAction(db, tripId, 'startsMeter');
 }
@@ -43,8 +47,9 @@ export function findLatestMeterStop(db, tripId) {
   return findLatestAction(db, tripId, 'stopsMeter');
 }
 
-export function insertTripAction(db, tripId, { actionId, type, at }, refusal) {
+export function insertTripAction(db, tripId, { actionId, type, at, address }, refusal) {
   return db.execute(sql`
-    insert into trip_actions (trip_id, id, type, performed_at, refusal)
-    values (${tripId}, ${actionId}, ${type}, ${at}, ${refusal && serializeRefusal(refusal)})`);
+    insert into trip_actions (trip_id, id, type, performed_at, address, refusal)
+    values (${tripId}, ${actionId}, ${type}, ${at}, ${address},
+      ${refusal && serializeRefusal(refusal)})`);
 }

@@ -1,8 +1,8 @@
 import { Refusal } from '@flagfall/rules/refusals.js';
-import { isAwaitingCash, PIN_UNAVAILABLE_REASON } from '@flagfall/rules/stages.js';
+import { isAwaitingCash, isBeforeStart, PIN_UNAVAILABLE_REASON } from '@flagfall/rules/stages.js';
 import { describeAction } from '@flagfall/rules/tripActions.js';
 import { flagTrip } from '../flags/flags.js';
-import { findAcceptedMeterStop } from './actionQueries.js';
+import { findAcceptedMeterStop, hasRefusedMeterStart } from './actionQueries.js';
 import { canRebillCancellation, rebillCancellation } from './cancellationBills.js';
 import { reviewShownAmount } from './fareReview.js';
 import { applyMeteredAction, meterUnstartedTrip } from './metering.js';
@@ -68,13 +68,20 @@ async function settleAfterCompletion(tx, trip, action) {
   return { refusal: createLateRefusal('wrong_stage', 'already_completed') };
 }
 
+/** The action is stored, and applied when the meter stops. Until then the trip may be rematched. */
+async function deferDestination({ db }, trip, action) {
+  if (!describeAction(action).recordsDestination) return null;
+  return (await hasRefusedMeterStart(db, trip.id, action.at)) ? { trip } : null;
+}
+
 /**
  * Handles an action of a driver who worked on without signal after someone else ended the trip.
- * The trip stays as it ended, and goes to dispatch for review. Returns null for an action
- * that is to be applied as usual.
+ * The trip stays as it ended, and goes to dispatch for review. It also keeps a destination that was
+ * typed after a refused PIN. Returns null for an action that is to be applied as usual.
  */
 export function settleLateAction(tx, trip, action) {
   if (contradictsPayment(trip, describeAction(action))) return settleAfterPayment(tx, trip, action);
+  if (isBeforeStart(trip)) return deferDestination(tx, trip, action);
   if (trip.status === 'completed') return settleAfterCompletion(tx, trip, action);
   const isCancelledByOthers = trip.status === 'cancelled' && trip.cancelledBy !== 'driver';
   return isCancelledByOthers ? settleAfterCancellation(tx, trip, action) : null;

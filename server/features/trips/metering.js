@@ -1,12 +1,14 @@
 import { billDrivenTrip, sumBill } from '@flagfall/rules/bill.js';
+import { getRestoredDropOff, getTypedDestinationChanges } from '@flagfall/rules/destinations.js';
 import { priceTrip } from '@flagfall/rules/fare.js';
 import { toCoordinate } from '@flagfall/rules/geo.js';
 import { getTrackStartTime } from '@flagfall/rules/meter.js';
+import { getRestoredPickup } from '@flagfall/rules/pickups.js';
 import { applyTripAction } from '@flagfall/rules/tripActions.js';
 import { simplify } from '@turf/simplify';
 import { min } from 'date-fns/min';
 import { listPings } from '../pings/queries.js';
-import { findLatestArrival, findLatestMeterStart } from './actionQueries.js';
+import { findLatestArrival, findLatestDestination, findLatestMeterStart } from './actionQueries.js';
 import { reviewFare } from './fareReview.js';
 
 // About 5 m.
@@ -50,13 +52,25 @@ export async function findRefusedStartTimes(db, trip) {
   return { arrivedAt: min([arrivedAt ?? startedAt, startedAt]), startedAt };
 }
 
-/** Adds the track and the fare to a trip that was driven although its start was refused. */
-export async function meterUnstartedTrip(db, trip, { at, isAtDropOff }) {
-  const times = await findRefusedStartTimes(db, trip);
-  if (!times) return trip;
+/** Returns `trip` with the stops that its Start and a typed destination would have given it. */
+async function applyDrivenStops(db, trip, startedAt) {
+  const startedTrip = { ...trip, ...getRestoredPickup(trip, startedAt) };
+  const destination = await findLatestDestination(db, trip.id);
+  if (!destination?.address) return startedTrip;
+  const { performedAt: at, address } = destination;
+  return { ...startedTrip, ...getTypedDestinationChanges(startedTrip, { at, address }) };
+}
+
+/** Adds the stops, the track and the fare to a trip that was driven although its start was refused. */
+export async function meterUnstartedTrip(db, storedTrip, action) {
+  const times = await findRefusedStartTimes(db, storedTrip);
+  if (!times) return storedTrip;
   const { startedAt } = times;
+  const { at, isAtDropOff } = action;
+  const pings = await listMeterPings(db, { ...storedTrip, startedAt }, at);
+  const startedTrip = await applyDrivenStops(db, storedTrip, startedAt);
+  const trip = { ...startedTrip, ...getRestoredDropOff(startedTrip, pings, action) };
   const drivenTrip = { ...trip, startedAt, isAtDropOff, isPickupUnknown: !trip.arrivedAt };
-  const pings = await listMeterPings(db, drivenTrip, at);
   const { fare, path, ...measurement } = priceTrip(drivenTrip, pings, at);
   const meteredTrip = { ...trip, ...measurement, meteredFare: fare };
   const meteredAmountDue = sumBill(billDrivenTrip({ ...meteredTrip, ...times }));

@@ -83,6 +83,14 @@ const previousDropOffSchema = z.object({
   replacedAt: timestampSchema,
 });
 
+const previousRouteSchema = z.object({
+  pickupLat: z.number(),
+  pickupLng: z.number(),
+  dropLat: z.number(),
+  dropLng: z.number(),
+  route: routeSchema,
+});
+
 /** A trip as the phone receives it. It must never declare the PIN. */
 export const tripSchema = tripSummarySchema.extend({
   version: z.int(),
@@ -95,6 +103,7 @@ export const tripSchema = tripSummarySchema.extend({
   ...dropOffFields,
   previousPickups: z.array(previousPickupSchema).describe('Replaced since the acceptance'),
   previousDropOffs: z.array(previousDropOffSchema).describe('Replaced since the acceptance'),
+  previousRoutes: z.array(previousRouteSchema).describe('Replaced since the acceptance'),
   track: coordinatesSchema.nullable(),
   vehicle: vehicleSchema
     .pick({ make: true, model: true, colour: true, plate: true })
