@@ -6,7 +6,7 @@ const ASCII_LETTERS = 'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ';
 const ACCENTED_LETTERS = 'áƀçđéƒğħíĵķłɱñóþɋřšţúṽŵẋýžÁƁÇĐÉƑĞĦÍĴĶŁṀÑÓÞɊŘŠŢÚṼŴẊÝŽ';
 const PLACEHOLDER_OR_LETTER_PATTERN = /\{\{.*?\}\}|[a-z]/gi;
 
-function accentTexts(texts) {
+export function accentTexts(texts) {
   if (typeof texts === 'string') {
     return texts.replace(
       PLACEHOLDER_OR_LETTER_PATTERN,

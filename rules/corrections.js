@@ -4,12 +4,12 @@ import { formatMoney, sumAmounts } from './money.js';
 import { isAwaitingCash } from './stages.js';
 
 const CHANGE_DESCRIPTIONS = {
-  finalFare: (from, to) => t('notifications.bill.fare', { from, to }),
-  waitingFee: (from, to) => t('notifications.bill.waitingFee', { from, to }),
-  extras: (from, to) => t('notifications.bill.extras', { from, to }),
-  cancellationFee: (from, to) => t('notifications.bill.cancellationFee', { from, to }),
-  tip: (from, to) => t('notifications.bill.tip', { from, to }),
-  cashKept: (from, to) => t('notifications.bill.cashKept', { from, to }),
+  finalFare: (from, to) => t('bill.changes.fare', { from, to }),
+  waitingFee: (from, to) => t('bill.changes.waitingFee', { from, to }),
+  extras: (from, to) => t('bill.changes.extras', { from, to }),
+  cancellationFee: (from, to) => t('bill.changes.cancellationFee', { from, to }),
+  tip: (from, to) => t('bill.changes.tip', { from, to }),
+  cashKept: (from, to) => t('bill.changes.cashKept', { from, to }),
 };
 
 export const CORRECTABLE_FIELDS = Object.keys(CHANGE_DESCRIPTIONS);

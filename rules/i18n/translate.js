@@ -11,9 +11,14 @@ i18next.init({
 
 let currentLanguage = DEFAULT_LANGUAGE;
 
+/** Merges `texts` into those of `language`, also within an area that it already has. */
+export function addTexts(language, texts) {
+  i18next.addResourceBundle(CATALOGUES[language].locale, 'translation', texts, true);
+}
+
 export function addCatalogue(language, catalogue) {
   CATALOGUES[language] = catalogue;
-  i18next.addResourceBundle(catalogue.locale, 'translation', catalogue.texts);
+  addTexts(language, catalogue.texts);
 }
 
 for (const [language, catalogue] of Object.entries(CATALOGUES)) addCatalogue(language, catalogue);

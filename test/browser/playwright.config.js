@@ -1,5 +1,10 @@
-import { createPseudoCatalogue, PSEUDO_LANGUAGE } from '@flagfall/dev/pseudoLanguage.js';
-import { addCatalogue } from '@flagfall/rules/i18n/translate.js';
+import {
+  accentTexts,
+  createPseudoCatalogue,
+  PSEUDO_LANGUAGE,
+} from '@flagfall/dev/pseudoLanguage.js';
+import { addCatalogue, addTexts } from '@flagfall/rules/i18n/translate.js';
+import { SERVER_TEXTS } from '@flagfall/server/texts.js';
 import { defineConfig } from '@playwright/test';
 import { BROWSER_WORKER_COUNT } from '../concurrency.js';
 import { getLaunchOptions } from './support/chromium.js';
@@ -8,6 +13,7 @@ const CAMERA_REFUSED_PATTERN = /camera permission refused/;
 
 // Each worker loads this file first, so the server's schemas accept the pseudo-language too.
 addCatalogue(PSEUDO_LANGUAGE, createPseudoCatalogue());
+addTexts(PSEUDO_LANGUAGE, accentTexts(SERVER_TEXTS.en));
 
 export default defineConfig({
   globalSetup: './support/globalSetup.js',

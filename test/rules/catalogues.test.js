@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CATALOGUES } from '@flagfall/rules/i18n/languages.js';
+import { SERVER_TEXTS } from '@flagfall/server/texts.js';
 import { listTranslationCalls } from '../support/translationCalls.js';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
@@ -32,8 +33,14 @@ function listMissingKeys(expectedEntries, actualEntries) {
   return expectedEntries.map(({ key }) => key).filter((key) => !actualKeys.has(key));
 }
 
-const calls = listTranslationCalls();
-const englishEntries = listEntries(CATALOGUES.en.texts);
+function listLanguageEntries(language) {
+  return [...listEntries(CATALOGUES[language].texts), ...listEntries(SERVER_TEXTS[language])];
+}
+
+const appCalls = listTranslationCalls(['app', 'rules']);
+const calls = [...appCalls, ...listTranslationCalls(['server'])];
+const appEntries = listEntries(CATALOGUES.en.texts);
+const englishEntries = listLanguageEntries('en');
 const valueNamesByKey = new Map(englishEntries.map((entry) => [entry.key, getValueNames(entry)]));
 
 test('every key in the code has an English text', () => {
@@ -44,6 +51,14 @@ test('every English text is used', () => {
   assert.deepEqual(listMissingKeys(englishEntries, calls), []);
 });
 
+test('the app and the rules use no text from a catalogue’s server/', () => {
+  assert.deepEqual(listMissingKeys(appCalls, appEntries), []);
+});
+
+test('a text that only the server uses is in its catalogue’s server/', () => {
+  assert.deepEqual(listMissingKeys(appEntries, appCalls), []);
+});
+
 test('every call passes exactly the values of its text, as an object literal', () => {
   const mismatchedCalls = calls.filter(
     ({ key, valueNames }) => valueNames.toSorted().join() !== valueNamesByKey.get(key),
@@ -52,7 +67,7 @@ test('every call passes exactly the values of its text, as an object literal', (
 });
 
 for (const [language, { texts, locale }] of Object.entries(CATALOGUES)) {
-  const entries = listEntries(texts);
+  const entries = listLanguageEntries(language);
 
   if (language !== 'en') {
     test(`${language} has every English key`, () => {

@@ -29,9 +29,9 @@ function parseCalls(source) {
   return calls;
 }
 
-/** Returns {key, valueNames} for each call of `t` in the shipped code. */
-export function listTranslationCalls() {
-  return ['app', 'rules', 'server']
+/** Returns {key, valueNames} for each call of `t` in the top-level `directories`. */
+export function listTranslationCalls(directories) {
+  return directories
     .flatMap((name) => listSourceFiles(path.join(ROOT_DIRECTORY, name)))
     .map((filePath) => readFileSync(filePath, 'utf8'))
     .filter((source) => source.includes('/translate.js'))

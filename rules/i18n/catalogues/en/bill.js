@@ -39,4 +39,12 @@ export default {
     commission: 'You hold the cash, so the {{amount}} commission comes off your balance.',
     cash: 'You hold {{cash}} in cash, so {{amount}} comes off your balance.',
   },
+  changes: {
+    fare: 'Fare: from {{from}} to {{to}}',
+    waitingFee: 'Waiting fee: from {{from}} to {{to}}',
+    extras: 'Tolls and other costs: from {{from}} to {{to}}',
+    cancellationFee: 'Cancellation fee: from {{from}} to {{to}}',
+    tip: 'Tip: from {{from}} to {{to}}',
+    cashKept: 'Cash you kept: from {{from}} to {{to}}',
+  },
 };

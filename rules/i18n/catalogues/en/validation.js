@@ -44,22 +44,9 @@ export default {
     decimal: 'Enter an amount such as {{example}}, with no sign or thousands separator.',
     extrasLimit: 'You can add up to {{amount}} more to this trip.',
   },
-  unknownCity: 'We don’t operate in that city.',
-  nameNeedsPassword: 'A new name needs your password.',
-  identifier: {
-    incomplete: 'Enter a full phone number or email.',
-    ambiguous: 'Start the number with + and its country code.',
-  },
   file: {
-    missingLicence: 'Add your driving licence.',
-    missingRegistration: 'Add your vehicle registration.',
-    missingPhoto: 'Add your profile photo.',
     empty: 'That file is empty.',
-    photoType: 'Your photo must be a JPEG or PNG image.',
-    type: 'That file isn’t a JPEG, PNG or PDF.',
     damaged: 'That file is damaged or cut off. Choose it again, or take a photo.',
     tooManyPixels: 'That image has too many pixels. The limit is {{maxMegapixels}} megapixels.',
-    tooWide: 'That image is too wide. Crop it to the document, or take a photo.',
-    pdfPassword: 'That PDF needs a password to open. Send a copy without one, or a photo.',
   },
 };

@@ -40,4 +40,12 @@ export default {
       'Te quedas con el efectivo, así que la comisión de {{amount}} se descuenta de tu saldo.',
     cash: 'Te quedas con {{cash}} en efectivo, así que se descuentan {{amount}} de tu saldo.',
   },
+  changes: {
+    fare: 'Tarifa: de {{from}} a {{to}}',
+    waitingFee: 'Cargo por espera: de {{from}} a {{to}}',
+    extras: 'Peajes y otros gastos: de {{from}} a {{to}}',
+    cancellationFee: 'Cargo por cancelación: de {{from}} a {{to}}',
+    tip: 'Propina: de {{from}} a {{to}}',
+    cashKept: 'Efectivo que cobraste: de {{from}} a {{to}}',
+  },
 };

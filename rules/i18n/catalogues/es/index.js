@@ -13,9 +13,7 @@ import history from './history.js';
 import home from './home.js';
 import inbox from './inbox.js';
 import menu from './menu.js';
-import messages from './messages.js';
 import native from './native.js';
-import notifications from './notifications.js';
 import offer from './offer.js';
 import onboarding from './onboarding.js';
 import payouts from './payouts.js';
@@ -55,9 +53,7 @@ export default {
     home,
     inbox,
     menu,
-    messages,
     native,
-    notifications,
     offer,
     onboarding,
     payouts,

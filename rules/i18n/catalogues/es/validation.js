@@ -44,23 +44,10 @@ export default {
     decimal: 'Ingresa un monto como {{example}}, sin signo ni separador de miles.',
     extrasLimit: 'Puedes agregar hasta {{amount}} más a este viaje.',
   },
-  unknownCity: 'No trabajamos en esa ciudad.',
-  nameNeedsPassword: 'Para cambiar el nombre necesitas tu contraseña.',
-  identifier: {
-    incomplete: 'Ingresa el celular o el correo completo.',
-    ambiguous: 'Empieza el número con + y el código del país.',
-  },
   file: {
-    missingLicence: 'Agrega tu licencia.',
-    missingRegistration: 'Agrega el documento del vehículo.',
-    missingPhoto: 'Agrega tu foto de perfil.',
     empty: 'Ese archivo está vacío.',
-    photoType: 'Tu foto debe ser una imagen JPEG o PNG.',
-    type: 'Ese archivo no es JPEG, PNG ni PDF.',
     damaged: 'Ese archivo está dañado o incompleto. Elígelo de nuevo o toma una foto.',
     tooManyPixels:
       'Esa imagen tiene demasiados píxeles. El límite es de {{maxMegapixels}} megapíxeles.',
-    tooWide: 'Esa imagen es demasiado ancha. Recórtala al tamaño del documento o toma una foto.',
-    pdfPassword: 'Ese PDF pide contraseña. Envía una copia sin contraseña o una foto.',
   },
 };

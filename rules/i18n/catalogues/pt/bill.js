@@ -38,4 +38,12 @@ export default {
     commission: 'O dinheiro fica com você, então a comissão de {{amount}} sai do seu saldo.',
     cash: 'Você fica com {{cash}} em dinheiro, então seu saldo diminui em {{amount}}.',
   },
+  changes: {
+    fare: 'Tarifa: de {{from}} para {{to}}',
+    waitingFee: 'Taxa de espera: de {{from}} para {{to}}',
+    extras: 'Pedágios e outras despesas: de {{from}} para {{to}}',
+    cancellationFee: 'Taxa de cancelamento: de {{from}} para {{to}}',
+    tip: 'Gorjeta: de {{from}} para {{to}}',
+    cashKept: 'Dinheiro que você recebeu: de {{from}} para {{to}}',
+  },
 };

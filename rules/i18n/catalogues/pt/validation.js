@@ -44,22 +44,9 @@ export default {
     decimal: 'Digite um valor como {{example}}, sem sinal nem separador de milhar.',
     extrasLimit: 'Você pode adicionar até mais {{amount}} a esta corrida.',
   },
-  unknownCity: 'Não atendemos essa cidade.',
-  nameNeedsPassword: 'Para mudar o nome, digite sua senha.',
-  identifier: {
-    incomplete: 'Digite o celular ou o e-mail completo.',
-    ambiguous: 'Comece o número com + e o código do país.',
-  },
   file: {
-    missingLicence: 'Adicione sua habilitação.',
-    missingRegistration: 'Adicione o documento do veículo.',
-    missingPhoto: 'Adicione sua foto de perfil.',
     empty: 'Esse arquivo está vazio.',
-    photoType: 'Sua foto precisa ser uma imagem JPEG ou PNG.',
-    type: 'Esse arquivo não é JPEG, PNG nem PDF.',
     damaged: 'Esse arquivo está danificado ou incompleto. Escolha de novo ou tire uma foto.',
     tooManyPixels: 'Essa imagem tem pixels demais. O limite é de {{maxMegapixels}} megapixels.',
-    tooWide: 'Essa imagem é larga demais. Recorte só o documento ou tire uma foto.',
-    pdfPassword: 'Esse PDF pede senha para abrir. Envie uma cópia sem senha ou uma foto.',
   },
 };

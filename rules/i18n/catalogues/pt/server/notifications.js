@@ -37,12 +37,6 @@ export default {
     writtenOff: 'A central anulou a cobrança de uma corrida',
     booked: 'A central registrou a corrida que você fez',
     sameTotal: 'O total não mudou.',
-    fare: 'Tarifa: de {{from}} para {{to}}',
-    waitingFee: 'Taxa de espera: de {{from}} para {{to}}',
-    extras: 'Pedágios e outras despesas: de {{from}} para {{to}}',
-    cancellationFee: 'Taxa de cancelamento: de {{from}} para {{to}}',
-    tip: 'Gorjeta: de {{from}} para {{to}}',
-    cashKept: 'Dinheiro que você recebeu: de {{from}} para {{to}}',
   },
   tip: {
     title: '{{name}} deu {{amount}} de gorjeta',

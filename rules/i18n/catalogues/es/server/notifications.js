@@ -36,12 +36,6 @@ export default {
     writtenOff: 'La central anuló el cobro de un viaje',
     booked: 'La central registró el viaje que hiciste',
     sameTotal: 'El total no cambia.',
-    fare: 'Tarifa: de {{from}} a {{to}}',
-    waitingFee: 'Cargo por espera: de {{from}} a {{to}}',
-    extras: 'Peajes y otros gastos: de {{from}} a {{to}}',
-    cancellationFee: 'Cargo por cancelación: de {{from}} a {{to}}',
-    tip: 'Propina: de {{from}} a {{to}}',
-    cashKept: 'Efectivo que cobraste: de {{from}} a {{to}}',
   },
   tip: {
     title: '{{name}} te dejó {{amount}} de propina',

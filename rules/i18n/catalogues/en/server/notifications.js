@@ -35,12 +35,6 @@ export default {
     writtenOff: 'Dispatch wrote off a trip',
     booked: 'Dispatch booked the trip that you drove',
     sameTotal: 'The total is the same.',
-    fare: 'Fare: from {{from}} to {{to}}',
-    waitingFee: 'Waiting fee: from {{from}} to {{to}}',
-    extras: 'Tolls and other costs: from {{from}} to {{to}}',
-    cancellationFee: 'Cancellation fee: from {{from}} to {{to}}',
-    tip: 'Tip: from {{from}} to {{to}}',
-    cashKept: 'Cash you kept: from {{from}} to {{to}}',
   },
   tip: {
     title: '{{name}} tipped you {{amount}}',
