@@ -12,6 +12,7 @@ import {
   startServerWithFailingWebhooks,
   waitUntilAnonymized,
 } from './support/deletion.js';
+import { requestInLanguage } from './support/languages.js';
 
 const server = await startServerWithFailingWebhooks();
 
@@ -98,6 +99,21 @@ test('a deletion request that dispatch records is carried out', async () => {
   assert.deepEqual([status, onlineState], ['deletion_requested', 'offline']);
   await waitUntilAnonymized(server, driver);
 });
+
+for (const [language, expectedMessage] of Object.entries({
+  en: 'Your account is being deleted. If you didn’t ask for this, call dispatch.',
+  es: 'Tu cuenta se está eliminando. Si no lo pediste, llama a la central.',
+  pt: 'Sua conta está sendo excluída. Se você não pediu isso, ligue para a central.',
+})) {
+  test(`an applicant whom dispatch deletes is not told of their own request, in ${language}`, async () => {
+    const driver = await registerDriver(server);
+    await recordDeletionRequest(driver);
+
+    const response = await requestInLanguage(server, driver, language, '/me');
+
+    assert.equal((await response.json()).error.message, expectedMessage);
+  });
+}
 
 test('a repeated deletion request does not restart the 30 days', async () => {
   const driver = await createPayableDriver(server);

@@ -100,12 +100,12 @@ test('a repeated confirmation of a contact succeeds', async () => {
   assert.equal(driver.isEmailConfirmed, true);
 });
 
-test('a repeated deletion request says that it was received, also after erasure', async () => {
+test('a repeated deletion request says that it is being carried out, also after erasure', async () => {
   const { api } = await registerDriver(server);
   await api.delete('/me');
   await anonymizeDeletedDrivers(server.context);
 
-  await assert.rejects(api.delete('/me'), { status: 401, message: /request to delete/ });
+  await assert.rejects(api.delete('/me'), { status: 401, message: /is being deleted/ });
 });
 
 test('a repeated sign-out does not blame another phone', async () => {

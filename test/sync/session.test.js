@@ -74,7 +74,7 @@ test('a deletion that dispatch records clears the phone and says why', async (t)
   phone.setForeground(true);
 
   await waitUntil(() => !phone.session && phone.listOutboxKeys().length === 0);
-  assert.match(phone.runtime.store.getState().signOutReason, /request to delete/);
+  assert.match(phone.runtime.store.getState().signOutReason, /^Your account is being deleted/);
 });
 
 test('after a 401 the queue is sent when the same driver signs in again', async (t) => {

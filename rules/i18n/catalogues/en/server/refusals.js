@@ -3,7 +3,7 @@ export default {
   retryInMinutes: 'Too many tries. Try again in {{minutes}} min.',
   unreadableUpload: 'The upload couldn’t be read: {{cause}}.',
   signedOutByDriver: 'You’re signed out.',
-  signedOutByDeletion: 'We’ve received your request to delete your account.',
+  signedOutByDeletion: 'Your account is being deleted. If you didn’t ask for this, call dispatch.',
   wrongEmailCredentials: 'That email and password don’t match.',
   wrongPhoneCredentials: 'That phone number and password don’t match.',
   contactInUse: 'Another account already uses this.',

@@ -3,7 +3,7 @@ export default {
   retryInMinutes: 'Demasiados intentos. Inténtalo de nuevo en {{minutes}} min.',
   unreadableUpload: 'No pudimos leer lo que enviaste ({{cause}}).',
   signedOutByDriver: 'Cerraste la sesión.',
-  signedOutByDeletion: 'Recibimos tu solicitud para eliminar la cuenta.',
+  signedOutByDeletion: 'Tu cuenta se está eliminando. Si no lo pediste, llama a la central.',
   wrongEmailCredentials: 'El correo y la contraseña no coinciden.',
   wrongPhoneCredentials: 'El celular y la contraseña no coinciden.',
   contactInUse: 'Otra cuenta ya usa este dato.',
