@@ -30,12 +30,15 @@ function createEntryDescriber() {
   };
 }
 
+function applyFrozenDetails(entry) {
+  return entry.frozenTripDetails ? { ...entry, ...entry.frozenTripDetails } : entry;
+}
+
 function createStatementFile({ openingBalance, entries }, period, city) {
   const getDescription = createEntryDescriber();
   let balance = openingBalance;
   const rows = [{ time: period.startsOn, description: t('statement.openingBalance'), balance }];
-  for (const storedEntry of entries) {
-    const entry = { ...storedEntry, ...storedEntry.frozenTripDetails };
+  for (const entry of entries.map(applyFrozenDetails)) {
     const { localTime: time, pickupAddress, note, amount } = entry;
     const dropAddress = describeDropOff(entry);
     balance += amount;
