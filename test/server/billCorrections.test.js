@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS } from '@flagfall/rules/time.js';
+import { DAY_MS, MINUTE_MS } from '@flagfall/rules/time.js';
 import { assertProperties } from '../support/assertProperties.js';
 import {
   correctBill,
@@ -95,6 +95,29 @@ test('a write-off closes the unpaid flag of a trip that a suspension ended', asy
 
   const { flags } = await getDispatchView(server, ride.trip);
   assertProperties(flags[0], { reason: 'unpaid', answer: 'The fare was written off.' });
+});
+
+async function listFlagAnswers({ trip }) {
+  return (await getDispatchView(server, trip)).flags.map(({ reason, answer }) => [reason, answer]);
+}
+
+test('an unpaid trip is flagged again when its write-off is undone', async () => {
+  const ride = await createReportedRide('report-unpaid');
+  await correctBill(server, ride, { finalFare: 0 });
+  server.clock.advance(MINUTE_MS);
+
+  await correctBill(server, ride, { finalFare: 21_000 });
+
+  assert.deepEqual((await listFlagAnswers(ride)).at(-1), ['unpaid', null]);
+});
+
+test('an unpaid report that was queued during a write-off leaves no open flag', async () => {
+  const ride = await createCompletedRide(server);
+  await correctBill(server, ride, { finalFare: 0 });
+
+  await performAction(server, ride, 'report-unpaid');
+
+  assert.deepEqual(await listFlagAnswers(ride), [['unpaid', 'The fare was written off.']]);
 });
 
 test('a late payment without receivedBy is refused', async () => {

@@ -3,7 +3,7 @@ import { getCashDue, isTripActive } from '@flagfall/rules/stages.js';
 import { getCancellationChanges } from '@flagfall/rules/tripActions.js';
 import { publishEvent } from '../../infrastructure/events/events.js';
 import { queueWebhook } from '../../infrastructure/webhooks/webhookQueue.js';
-import { closeFlag } from '../flags/flags.js';
+import { closeFlag, flagTrip } from '../flags/flags.js';
 import { freezeTripDetails, markLateBooking } from '../ledger/closedMonths.js';
 import { postTripEntries } from '../ledger/tripEntries.js';
 import { notifyDriver } from '../notifications/notifications.js';
@@ -35,10 +35,14 @@ export function queueBillWebhook(tx, previousTrip, trip) {
   return queueWebhook(tx, 'trip.bill_changed', billChangeSchema.parse(event));
 }
 
-/** Once an unpaid fare is paid or written off, dispatch has nothing left to collect. */
-async function closeUnpaidFlag(tx, previousTrip, trip) {
-  if (!getCashDue(previousTrip) || getCashDue(trip) > 0) return;
-  await closeFlag(tx, trip, 'unpaid', isWrittenOff(trip) ? 'writtenOff' : 'paid');
+/** The flag is open while dispatch has an unpaid fare to collect. */
+async function updateUnpaidFlag(tx, previousTrip, trip) {
+  const wasDue = getCashDue(previousTrip) > 0;
+  if (getCashDue(trip) > 0) {
+    if (!wasDue && trip.isReportedUnpaid) await flagTrip(tx, trip, 'unpaid');
+  } else if (wasDue || trip.isReportedUnpaid) {
+    await closeFlag(tx, trip, 'unpaid', isWrittenOff(trip) ? 'writtenOff' : 'paid');
+  }
 }
 
 /**
@@ -55,7 +59,7 @@ export async function saveTransition(tx, previousTrip, changedTrip, options = {}
   }
   await freezeTripDetails(tx, previousTrip, trip);
   await postTripEntries(tx, previousTrip, trip, options.note);
-  await closeUnpaidFlag(tx, previousTrip, trip);
+  await updateUnpaidFlag(tx, previousTrip, trip);
   return trip;
 }
 
