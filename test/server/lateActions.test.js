@@ -118,6 +118,15 @@ for (const [waitMs, expectedBalance] of [
   });
 }
 
+test('a cancellation for safety that crosses the passenger’s is flagged', async () => {
+  const ride = await createArrivedRide(server);
+  const at = await cancelMinuteLater(ride, 'passenger');
+
+  await sendLateAction(ride, 'cancel', { reason: 'unsafe', at });
+
+  assert.deepEqual(await listFlagReasons(server, ride.trip), ['unsafe']);
+});
+
 test('the cash due for a driven cancellation includes a queued Arrived’s waiting, and the toll', async () => {
   const ride = await createRideWithFees(createAssignedRide);
   await cancelMinuteLater(ride, 'dispatch');

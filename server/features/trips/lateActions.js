@@ -21,14 +21,25 @@ async function saveLateChanges(tx, trip, action) {
   await saveTransition(tx, trip, { ...trip, ...getLateChanges(trip, action) });
 }
 
+/** Resolves to whether `action` is the driver's own cancellation, for a reason that is flagged. */
+async function flagLateCancellation(tx, trip, action) {
+  const { endsTrip, findFlagReason } = describeAction(action);
+  const reason = endsTrip && findFlagReason?.(trip, action);
+  if (reason) await flagTrip(tx, trip, reason);
+  return Boolean(reason);
+}
+
 async function settleAfterCancellation(tx, trip, action) {
   const { paymentReport, stopsMeter, recordsArrival, recordsWork } = describeAction(action);
+  const isFlagged = await flagLateCancellation(tx, trip, action);
   if (canRebillCancellation(trip, action)) {
     await rebillCancellation(tx, trip, action);
     return { refusal: new Refusal('trip_cancelled') };
   }
-  // A returned refusal stores the arrival's time, from which a driven trip's waiting is billed.
-  if (!recordsWork) return recordsArrival ? { refusal: new Refusal('trip_cancelled') } : null;
+  if (!recordsWork) {
+    // A returned refusal stores the flag, or the arrival from which a driven trip's waiting is billed.
+    return isFlagged || recordsArrival ? { refusal: new Refusal('trip_cancelled') } : null;
+  }
   if (paymentReport && isAwaitingCash(trip)) {
     await flagLatePaymentReport(tx, trip);
     return null;
