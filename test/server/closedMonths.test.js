@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { NO_SHOW_WAIT_MS } from '@flagfall/rules/stages.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { createCity, createOnlineDriver } from '../support/drivers.js';
-import { getEarnings, getYearRows, parseStatement } from '../support/money.js';
+import { getEarnings } from '../support/money.js';
 import { startSharedTestServer } from '../support/testServer.js';
 import { ORIGIN } from '../support/tracks.js';
 import {
@@ -12,6 +12,7 @@ import {
   driveStandardTrack,
   performAction,
 } from '../support/trips.js';
+import { getMonthReports } from './support/monthReports.js';
 
 const server = await startSharedTestServer();
 
@@ -36,28 +37,11 @@ function postToTrip({ trip }, action) {
   return server.dispatchApi.post(`/dispatch/trips/${trip.id}/${action}`);
 }
 
-/** Resolves to every report of a month of 2027, as of February. January has the `offset` 1. */
-async function getReports(driver, offset) {
-  const params = { period: 'month', offset };
-  const yearRow = (await getYearRows(driver))[1 - offset];
-  const { totals } = await getEarnings(driver, params);
-  const { drivers } = await server.dispatchApi.get('/dispatch/reports/month-end', {
-    params: { month: yearRow.Month, city: driver.profile.city },
-  });
-  return {
-    earnings: totals.earnings,
-    tripCount: totals.tripCount,
-    statementRows: parseStatement(await driver.api.get('/earnings/statement', { params })),
-    monthEndRows: drivers,
-    yearRow,
-  };
-}
-
 async function assertJanuaryUnchanged({ driver }, changeInFebruary) {
   server.clock.setTime(FEBRUARY_START);
-  const expectedReports = await getReports(driver, 1);
+  const expectedReports = await getMonthReports(server, driver, 1);
   await changeInFebruary();
-  assert.deepEqual(await getReports(driver, 1), expectedReports);
+  assert.deepEqual(await getMonthReports(server, driver, 1), expectedReports);
 }
 
 test('a Complete that syncs days later in its month counts on the day of the trip', async () => {
@@ -84,10 +68,10 @@ test('every report counts a trip from a closed month in the month of its sync', 
 
   await performAction(server, ride, 'complete', { at: ride.at });
 
-  const reports = await getReports(ride.driver, 0);
+  const reports = await getMonthReports(server, ride.driver, 0);
   assertProperties(reports, { earnings: 16_800, tripCount: 1 });
   assertProperties(reports.yearRow, { Trips: '1', 'Km on trips': '10.00', Earnings: '168.00' });
-  assertProperties(reports.monthEndRows[0], { fares: 21_000, closingBalance: -4200 });
+  assertProperties(reports.monthEndRow, { fares: 21_000, closingBalance: -4200 });
   assert.equal(reports.statementRows.at(-1).balance, '-42.00');
 });
 
@@ -108,7 +92,7 @@ test('the fee of a queued no-show is not dated in a closed month', async () => {
 
   await assertJanuaryUnchanged(ride, () => performAction(server, ride, 'cancel', noShow));
 
-  assert.equal((await getReports(ride.driver, 0)).earnings, 4000);
+  assert.equal((await getMonthReports(server, ride.driver, 0)).earnings, 4000);
 });
 
 test('dispatch’s completion as of the last ping leaves a closed month unchanged', async () => {
