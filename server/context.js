@@ -6,9 +6,9 @@ import { createCipher } from './infrastructure/cipher.js';
 import { openDatabase } from './infrastructure/database/database.js';
 import { createEventRecords } from './infrastructure/events/eventRecords.js';
 import { createFailedRows } from './infrastructure/tasks/failedRows.js';
+import './infrastructure/texts.js';
 import { createUptime } from './infrastructure/uptime.js';
 import { startWebhookQueue } from './infrastructure/webhooks/webhookQueue.js';
-import './texts.js';
 
 /** Creates the first argument of every feature function: the dependencies and shared resources. */
 export async function createContext(dependencies) {

@@ -4,7 +4,7 @@ import { Refusal } from '@flagfall/rules/refusals.js';
 import { createHttpApp } from '@flagfall/server/api/http/createHttpApp.js';
 import { routes } from '@flagfall/server/api/routes.js';
 import { startScheduler } from '@flagfall/server/infrastructure/tasks/scheduler.js';
-import '@flagfall/server/texts.js';
+import '@flagfall/server/infrastructure/texts.js';
 import { createDevSettings, LOOPBACK_HOST } from '../settings.js';
 import { createCannedAccounts } from './cannedData.js';
 import { startFakeSocket } from './fakeSocket.js';

@@ -1,5 +1,6 @@
 import 'dotenv/config';
 import { Command, CommanderError } from 'commander';
+import '../infrastructure/texts.js';
 import { addAlarmCommands } from './alarmCommands.js';
 import { addCityCommands } from './cityCommands.js';
 import { addDocumentCommands } from './documentCommands.js';

@@ -4,7 +4,7 @@ import {
   PSEUDO_LANGUAGE,
 } from '@flagfall/dev/pseudoLanguage.js';
 import { addCatalogue, addTexts } from '@flagfall/rules/i18n/translate.js';
-import { SERVER_TEXTS } from '@flagfall/server/texts.js';
+import { SERVER_TEXTS } from '@flagfall/server/infrastructure/texts.js';
 import { defineConfig } from '@playwright/test';
 import { BROWSER_WORKER_COUNT } from '../concurrency.js';
 import { getLaunchOptions } from './support/chromium.js';

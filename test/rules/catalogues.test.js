@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CATALOGUES } from '@flagfall/rules/i18n/languages.js';
-import { SERVER_TEXTS } from '@flagfall/server/texts.js';
+import { SERVER_TEXTS } from '@flagfall/server/infrastructure/texts.js';
 import { listTranslationCalls } from '../support/translationCalls.js';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
