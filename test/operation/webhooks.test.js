@@ -5,6 +5,7 @@ import { SAMPLE_DOCUMENTS } from '@flagfall/dev/seed/sampleDocuments.js';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { webhooks } from '@flagfall/server/api/openapi/webhookSchemas.js';
 import { queueWebhook } from '@flagfall/server/infrastructure/webhooks/webhookQueue.js';
+import { setStatus, uploadDocument } from '../support/accounts.js';
 import {
   createApprovedDriver,
   createCity,
@@ -110,6 +111,17 @@ test('the signature is the HMAC-SHA256 of the id, the timestamp and the body', a
   const content = `${headers['webhook-id']}.${headers['webhook-timestamp']}.${body}`;
   const signature = createHmac('sha256', key).update(content).digest('base64');
   assert.equal(headers['webhook-signature'], `v1,${signature}`);
+});
+
+test('an upload that returns a rejected applicant to review sends driver.applied', async () => {
+  const driver = await registerDriver(server);
+  await setStatus(server, driver, 'rejected');
+
+  await uploadDocument(driver, 'licence', SAMPLE_DOCUMENTS.licence);
+
+  await waitUntil(
+    () => receiver.listDeliveries('driver.applied', { driverId: driver.id }).length === 2,
+  );
 });
 
 test('a transaction that rolls back sends no webhook', async () => {

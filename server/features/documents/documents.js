@@ -29,11 +29,12 @@ async function hasRejectedDocument({ db, now }, driverId) {
 export async function uploadDocument(context, driverId, type, upload) {
   const file = await prepareDocumentFile(type, upload);
   return context.runTransaction(async (tx) => {
-    const { status } = await lockDriver(tx.db, driverId);
+    const { status, city } = await lockDriver(tx.db, driverId);
     if (status === 'deletion_requested') throw new Refusal('account_deleted');
     const documentId = await submitDocument(tx, driverId, file);
     if (status === 'rejected' && !(await hasRejectedDocument(tx, driverId))) {
       await updateDriverStatus(tx.db, driverId, 'pending_review');
+      await queueWebhook(tx, 'driver.applied', { driverId, city });
     }
     return findDocument(tx.db, documentId, tx.now);
   });
