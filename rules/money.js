@@ -1,10 +1,9 @@
-import { formatNumber } from './i18n/formats.js';
+import { formatNumber, NO_BREAK_SPACE } from './i18n/formats.js';
 import { getCatalogue } from './i18n/translate.js';
 
 // Amounts are integers in minor units. `city` supplies currencyDecimals and currencySymbol.
 
 const MINUS_SIGN = '\u2212';
-export const NO_BREAK_SPACE = '\u00a0';
 
 export function toMinorUnits(majorUnits, { currencyDecimals }) {
   return Math.round(majorUnits * 10 ** currencyDecimals);

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/theme.js';
-import { useSessionState } from '../context/SessionContext.js';
+import { useHasOffer } from '../context/SessionContext.js';
 import { useIsFirstOpenDialog } from '../hooks/useIsFirstOpenDialog.js';
 import { Button } from './Button.js';
 import { Column } from './Layout.js';
@@ -25,7 +25,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   // A modal would cover the offer sheet.
-  const hasOffer = useSessionState((state) => Boolean(state.offer));
+  const hasOffer = useHasOffer();
   const isFirstOpen = useIsFirstOpenDialog(isOpen);
   const footer = (
     <>

@@ -3,7 +3,7 @@ import { IconCircle } from './IconCircle.js';
 import { Touchable } from './Touchable.js';
 
 export function describeUnread(label, count) {
-  return count > 0 ? t('components.unreadLabel', { label, count: count }) : label;
+  return count > 0 ? t('components.unreadLabel', { label, count }) : label;
 }
 
 export function IconButton({

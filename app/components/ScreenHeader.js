@@ -6,15 +6,10 @@ import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
 
-export function BackButton({ onPress, ...props }) {
+export function BackButton(props) {
   const navigation = useNavigation();
   return (
-    <IconButton
-      icon="arrow-back"
-      label={t('common.back')}
-      onPress={onPress ?? navigation.goBack}
-      {...props}
-    />
+    <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} {...props} />
   );
 }
 

@@ -38,6 +38,14 @@ export function useCity() {
   return useSessionState((state) => state.city);
 }
 
+export function useIsOnline() {
+  return useSessionState((state) => Boolean(state.shift));
+}
+
+export function useHasOffer() {
+  return useSessionState((state) => Boolean(state.offer));
+}
+
 export function useIsDisconnected() {
   return useSessionState((state) => state.connection === 'disconnected');
 }

@@ -1,5 +1,6 @@
+import { preventLineBreaks } from '@flagfall/rules/i18n/formats.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
-import { formatMoney, NO_BREAK_SPACE } from '@flagfall/rules/money.js';
+import { formatMoney } from '@flagfall/rules/money.js';
 
 export const PAYOUT_KIND_NAMES = {
   bank: () => t('payouts.method.bank'),
@@ -7,7 +8,7 @@ export const PAYOUT_KIND_NAMES = {
 };
 
 export function formatAccount({ kind, accountRef }) {
-  return `${PAYOUT_KIND_NAMES[kind]()} ${accountRef}`.replaceAll(' ', NO_BREAK_SPACE);
+  return preventLineBreaks(`${PAYOUT_KIND_NAMES[kind]()} ${accountRef}`);
 }
 
 export function formatTransferReference({ providerRef }) {

@@ -1,6 +1,6 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { toMinorUnits } from '@flagfall/rules/money.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { describeTurn, roundTurnDistanceM } from './turns.js';
 
 // What the voice says. Units are spelt out, since speech engines read "m" and "$" as they please.

@@ -8,7 +8,7 @@ import { useEffect, useState } from 'react';
 import { TapShield } from '../components/TapShield.js';
 import { colors } from '../constants/theme.js';
 import { useLanguage, usePlatform } from '../context/RuntimeContext.js';
-import { useSession, useSessionState } from '../context/SessionContext.js';
+import { useIsOnline, useSession, useSessionState } from '../context/SessionContext.js';
 import { OfferSheet } from '../screens/ride/OfferSheet.js';
 import { openAlertTarget } from './alertTargets.js';
 import { followLanguage } from './followLanguage.js';
@@ -28,7 +28,7 @@ const NAVIGATION_THEME = {
 
 function useScreenAwakeWhileOnline() {
   const { setScreenAwake } = usePlatform();
-  const isOnline = useSessionState((state) => Boolean(state.shift));
+  const isOnline = useIsOnline();
   useEffect(() => {
     if (!isOnline) return undefined;
     setScreenAwake(true);

@@ -1,5 +1,3 @@
-import { useSessionState } from '../context/SessionContext.js';
-import { selectOfferPickupRoute } from '../sync/guidance/legs.js';
 import { useApiQuery, usePagedApiQuery } from './queryHooks.js';
 
 export function useTripHistory(filters) {
@@ -12,8 +10,4 @@ export function useTripDetail(tripId) {
 
 export function useTripMessages(tripId) {
   return useApiQuery(`/trips/${tripId}/messages`);
-}
-
-export function useOfferPickupRoute(offer) {
-  return useSessionState((state) => selectOfferPickupRoute(state, offer));
 }

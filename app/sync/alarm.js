@@ -14,7 +14,7 @@ export async function loadAlarm(environment, { outbox }) {
   const { api, clock, events, platform, reportError, signal, storage, store } = environment;
   const getAlarm = () => store.getState().alarm;
   let retryTimer;
-  signal.addEventListener('abort', () => clearTimeout(retryTimer));
+  events.on('stopped', () => clearTimeout(retryTimer));
 
   function saveAlarm(alarm) {
     store.setState({ alarm });

@@ -1,7 +1,7 @@
 import { isAlertEnabled } from '@flagfall/rules/alerts.js';
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 import { toEpochMs } from '@flagfall/rules/time.js';
 

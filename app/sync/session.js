@@ -30,7 +30,9 @@ import { createTripActions } from './tripActions.js';
  * - `completedTripReceived`: this completed trip is about to replace the known one;
  * - `stopped`: `signal` has been aborted, and each module must release what it holds;
  * - `dataChanged`: earnings or history have changed on the server;
- * - `actionSettled`, `passengerMessage`, `missedNotification`.
+ * - `actionSettled`: the server has applied or refused a queued action;
+ * - `passengerMessage`, `missedNotification`: one that the driver has not yet been alerted to;
+ * - `routeSettled`, `announcementsDue`: guidance/ has finished fetching a leg, or has turns to say.
  */
 export async function startSession({
   driverId,
@@ -97,7 +99,7 @@ export async function startSession({
   const unsubscribeFromAppState = platform.appState.subscribe((isActive) => {
     if (!isActive) return;
     socket.checkLiveness();
-    tracking.resumeInForeground();
+    tracking.checkUpdates();
     refreshState();
   });
   environment.events.on('stopped', unsubscribeFromAppState);

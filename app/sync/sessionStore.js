@@ -17,7 +17,7 @@ const INITIAL_STATE = {
   queuedActions: [],
   queuedActionCount: 0,
   hasUnsentTrip: false,
-  // outbox.js lists the values.
+  // outboxEntries.js lists the values.
   pinState: null,
   // The active trip's pings.
   track: [],

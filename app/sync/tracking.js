@@ -112,7 +112,6 @@ export function createTracking(
 
   return {
     checkUpdates,
-    resumeInForeground: checkUpdates,
 
     /** Resolves once a send has been tried. */
     async receiveFixes(fixes) {

@@ -2,6 +2,8 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getCatalogue } from './translate.js';
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 const numberFormats = new Map();
 
 // Creating a format takes far longer than using it, and toLocaleString creates one on each call.
@@ -23,6 +25,10 @@ export function formatNumber(value, decimals = 0) {
 /** Like `value.toFixed(decimals)`, with the language's decimal separator. */
 export function formatDecimal(value, decimals) {
   return getNumberFormat(decimals, false).format(Number(value.toFixed(decimals)));
+}
+
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** `date` is YYYY-MM-DD. `pattern` is date-fns's for English, which a catalogue may replace. */

@@ -1,12 +1,8 @@
 import * as z from 'zod';
-import {
-  hasMobileLength,
-  normalizeEmail,
-  normalizeMobilePhone,
-  normalizeTypedCode,
-} from '../contacts.js';
+import { hasMobileLength, normalizeEmail, normalizeMobilePhone } from '../contacts.js';
 import { CATALOGUES } from '../i18n/languages.js';
 import { t } from '../i18n/translate.js';
+import { normalizeTypedText } from '../typedText.js';
 import {
   amountSchema,
   cityIdSchema,
@@ -88,7 +84,7 @@ export function createVehicleSchema(currentYear) {
     colour: createLineSchema(30, { error: () => t('validation.vehicle.colour') }),
     plate: z
       .string(plateMessage)
-      .overwrite((text) => normalizeTypedCode(text).replace(/[\s.·•・\u2010-\u2015\u2212-]/g, ''))
+      .overwrite((text) => normalizeTypedText(text).replace(/[\s.·•・\u2010-\u2015\u2212-]/g, ''))
       .toUpperCase()
       .regex(/^[\p{L}\p{M}\p{Nd}]{4,12}$/u, plateMessage),
     seats: createIntegerSchema(2, 8, { error: () => t('validation.vehicle.seats') }),

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { normalizeTypedCode } from '../contacts.js';
 import { formatDecimal } from '../i18n/formats.js';
 import { t } from '../i18n/translate.js';
 import { formatMoney, toMinorUnits } from '../money.js';
+import { normalizeTypedText } from '../typedText.js';
 
 const MESSAGE = { error: () => t('validation.amount.whole') };
 const MAX_GOAL_MAJOR_UNITS = 99_999_999;
@@ -17,7 +17,7 @@ const MISPLACED_SPACE_PATTERN = /\d[\s'’]+(?!\d{3}(?!\d))\d/;
 
 /** Returns `text` with ASCII digits, and without spaces or the currency's code and symbol. */
 function normalizeTypedAmount(text, { currency, currencySymbol }) {
-  return normalizeTypedCode(text)
+  return normalizeTypedText(text)
     .toUpperCase()
     .replace(currency, '')
     .replace(currencySymbol.toUpperCase(), '')
@@ -55,7 +55,7 @@ export function createDailyGoalSchema(city) {
  * has, and so for "1,250", which is a thousand to some and one to others.
  */
 function parseDecimalAmount(text, city) {
-  if (MISPLACED_SPACE_PATTERN.test(normalizeTypedCode(text))) return NaN;
+  if (MISPLACED_SPACE_PATTERN.test(normalizeTypedText(text))) return NaN;
   const number = normalizeTypedAmount(text, city);
   const groupSeparator = GROUPED_DECIMAL_PATTERN.exec(number)?.[1] ?? '';
   const match = DECIMAL_PATTERN.exec(number.replaceAll(groupSeparator, ''));

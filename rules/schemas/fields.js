@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { normalizeTypedCode } from '../contacts.js';
 import { t } from '../i18n/translate.js';
+import { normalizeTypedText } from '../typedText.js';
 
 // PostgreSQL rejects NUL in text, and unpaired surrogates in jsonb.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\u200b\ud800-\udfff]/gu;
@@ -36,7 +36,7 @@ export function createTextSchema(maxLength, emptyMessage = REQUIRED_MESSAGE) {
 export function createDigitsSchema(length, message) {
   return z
     .string(message)
-    .overwrite((text) => normalizeTypedCode(text).replace(/[\s-]/g, ''))
+    .overwrite((text) => normalizeTypedText(text).replace(/[\s-]/g, ''))
     .regex(new RegExp(`^\\d{${length}}$`), message);
 }
 
@@ -47,8 +47,8 @@ export function createIntegerSchema(
   message = { error: () => t('validation.numberRange', { min, max }) },
 ) {
   const parseDigits = (value) =>
-    typeof value === 'string' && /^\d+$/.test(normalizeTypedCode(value))
-      ? Number(normalizeTypedCode(value))
+    typeof value === 'string' && /^\d+$/.test(normalizeTypedText(value))
+      ? Number(normalizeTypedText(value))
       : value;
   return z.preprocess(parseDigits, z.int(message).min(min, message).max(max, message));
 }

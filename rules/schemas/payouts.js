@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { normalizeTypedCode } from '../contacts.js';
 import { t } from '../i18n/translate.js';
+import { normalizeTypedText } from '../typedText.js';
 import { passwordSchema } from './accounts.js';
 import { createLineSchema, createTooLongMessage } from './fields.js';
 
@@ -55,7 +55,7 @@ export const payoutMethodInputSchema = z
     accountRef: z
       .string(ACCOUNT_MESSAGE)
       .overwrite((text) =>
-        normalizeTypedCode(text)
+        normalizeTypedText(text)
           .replace(/\s+/g, ' ')
           .replace(/[\u2010-\u2015]/g, '-'),
       )

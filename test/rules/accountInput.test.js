@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatPhone, getContactChannel, getFirstName } from '@flagfall/rules/contacts.js';
+import { formatPhone, getContactChannel } from '@flagfall/rules/contacts.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import {
   contactConfirmationSchema,
   createPersonalDetailsSchema,

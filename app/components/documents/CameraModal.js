@@ -2,7 +2,7 @@ import { t } from '@flagfall/rules/i18n/translate.js';
 import { useEffect } from 'react';
 import { Modal } from 'react-native';
 import { usePlatform } from '../../context/RuntimeContext.js';
-import { useSessionState } from '../../context/SessionContext.js';
+import { useHasOffer } from '../../context/SessionContext.js';
 import { DOCUMENT_TEXTS } from '../../format/documentTexts.js';
 import { useModalDismissal } from '../../hooks/useModalDismissal.js';
 import { usePermission } from '../../hooks/usePermission.js';
@@ -20,7 +20,7 @@ export function CameraModal({ type, isPreparing, onCapture, onChooseFile, onClos
   const { links } = usePlatform();
   const { permission, requestPermission } = usePermission('camera');
   // A modal would cover the offer sheet.
-  const hasOffer = useSessionState((state) => Boolean(state.offer));
+  const hasOffer = useHasOffer();
   const modal = useModalDismissal(onChooseFile);
   useEffect(() => {
     requestPermission();

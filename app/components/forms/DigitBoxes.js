@@ -1,4 +1,4 @@
-import { normalizeTypedCode } from '@flagfall/rules/contacts.js';
+import { normalizeTypedText } from '@flagfall/rules/typedText.js';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../constants/theme.js';
@@ -21,7 +21,7 @@ export function DigitBoxes({
   const [isFocused, setIsFocused] = useState(false);
 
   function handleChange(text) {
-    const digits = normalizeTypedCode(text).replace(/\D/g, '').slice(0, length);
+    const digits = normalizeTypedText(text).replace(/\D/g, '').slice(0, length);
     onChange(digits);
     // The iOS number pad has no key that closes it.
     if (digits.length === length) Keyboard.dismiss();

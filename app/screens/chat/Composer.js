@@ -1,5 +1,5 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { MAX_MESSAGE_LENGTH, messageBodySchema } from '@flagfall/rules/schemas/trips.js';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';

@@ -4,8 +4,7 @@ import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
-import { useRuntime } from '../../context/RuntimeContext.js';
-import { getErrorMessage } from '../../format/errors.js';
+import { useErrorNotice } from '../../hooks/useErrorNotice.js';
 import {
   useBrowsedEarnings,
   useEarnings,
@@ -24,10 +23,9 @@ const listPeriodOptions = () => [
 ];
 
 function StatementButton({ period }) {
-  const { showNotice } = useRuntime();
+  const onError = useErrorNotice();
   const sharing = useStatementSharing();
-  const shareStatement = () =>
-    sharing.mutate(period, { onError: (error) => showNotice(getErrorMessage(error)) });
+  const shareStatement = () => sharing.mutate(period, { onError });
   return (
     <IconButton
       icon="download-outline"

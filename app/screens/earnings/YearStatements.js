@@ -1,10 +1,9 @@
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { Icon } from '../../components/Icon.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
-import { useRuntime } from '../../context/RuntimeContext.js';
 import { useCity, useDriver } from '../../context/SessionContext.js';
 import { toLocalDate } from '../../format/dates.js';
-import { getErrorMessage } from '../../format/errors.js';
+import { useErrorNotice } from '../../hooks/useErrorNotice.js';
 import { useToday } from '../../hooks/useToday.js';
 import { useStatementSharing } from '../../services/earnings.service.js';
 
@@ -18,10 +17,9 @@ function listYearPeriods(firstDate, today) {
 }
 
 export function YearStatements() {
-  const { showNotice } = useRuntime();
+  const onError = useErrorNotice();
   const sharing = useStatementSharing();
   const periods = listYearPeriods(toLocalDate(useDriver().createdAt, useCity()), useToday());
-  const onError = (error) => showNotice(getErrorMessage(error));
   return (
     <RowGroup>
       {periods.map((period) => (

@@ -1,7 +1,7 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { hasDropOff } from '@flagfall/rules/destinations.js';
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { getCashDue } from '@flagfall/rules/stages.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';

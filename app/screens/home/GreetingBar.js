@@ -1,5 +1,5 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { DriverAvatar } from '../../components/Avatar.js';

@@ -5,7 +5,7 @@ import { Divider } from '../../components/Layout.js';
 import { MapControlsSpacer } from '../../components/map/MapControls.js';
 import { MapOverlay } from '../../components/map/MapOverlay.js';
 import { Panel } from '../../components/Panel.js';
-import { useDriver, useSessionState } from '../../context/SessionContext.js';
+import { useDriver, useHasOffer } from '../../context/SessionContext.js';
 import { useMeasuredHeight } from '../../hooks/useMeasuredHeight.js';
 import { OFFER_SHEET_HEIGHT } from '../ride/OfferSheet.js';
 import { DailyGoal } from './DailyGoal.js';
@@ -16,7 +16,7 @@ import { OnlineControl } from './OnlineControl.js';
 import { ShiftChips } from './ShiftChips.js';
 
 export function HomeScreen() {
-  const hasOffer = useSessionState((state) => Boolean(state.offer));
+  const hasOffer = useHasOffer();
   const isApproved = useDriver().status === 'approved';
   const [overlayHeight, onOverlayLayout] = useMeasuredHeight(110);
   const [panelHeight, onPanelLayout] = useMeasuredHeight(150);

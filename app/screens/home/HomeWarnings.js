@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { UnconfirmedContactBanner } from '../../components/UnconfirmedContacts.js';
-import { useSessionState } from '../../context/SessionContext.js';
+import { useIsOnline, useSessionState } from '../../context/SessionContext.js';
 import { describeDocumentProblem } from '../../format/documents.js';
 import { useLocationAccess } from '../../hooks/useLocationAccess.js';
 import { useOfferBlockers } from '../../hooks/useOfferBlockers.js';
@@ -11,7 +11,7 @@ import { ClosedAppWarning, LocationWarning } from './locationWarnings.js';
 
 export function HomeWarnings() {
   const navigation = useNavigation();
-  const isOnline = useSessionState((state) => Boolean(state.shift));
+  const isOnline = useIsOnline();
   const documentProblem = describeDocumentProblem(useSessionState((state) => state.documents));
   const blockers = useOfferBlockers();
   const location = useLocationAccess();

@@ -8,7 +8,7 @@ import { LocationDisclosure } from '../../components/LocationDisclosure.js';
 import { Text } from '../../components/Text.js';
 import { Toggle } from '../../components/Toggle.js';
 import { colors, radii } from '../../constants/theme.js';
-import { useSession, useSessionState } from '../../context/SessionContext.js';
+import { useIsOnline, useSession } from '../../context/SessionContext.js';
 import { getErrorMessage } from '../../format/errors.js';
 import { getShiftBlocker } from '../../format/offerBlockers.js';
 import { useOfferBlockers } from '../../hooks/useOfferBlockers.js';
@@ -26,7 +26,7 @@ function describeAvailability(isOnline, blockers) {
 export function OnlineControl() {
   const navigation = useNavigation();
   const { shiftActions } = useSession();
-  const isOnline = useSessionState((state) => Boolean(state.shift));
+  const isOnline = useIsOnline();
   const blockers = useOfferBlockers();
   const { message, indicatorStyle } = describeAvailability(isOnline, blockers);
   const canGoOnline = !isOnline && !getShiftBlocker(blockers);

@@ -9,7 +9,7 @@ import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { useSession, useSessionState } from '../../context/SessionContext.js';
-import { getErrorMessage } from '../../format/errors.js';
+import { useErrorNotice } from '../../hooks/useErrorNotice.js';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { openAlertTarget } from '../../navigation/alertTargets.js';
 import { useMarkNotificationsRead, useInboxPages } from '../../services/notifications.service.js';
@@ -51,6 +51,7 @@ export function InboxScreen() {
   const navigationRef = use(NavigationContainerRefContext);
   const hasUnread = useSessionState((state) => state.unreadNotificationCount > 0);
   const [group, setGroup] = useState('updates');
+  const onError = useErrorNotice();
   const markRead = useMarkNotificationsRead();
 
   function openNotification(notification) {
@@ -59,7 +60,7 @@ export function InboxScreen() {
   }
 
   function markAllRead() {
-    markRead.mutate(undefined, { onError: (error) => session.showNotice(getErrorMessage(error)) });
+    markRead.mutate(undefined, { onError });
   }
 
   const header = (

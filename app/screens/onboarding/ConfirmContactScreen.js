@@ -1,4 +1,5 @@
 import { formatPhone } from '@flagfall/rules/contacts.js';
+import { preventLineBreaks } from '@flagfall/rules/i18n/formats.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { contactConfirmationSchema } from '@flagfall/rules/schemas/accounts.js';
 import { useEffect } from 'react';
@@ -43,7 +44,7 @@ export function ConfirmContactScreen({ navigation, route }) {
   const { mutate: requestCode } = delivery;
   useEffect(() => requestCode(channel), [channel, requestCode]);
 
-  const unbreakablePhone = formatPhone(driver.phone).replaceAll(' ', '\u00a0');
+  const unbreakablePhone = preventLineBreaks(formatPhone(driver.phone));
   const contact = channel === 'phone' ? unbreakablePhone : driver.email;
   const footer = (
     <Button

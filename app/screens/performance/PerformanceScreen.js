@@ -1,6 +1,5 @@
-import { formatDecimal } from '@flagfall/rules/i18n/formats.js';
+import { formatDecimal, preventLineBreaks } from '@flagfall/rules/i18n/formats.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
-import { NO_BREAK_SPACE } from '@flagfall/rules/money.js';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Layout.js';
@@ -34,7 +33,7 @@ function describeCancellations({ acceptedCount, cancelledCount }) {
 /** Returns null if the period before has no value for the metric. */
 function describePrevious({ days, previous }, metricName, formatValue) {
   if (previous.onlineMs === 0 || previous[metricName] === null) return null;
-  const value = formatValue(previous[metricName]).replaceAll(' ', NO_BREAK_SPACE);
+  const value = preventLineBreaks(formatValue(previous[metricName]));
   return t('performance.previousDays', { days, value });
 }
 

@@ -6,9 +6,8 @@ import { Screen } from '../../components/Screen.js';
 import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { Text } from '../../components/Text.js';
 import { Toggle } from '../../components/Toggle.js';
-import { useRuntime } from '../../context/RuntimeContext.js';
 import { useDriver } from '../../context/SessionContext.js';
-import { getErrorMessage } from '../../format/errors.js';
+import { useErrorNotice } from '../../hooks/useErrorNotice.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { usePreferencesUpdate } from '../../services/profile.service.js';
 
@@ -46,16 +45,13 @@ const PERMISSION_WARNINGS = {
 };
 
 function AlertToggleRow({ kind }) {
-  const { showNotice } = useRuntime();
+  const onError = useErrorNotice();
   const isOn = useDriver().alertSettings[kind];
   const update = usePreferencesUpdate();
   const { icon, getTitle, getSubtitle } = ALERT_ROWS[kind];
 
   function toggleAlert() {
-    update.mutate(
-      { alertSettings: { [kind]: !isOn } },
-      { onError: (error) => showNotice(getErrorMessage(error)) },
-    );
+    update.mutate({ alertSettings: { [kind]: !isOn } }, { onError });
   }
 
   return (

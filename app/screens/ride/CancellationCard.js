@@ -1,5 +1,6 @@
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
+import { isDrivenCancellation } from '@flagfall/rules/stages.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Text } from '../../components/Text.js';
@@ -10,7 +11,7 @@ import { useLinks } from '../../hooks/useLinks.js';
 export function CancellationCard({ trip }) {
   const city = useCity();
   const links = useLinks();
-  const wasDriven = trip.meteredFare !== null;
+  const wasDriven = isDrivenCancellation(trip);
   const writtenReason = getWrittenCancelReason(trip);
   return (
     <Card background="navy" gap={4}>

@@ -1,6 +1,6 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { getCashDue, needsCashConfirmation } from '@flagfall/rules/stages.js';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';

@@ -1,7 +1,7 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { formatDecimal } from '@flagfall/rules/i18n/formats.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';

@@ -1,4 +1,4 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';

@@ -1,5 +1,5 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { isBeforeStart } from '@flagfall/rules/stages.js';
 import { useRef } from 'react';
 import { Dialog } from '../../components/Dialog.js';

@@ -11,7 +11,7 @@ import { colors, radii } from '../../constants/theme.js';
 import { useCity } from '../../context/SessionContext.js';
 import { describePaymentMethod } from '../../format/trips.js';
 import { formatRoute } from '../../format/units.js';
-import { useOfferPickupRoute } from '../../services/trips.service.js';
+import { useOfferPickupRoute } from '../../hooks/useOfferPickupRoute.js';
 import { BookingDetails } from './BookingDetails.js';
 import { OfferCountdown } from './OfferCountdown.js';
 

@@ -1,4 +1,4 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { Avatar } from '../../components/Avatar.js';
 import { Badge } from '../../components/Badge.js';
 import { Column, Row } from '../../components/Layout.js';

@@ -1,6 +1,6 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { formatMoney } from '@flagfall/rules/money.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';

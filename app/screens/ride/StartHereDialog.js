@@ -1,5 +1,5 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { Dialog } from '../../components/Dialog.js';
 import { StageButton } from '../../components/StageButton.js';
 import { useSession } from '../../context/SessionContext.js';

@@ -1,5 +1,5 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { hasStoodNearPickup } from '@flagfall/rules/pickups.js';
 import { Button } from '../../components/Button.js';
 import { useSessionState } from '../../context/SessionContext.js';

@@ -1,6 +1,10 @@
 import { describeDropOff } from '@flagfall/rules/destinations.js';
 import { t } from '@flagfall/rules/i18n/translate.js';
-import { isTripActive, needsCashConfirmation } from '@flagfall/rules/stages.js';
+import {
+  isDrivenCancellation,
+  isTripActive,
+  needsCashConfirmation,
+} from '@flagfall/rules/stages.js';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -66,7 +70,7 @@ export function TripSummaryScreen({ navigation }) {
   if (!trip || isTripActive(trip)) return null;
 
   const isCompleted = trip.status === 'completed';
-  const wasDriven = isCompleted || trip.meteredFare !== null;
+  const wasDriven = isCompleted || isDrivenCancellation(trip);
   return (
     <Screen header={<PinCorrection />} footer={<SummaryActions key={trip.id} trip={trip} />}>
       <Column>

@@ -1,3 +1,4 @@
+import { hasDropOff } from '@flagfall/rules/destinations.js';
 import { getDropOff, getPickup } from '@flagfall/rules/geo.js';
 
 // A leg is the drive to one stop of a trip: {key, tripId, stop}, where `stop` is 'pickup' or 'drop'.
@@ -7,7 +8,7 @@ const STOPS_BY_STATUS = { assigned: 'pickup', in_progress: 'drop' };
 /** `ride` is a trip or an offer. Returns null for a destination that is only an address. */
 export function getStopPosition(ride, stop) {
   if (stop === 'pickup') return getPickup(ride);
-  return ride.dropLat === null ? null : getDropOff(ride);
+  return hasDropOff(ride) ? getDropOff(ride) : null;
 }
 
 /** The key holds the stop's position, so a stop that is moved starts a new leg. */

@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { billDrivenTrip, isWrittenOff, totalBill } from '@flagfall/rules/bill.js';
-import { getFirstName } from '@flagfall/rules/contacts.js';
 import {
   applyCorrection,
   CORRECTABLE_FIELDS,
   listBillChanges,
 } from '@flagfall/rules/corrections.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { createFieldRefusal, Refusal } from '@flagfall/rules/refusals.js';
 import { max } from 'date-fns/max';
 import { findCityCurrency } from '../cities/queries.js';

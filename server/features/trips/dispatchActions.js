@@ -1,4 +1,4 @@
-import { getFirstName } from '@flagfall/rules/contacts.js';
+import { getFirstName } from '@flagfall/rules/names.js';
 import { Refusal, requireFound } from '@flagfall/rules/refusals.js';
 import { isDrivenCancellation, isTripActive } from '@flagfall/rules/stages.js';
 import { min } from 'date-fns/min';

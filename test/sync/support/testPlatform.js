@@ -1,9 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setMaxListeners } from 'node:events';
 import { MemoryStorage } from './memoryStorage.js';
-
-// Each module of a session listens to its abort signal, and by default Node warns above ten.
-setMaxListeners(30);
 
 const ALERT_METHOD_NAMES = [
   'startRinging',
