@@ -1,6 +1,6 @@
-import { Option } from 'commander';
+import { alarmStateSchema } from '../features/alarms/schemas.js';
 import { callApi, fetchCitiesById, fetchList } from './api.js';
-import { createLimitOption, parseId } from './input.js';
+import { createEnumOption, createLimitOption, parseId } from './input.js';
 import { createAction, formatRecord } from './output.js';
 import { formatPositionAt, formatTime } from './times.js';
 
@@ -28,7 +28,7 @@ export function addAlarmCommands(group) {
   group
     .command('list')
     .description('list alarms, by default those that nobody has acknowledged')
-    .addOption(new Option('--state <state>').choices(['open', 'acknowledged']).default('open'))
+    .addOption(createEnumOption('--state <state>', alarmStateSchema).default('open'))
     .addOption(createLimitOption())
     .action(
       createAction((options) => fetchList('/dispatch/alarms', 'alarms', options), formatAlarms),

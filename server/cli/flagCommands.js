@@ -1,6 +1,6 @@
-import { Option } from 'commander';
+import { flagStateSchema } from '../features/flags/schemas.js';
 import { callApi, fetchCitiesById, fetchList } from './api.js';
-import { createLimitOption, parseId } from './input.js';
+import { createEnumOption, createLimitOption, parseId } from './input.js';
 import { createAction, formatAmount, formatRecord, formatTable } from './output.js';
 import { formatTime } from './times.js';
 
@@ -29,7 +29,7 @@ export function addFlagCommands(group) {
   group
     .command('list')
     .description('list flags, by default those that await an answer')
-    .addOption(new Option('--state <state>').choices(['open', 'answered']).default('open'))
+    .addOption(createEnumOption('--state <state>', flagStateSchema).default('open'))
     .addOption(createLimitOption())
     .action(createAction((options) => fetchList('/dispatch/flags', 'flags', options), formatFlags));
 

@@ -22,7 +22,9 @@ const SCHEDULE_PARSERS = {
 export function parseTariff(text, { rates, currency }) {
   const [name, ...settings] = text.split(';').filter((part) => part.trim());
   const tariff = { name, rates: { ...rates } };
-  if (name.includes('=')) throw createUsageError(`The tariff "${text}" must begin with its name.`);
+  if (!name || name.includes('=')) {
+    throw createUsageError(`The tariff "${text}" must begin with its name.`);
+  }
   for (const setting of settings) {
     const [, key, value] = /^\s*([\w-]+)\s*=\s*(.*?)\s*$/.exec(setting) ?? [];
     if (Object.hasOwn(RATE_NAMES_BY_KEY, key)) {

@@ -50,6 +50,12 @@ test('`cities set` names a tariff’s unknown key', async () => {
   assert.match((await runDispatch(server, command)).stderr, /got "until=06:00"/);
 });
 
+test('`cities set` refuses a tariff that has only separators', async () => {
+  const command = `cities set ${await createCity(server)} --tariffs ";"`;
+
+  assert.match((await runDispatch(server, command)).stderr, /must begin with its name/);
+});
+
 test('`trips book` converts a fixed fare to minor units', async () => {
   const { trip } = await runJsonCommand(`trips book --reference fixed-1
     --city ${await createCity(server)} --passenger-name Ana --pickup=-34.90,-56.18

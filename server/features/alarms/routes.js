@@ -4,7 +4,7 @@ import { createPageSchema, pageQuerySchema } from '../../infrastructure/database
 import { idParamsSchema } from '../../infrastructure/routeSchemas.js';
 import { acknowledgeAlarm, raiseAlarm } from './alarms.js';
 import { listAlarms } from './queries.js';
-import { alarmSchema, dispatchAlarmSchema } from './schemas.js';
+import { alarmSchema, alarmStateSchema, dispatchAlarmSchema } from './schemas.js';
 
 export const alarmRoutes = [
   {
@@ -23,7 +23,7 @@ export const alarmRoutes = [
     path: '/dispatch/alarms',
     summary: 'List drivers’ alarms',
     access: 'dispatch',
-    query: pageQuerySchema.extend({ state: z.enum(['open', 'acknowledged']).default('open') }),
+    query: pageQuerySchema.extend({ state: alarmStateSchema.default('open') }),
     response: createPageSchema('alarms', dispatchAlarmSchema),
     handle: ({ db }, { query }) => listAlarms(db, query),
   },

@@ -1,6 +1,8 @@
 import { timestampSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 
+export const alarmStateSchema = z.enum(['open', 'acknowledged']);
+
 export const alarmSchema = z.object({
   id: z.guid(),
   driverId: z.guid(),

@@ -4,7 +4,7 @@ import { createPageSchema, pageQuerySchema } from '../../infrastructure/database
 import { idParamsSchema } from '../../infrastructure/routeSchemas.js';
 import { answerFlag } from './flags.js';
 import { listFlags } from './queries.js';
-import { flagSchema, listedFlagSchema } from './schemas.js';
+import { flagSchema, flagStateSchema, listedFlagSchema } from './schemas.js';
 
 export const flagRoutes = [
   {
@@ -12,7 +12,7 @@ export const flagRoutes = [
     path: '/dispatch/flags',
     summary: 'List the trips that are flagged for review',
     access: 'dispatch',
-    query: pageQuerySchema.extend({ state: z.enum(['open', 'answered']).default('open') }),
+    query: pageQuerySchema.extend({ state: flagStateSchema.default('open') }),
     response: createPageSchema('flags', listedFlagSchema),
     handle: ({ db }, { query }) => listFlags(db, query),
   },

@@ -2,6 +2,8 @@ import { timestampSchema } from '@flagfall/rules/schemas/fields.js';
 import * as z from 'zod';
 import { FLAG_NOTES } from './reasons.js';
 
+export const flagStateSchema = z.enum(['open', 'answered']);
+
 export const flagSchema = z.object({
   id: z.guid(),
   tripId: z.guid(),
