@@ -11,8 +11,7 @@ import { createCar } from './simulation/car.js';
 import { createRunningClock } from './simulation/clock.js';
 import { createDispatcher } from './simulation/dispatcher.js';
 import { startInbox } from './simulation/inbox.js';
-import { acceptAsRival } from './simulation/rival.js';
-import { takeOverCarAsRival } from './simulation/takeover.js';
+import { acceptAsRival, takeOverCarAsRival } from './simulation/rival.js';
 import { streetRouter } from './streets/streetRouter.js';
 
 /**

@@ -1,7 +1,8 @@
 import { FleetTab } from './fleetTab.js';
 import { renderDesk } from './layout.js';
+import { MessagesTab } from './messagesTab.js';
 import { MoneyTab } from './moneyTab.js';
-import { MessagesTab, ReviewTab } from './reviewTab.js';
+import { ReviewTab } from './reviewTab.js';
 import { RideTab } from './rideTab.js';
 
 renderDesk({

@@ -1,6 +1,6 @@
 import { FaultsTab } from './faultsTab.js';
 import { renderDesk } from './layout.js';
-import { MessagesTab } from './reviewTab.js';
+import { MessagesTab } from './messagesTab.js';
 import { RideTab } from './rideTab.js';
 
 renderDesk({

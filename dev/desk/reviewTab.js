@@ -97,19 +97,3 @@ export function ReviewTab() {
     ${queue.map(({ id }) => html`<${DriverReview} key=${id} driverId=${id} reason=${reason} />`)}
   `;
 }
-
-export function MessagesTab() {
-  const messages = usePolled('/state')?.messages ?? [];
-  return html`
-    <${Section} title="Sent by the server">
-      ${messages.length === 0 && html`<p class="muted">One-time codes appear here.</p>`}
-      ${messages.map(
-        ({ channel, to, text }) =>
-          html`<div>
-            <p class="muted">${channel === 'sms' ? 'SMS' : 'Mail'} to ${to}</p>
-            <p>${text}</p>
-          </div>`,
-      )}
-    <//>
-  `;
-}

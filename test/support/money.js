@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { parse } from 'csv-parse/sync';
 import { createApprovedDriver } from './drivers.js';
 
 export const BANK_ACCOUNT = { holderName: 'Ana Torres', kind: 'bank', accountRef: '001234564821' };
@@ -39,28 +40,16 @@ export async function createPayableDriver(server, balance = 60_000) {
   return driver;
 }
 
-const UNQUOTED_COMMA_PATTERN = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/;
-
 /** Returns the rows below a statement's header. */
 export function parseStatement(csv) {
-  const lines = csv.trimEnd().split('\r\n').slice(1);
-  return lines.map((line) => {
-    const fields = line.split(UNQUOTED_COMMA_PATTERN).map((field) => field.replace(/^"|"$/g, ''));
-    const [date, description, pickup, dropOff, note, amount, balance] = fields;
-    return { date, description, pickup, dropOff, note, amount, balance };
-  });
+  const keys = ['date', 'description', 'pickup', 'dropOff', 'note', 'amount', 'balance'];
+  return parse(csv, { bom: true, columns: () => keys });
 }
 
 /** Resolves to the rows of a year's statement, with the headings as keys. */
 export async function getYearRows(driver, offset = 0) {
   const csv = await driver.api.get('/earnings/statement', { params: { period: 'year', offset } });
-  const [headings, ...rows] = csv
-    .trim()
-    .split('\r\n')
-    .map((line) => line.split(','));
-  return rows.map((cells) =>
-    Object.fromEntries(cells.map((cell, index) => [headings[index], cell])),
-  );
+  return parse(csv, { bom: true, columns: true });
 }
 
 /** Follows `nextCursor` to the end, and returns every page. */
