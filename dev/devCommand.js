@@ -1,3 +1,4 @@
+import { FIRST_APP_VERSION } from '@flagfall/server/infrastructure/appVersions.js';
 import { prepareDevDatabase } from './database.js';
 import { startDevStack } from './devStack.js';
 import { requireFreePort } from './ports.js';
@@ -26,12 +27,13 @@ export async function startDevelopment({ host, startBundler, hasRealGps = false 
   const gatewayPort = await requireFreePort('DEV_PORT', 3000);
   const port = await requireFreePort('PORT', 4000, host);
   const databaseUrl = await prepareDevDatabase();
+  const minAppVersion = process.env.MIN_APP_VERSION || FIRST_APP_VERSION;
 
   console.log('Building the app and preparing its data. The first run takes about a minute.');
   const bundler = await startBundler({ host, apiUrl: `http://${host}:${port}` });
   await seedDatabase(databaseUrl, CITY_OPTIONS);
   const stack = await startDevStack({
-    serverSettings: { databaseUrl, host, port },
+    serverSettings: { databaseUrl, host, port, minAppVersion },
     gatewayPort,
     appHandler: bundler.handler,
     hasRealGps,
