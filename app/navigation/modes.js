@@ -26,8 +26,9 @@ import { ActiveTripScreen } from '../screens/ride/ActiveTripScreen.js';
 import { TripSummaryScreen } from '../screens/ride/TripSummaryScreen.js';
 import { MainDrawer } from './MainDrawer.js';
 
-// What an alert can lead to, also during a trip.
+// Past alerts and what an alert can lead to, also during a trip.
 const ALERT_SCREENS = {
+  Inbox: InboxScreen,
   TripDetail: TripDetailScreen,
   Receipt: ReceiptScreen,
   Chat: ChatScreen,
@@ -40,7 +41,6 @@ const WORK_SCREENS = {
   Main: MainDrawer,
   ...ALERT_SCREENS,
   PayoutMethod: PayoutMethodScreen,
-  Inbox: InboxScreen,
   Profile: ProfileScreen,
   PersonalDetails: PersonalDetailsScreen,
   ConfirmContact: ConfirmContactScreen,

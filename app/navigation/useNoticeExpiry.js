@@ -10,7 +10,7 @@ export function useNoticeExpiry(mode) {
   const previousModeRef = useRef(mode);
 
   useEffect(() => {
-    if (!notice) return undefined;
+    if (!notice || notice.isPersistent) return undefined;
     const timer = setTimeout(dismissNotice, DISPLAY_DURATIONS_MS[notice.tone]);
     return () => clearTimeout(timer);
   }, [notice, dismissNotice]);

@@ -6,6 +6,14 @@ import { isTripActive } from '@flagfall/rules/stages.js';
 import { toEpochMs } from '@flagfall/rules/time.js';
 
 /**
+ * Dispatch's answers, changes and messages wait until the driver can look away from the road. After
+ * a silent alarm they do not, because the passenger could read them.
+ */
+function needsPersistentNotice({ kind, refId }, { trip, alarm }) {
+  return kind === 'trip_update' && isTripActive(trip) && (!refId || refId === trip.id) && !alarm;
+}
+
+/**
  * Raises one alert per id for offers, messages and notifications, as the driver's settings allow.
  * An alert is {id, kind, title, body, refId}.
  */
@@ -31,7 +39,9 @@ export function startAlerts({ store, clock, events, platform, showNotice }) {
       isAboutCurrentTrip && (alert.kind === 'message' || alert.topic === 'cancellation');
     if (appState.isActive()) {
       alerts.vibrate();
-      if (!isOnTripScreen) showNotice(`${alert.title}. ${alert.body}`, 'neutral');
+      if (isOnTripScreen) return;
+      const isPersistent = needsPersistentNotice(alert, store.getState());
+      showNotice(`${alert.title}. ${alert.body}`, 'neutral', { isPersistent });
     } else {
       alerts.showNotification(alert);
       if (isAboutCurrentTrip) tripNotificationIds.push(alert.id);

@@ -1,3 +1,7 @@
+import { t } from '@flagfall/rules/i18n/translate.js';
+import { formatMoney } from '@flagfall/rules/money.js';
+import { isBeforeStart } from '@flagfall/rules/stages.js';
+
 const RECENT_EXTRAS_KEY = 'recentExtras';
 const MAX_RECENT_EXTRA_COUNT = 4;
 
@@ -6,7 +10,7 @@ function isSameExtra(first, second) {
 }
 
 /** The actions on the current trip's tolls and parking. An extra is {kind, amount}. */
-export function createExtraActions({ store, storage }, { queueTripAction }) {
+export function createExtraActions({ store, storage, showNotice }, { queueTripAction }) {
   const getExtras = () => store.getState().trip?.extras ?? [];
   const setExtras = (extras) => queueTripAction('set-extras', { extras });
 
@@ -25,7 +29,14 @@ export function createExtraActions({ store, storage }, { queueTripAction }) {
     listRecentExtras,
 
     async addExtra(extra) {
-      if (await setExtras([...getExtras(), extra])) await saveRecentExtra(extra);
+      const { trip, city } = store.getState();
+      if (!(await setExtras([...getExtras(), extra]))) return;
+      // After Start, the running total shows the extra.
+      if (isBeforeStart(trip)) {
+        const amount = formatMoney(extra.amount, city);
+        showNotice(t('alerts.trip.extraAdded', { amount }), 'good');
+      }
+      await saveRecentExtra(extra);
     },
 
     removeExtra(removedIndex) {

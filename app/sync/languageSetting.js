@@ -8,7 +8,8 @@ const LANGUAGE_KEY = 'language';
 export function createLanguageSetting({ platform, storage, store }) {
   function applyLanguage(language) {
     setLanguage(language);
-    store.setState({ language: getLanguage() });
+    // A notice is stored as text, in the previous language.
+    store.setState({ language: getLanguage(), notice: null });
   }
 
   // The server writes pushes, mail and SMS in it. A failed upload is repeated after the next refresh.

@@ -1,6 +1,12 @@
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { isTripActive } from '@flagfall/rules/stages.js';
 
+/** Confirms a queued report with `sentMessage`, unless there is no signal to send it. */
+export function showReportNotice({ store, showNotice }, sentMessage) {
+  const isDisconnected = store.getState().connection === 'disconnected';
+  showNotice(isDisconnected ? t('alerts.trip.reportQueued') : sentMessage, 'neutral');
+}
+
 /** Ends a notice that would read as news of the next ride or shift, and announces a last ride's end. */
 export function startNotices({ store, showNotice, dismissNotice }) {
   let lastActiveTripId = store.getState().trip?.id;

@@ -1,5 +1,6 @@
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { describeAction } from '@flagfall/rules/tripActions.js';
+import { showReportNotice } from './notices.js';
 
 const PIN_RESPONSE_TIMEOUT_MS = 4000;
 
@@ -82,7 +83,7 @@ export function createPinActions(
         completion ? outbox.updateEntry(completion, { action }) : outbox.addAction(action),
         outbox.removeEntries((entry) => entry !== completion && replacedEntries.includes(entry)),
       ]);
-      showNotice(t('alerts.trip.sentForReview'), 'neutral');
+      showReportNotice({ store, showNotice }, t('alerts.trip.sentForReview'));
       actionQueue.flushOutbox();
     },
   };

@@ -14,6 +14,11 @@ import { startSession } from './session.js';
 const DRIVER_ID_KEY = 'driverId';
 export const REGISTRATION_DRAFT_KEY = 'registrationDraft';
 
+/** The server names a reason for every `signed_out` refusal but a sign-in on another phone. */
+function getSignOutReason({ code, details }) {
+  return details.reason ?? (code === 'signed_out' ? 'another_phone' : code);
+}
+
 /**
  * Creates the app's root object, which owns sign-in and sign-out. It uses no React, so the
  * background location task can run it with no views mounted. device/platform.js lists `platform`.
@@ -36,12 +41,17 @@ export function createRuntime(platform) {
   let clock;
   let cleanup = Promise.resolve();
 
-  function showNotice(message, tone = 'warning') {
-    store.setState({ notice: { message, tone } });
+  /** A notice with `isPersistent` has no timeout, and ends with the trip's current stage. */
+  function showNotice(message, tone = 'warning', { isPersistent = false } = {}) {
+    store.setState({ notice: { message, tone, isPersistent } });
   }
 
   function dismissNotice() {
     store.setState({ notice: null });
+  }
+
+  function dismissPersistentNotice() {
+    if (store.getState().notice?.isPersistent) dismissNotice();
   }
 
   /** `keepsOutbox` preserves unsent work for this driver's next sign-in. */
@@ -74,15 +84,13 @@ export function createRuntime(platform) {
       saveDeviceToken,
       // Reading fails while an iPhone is locked; the request then fails as retryable.
       getToken: async () => (token ??= await tokenStore.readToken()),
-      onUnauthorized({ message, details }) {
-        if (!session.signal.aborted) {
-          endSession(session, {
-            signOutReason: message,
-            keepsOutbox: details.reason !== 'deletion',
-          });
-        }
+      onUnauthorized(refusal) {
+        if (session.signal.aborted) return;
+        const signOutReason = getSignOutReason(refusal);
+        endSession(session, { signOutReason, keepsOutbox: signOutReason !== 'deletion' });
       },
     });
+    session.store.subscribe((state) => state.trip?.status, dismissPersistentNotice);
     session.events.on('connected', flushErrorReports);
     session.events.on('refreshed', () => languageSetting.reconcileLanguage(session));
     return session;
@@ -158,7 +166,7 @@ export function createRuntime(platform) {
     },
 
     signOut: () => leaveAccount('/sessions/current'),
-    deleteAccount: () => leaveAccount('/me', t('alerts.signOut.deletionRequested')),
+    deleteAccount: () => leaveAccount('/me', 'own_deletion'),
 
     async receiveFixes(fixes) {
       await ready;

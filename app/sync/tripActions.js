@@ -9,6 +9,7 @@ import {
   isActionAllowed,
 } from '@flagfall/rules/tripActions.js';
 import { createExtraActions } from './extraActions.js';
+import { showReportNotice } from './notices.js';
 import { createPinActions } from './pinActions.js';
 
 function describeRecordedNoShow({ trip, city }) {
@@ -98,14 +99,15 @@ export function createTripActions(
 
     async reportUnpaid() {
       if (!(await queueTripAction('report-unpaid'))) return;
-      showNotice(t('alerts.trip.reportedUnpaid'), 'neutral');
+      showReportNotice(environment, t('alerts.trip.reportedUnpaid'));
       await dismissTrip();
     },
 
-    reportProblem(tripId, note) {
-      return actionQueue.queueAction(
+    async reportProblem(tripId, note) {
+      await actionQueue.queueAction(
         actionQueue.createTripAction('report-problem', tripId, { note }),
       );
+      showReportNotice(environment, t('alerts.trip.problemReported'));
     },
   };
 }

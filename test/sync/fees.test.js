@@ -61,3 +61,11 @@ test('recent extras are distinct, newest first, and kept across a restart', asyn
 
   assert.deepEqual(await phone.actions.listRecentExtras(), [TOLL, PARKING]);
 });
+
+test('a toll added before Start, when no total shows it, is confirmed', async (t) => {
+  const { phone } = await arriveWithoutSignal(t);
+
+  await phone.actions.addExtra(TOLL);
+
+  assert.equal(phone.runtime.store.getState().notice?.message, '$42 was added to the bill.');
+});

@@ -46,3 +46,10 @@ test('requests carry the chosen language', async (t) => {
     message: 'Inicia sesión para continuar.',
   });
 });
+
+test('a notice in the previous language is dismissed', async (t) => {
+  const phone = await createPhone(t, server);
+  phone.runtime.showNotice('Your details are saved.', 'good');
+  await phone.runtime.chooseLanguage('es');
+  assert.equal(phone.runtime.store.getState().notice, null);
+});

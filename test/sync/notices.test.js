@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { NO_SHOW_REASON } from '@flagfall/rules/stages.js';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { startSharedTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
 import {
   createArrivedPhone,
   createAssignedPhone,
@@ -111,4 +112,72 @@ test('"You’re offline" does not stand on the next shift', async (t) => {
   await phone.actions.goOnline();
 
   assert.equal(getShownNotice(phone), null);
+});
+
+test('dispatch’s change to a trip does not stand on the trip’s summary', async (t) => {
+  const { phone, trip } = await createAssignedPhone(t, server);
+  await server.dispatchApi.patch(`/dispatch/trips/${trip.id}`, { note: 'Use gate 2' });
+  await waitUntil(() => getShownNotice(phone));
+
+  await postDispatchAction(phone, trip, 'cancel', { cancelledBy: 'passenger' });
+  await phone.waitForState((state) => state.trip.status === 'cancelled');
+
+  assert.equal(getShownNotice(phone), null);
+});
+
+test('news of an earlier trip does not persist on the current trip', async (t) => {
+  const { phone, trip } = await createStartedPhone(t, server);
+  await postDispatchAction(phone, trip, 'complete');
+  await phone.actions.confirmCash();
+  await acceptNextTrip(phone);
+
+  await server.dispatchApi.patch(`/dispatch/trips/${trip.id}/bill`, { tip: 2000 });
+  await waitUntil(() => getShownNotice(phone));
+
+  assert.equal(phone.runtime.store.getState().notice.isPersistent, false);
+});
+
+test('a report made with signal is confirmed as sent', async (t) => {
+  const { phone, trip } = await createAssignedPhone(t, server);
+
+  await phone.actions.reportProblem(trip.id, 'The street is closed');
+
+  assert.equal(getShownNotice(phone), 'Reported. Dispatch will answer in your inbox.');
+});
+
+for (const [reportName, sendReport] of Object.entries({
+  'a problem': ({ phone, trip }) => phone.actions.reportProblem(trip.id, 'The street is closed'),
+  'an unpaid fare': ({ phone }) => phone.actions.reportUnpaid(),
+})) {
+  test(`${reportName} reported without signal is confirmed as saved, not as sent`, async (t) => {
+    const { phone, trip } = await createStartedPhone(t, server);
+    phone.network.setSignal(false);
+    await phone.waitForState((state) => state.connection === 'disconnected');
+    await phone.actions.completeTrip();
+
+    await sendReport({ phone, trip });
+
+    assert.equal(getShownNotice(phone), 'Saved. Dispatch will get it when your signal is back.');
+  });
+}
+
+test('dispatch’s message does not persist after a silent alarm', async (t) => {
+  const { phone, driver } = await createStartedPhone(t, server);
+  await phone.session.alarm.raiseAlarm(phone.position);
+
+  await server.dispatchApi.post(`/dispatch/drivers/${driver.id}/notifications`, {
+    body: 'Call us',
+  });
+  await waitUntil(() => getShownNotice(phone));
+
+  assert.equal(phone.runtime.store.getState().notice.isPersistent, false);
+});
+
+test('dispatch’s completion of the trip is announced on its summary', async (t) => {
+  const { phone, trip } = await createStartedPhone(t, server);
+
+  await postDispatchAction(phone, trip, 'complete');
+  await phone.waitForState((state) => state.trip.status === 'completed');
+
+  assert.match(getShownNotice(phone), /dispatch/i);
 });

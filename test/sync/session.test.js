@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { describeSignOut } from '@flagfall/app/format/signOuts.js';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { createApprovedDriver } from '../support/drivers.js';
@@ -38,6 +39,10 @@ async function createSignedOutRide(t, getPin = (trip) => trip.pin) {
   return ride;
 }
 
+function getSignOutMessage(phone) {
+  return describeSignOut(phone.runtime.store.getState().signOutReason);
+}
+
 test('a second phone takes the trip over with its track so far', async (t) => {
   const ride = await createStartedPhone(t, server);
   await ride.phone.driveEast(HALF_TRIP);
@@ -59,7 +64,7 @@ test('the phone that was taken over stops tracking and says why', async (t) => {
   await (await createPhone(t, server)).signIn(driver);
 
   await waitUntil(() => !phone.session);
-  assert.match(phone.runtime.store.getState().signOutReason, /another phone/);
+  assert.match(getSignOutMessage(phone), /another phone/);
   assertProperties(phone.device, { isTracking: false, token: null });
 });
 
@@ -74,7 +79,7 @@ test('a deletion that dispatch records clears the phone and says why', async (t)
   phone.setForeground(true);
 
   await waitUntil(() => !phone.session && phone.listOutboxKeys().length === 0);
-  assert.match(phone.runtime.store.getState().signOutReason, /^Your account is being deleted/);
+  assert.match(getSignOutMessage(phone), /^Your account is being deleted/);
 });
 
 test('after a 401 the queue is sent when the same driver signs in again', async (t) => {

@@ -9,6 +9,7 @@ import { Logo } from '../../components/Logo.js';
 import { Text } from '../../components/Text.js';
 import { sizes } from '../../constants/theme.js';
 import { useRuntimeState } from '../../context/RuntimeContext.js';
+import { describeSignOut } from '../../format/signOuts.js';
 import { CityIllustration } from './CityIllustration.js';
 
 const MIN_HERO_WIDTH = 380;
@@ -25,7 +26,9 @@ export function WelcomeScreen({ navigation }) {
           <Logo />
           <LanguageButton />
         </Row>
-        {signOutReason && <Banner icon="information-circle" message={signOutReason} />}
+        {signOutReason && (
+          <Banner icon="information-circle" message={describeSignOut(signOutReason)} />
+        )}
       </Column>
       <Column gap={12} style={[styles.content, { paddingBottom: insets.bottom + 20 }]}>
         <Text role="heading" variant={width < MIN_HERO_WIDTH ? 'title' : 'hero'}>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { usePlatform } from '../../context/RuntimeContext.js';
+import { useLanguage, usePlatform } from '../../context/RuntimeContext.js';
 import { useSession } from '../../context/SessionContext.js';
 import { isLocationGranted, usePermission } from '../../hooks/usePermission.js';
 
@@ -11,6 +11,7 @@ export function useGoOnline() {
   const { getPermission } = usePlatform().location;
   const location = usePermission('location');
   const alerts = usePermission('alerts');
+  const language = useLanguage();
 
   async function attemptGoingOnline({ isExplained }) {
     if (!isLocationGranted(await getPermission())) {
@@ -37,6 +38,9 @@ export function useGoOnline() {
     events.on('connected', reset);
     return () => events.off('connected', reset);
   }, [error, events, reset]);
+
+  // An error's message stays in the language of its request.
+  useEffect(() => reset(), [language, reset]);
 
   return {
     error,

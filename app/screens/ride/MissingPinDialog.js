@@ -6,7 +6,7 @@ import { useCity, useSession } from '../../context/SessionContext.js';
 import { useLinks } from '../../hooks/useLinks.js';
 
 export function MissingPinDialog({ trip, onClose }) {
-  const { tripActions, showNotice } = useSession();
+  const { tripActions } = useSession();
   const { supportPhone } = useCity();
   const links = useLinks();
 
@@ -18,7 +18,6 @@ export function MissingPinDialog({ trip, onClose }) {
   async function messageDispatch() {
     await tripActions.reportProblem(trip.id, MISSING_PIN_NOTE);
     onClose();
-    showNotice(t('alerts.trip.problemReported'), 'good');
   }
 
   return (

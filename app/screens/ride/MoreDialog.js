@@ -1,6 +1,7 @@
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { getFirstName } from '@flagfall/rules/names.js';
 import { isBeforeStart } from '@flagfall/rules/stages.js';
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { Dialog } from '../../components/Dialog.js';
 import { GroupRow, RowGroup } from '../../components/RowGroup.js';
@@ -11,6 +12,7 @@ import { useLastRide } from './useLastRide.js';
 
 /** The rare actions of the trip's stage. `onOpenDialog` takes a key of DIALOGS in TripShortcuts.js. */
 export function MoreDialog({ trip, onOpenDialog, onClose }) {
+  const navigation = useNavigation();
   const links = useLinks();
   const { supportPhone } = useCity();
   const { isLastRide, toggleLastRide } = useLastRide();
@@ -20,6 +22,11 @@ export function MoreDialog({ trip, onOpenDialog, onClose }) {
   function openDialog(name) {
     nextDialogName.current = name;
     modal.dismiss();
+  }
+
+  function openInbox() {
+    onClose();
+    navigation.navigate('Inbox');
   }
 
   function handleLastRide() {
@@ -80,6 +87,7 @@ export function MoreDialog({ trip, onOpenDialog, onClose }) {
           title={t('ride.problem.title')}
           onPress={() => openDialog('problem')}
         />
+        <GroupRow icon="notifications" title={t('menu.notifications')} onPress={openInbox} />
       </RowGroup>
     </Dialog>
   );

@@ -13,7 +13,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 const draftNotesByTripId = new Map();
 
 export function ProblemDialog({ trip: { id: tripId }, onClose }) {
-  const { tripActions, showNotice } = useSession();
+  const { tripActions } = useSession();
   const form = useSchemaForm({
     schema: problemReportSchema,
     defaultValues: { note: draftNotesByTripId.get(tripId) ?? '' },
@@ -21,7 +21,6 @@ export function ProblemDialog({ trip: { id: tripId }, onClose }) {
       await tripActions.reportProblem(tripId, note);
       form.reset({ note: '' });
       onClose();
-      showNotice(t('alerts.trip.problemReported'), 'good');
     },
   });
   const { getValues } = form;

@@ -12,6 +12,8 @@ export default {
     problemReported: 'Reported. Dispatch will answer in your inbox.',
     reportedUnpaid: 'Reported as unpaid. Dispatch will answer in your inbox.',
     sentForReview: 'Sent for review. Dispatch will answer in your inbox.',
+    reportQueued: 'Saved. Dispatch will get it when your signal is back.',
+    extraAdded: '{{amount}} was added to the bill.',
   },
   lastRide: {
     enabled: 'You’ll go offline after this trip.',

@@ -9,6 +9,8 @@ export default {
   unavailable: 'Flagfall is unavailable for a moment. Try again.',
   noConnection: 'No connection. Check your signal and try again.',
   signedOut: 'You were signed out because your account was opened on another phone.',
+  signedOutByDriver: 'You’re signed out.',
+  signedOutByDeletion: 'Your account is being deleted. If you didn’t ask for this, call dispatch.',
   missingToken: 'Sign in to continue.',
   wrongCredentials: 'That phone or email and password don’t match.',
   wrongPassword: 'That isn’t your password.',

@@ -12,6 +12,8 @@ export default {
     problemReported: 'Reporte enviado. La central te responderá en Notificaciones.',
     reportedUnpaid: 'Reportado como sin pagar. La central te responderá en Notificaciones.',
     sentForReview: 'Enviado a revisión. La central te responderá en Notificaciones.',
+    reportQueued: 'Guardado. La central lo recibirá cuando vuelva la señal.',
+    extraAdded: 'Sumaste {{amount}} al cobro.',
   },
   lastRide: {
     enabled: 'Te desconectarás después de este viaje.',

@@ -9,6 +9,8 @@ export default {
   unavailable: 'Flagfall no está disponible por un momento. Inténtalo de nuevo.',
   noConnection: 'Sin conexión. Revisa tu señal e inténtalo de nuevo.',
   signedOut: 'Cerramos tu sesión porque tu cuenta se abrió en otro celular.',
+  signedOutByDriver: 'Cerraste la sesión.',
+  signedOutByDeletion: 'Tu cuenta se está eliminando. Si no lo pediste, llama a la central.',
   missingToken: 'Inicia sesión para continuar.',
   wrongCredentials: 'El celular o correo y la contraseña no coinciden.',
   wrongPassword: 'Esa no es tu contraseña.',

@@ -13,6 +13,8 @@ export default {
     problemReported: 'Relato enviado. A central vai responder em Notificações.',
     reportedUnpaid: 'Informada como não paga. A central vai responder em Notificações.',
     sentForReview: 'Enviada para análise. A central vai responder em Notificações.',
+    reportQueued: 'Salvo. A central vai receber quando o sinal voltar.',
+    extraAdded: 'Você somou {{amount}} à cobrança.',
   },
   lastRide: {
     enabled: 'Você vai ficar offline depois desta corrida.',

@@ -9,6 +9,9 @@ export default {
   unavailable: 'O Flagfall está indisponível no momento. Tente de novo.',
   noConnection: 'Sem conexão. Confira o sinal e tente de novo.',
   signedOut: 'Sua sessão foi encerrada porque sua conta foi aberta em outro celular.',
+  signedOutByDriver: 'Você saiu da conta.',
+  signedOutByDeletion:
+    'Sua conta está sendo excluída. Se você não pediu isso, ligue para a central.',
   missingToken: 'Entre para continuar.',
   wrongCredentials: 'O celular ou e-mail e a senha não conferem.',
   wrongPassword: 'Essa não é a sua senha.',

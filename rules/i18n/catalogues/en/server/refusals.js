@@ -2,8 +2,6 @@ export default {
   retryInSeconds: 'Too many tries. Try again in {{seconds}} s.',
   retryInMinutes: 'Too many tries. Try again in {{minutes}} min.',
   unreadableUpload: 'The upload couldn’t be read: {{cause}}.',
-  signedOutByDriver: 'You’re signed out.',
-  signedOutByDeletion: 'Your account is being deleted. If you didn’t ask for this, call dispatch.',
   wrongEmailCredentials: 'That email and password don’t match.',
   wrongPhoneCredentials: 'That phone number and password don’t match.',
   contactInUse: 'Another account already uses this.',

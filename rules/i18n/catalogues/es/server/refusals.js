@@ -2,8 +2,6 @@ export default {
   retryInSeconds: 'Demasiados intentos. Inténtalo de nuevo en {{seconds}} s.',
   retryInMinutes: 'Demasiados intentos. Inténtalo de nuevo en {{minutes}} min.',
   unreadableUpload: 'No pudimos leer lo que enviaste ({{cause}}).',
-  signedOutByDriver: 'Cerraste la sesión.',
-  signedOutByDeletion: 'Tu cuenta se está eliminando. Si no lo pediste, llama a la central.',
   wrongEmailCredentials: 'El correo y la contraseña no coinciden.',
   wrongPhoneCredentials: 'El celular y la contraseña no coinciden.',
   contactInUse: 'Otra cuenta ya usa este dato.',

@@ -2,9 +2,6 @@ export default {
   retryInSeconds: 'Muitas tentativas. Tente de novo em {{seconds}} s.',
   retryInMinutes: 'Muitas tentativas. Tente de novo em {{minutes}} min.',
   unreadableUpload: 'Não conseguimos ler o que você enviou ({{cause}}).',
-  signedOutByDriver: 'Você saiu da conta.',
-  signedOutByDeletion:
-    'Sua conta está sendo excluída. Se você não pediu isso, ligue para a central.',
   wrongEmailCredentials: 'O e-mail e a senha não conferem.',
   wrongPhoneCredentials: 'O celular e a senha não conferem.',
   contactInUse: 'Outra conta já usa este dado.',
