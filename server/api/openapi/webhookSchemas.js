@@ -21,7 +21,7 @@ function defineWebhook(type, summary, dataFields) {
 /** Every event that the server posts to DISPATCH_WEBHOOK_URL. */
 export const webhooks = [
   defineWebhook('driver.sos', 'A driver has raised the alarm', dispatchAlarmSchema.shape),
-  defineWebhook('driver.applied', 'A driver has registered or changed the vehicle', {
+  defineWebhook('driver.applied', 'A driver has registered or returned to review', {
     driverId,
     city: z.string(),
   }),
