@@ -28,7 +28,8 @@ export async function startAppSession(apiUrl, driver) {
     platform,
     clock: await loadServerClock(createJsonStorage(platform.storage, ''), systemClock),
     getToken: async () => driver.token,
-    reportError: (error) => Promise.reject(error),
+    // A request to a server that the test has stopped is expected to fail.
+    reportError: (error) => error.isTransient || Promise.reject(error),
     showNotice: () => {},
     saveDeviceToken: () => {},
     dismissNotice: () => {},
