@@ -1,40 +1,48 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 const POLL_INTERVAL_MS = 200;
 // During a database outage a task fails on every poll.
 const ERROR_LOG_INTERVAL_MS = 10_000;
+
+function createTaskRunner(context, { run, intervalMs }) {
+  let currentRun = null;
+  let lastRunMs = -Infinity;
+  let lastErrorLogMs = -Infinity;
+
+  function logError(error) {
+    if (Math.abs(lastRunMs - lastErrorLogMs) < ERROR_LOG_INTERVAL_MS) return;
+    lastErrorLogMs = lastRunMs;
+    context.logger.error({ error, task: run.name }, 'task failed');
+  }
+
+  return {
+    startIfDue(nowMs) {
+      if (currentRun || Math.abs(nowMs - lastRunMs) < intervalMs) return;
+      lastRunMs = nowMs;
+      currentRun = run(context)
+        .catch(logError)
+        .finally(() => (currentRun = null));
+    },
+    waitUntilIdle: () => currentRun,
+  };
+}
 
 /**
  * Runs each {run, intervalMs} task at start-up and whenever `context.clock` has advanced by its
  * interval. Every process runs every task, so a task must be safe to run concurrently.
  */
 export function startScheduler(context, tasks) {
-  const { clock, logger } = context;
-  const stopController = new AbortController();
-  const { signal } = stopController;
+  const runners = tasks.map((task) => createTaskRunner(context, task));
 
-  async function runPeriodically({ run, intervalMs }) {
-    let lastRunMs = -Infinity;
-    let lastErrorLogMs = -Infinity;
-    while (!signal.aborted) {
-      const nowMs = clock.now().getTime();
-      if (Math.abs(nowMs - lastRunMs) >= intervalMs) {
-        lastRunMs = nowMs;
-        await run(context).catch((error) => {
-          if (Math.abs(nowMs - lastErrorLogMs) < ERROR_LOG_INTERVAL_MS) return;
-          lastErrorLogMs = nowMs;
-          logger.error({ error, task: run.name }, 'task failed');
-        });
-      }
-      await sleep(POLL_INTERVAL_MS, null, { signal }).catch(() => {});
-    }
+  function startDueTasks() {
+    const nowMs = context.clock.now().getTime();
+    for (const runner of runners) runner.startIfDue(nowMs);
   }
 
-  const loops = tasks.map(runPeriodically);
+  startDueTasks();
+  const timer = setInterval(startDueTasks, POLL_INTERVAL_MS);
   return {
     async stop() {
-      stopController.abort();
-      await Promise.all(loops);
+      clearInterval(timer);
+      await Promise.all(runners.map((runner) => runner.waitUntilIdle()));
     },
   };
 }
