@@ -33,7 +33,7 @@ export async function createContext(dependencies) {
     /** Calls `work` with `tx`: a context whose `db` is one transaction and whose `now` is fixed. */
     runTransaction(work) {
       return db.runTransaction((txDb) =>
-        work({ ...context, id: randomUUID(), db: txDb, now: clock.now() }),
+        work({ id: randomUUID(), now: clock.now(), ...context, db: txDb }),
       );
     },
 

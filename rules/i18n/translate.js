@@ -10,10 +10,13 @@ i18next.init({
 });
 
 let currentLanguage = DEFAULT_LANGUAGE;
+// i18next resolves a key anew on every call, and most texts take no values.
+const constantTexts = new Map();
 
 /** Merges `texts` into those of `language`, also within an area that it already has. */
 export function addTexts(language, texts) {
   i18next.addResourceBundle(CATALOGUES[language].locale, 'translation', texts, true);
+  constantTexts.clear();
 }
 
 export function addCatalogue(language, catalogue) {
@@ -47,8 +50,15 @@ export function renderInLanguage(language, render) {
   }
 }
 
-/** Returns the text of `key` in the current language. `values.count` selects a plural form. */
-export function t(key, values = {}) {
+function renderText(key, values) {
   // `replace` keeps a value named like an option, such as `context`, from acting as one.
   return i18next.t(key, { lng: getCatalogue().locale, count: values.count, replace: values });
+}
+
+/** Returns the text of `key` in the current language. `values.count` selects a plural form. */
+export function t(key, values) {
+  if (values) return renderText(key, values);
+  const cacheKey = `${currentLanguage}/${key}`;
+  if (!constantTexts.has(cacheKey)) constantTexts.set(cacheKey, renderText(key, {}));
+  return constantTexts.get(cacheKey);
 }

@@ -51,7 +51,7 @@ export function createAttemptLimits(db, cipher) {
     });
   }
   for (const [name, limit] of Object.entries(PER_PROCESS_LIMITS)) {
-    limiters[name] = new RateLimiterMemory(limit);
+    limiters[name] = new RateLimiterMemory({ ...limit, keyPrefix: '' });
   }
 
   // A keyed hash keeps contacts and IP addresses out of the table. A key in memory only needs

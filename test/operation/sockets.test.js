@@ -54,11 +54,11 @@ test('a driver’s fourth socket drops the oldest', async () => {
 
 test('a session that ends during the handshake loses its socket', async (context) => {
   const driver = await registerDriver(server);
-  const { queryRow } = server.db;
-  const queryRowMock = context.mock.method(server.db, 'queryRow', async (statement) => {
-    const row = await queryRow(statement);
+  const { queryJsonRow } = server.db;
+  const queryMock = context.mock.method(server.db, 'queryJsonRow', async (statement) => {
+    const row = await queryJsonRow(statement);
     if (row?.sessionId) {
-      queryRowMock.mock.restore();
+      queryMock.mock.restore();
       await signInAgain(server, driver);
     }
     return row;

@@ -7,11 +7,11 @@ const server = await startSharedTestServer();
 
 /** Replaces the server's next read of an offer with `runRead(readOffer)`. */
 function interceptOfferRead(context, runRead) {
-  const { queryRow } = server.db;
-  const queryRowMock = context.mock.method(server.db, 'queryRow', (statement) => {
-    if (!statement.text.includes('from ride_offers')) return queryRow(statement);
-    queryRowMock.mock.restore();
-    return runRead(() => queryRow(statement));
+  const { queryJsonRow } = server.db;
+  const queryMock = context.mock.method(server.db, 'queryJsonRow', (statement) => {
+    if (!statement.text.includes('from ride_offers')) return queryJsonRow(statement);
+    queryMock.mock.restore();
+    return runRead(() => queryJsonRow(statement));
   });
 }
 

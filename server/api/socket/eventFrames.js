@@ -1,6 +1,6 @@
 import { findMessage } from '../../features/chat/queries.js';
 import { messageSchema } from '../../features/chat/schemas.js';
-import { getPendingOffer } from '../../features/matching/pendingOffers.js';
+import { addPickupRoute, getPendingOffer } from '../../features/matching/pendingOffers.js';
 import { offerSchema } from '../../features/matching/schemas.js';
 import { findNotification } from '../../features/notifications/queries.js';
 import { notificationSchema } from '../../features/notifications/schemas.js';
@@ -11,13 +11,13 @@ import { tripSchema } from '../../features/trips/schemas.js';
 
 /** Loads the `data` of the frame for each event type. Null means that the event is obsolete. */
 export const EVENT_DATA_LOADERS = {
-  async 'offer.new'(context, { driverId }) {
-    const offer = await getPendingOffer(context, driverId);
+  async 'offer.new'(context, { driverId, record }) {
+    const offer = record ? addPickupRoute(record) : await getPendingOffer(context, driverId);
     return offer && offerSchema.parse(offer);
   },
 
-  async 'offer.expired'({ db }, { driverId, id }) {
-    const { tripId, response } = await findOffer(db, driverId, id);
+  async 'offer.expired'({ db }, { driverId, id, record }) {
+    const { tripId, response } = record ?? (await findOffer(db, driverId, id));
     return { id, offerId: id, tripId, reason: response };
   },
 

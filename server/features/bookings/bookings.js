@@ -34,7 +34,9 @@ export async function getBookingRoute(context, booking) {
 export async function bookTrip(context, input) {
   const city = await requireCity(context.db, input.city);
   // An unreadable number becomes null, because the ride matters more than the call button.
-  const passengerPhone = normalizePhone(input.passengerPhone ?? '', city.country);
+  const passengerPhone = input.passengerPhone
+    ? normalizePhone(input.passengerPhone, city.country)
+    : null;
   const booking = { ...input, passengerPhone };
   const route = await getBookingRoute(context, booking);
 

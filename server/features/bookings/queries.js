@@ -6,7 +6,7 @@ export function findTripByReference(db, reference) {
 
 /** Returns null if the reference exists. */
 export function insertTrip(db, trip) {
-  return db.queryRow(sql`
+  return db.queryJsonRow(sql`
     insert into trips (reference, city, passenger_name, passenger_phone, pickup_address, pickup_lat,
                        pickup_lng, drop_address, drop_lat, drop_lng, route, pin, rates,
                        currency_decimals, est_fare, payment_method, requested_at, next_match_at,
@@ -19,5 +19,5 @@ export function insertTrip(db, trip) {
             ${trip.nextMatchAt}, ${trip.booking}, ${trip.fees}, ${trip.commissionPercent},
             ${trip.fareStep}, ${trip.tariffName}, ${trip.fixedFare}, ${trip.pickupAt},
             ${trip.note}, ${trip.passengerCount}, ${trip.passengerLanguage})
-    on conflict (reference) do nothing returning *`);
+    on conflict (reference) do nothing returning to_json(trips)`);
 }

@@ -17,11 +17,16 @@ function appliesAt(tariff, localDate, clockTime) {
   return clockTime < to && appliesOnDate(tariff, addLocalDays(localDate, -1));
 }
 
-/** Returns the properties that a trip copies from its `city` at booking. */
-export function getTripPricing(city, pickupTime) {
+function findTariff(city, pickupTime) {
+  if (city.tariffs.length === 0) return undefined;
   const localDate = toLocalDate(pickupTime, city);
   const clockTime = toLocalClockTime(pickupTime, city);
-  const tariff = city.tariffs.find((candidate) => appliesAt(candidate, localDate, clockTime));
+  return city.tariffs.find((tariff) => appliesAt(tariff, localDate, clockTime));
+}
+
+/** Returns the properties that a trip copies from its `city` at booking. */
+export function getTripPricing(city, pickupTime) {
+  const tariff = findTariff(city, pickupTime);
   return {
     rates: tariff?.rates ?? city.rates,
     tariffName: tariff?.name ?? null,

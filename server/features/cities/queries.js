@@ -7,7 +7,7 @@ export function listCities(db) {
 }
 
 export function findCity(db, cityId) {
-  return db.queryRow(sql`select * from cities where id = ${cityId}`);
+  return db.queryJsonRow(sql`select to_json(cities) from cities where id = ${cityId}`);
 }
 
 /** Returns what `formatMoney` needs of a city, to be stored beside an amount. */

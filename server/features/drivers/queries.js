@@ -57,9 +57,16 @@ export function updateDriverStatus(db, driverId, status, reason = null) {
 }
 
 export function updateOnlineState(db, driverId, onlineState, trackingEndedAt = null) {
-  return db.execute(sql`
+  db.enqueue(sql`
     update drivers set online_state = ${onlineState}, tracking_ended_at = ${trackingEndedAt}
     where id = ${driverId}`);
+}
+
+/** Returns what the trip keeps of the driver's car. */
+export function markDriverOnTrip(db, driverId) {
+  return db.queryRow(sql`
+    with marked as (update drivers set online_state = 'on_trip' where id = ${driverId})
+    select make, model, colour, plate from vehicles where driver_id = ${driverId}`);
 }
 
 export function addToRatingTotals(db, driverId, { sumDelta, countDelta }) {
@@ -71,12 +78,6 @@ export function addToRatingTotals(db, driverId, { sumDelta, countDelta }) {
 
 export function findVehicle(db, driverId) {
   return db.queryRow(sql`select * from vehicles where driver_id = ${driverId}`);
-}
-
-/** Returns what a trip keeps of its car. */
-export function findVehicleDescription(db, driverId) {
-  return db.queryRow(sql`
-    select make, model, colour, plate from vehicles where driver_id = ${driverId}`);
 }
 
 export function upsertVehicle(db, driverId, { make, model, year, colour, plate, seats }) {

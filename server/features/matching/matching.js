@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_FIX_AGE_MS } from '@flagfall/rules/pings.js';
 import { OFFER_DURATION_MS } from '@flagfall/rules/stages.js';
 import { addMs, MINUTE_MS, SECOND_MS } from '@flagfall/rules/time.js';
@@ -28,6 +29,19 @@ function listSearchRadiiM({ searchRadiusKm }) {
   return [...SEARCH_RADII_M.filter((radiusM) => radiusM < maxRadiusM), maxRadiusM];
 }
 
+function createOffer(trip, driver, now) {
+  return {
+    id: randomUUID(),
+    tripId: trip.id,
+    driverId: driver.id,
+    originLat: driver.lat,
+    originLng: driver.lng,
+    sentAt: now.toISOString(),
+    expiresAt: addMs(now, OFFER_DURATION_MS).toISOString(),
+    response: 'pending',
+  };
+}
+
 async function offerToNearestDriver(tx, trip, city) {
   const { db, now } = tx;
   const search = {
@@ -38,9 +52,9 @@ async function offerToNearestDriver(tx, trip, city) {
   const driver = await lockNearestAvailableDriver(db, trip, search);
   if (!driver) return false;
 
-  const expiresAt = addMs(now, OFFER_DURATION_MS);
-  const offer = await insertOffer(db, { tripId: trip.id, driver, sentAt: now, expiresAt });
-  await publishEvent(tx, driver.id, 'offer.new', offer.id);
+  const offer = createOffer(trip, driver, now);
+  insertOffer(db, offer);
+  await publishEvent(tx, driver.id, 'offer.new', offer.id, { ...trip, ...offer });
   const currency = { currencySymbol: city.currencySymbol, currencyDecimals: city.currencyDecimals };
   await notifyDriver(tx, driver.id, {
     kind: 'offer',
@@ -60,7 +74,7 @@ export async function matchTrip(tx, trip, preloaded = {}) {
   const pickupTime = max([trip.requestedAt, trip.pickupAt ?? trip.requestedAt]);
   const firstMatchAt = addMs(pickupTime, -ADVANCE_MATCHING_MS);
   if (tx.now < firstMatchAt) {
-    await updateNextMatchTime(tx.db, trip.id, firstMatchAt);
+    updateNextMatchTime(tx.db, trip.id, firstMatchAt);
     return;
   }
   const city = preloaded.city ?? (await findCity(tx.db, trip.city));
@@ -74,7 +88,7 @@ export async function matchTrip(tx, trip, preloaded = {}) {
     pendingOffers.length < MAX_PENDING_OFFERS && (await offerToNearestDriver(tx, trip, city));
   const nextMatchAt = addMs(tx.now, isOffered ? NEXT_DRIVER_DELAY_MS : SEARCH_RETRY_DELAY_MS);
   if (nextMatchAt.toISOString() !== trip.nextMatchAt) {
-    await updateNextMatchTime(tx.db, trip.id, nextMatchAt);
+    updateNextMatchTime(tx.db, trip.id, nextMatchAt);
   }
 }
 

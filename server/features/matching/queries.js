@@ -64,13 +64,14 @@ export function lockNearestAvailableDriver(db, trip, { radiiM, oldestFixTime, no
 }
 
 // One trip per transaction, so that an offer is published as soon as it is made.
-export function lockTripsDueForMatching(db, cutoff, excludedIds) {
-  return db.queryRows(sql`
-    select * from trips
+export async function lockTripsDueForMatching(db, cutoff, excludedIds) {
+  const trip = await db.queryJsonRow(sql`
+    select to_json(trips) from trips
     where status = 'requested' and next_match_at <= ${cutoff} and id <> all (${excludedIds})
     order by next_match_at limit 1 for no key update skip locked`);
+  return trip ? [trip] : [];
 }
 
 export function updateNextMatchTime(db, tripId, nextMatchAt) {
-  return db.execute(sql`update trips set next_match_at = ${nextMatchAt} where id = ${tripId}`);
+  db.enqueue(sql`update trips set next_match_at = ${nextMatchAt} where id = ${tripId}`);
 }

@@ -10,13 +10,18 @@ import { renderTemplate, translateNotification } from './templates.js';
  * One that is created as `read` is only a record, so it sends no socket event.
  */
 export async function notifyDriver(tx, driverId, content) {
-  const { template, values = {}, refId = null, read = false } = content;
-  const englishText = renderTemplate(template, values, DEFAULT_LANGUAGE);
-  const input = { ...content, ...englishText, driverId, values, refId, read, createdAt: tx.now };
-  const { alertSettings, language, ...notification } = await insertNotification(tx.db, input);
-  if (!read) await publishEvent(tx, driverId, 'notification.new', notification.id);
-  if (notification.pushToken && isAlertEnabled(alertSettings, notification)) {
-    const push = translateNotification(notification, language);
+  const { kind, topic = null, template, values = {}, refId = null, read = false } = content;
+  const notification = { driverId, kind, topic, refId, read, createdAt: tx.now };
+  const { id, pushToken, alertSettings, language } = await insertNotification(tx.db, {
+    ...notification,
+    ...renderTemplate(template, values, DEFAULT_LANGUAGE),
+    id: content.id,
+    template,
+    values,
+  });
+  if (!read) await publishEvent(tx, driverId, 'notification.new', id);
+  if (pushToken && isAlertEnabled(alertSettings, notification)) {
+    const push = { id, ...notification, ...renderTemplate(template, values, language), pushToken };
     await queueWebhook(tx, 'notification.created', push, { personalDataOwnerId: driverId });
   }
 }

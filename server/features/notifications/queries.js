@@ -3,7 +3,7 @@ import { filterIfDefined, queryPage } from '../../infrastructure/database/pagina
 
 const MAX_UNREAD_COUNT = 100;
 
-/** Returns the row, with the driver's `pushToken`, `alertSettings` and `language`. */
+/** Returns the row's `id`, with the driver's `pushToken`, `alertSettings` and `language`. */
 export function insertNotification(db, notification) {
   const { id, driverId, kind, topic, template, values, title, body, refId, read, createdAt } =
     notification;
@@ -13,8 +13,8 @@ export function insertNotification(db, notification) {
                                  title, body, ref_id, read, created_at)
       values (coalesce(${id}, gen_random_uuid()), ${driverId}, ${kind}, ${topic}, ${template}, ${values},
               ${title}, ${body}, ${refId}, ${read}, ${createdAt})
-      returning *)
-    select inserted.*, push_token, alert_settings, language
+      returning id, driver_id)
+    select inserted.id, push_token, alert_settings, language
     from inserted join drivers on drivers.id = inserted.driver_id`);
 }
 

@@ -8,30 +8,28 @@ import {
   updatePendingOffer,
 } from './queries.js';
 
-export function isOfferOverdue(offer, now) {
-  return now >= new Date(offer.expiresAt);
-}
-
-/** Closes the driver's pending offer and returns it, or null. `options` are updatePendingOffer's. */
+/**
+ * Closes the driver's pending offer and returns it, or null. `options` are updatePendingOffer's.
+ * Without `options.offerId` the driver must be locked already, or a concurrent offer is missed.
+ */
 export async function closeDriverOffer(tx, driverId, response, options = {}) {
-  await lockDriver(tx.db, driverId);
-  const offer = await updatePendingOffer(tx.db, driverId, response, options);
+  const offer = await updatePendingOffer(tx.db, driverId, response, { ...options, now: tx.now });
   if (offer?.response === 'expired' || offer?.response === 'withdrawn') {
-    await publishEvent(tx, driverId, 'offer.expired', offer.id);
+    await publishEvent(tx, driverId, 'offer.expired', offer.id, offer);
   }
   return offer;
 }
 
 /** Leaving with an offer open counts as a decline, and the trip goes to the next driver. */
 export async function declineOfferOnLeaving(tx, driverId, filters) {
+  await lockDriver(tx.db, driverId);
   const offer = await closeDriverOffer(tx, driverId, 'declined', filters);
   if (offer) await markDueForMatching(tx.db, offer.tripId, tx.now);
 }
 
 export async function withdrawTripOffers(tx, tripId) {
   for (const offer of await listPendingTripOffers(tx.db, tripId)) {
-    const response = isOfferOverdue(offer, tx.now) ? 'expired' : 'withdrawn';
-    await closeDriverOffer(tx, offer.driverId, response, { offerId: offer.id });
+    await closeDriverOffer(tx, offer.driverId, 'withdrawn', { offerId: offer.id });
   }
 }
 

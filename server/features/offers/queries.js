@@ -1,30 +1,35 @@
 import sql from 'sql-template-tag';
 import { filterIfDefined } from '../../infrastructure/database/pagination.js';
 
-export function insertOffer(db, { tripId, driver, sentAt, expiresAt }) {
-  return db.queryRow(sql`
-    with claimed as (update drivers set has_pending_offer = true where id = ${driver.id})
-    insert into ride_offers (trip_id, driver_id, origin_lat, origin_lng, sent_at, expires_at)
-    values (${tripId}, ${driver.id}, ${driver.lat}, ${driver.lng}, ${sentAt}, ${expiresAt})
-    returning *`);
+export function insertOffer(db, { id, tripId, driverId, originLat, originLng, sentAt, expiresAt }) {
+  db.enqueue(sql`
+    with claimed as (update drivers set has_pending_offer = true where id = ${driverId})
+    insert into ride_offers (id, trip_id, driver_id, origin_lat, origin_lng, sent_at, expires_at)
+    values (${id}, ${tripId}, ${driverId}, ${originLat}, ${originLng}, ${sentAt}, ${expiresAt})`);
 }
 
 /**
- * Gives `response` to the driver's pending offer, if it passes the optional filters. An offer that
- * the phone has neither answered nor been seen to receive is withdrawn instead.
+ * Locks the driver, and gives `response` to the pending offer if it passes the optional filters. An
+ * offer that the phone has neither answered nor been seen to receive is withdrawn instead, and one
+ * that is overdue at `now` expires.
  */
 export function updatePendingOffer(db, driverId, response, options) {
-  const { offerId, sentBefore, isAnswered = false } = options;
+  const { now, offerId, sentBefore, isAnswered = false } = options;
   const isDelivered = sql`is_delivered or ${isAnswered}`;
   return db.queryRow(sql`
-    with closed as (
+    with locked as (
+      select id from drivers where id = ${driverId} for no key update
+    ), closed as (
       update ride_offers set
-        response = case when ${isDelivered} then ${response} else 'withdrawn' end,
+        response = case
+          when not (${isDelivered}) then 'withdrawn'
+          when expires_at <= ${now} then 'expired'
+          else ${response} end,
         is_delivered = ${isDelivered}, origin_lat = null, origin_lng = null
-      where driver_id = ${driverId} and response = 'pending'
+      where driver_id = (select id from locked) and response = 'pending'
         ${filterIfDefined(offerId, sql`id = ${offerId}`)}
         ${filterIfDefined(sentBefore, sql`sent_at <= ${new Date(sentBefore)}`)}
-      returning *
+      returning id, trip_id, driver_id, response
     ), released as (
       update drivers set has_pending_offer = false where id in (select driver_id from closed)
     )
@@ -43,12 +48,14 @@ export function findOffer(db, driverId, offerId) {
 }
 
 export async function findPendingOfferWithTrip(db, driverId, now) {
-  const offer = await db.queryRow(sql`
-    select ride_offers.*, pickup_address, pickup_lat, pickup_lng, drop_address, drop_lat, drop_lng,
-           route, est_fare, payment_method, commission_percent, tariff_name, fixed_fare,
-           pickup_at, passenger_count
-    from ride_offers join trips on trips.id = trip_id
-    where ride_offers.driver_id = ${driverId} and response = 'pending'`);
+  const offer = await db.queryJsonRow(sql`
+    select to_json(offer) from (
+      select ride_offers.*, pickup_address, pickup_lat, pickup_lng, drop_address, drop_lat,
+        drop_lng, route, est_fare, payment_method, commission_percent, tariff_name, fixed_fare,
+        pickup_at, passenger_count
+      from ride_offers join trips on trips.id = trip_id
+      where ride_offers.driver_id = ${driverId} and response = 'pending'
+    ) as offer`);
   return offer && new Date(offer.expiresAt) > now ? offer : null;
 }
 
@@ -58,7 +65,8 @@ export function listTripOffers(db, tripId) {
 
 // With the filter in SQL, the planner reads the index of every pending offer in the network.
 export async function listPendingTripOffers(db, tripId) {
-  const offers = await listTripOffers(db, tripId);
+  const offers = await db.queryRows(sql`
+    select id, driver_id, response from ride_offers where trip_id = ${tripId}`);
   return offers.filter((offer) => offer.response === 'pending');
 }
 

@@ -42,21 +42,25 @@ const STORE_PING_REQUESTS = `
 
 const PING_PROPERTIES = ['timeMs', 'lat', 'lng', 'heading', 'speedKmh', 'accuracyM', 'isMocked'];
 
+/** For numbers, booleans and nulls, which pg would quote and escape one by one. */
+function toArrayLiteral(values) {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
+}
+
 /**
  * Authenticates and stores many {tokenHash, pings} requests in one statement. Returns, for each,
  * the sender's {onlineState, trackingEndedAt}, or null for an unknown token.
  */
 export async function storePingRequests(db, requests, now) {
   const pings = requests.flatMap((request) => request.pings);
+  const columns = [
+    requests.flatMap((request, index) => request.pings.map(() => index + 1)),
+    ...PING_PROPERTIES.map((property) => pings.map((ping) => ping[property])),
+    pings.map(isAccurateFix),
+  ];
   const rows = await db.queryRows({
     text: STORE_PING_REQUESTS,
-    values: [
-      requests.map((request) => request.tokenHash),
-      requests.flatMap((request, index) => request.pings.map(() => index + 1)),
-      ...PING_PROPERTIES.map((property) => pings.map((ping) => ping[property])),
-      pings.map(isAccurateFix),
-      now,
-    ],
+    values: [requests.map((request) => request.tokenHash), ...columns.map(toArrayLiteral), now],
   });
   const senders = requests.map(() => null);
   for (const row of rows) senders[row.number - 1] = row;

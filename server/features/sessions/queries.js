@@ -1,10 +1,12 @@
 import sql from 'sql-template-tag';
 
 export function findDriverByTokenHash(db, tokenHash) {
-  return db.queryRow(sql`
-    select drivers.*, sessions.id as session_id
-    from sessions join drivers on drivers.id = sessions.driver_id
-    where token_hash = ${tokenHash}`);
+  return db.queryJsonRow(sql`
+    select to_json(driver) from (
+      select drivers.*, sessions.id as session_id
+      from sessions join drivers on drivers.id = sessions.driver_id
+      where token_hash = ${tokenHash}
+    ) as driver`);
 }
 
 export function insertSession(db, { driverId, tokenHash, createdAt }) {

@@ -26,7 +26,7 @@ export function goOnline(context, driverId) {
     if (driver.onlineState !== 'offline') return findOpenShift(tx.db, driverId);
     if (!(await areDocumentsValid(tx.db, driverId, tx.now))) throw new Refusal('document_expired');
     await takeOverVehicle(tx, driver);
-    await updateOnlineState(tx.db, driverId, 'online');
+    updateOnlineState(tx.db, driverId, 'online');
     return insertShift(tx.db, driverId, tx.now);
   });
 }
@@ -42,7 +42,7 @@ export async function closeShift(tx, driverId, { endedAt = tx.now, keepsAcceptin
 
   const shift = await endOpenShift(tx.db, driverId, endedAt);
   const trackingEndedAt = driver.trackingEndedAt ?? shift?.endedAt ?? endedAt;
-  await updateOnlineState(tx.db, driverId, 'offline', keepsAcceptingPings ? null : trackingEndedAt);
+  updateOnlineState(tx.db, driverId, 'offline', keepsAcceptingPings ? null : trackingEndedAt);
   await deleteDriverPosition(tx.db, driverId);
   if (shift) await publishEvent(tx, driverId, 'state.changed');
   return shift;
@@ -72,7 +72,7 @@ export function setLastRide(context, driverId, { shiftId, isLastRide }) {
 
 /** Makes the driver available after a trip, or ends the shift if the trip was the last ride. */
 export async function releaseDriver(tx, { driverId, endedAt }, { isDriverAction }) {
-  await updateOnlineState(tx.db, driverId, 'online');
+  updateOnlineState(tx.db, driverId, 'online');
   const { isLastRide } = await findOpenShift(tx.db, driverId);
   if (isLastRide) await closeShift(tx, driverId, { endedAt, keepsAcceptingPings: !isDriverAction });
 }

@@ -48,7 +48,7 @@ export function findLatestMeterStop(db, tripId) {
 }
 
 export function insertTripAction(db, tripId, { actionId, type, at, address }, refusal) {
-  return db.execute(sql`
+  db.enqueue(sql`
     insert into trip_actions (trip_id, id, type, performed_at, address, refusal)
     values (${tripId}, ${actionId}, ${type}, ${at}, ${address},
       ${refusal && serializeRefusal(refusal)})`);

@@ -35,6 +35,7 @@ function getChangedTrip(tx, trip, action) {
   return meterUnstartedTrip(tx.db, applyTripAction(trip, action), action);
 }
 
+/** Returns an outcome, or the {changedTrip} that is to be saved. */
 async function executeAction(tx, trip, action) {
   const { startsMeter, stopsMeter, paymentReport, flagReason, findFlagReason, permitsRematch } =
     describeAction(action);
@@ -50,7 +51,7 @@ async function executeAction(tx, trip, action) {
   if (paymentReport) await reviewShownCash(tx, trip, action);
   const changedTrip = await getChangedTrip(tx, trip, action);
   if (permitsRematch?.(action)) changedTrip.nextTripId = await bookSuccessor(tx, trip);
-  return { trip: await saveTransition(tx, trip, changedTrip, { isDriverAction: true }) };
+  return { changedTrip };
 }
 
 function replayOutcome(trip, previousAction, action) {
@@ -60,17 +61,23 @@ function replayOutcome(trip, previousAction, action) {
 }
 
 /** Performs {type, actionId, at, ...} once per `actionId`, as of the time of the tap. */
-export async function performTripAction(context, driverId, tripId, input) {
+export async function performTripAction(context, driverId, tripId, input, { skipsEvent } = {}) {
   const outcome = await context.runTransaction(async (tx) => {
-    const trip = requireOwnTrip(await lockTrip(tx.db, tripId), driverId);
-    const previousAction = await findTripAction(tx.db, tripId, input.actionId);
+    const [trip, previousAction] = await Promise.all([
+      lockTrip(tx.db, tripId),
+      findTripAction(tx.db, tripId, input.actionId),
+    ]);
+    requireOwnTrip(trip, driverId);
     if (previousAction) return replayOutcome(trip, previousAction, input);
 
     const at = clampToPreviousStage(trip, min([input.at, addMs(tx.now, MAX_CLOCK_SKEW_MS)]));
     const action = { ...input, at, claimedAt: input.at };
-    const newOutcome = await executeAction(tx, trip, action);
-    await insertTripAction(tx.db, tripId, action, newOutcome.refusal);
-    return newOutcome;
+    const { changedTrip, refusal } = await executeAction(tx, trip, action);
+    insertTripAction(tx.db, tripId, action, refusal);
+    if (!changedTrip) return { trip, refusal };
+    return {
+      trip: await saveTransition(tx, trip, changedTrip, { isDriverAction: true, skipsEvent }),
+    };
   });
   if (outcome.refusal) throw outcome.refusal;
   return toDriverTrip(outcome.trip);

@@ -6,20 +6,19 @@ const IS_ACTIVE = sql`status in ('assigned', 'arrived', 'in_progress')`;
 const ALWAYS_RETURNED_KEYS = ['endedAt', 'nextMatchAt'];
 
 export function findTrip(db, tripId) {
-  return db.queryRow(sql`select * from trips where id = ${tripId}`);
+  return db.queryJsonRow(sql`select to_json(trips) from trips where id = ${tripId}`);
 }
 
 export function lockTrip(db, tripId) {
-  return db.queryRow(sql`select * from trips where id = ${tripId} for no key update`);
+  return db.queryJsonRow(sql`
+    select to_json(trips) from trips where id = ${tripId} for no key update`);
 }
 
-/** Returns the trip of the driver's offer, with the offer's `expiresAt`. */
 export function lockTripByOffer(db, driverId, offerId) {
-  return db.queryRow(sql`
-    select trip.*, offer.expires_at
-    from ride_offers as offer,
-      lateral (select * from trips where id = offer.trip_id for no key update) as trip
-    where offer.id = ${offerId} and offer.driver_id = ${driverId}`);
+  return db.queryJsonRow(sql`
+    select to_json(trips) from trips
+    where id = (select trip_id from ride_offers where id = ${offerId} and driver_id = ${driverId})
+    for no key update`);
 }
 
 export function lockActiveTrip(db, driverId) {

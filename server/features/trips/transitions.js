@@ -48,12 +48,15 @@ async function updateUnpaidFlag(tx, previousTrip, trip) {
 /**
  * Stores a change to a locked trip. Every change goes through here, with all of its effects.
  * `options.isDriverAction` says that the phone made the change, and so has sent its pings.
+ * `options.skipsEvent` says that the caller sends the trip on the driver's socket itself.
  * `options.note` goes on the ledger entries that the change causes.
  */
 export async function saveTransition(tx, previousTrip, changedTrip, options = {}) {
   const billedTrip = await markLateBooking(tx, previousTrip, totalBill(changedTrip));
   const trip = await updateTrip(tx.db, previousTrip, billedTrip);
-  if (trip.driverId) await publishEvent(tx, trip.driverId, 'trip.updated', trip.id, trip);
+  if (trip.driverId && !options.skipsEvent) {
+    await publishEvent(tx, trip.driverId, 'trip.updated', trip.id, trip);
+  }
   if (trip.status !== previousTrip.status) {
     await applyStatusEffects(tx, previousTrip, trip, options);
   }

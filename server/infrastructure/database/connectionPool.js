@@ -59,6 +59,7 @@ export function createConnectionPool(databaseUrl, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     types: rowTypes,
+    pipeline: true,
     max: POOL_SIZE,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     onConnect: applySessionSettings,

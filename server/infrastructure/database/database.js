@@ -1,41 +1,9 @@
-import { hash } from 'node:crypto';
 import pg from 'pg';
 import { createConnectionPool } from './connectionPool.js';
-import { toRowObjects } from './rows.js';
+import { createPipeline } from './pipeline.js';
+import { createQueryMethods, toQueryConfig } from './queryMethods.js';
 
 const NOTIFY_RETRY_DELAY_MS = 1000;
-
-const statementNamesByText = new Map();
-
-function getStatementName(text) {
-  if (!statementNamesByText.has(text)) {
-    statementNamesByText.set(text, hash('sha256', text, 'base64url'));
-  }
-  return statementNamesByText.get(text);
-}
-
-/**
- * A statement is {text, values}, as the `sql` tag returns it. It is prepared once per connection,
- * unless `isPrepared` is false because its best plan depends on its values.
- */
-function toQueryConfig({ text, values, isPrepared = true }) {
-  const name = isPrepared ? getStatementName(text) : undefined;
-  return { name, text, values, rowMode: 'array' };
-}
-
-function createQueryMethods(query) {
-  async function queryRows(statement) {
-    return toRowObjects(await query(toQueryConfig(statement)));
-  }
-  return {
-    /** pg's own interface, for libraries that bring their SQL. */
-    query,
-    queryRows,
-    queryRow: async (statement) => (await queryRows(statement))[0] ?? null,
-    /** Returns the number of affected rows. */
-    execute: async (statement) => (await query(toQueryConfig(statement))).rowCount,
-  };
-}
 
 function toNotifyCommand(channel, payload) {
   return `notify ${pg.escapeIdentifier(channel)}, ${pg.escapeLiteral(payload)}`;
@@ -67,15 +35,21 @@ export function openDatabase(databaseUrl, logger) {
   function runTransaction(work) {
     return pool.withConnection(async (query) => {
       const notifications = [];
-      await query('begin');
+      const pipeline = createPipeline(query);
+      pipeline.enqueue('begin');
       const result = await work({
-        ...createQueryMethods(query),
+        /** Sends a statement without waiting. If it fails, the next query or the commit throws. */
+        enqueue: (statement) => pipeline.enqueue(toQueryConfig(statement)),
+        /** Waits for the enqueued statements. */
+        flush: pipeline.flush,
         /**
          * Takes {channel, payload, fallbackPayload}. If the connection fails during the commit,
          * which may then have succeeded, `fallbackPayload` is sent on another connection.
          */
         notifyAfterCommit: (notification) => notifications.push(notification),
+        ...createQueryMethods(pipeline.query),
       });
+      await pipeline.flush();
       await commitAndNotify(query, notifications);
       return result;
     });

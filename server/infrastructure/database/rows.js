@@ -1,3 +1,4 @@
+import { toIsoString } from '@flagfall/rules/time.js';
 import pg from 'pg';
 import sql, { join, raw } from 'sql-template-tag';
 
@@ -11,31 +12,54 @@ rowTypes.setTypeParser(builtins.NUMERIC, Number);
 rowTypes.setTypeParser(builtins.DATE, String);
 rowTypes.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
+// JSON has no type for times, so their columns are known by name.
+const TIMESTAMP_KEY_PATTERN = /(At|Until)$/;
+
 const shapesByColumnList = new Map();
 
 function toCamelCase(columnName) {
   return columnName.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
 }
 
-function getRowShape(fields) {
-  const columnList = fields.map((field) => field.name).join();
-  if (!shapesByColumnList.has(columnList)) {
-    const keys = fields.map((field) => toCamelCase(field.name));
-    const emptyRow = Object.fromEntries(keys.map((key) => [key, null]));
-    shapesByColumnList.set(columnList, { keys, emptyRow });
+function createRowShape(columnNames) {
+  const keys = columnNames.map(toCamelCase);
+  return {
+    keys,
+    timestampKeys: keys.filter((key) => TIMESTAMP_KEY_PATTERN.test(key)),
+    emptyRow: Object.fromEntries(keys.map((key) => [key, null])),
+  };
+}
+
+function getRowShape(columnNames) {
+  const columnList = columnNames.join();
+  let shape = shapesByColumnList.get(columnList);
+  if (!shape) {
+    shape = createRowShape(columnNames);
+    shapesByColumnList.set(columnList, shape);
   }
-  return shapesByColumnList.get(columnList);
+  return shape;
+}
+
+function createRow({ keys, emptyRow }, values) {
+  // V8 turns an object that gains many keys one by one into a hash table, which is slow to copy.
+  const row = { ...emptyRow };
+  keys.forEach((key, index) => (row[key] = values[index]));
+  return row;
 }
 
 /** Converts a pg result in array row mode to objects with camelCase keys. */
 export function toRowObjects({ fields, rows }) {
-  const { keys, emptyRow } = getRowShape(fields);
-  return rows.map((values) => {
-    // V8 turns an object that gains many keys one by one into a hash table, which is slow to copy.
-    const row = { ...emptyRow };
-    keys.forEach((key, index) => (row[key] = values[index]));
-    return row;
-  });
+  if (rows.length === 0) return [];
+  const shape = getRowShape(fields.map((field) => field.name));
+  return rows.map((values) => createRow(shape, values));
+}
+
+/** Converts a value of `to_json(table)` to the object that `toRowObjects` makes of that row. */
+export function parseJsonRow(jsonRow) {
+  const shape = getRowShape(Object.keys(jsonRow));
+  const row = createRow(shape, Object.values(jsonRow));
+  for (const key of shape.timestampKeys) row[key] &&= toIsoString(row[key]);
+  return row;
 }
 
 function toColumnIdentifier(key) {

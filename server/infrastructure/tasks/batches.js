@@ -15,6 +15,7 @@ export async function runInBatches(context, lockBatch, processRow) {
         for (const row of rows) {
           currentRowId = row.id;
           await processRow(tx, row);
+          await tx.db.flush();
         }
         return rows.length > 0;
       });

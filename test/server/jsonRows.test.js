@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { parseJsonRow } from '@flagfall/server/infrastructure/database/rows.js';
+import sql, { raw } from 'sql-template-tag';
+import { startSharedTestServer } from '../support/testServer.js';
+import { createCompletedRide } from '../support/trips.js';
+
+const server = await startSharedTestServer();
+await createCompletedRide(server);
+
+for (const table of ['trips', 'drivers', 'cities', 'ride_offers']) {
+  test(`a row of ${table} reads the same as JSON and as columns`, async () => {
+    const jsonRow = await server.db.queryJsonRow(raw(`select to_json(${table}) from ${table}`));
+
+    assert.ok(jsonRow.id);
+    assert.deepEqual(jsonRow, await server.db.queryRow(raw(`select * from ${table}`)));
+  });
+}
+
+test('a column’s name tells whether it holds a timestamp', async () => {
+  const columns = await server.db.queryRows(sql`
+    select column_name as name, udt_name = 'timestamptz' as is_timestamp
+    from information_schema.columns
+    where table_name in ('trips', 'drivers', 'cities', 'ride_offers')`);
+
+  const misnamedColumns = columns.filter(({ name, isTimestamp }) => {
+    const [value] = Object.values(parseJsonRow({ [name]: '2027-01-13T12:00:00-03:00' }));
+    return isTimestamp !== (value === '2027-01-13T15:00:00.000Z');
+  });
+
+  assert.ok(columns.length > 0);
+  assert.deepEqual(misnamedColumns, []);
+});
