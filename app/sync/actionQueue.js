@@ -9,7 +9,10 @@ const PIN_REFUSAL_CODES = ['wrong_pin', 'pin_locked'];
 const MIN_UNBILLED_DISTANCE_KM = 0.15;
 
 /** Queues actions, and applies the server's answers to the outbox and the driver's state. */
-export function createActionQueue(environment, { outbox, driverState, refreshState, pingSender }) {
+export function createActionQueue(
+  environment,
+  { outbox, driverState, refreshState, pingSender, sendAction },
+) {
   const { clock, events, platform, showNotice } = environment;
 
   function createTripAction(type, tripId, fields) {
@@ -87,7 +90,7 @@ export function createActionQueue(environment, { outbox, driverState, refreshSta
   }
 
   const { flushOutbox } = createOutboxSender(
-    { ...environment, outbox, pingSender },
+    { ...environment, outbox, pingSender, sendAction },
     {
       /** Withdraws `isTimeUncertain` if the server's time shows that the clock was right. */
       async getActionBody({ body }) {

@@ -5,17 +5,13 @@ const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 const MAX_UNEXPECTED_ERRORS = 3;
 
-function getActionPath({ type, tripId }) {
-  return tripId ? `/trips/${tripId}/${type}` : `/shifts/${type}`;
-}
-
 /**
  * Sends the outbox's entries one at a time, and retries transient failures indefinitely.
  * Each `on` callback receives an outcome, {response} or {refusal}. `onActionSettled` must remove or
  * hold its entry.
  */
 export function createOutboxSender(
-  { outbox, api, events, pingSender, reportError, signal },
+  { outbox, events, pingSender, sendAction, reportError, signal },
   { getActionBody, onActionSettled, onPingsSettled },
 ) {
   let retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -40,7 +36,7 @@ export function createOutboxSender(
   async function sendEntry(entry) {
     if (entry.action) {
       const body = await getActionBody(entry.action);
-      const outcome = await getOutcome(api.post(getActionPath(entry.action), body));
+      const outcome = await getOutcome(sendAction({ ...entry.action, body }));
       if (!signal.aborted) await onActionSettled(entry, outcome);
       return;
     }

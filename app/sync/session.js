@@ -1,6 +1,7 @@
 import mitt from 'mitt';
 import { createApiClient } from '../services/apiClient.js';
 import { createActionQueue } from './actionQueue.js';
+import { createActionSender } from './actionSender.js';
 import { loadAlarm } from './alarm.js';
 import { startAlerts } from './alerts.js';
 import { loadChat } from './chat.js';
@@ -17,6 +18,7 @@ import { createRefresher } from './refresher.js';
 import { createSessionStore } from './sessionStore.js';
 import { createShiftActions } from './shiftActions.js';
 import { createSocket } from './socket.js';
+import { createSocketRequests } from './socketRequests.js';
 import { createTracking } from './tracking.js';
 import { createTripActions } from './tripActions.js';
 
@@ -75,12 +77,13 @@ export async function startSession({
   // Stored data is loaded above, so that a failure to read it leaves nothing running.
   const offers = createOffers(environment, { socket });
   const refreshState = createRefresher(environment, { outbox, driverState, chat, offers });
-  const pingSender = createPingSender(environment, { socket });
+  const socketRequests = createSocketRequests(environment, { socket });
   const actionQueue = createActionQueue(environment, {
     outbox,
     driverState,
     refreshState,
-    pingSender,
+    pingSender: createPingSender(environment, { socketRequests }),
+    sendAction: createActionSender(environment, { socketRequests }),
   });
   const tracking = createTracking(environment, { outbox, socket, actionQueue });
   const tripActions = createTripActions(environment, {

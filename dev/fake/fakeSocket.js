@@ -1,4 +1,5 @@
 import { HEARTBEAT_INTERVAL_MS, SOCKET_PATH } from '@flagfall/rules/protocol.js';
+import { Refusal } from '@flagfall/rules/refusals.js';
 import { toRefusal } from '@flagfall/server/api/http/errors.js';
 import { getCorrelationIds, parseFrame } from '@flagfall/server/api/socket/clientFrames.js';
 import { messageSchema } from '@flagfall/server/features/chat/schemas.js';
@@ -36,6 +37,8 @@ export function startFakeSocket(context, server) {
     let frame;
     try {
       frame = parseFrame(buffer);
+      // That includes `trip.action`. The app repeats it over HTTP, where each action has its own fault.
+      if (!FRAME_HANDLERS[frame.type]) throw new Refusal('unknown_frame');
       await faults.applyFault(frame.type);
       FRAME_HANDLERS[frame.type]({ ...frame, account, now: clock.now().toISOString() }, context);
     } catch (error) {

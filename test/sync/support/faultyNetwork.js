@@ -22,6 +22,12 @@ export const FAULTS = {
   captivePortal: () => ({ status: 200, body: '<h1>Sign in to Wi-Fi</h1>' }),
 };
 
+// These frames are recorded, and get their faults, as the HTTP requests that they replace.
+const HTTP_EQUIVALENTS = {
+  'pings.send': ({ pings, isUrgent }) => ({ path: '/pings', body: { pings, isUrgent } }),
+  'trip.action': ({ type, tripId, body }) => ({ path: `/trips/${tripId}/${type}`, body }),
+};
+
 /** Starts a loopback proxy between one phone and the test `server`. */
 export async function startFaultyNetwork(server) {
   const sockets = new Set();
@@ -55,14 +61,14 @@ export async function startFaultyNetwork(server) {
     send(text) {
       const { type, data } = JSON.parse(text);
       if (network.isFrameLost(type)) return;
-      if (type === 'pings.send') this.#sendPings(text, data);
+      if (HTTP_EQUIVALENTS[type]) this.#sendRequest(text, data.id, HTTP_EQUIVALENTS[type](data));
       else super.send(text);
     }
 
-    /** Counts as a request to /pings. A fault that drops or alters the reply gives an error frame. */
-    async #sendPings(text, { id, ...body }) {
-      network.requests.push({ path: '/pings', body });
-      const fault = network.pickFault('/pings');
+    /** A fault that drops or alters the reply gives an error frame. */
+    async #sendRequest(text, id, request) {
+      network.requests.push(request);
+      const fault = network.pickFault(request.path);
       if (!fault) return super.send(text);
       const forward = () => {
         super.send(text);
