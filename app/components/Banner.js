@@ -10,6 +10,7 @@ export function Banner({
   icon = 'alert-circle',
   message,
   tone = 'warning',
+  numberOfLines,
   actionTitle,
   onAction,
   children,
@@ -19,7 +20,7 @@ export function Banner({
   return (
     <Row role="alert" gap={10} style={[styles.banner, { backgroundColor: background }]}>
       <Icon name={icon} size={20} color={foreground} />
-      <Text variant="label" style={styles.message}>
+      <Text variant="label" numberOfLines={numberOfLines} style={styles.message}>
         {message}
       </Text>
       {children}
@@ -30,5 +31,5 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 14, borderRadius: radii.button },
-  message: { flex: 1, paddingVertical: 10 },
+  message: { flex: 1, marginVertical: 10 },
 });

@@ -5,6 +5,8 @@ import { useRuntime, useRuntimeState } from '../context/RuntimeContext.js';
 import { Banner } from './Banner.js';
 
 const ICONS = { good: 'checkmark-circle', neutral: 'notifications', warning: 'alert-circle' };
+// A longer one would hide the next turn until it is dismissed. The inbox has the whole text.
+const MAX_PERSISTENT_LINE_COUNT = 5;
 
 /** Shows the current notice on the focused screen, which places it clear of its main controls. */
 export function NoticeToast({ style }) {
@@ -14,7 +16,13 @@ export function NoticeToast({ style }) {
   if (!notice || !isFocused) return null;
   return (
     <View style={[styles.toast, style]}>
-      <Banner {...notice} icon={ICONS[notice.tone]} actionTitle="OK" onAction={dismissNotice} />
+      <Banner
+        {...notice}
+        icon={ICONS[notice.tone]}
+        numberOfLines={notice.isPersistent ? MAX_PERSISTENT_LINE_COUNT : undefined}
+        actionTitle="OK"
+        onAction={dismissNotice}
+      />
     </View>
   );
 }

@@ -3,6 +3,20 @@ import { offsetPosition, ORIGIN } from '../support/tracks.js';
 import { expect, test } from './support/fixtures.js';
 import { createScreenAuditor } from './support/screenAudit.js';
 
+/** Returns the labels of the buttons whose lower edge lies under another view. */
+function listCoveredButtons(page) {
+  return page.getByRole('button', { disabled: false }).evaluateAll((buttons) =>
+    buttons
+      .filter((button) => {
+        const { left, width, bottom } = button.getBoundingClientRect();
+        return !button.contains(
+          button.ownerDocument.elementFromPoint(left + width / 2, bottom - 2),
+        );
+      })
+      .map((button) => button.ariaLabel),
+  );
+}
+
 for (const viewport of [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
@@ -32,13 +46,16 @@ for (const viewport of [
         await expect(app.getButton('Martín is with me')).toBeVisible({ timeout: 200 });
       }).toPass({ intervals: [0] });
       await auditScreen('trip-start-here-suggestion');
+      await expect.poll(() => listCoveredButtons(page)).toEqual([]);
 
       stack.car.setPosition(pickup);
       await app.getButton('Arrived').click();
       await auditScreen('trip-pin-with-note');
+      await expect(app.getText(/^Waiting \d/)).toBeInViewport({ ratio: 1 });
       await app.getButton('Passenger has no PIN?').click();
       await auditScreen('trip-missing-pin');
-      await app.getButton('Close').click();
+      await app.getButton('Message dispatch').click();
+      await expect(app.getText(/^Reported\./)).toBeInViewport({ ratio: 1 });
       await app.submitPin(trip.pin);
       await expect(app.getButton('Complete')).toBeVisible();
 
@@ -50,6 +67,8 @@ for (const viewport of [
       await auditScreen('trip-typed-destination');
       await app.getButton('Complete').click();
       await expect(app.getText(/\d · Tres Cruces/)).toBeVisible();
+      await app.getButton('Receipt').click();
+      await expect(app.getText('Total (UYU)')).toBeInViewport({ ratio: 1 });
     });
   });
 }

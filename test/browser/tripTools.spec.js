@@ -113,6 +113,7 @@ test('a fare that is reported unpaid is marked in the history', async ({ app }) 
   await app.completeEarly();
 
   await app.getButton('Passenger didn’t pay').click();
+  await expect(app.getText('$12 comes off your balance for commission')).toBeVisible();
   await app.getButton('Report as unpaid').click();
 
   await app.openTab('History');

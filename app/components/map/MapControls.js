@@ -8,13 +8,14 @@ export function MapButton({ style, ...props }) {
   return <IconButton background="sheet" style={[styles.button, style]} {...props} />;
 }
 
-/** A column of buttons at the right of the visible map, which wraps leftwards if that is low. */
-export function MapControls({ insetTop, insetBottom, children }) {
-  return (
-    <View style={[styles.controls, { top: insetTop + GAP, bottom: insetBottom + GAP }]}>
-      {children}
-    </View>
-  );
+/**
+ * A column of buttons at the right of the visible map. It wraps leftwards if that is low, and is
+ * hidden if the panel would cover part of a button.
+ */
+export function MapControls({ mapHeight = Infinity, insetTop, insetBottom, children }) {
+  const hasRoom = mapHeight - insetTop - insetBottom >= GAP + sizes.touchTarget;
+  const insetStyle = { top: insetTop + GAP, bottom: insetBottom + GAP };
+  return <View style={hasRoom ? [styles.controls, insetStyle] : styles.hidden}>{children}</View>;
 }
 
 /** Goes between a map's overlay and its panel, so that they leave room for a row of controls. */
@@ -25,6 +26,8 @@ export function MapControlsSpacer() {
 const styles = StyleSheet.create({
   button: { borderWidth: 1, borderColor: colors.placeholder, borderRadius: radii.pill },
   spacer: { height: sizes.touchTarget + 2 * GAP, pointerEvents: 'none' },
+  // Unmounting the buttons would close a dialog that one of them has opened.
+  hidden: { display: 'none' },
   controls: {
     position: 'absolute',
     left: 16,

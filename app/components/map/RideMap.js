@@ -96,7 +96,7 @@ export function RideMap({
           <CarMarker heading={0} />
         </MarkerAnchor>
       )}
-      <MapControls insetTop={insetTop} insetBottom={insetBottom}>
+      <MapControls mapHeight={size?.height} insetTop={insetTop} insetBottom={insetBottom}>
         {controls}
         {isMoved && (
           <MapButton

@@ -27,19 +27,6 @@ function ReceiptCard({ receipt: { networkName, details, stops, lines, total, pay
         </Text>
       </Column>
       <Divider />
-      {stops.map(({ label, address }) => (
-        <Column key={label} accessible>
-          <Text variant="overline" color="muted">
-            {label}
-          </Text>
-          <Text variant="strong">{address}</Text>
-        </Column>
-      ))}
-      <Divider />
-      {lines.map((line, index) => (
-        <DetailLine key={index} {...line} />
-      ))}
-      <Divider />
       <Row accessible isSpread style={styles.total}>
         <Column>
           <Text variant="subheading">{total.label}</Text>
@@ -51,6 +38,19 @@ function ReceiptCard({ receipt: { networkName, details, stops, lines, total, pay
           {total.value}
         </Text>
       </Row>
+      <Divider />
+      {lines.map((line, index) => (
+        <DetailLine key={index} {...line} />
+      ))}
+      <Divider />
+      {stops.map(({ label, address }) => (
+        <Column key={label} accessible>
+          <Text variant="overline" color="muted">
+            {label}
+          </Text>
+          <Text variant="strong">{address}</Text>
+        </Column>
+      ))}
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Dialog } from '../../components/Dialog.js';
 import { StageButton } from '../../components/StageButton.js';
+import { Text } from '../../components/Text.js';
 import { useCity, useSession, useSessionState } from '../../context/SessionContext.js';
 import { useDisclosure } from '../../hooks/useDisclosure.js';
 
@@ -38,8 +39,9 @@ export function CashReminder() {
   );
 }
 
-export function UnpaidReport() {
+export function UnpaidReport({ trip }) {
   const { reportUnpaid } = useSession().tripActions;
+  const city = useCity();
   const dialog = useDisclosure();
   return (
     <>
@@ -50,7 +52,11 @@ export function UnpaidReport() {
         title={t('ride.unpaid.title')}
         message={t('ride.unpaid.message')}
         actions={<Button variant="danger" title={t('ride.unpaid.submit')} onPress={reportUnpaid} />}
-      />
+      >
+        {trip.commission > 0 && (
+          <Text>{t('bill.settlement.unpaid', { amount: formatMoney(trip.commission, city) })}</Text>
+        )}
+      </Dialog>
     </>
   );
 }

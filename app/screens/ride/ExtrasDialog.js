@@ -99,6 +99,7 @@ export function ExtrasDialog({ trip, onClose }) {
       actions={<SubmitButton form={form} title={submitTitle} />}
       closeTitle={t('common.close')}
     >
+      {trip.extras.length > 0 && <AddedExtras extras={trip.extras} />}
       <RecentExtras maxAmount={maxAmount} onSelect={addExtra} />
       <SegmentedControl
         label={t('ride.extras.kind')}
@@ -113,7 +114,6 @@ export function ExtrasDialog({ trip, onClose }) {
         icon="cash-outline"
         inputMode={city.currencyDecimals > 0 ? 'decimal' : 'numeric'}
       />
-      {trip.extras.length > 0 && <AddedExtras extras={trip.extras} />}
     </Dialog>
   );
 }

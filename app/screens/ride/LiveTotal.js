@@ -22,31 +22,28 @@ export function LiveTotal({ trip }) {
   const charges = listRunningCharges(trip, city);
   const hasCharges = charges.length > 0;
   return (
-    <Row isSpread gap={4} style={styles.total}>
-      <Column accessible>
+    <Column accessible>
+      <Row isSpread gap={4} style={styles.heading}>
         <Text variant="overline" color="muted">
           {getTotalLabel(trip, { isEstimated, hasCharges })}
         </Text>
-        <Text variant="money" color="amber">
-          {formatMoney(sumBill({ ...trip, finalFare: fare }), city)}
-        </Text>
-      </Column>
-      <Column accessible isFlexible style={styles.details}>
-        <Text variant="subheading" align="right" style={styles.figures}>
+        <Text variant="subheading" style={styles.figures}>
           {`${formatDecimal(distanceKm, 1)} km · ${formatMinutes(durationMin)}`}
         </Text>
-        {hasCharges && (
-          <Text variant="caption" color="muted" align="right">
-            {t('ride.meter.withCharges', { charges: charges.join(', ') })}
-          </Text>
-        )}
-      </Column>
-    </Row>
+      </Row>
+      <Text variant="money" color="amber">
+        {formatMoney(sumBill({ ...trip, finalFare: fare }), city)}
+      </Text>
+      {hasCharges && (
+        <Text variant="caption" color="muted">
+          {t('ride.meter.withCharges', { charges: charges.join(', ') })}
+        </Text>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  total: { flexWrap: 'wrap' },
-  details: { minWidth: 140 },
+  heading: { flexWrap: 'wrap' },
   figures: { fontVariant: ['tabular-nums'] },
 });

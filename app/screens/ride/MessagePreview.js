@@ -1,11 +1,14 @@
 import { getFirstName } from '@flagfall/rules/names.js';
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Row } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
+import { sizes } from '../../constants/theme.js';
 import { useSessionState } from '../../context/SessionContext.js';
+import { useIsShort } from '../../hooks/useIsShort.js';
 
 function getLatestUnreadMessage({ messages, unreadMessageCount, trip }) {
   if (unreadMessageCount === 0) return null;
@@ -18,10 +21,11 @@ function getLatestUnreadMessage({ messages, unreadMessageCount, trip }) {
 export function MessagePreview({ trip }) {
   const navigation = useNavigation();
   const message = useSessionState(getLatestUnreadMessage);
+  const isShort = useIsShort();
   if (!message) return null;
   return (
     <Touchable onPress={() => navigation.navigate('Chat', { tripId: trip.id })}>
-      <Card border="divider" isCompact>
+      <Card border="divider" isCompact style={isShort && styles.shortCard}>
         <Row gap={10}>
           <Icon name="chatbubble-ellipses" size={20} />
           <Text numberOfLines={2}>{`${getFirstName(trip.passengerName)}: ${message.body}`}</Text>
@@ -30,3 +34,7 @@ export function MessagePreview({ trip }) {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  shortCard: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: 4 },
+});

@@ -40,7 +40,7 @@ export function MoreDialog({ trip, onOpenDialog, onClose }) {
       onDismiss={modal.onDismiss}
       onClose={onClose}
       title={t('ride.more.title')}
-      message={isBeforeStart(trip) ? null : trip.note}
+      message={trip.note ? t('ride.booking.note', { note: trip.note }) : null}
       closeTitle={t('common.close')}
     >
       <RowGroup>

@@ -1,5 +1,6 @@
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { Button } from '../../components/Button.js';
+import { Column } from '../../components/Layout.js';
 import { Panel } from '../../components/Panel.js';
 import { StageButton } from '../../components/StageButton.js';
 import { useSession } from '../../context/SessionContext.js';
@@ -20,8 +21,10 @@ export function PinPanel({ trip, onLayout }) {
       footer={<StageButton title={t('ride.start.submit')} {...buttonProps} />}
     >
       <PassengerRow trip={trip} caption={t('ride.pin.prompt')} />
-      <PinField {...fieldProps} />
-      <Button variant="link" title={t('ride.missingPin.open')} onPress={pinHelp.open} />
+      <Column>
+        <PinField {...fieldProps} />
+        <Button variant="link" title={t('ride.missingPin.open')} onPress={pinHelp.open} />
+      </Column>
       <BookingDetails ride={trip} />
       <TripShortcuts trip={trip} />
       {pinHelp.isOpen && <MissingPinDialog trip={trip} onClose={pinHelp.close} />}

@@ -30,16 +30,18 @@ export function TripMap({ trip, ...insets }) {
   const isDriving = trip.status !== 'arrived';
   // Each stage starts by following the car.
   const [overviewStatus, setOverviewStatus] = useState(null);
-  const isOverview = overviewStatus === trip.status;
+  const isOverview = Boolean(stop) && overviewStatus === trip.status;
 
   const controls = (
     <>
       <VoiceButton />
-      <MapButton
-        icon={isOverview ? 'navigate-outline' : 'map-outline'}
-        label={isOverview ? t('guidance.controls.followCar') : t('guidance.controls.showRoute')}
-        onPress={() => setOverviewStatus(isOverview ? null : trip.status)}
-      />
+      {stop && (
+        <MapButton
+          icon={isOverview ? 'navigate-outline' : 'map-outline'}
+          label={isOverview ? t('guidance.controls.followCar') : t('guidance.controls.showRoute')}
+          onPress={() => setOverviewStatus(isOverview ? null : trip.status)}
+        />
+      )}
     </>
   );
   return (

@@ -46,7 +46,7 @@ function SummaryActions({ trip }) {
         />
       )}
       <View style={styles.links}>
-        {needsCash && <UnpaidReport />}
+        {needsCash && <UnpaidReport trip={trip} />}
         {needsCash && trip.status === 'cancelled' && (
           <Button
             isTapGuarded
@@ -74,7 +74,7 @@ export function TripSummaryScreen({ navigation }) {
   return (
     <Screen header={<PinCorrection />} footer={<SummaryActions key={trip.id} trip={trip} />}>
       <Column>
-        <Row gap={8}>
+        <Row gap={8} style={styles.titleRow}>
           <Text role="heading" variant={isNarrow ? 'heading' : 'title'} style={styles.title}>
             {isCompleted ? t('ride.summary.completed') : t('ride.summary.cancelled')}
           </Text>
@@ -98,6 +98,8 @@ export function TripSummaryScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  // The scroll view would clip the unread count, which overhangs its button.
+  titleRow: { paddingTop: 4 },
   title: { flex: 1 },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', columnGap: 16 },
 });

@@ -6,6 +6,7 @@ import { Text } from '../../../components/Text.js';
 import { useCity } from '../../../context/SessionContext.js';
 import { describeWait } from '../../../format/fees.js';
 import { formatRoute } from '../../../format/units.js';
+import { useIsShort } from '../../../hooks/useIsShort.js';
 import { useServerTimeValue } from '../../../hooks/useServerTime.js';
 
 const MAX_SHORT_ADDRESS_LENGTH = 44;
@@ -28,10 +29,12 @@ function describeRoute({ stop, route }) {
 /** The next stop without a turn: at the pickup, without GPS, or on a route that has no steps. */
 export function AddressCard({ trip, nextStop, accessory }) {
   const { address } = nextStop;
+  const isCompact = useIsShort();
   // A long address gets smaller type, because cutting it would hide the house number.
-  const addressVariant = address.length > MAX_SHORT_ADDRESS_LENGTH ? 'label' : 'subheading';
+  const addressVariant =
+    isCompact || address.length > MAX_SHORT_ADDRESS_LENGTH ? 'label' : 'subheading';
   return (
-    <Card background="navy" style={styles.card}>
+    <Card background="navy" style={isCompact ? styles.compactCard : styles.card}>
       <Row>
         <Column isFlexible>
           <Text variant="overline" color="muted">
@@ -52,5 +55,6 @@ export function AddressCard({ trip, nextStop, accessory }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 13 },
+  compactCard: { paddingVertical: 7 },
   progress: { fontVariant: ['tabular-nums'] },
 });

@@ -1,6 +1,6 @@
 import { t } from '@flagfall/rules/i18n/translate.js';
 import { MINUTE_MS } from '@flagfall/rules/time.js';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon.js';
 import { Column, Row } from '../../../components/Layout.js';
 import { Text } from '../../../components/Text.js';
@@ -9,10 +9,10 @@ import { useCity, useIsDisconnected } from '../../../context/SessionContext.js';
 import { formatClockTime } from '../../../format/dates.js';
 import { describeTurn, roundTurnDistanceM } from '../../../format/turns.js';
 import { formatDistance, formatMinutes } from '../../../format/units.js';
+import { useIsShort } from '../../../hooks/useIsShort.js';
 import { useServerTimeValue } from '../../../hooks/useServerTime.js';
 import { TurnArrow } from './TurnArrow.js';
 
-const MAX_COMPACT_WINDOW_HEIGHT = 700;
 const MAX_SHORT_NAME_LENGTH = 30;
 
 function describeDistance({ maneuver }, distanceM) {
@@ -75,7 +75,7 @@ function Arrival({ isPickup, route: { distanceKm, durationMin } }) {
 /** Takes the result of `useNextStop`, which has a `turn` unless the car is off the route. */
 export function TurnCard({ nextStop, accessory }) {
   const { isPickup, address, route, turn } = nextStop;
-  const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShort();
   return (
     <Column style={styles.card}>
       <Row style={[styles.turn, isCompact && styles.compactTurn]}>

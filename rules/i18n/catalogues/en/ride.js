@@ -7,6 +7,7 @@ export default {
   },
   booking: {
     pickupTime: 'Pickup at {{time}}',
+    note: 'Note: {{note}}',
     passengerCount_one: '{{count}} passenger',
     passengerCount_other: '{{count}} passengers',
   },

@@ -7,6 +7,7 @@ export default {
   },
   booking: {
     pickupTime: 'Reserva para las {{time}}',
+    note: 'Nota: {{note}}',
     passengerCount_one: '{{count}} pasajero',
     passengerCount_many: '{{count}} de pasajeros',
     passengerCount_other: '{{count}} pasajeros',

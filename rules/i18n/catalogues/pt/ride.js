@@ -7,6 +7,7 @@ export default {
   },
   booking: {
     pickupTime: 'Embarque às {{time}}',
+    note: 'Observação: {{note}}',
     passengerCount_one: '{{count}} passageiro',
     passengerCount_zero: '{{count}} passageiros',
     passengerCount_many: '{{count}} de passageiros',
