@@ -36,7 +36,7 @@ test('a suspended driver has the balance, the statement and a number to call', a
 }) => {
   await setStatus(stack, await findSeededDriver(stack, LOGINS.experienced), 'suspended');
   await app.signIn(LOGINS.experienced);
-  await expect(app.getText('Payout balance')).toBeVisible();
+  await expect(app.getText(/^Balance$/)).toBeVisible();
   await expect(app.getButton(/^Call support.*\+598/)).toBeVisible();
 
   const download = page.waitForEvent('download');

@@ -19,14 +19,20 @@ import { useBrowsedEarnings, useStatementSharing } from '../../services/earnings
 export function StatusBalance() {
   const city = useCity();
   const today = useToday();
-  const { label, amount } = describeBalance(useDriver().balance, city);
+  const { balance } = useDriver();
+  const { label, amount } = describeBalance(balance, city);
   const [offset, setOffset] = useState(0);
   const query = useBrowsedEarnings('month', offset);
   const sharing = useStatementSharing();
   const { period, pendingPayout } = query.data ?? {};
   return (
     <Card gap={8}>
-      <DetailLine isTotal label={label} value={amount} />
+      {/* This driver cannot request a payout. */}
+      <DetailLine
+        isTotal
+        label={balance < 0 ? label : t('earnings.balance.title')}
+        value={amount}
+      />
       {pendingPayout && (
         <DetailLine label={t('payouts.pending')} value={formatMoney(pendingPayout.amount, city)} />
       )}

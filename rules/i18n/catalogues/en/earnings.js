@@ -27,7 +27,7 @@ export default {
   figures: {
     fares: 'Fares',
     commission: 'Commission',
-    fees: 'Fees',
+    fees: 'Waiting and cancellations',
     tips: 'Tips',
     bonuses: 'Bonuses',
     trips_one: 'Trip',

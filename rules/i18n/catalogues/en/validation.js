@@ -26,7 +26,7 @@ export default {
     kind: 'Choose bank or wallet.',
     account: 'Enter the full account number or wallet ID.',
     accountIsName: 'Enter the account’s number or ID, not a name.',
-    accountCharacters: 'Use only the letters, digits and signs of the account.',
+    accountCharacters: 'Use only the letters, digits and signs of the account, without accents.',
     iban: 'This IBAN has a typing mistake. Check each character.',
   },
   trip: {

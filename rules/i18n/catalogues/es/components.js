@@ -4,7 +4,7 @@ export default {
     tripSaved: 'Sin señal. Tu viaje está guardado.',
     reconnecting: 'Sin señal. Reconectando…',
     slowSync: 'Enviando. Guardado en este celular.',
-    syncing: 'Enviando',
+    syncing: 'Por enviar',
   },
   contacts: {
     confirmEmail: 'Confirma tu correo',

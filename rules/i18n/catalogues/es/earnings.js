@@ -19,15 +19,15 @@ export default {
   },
   chart: 'Ganancias por día',
   totals: {
-    commission: 'tras {{amount}} de comisión',
+    commission: 'descontando {{amount}} de comisión',
     commissionReturned: 'con {{amount}} de comisión devuelta',
     bonuses: 'con {{amount}} en bonos',
-    bonusesReversed: 'tras {{amount}} en bonos descontados',
+    bonusesReversed: 'con {{amount}} en bonos descontados',
   },
   figures: {
     fares: 'Tarifas',
     commission: 'Comisión',
-    fees: 'Cargos',
+    fees: 'Esperas y cancelaciones',
     tips: 'Propinas',
     bonuses: 'Bonos',
     trips_one: 'Viaje',

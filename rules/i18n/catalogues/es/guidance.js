@@ -7,8 +7,8 @@ export default {
     dropOffAddress: 'Destino · {{address}}',
     withoutPosition: 'Búscalo en tu app de mapas.',
     locating: 'Buscando tu ubicación…',
-    ahead: 'Tu parada está adelante',
-    reached: 'Esta es tu parada',
+    ahead: 'Para llegar',
+    reached: 'Llegaste al lugar',
   },
   distance: {
     here: 'Aquí',
@@ -28,7 +28,7 @@ export default {
   mapsApp: {
     open: 'Abrir en otra app de mapas',
     question: '¿Qué app de mapas usas?',
-    hint: 'La abriremos de ahora en adelante. Puedes cambiarla en Perfil, en Navegación.',
+    hint: 'La abriremos de ahora en adelante. Puedes cambiarla en Navegación, dentro de tu perfil.',
     other: 'Otra app de mapas',
   },
   turns: {
@@ -44,8 +44,8 @@ export default {
     sharpLeftOnto: 'Haz un giro cerrado a la izquierda en {{name}}',
     sharpRight: 'Haz un giro cerrado a la derecha',
     sharpRightOnto: 'Haz un giro cerrado a la derecha en {{name}}',
-    straight: 'Sigue de frente',
-    straightOnto: 'Sigue de frente por {{name}}',
+    straight: 'Sigue derecho',
+    straightOnto: 'Sigue derecho por {{name}}',
     uTurn: 'Da la vuelta en U',
     uTurnOnto: 'Da la vuelta en U hacia {{name}}',
     keepLeft: 'Mantente a la izquierda',
@@ -65,6 +65,6 @@ export default {
     enterRoundabout: 'Entra en la rotonda',
     leaveRoundabout: 'Sal de la rotonda',
     leaveRoundaboutOnto: 'Sal de la rotonda hacia {{name}}',
-    arrive: 'Llegas a tu parada',
+    arrive: 'Llegas al lugar',
   },
 };

@@ -79,8 +79,8 @@ export default {
       invalid: 'Revisa el nombre para continuar.',
     },
     phone: {
-      missing: 'Ingresa el celular para continuar.',
-      invalid: 'Revisa el celular para continuar.',
+      missing: 'Ingresa el número de celular para continuar.',
+      invalid: 'Revisa el número de celular para continuar.',
     },
     email: {
       missing: 'Ingresa el correo para continuar.',

@@ -22,9 +22,9 @@ export default {
     confirm: 'Confirmar retiro',
   },
   method: {
-    title: 'Cuenta de retiro',
-    add: 'Agregar cuenta de retiro',
-    saved: 'Cuenta de retiro guardada.',
+    title: 'Cuenta para cobrar',
+    add: 'Agregar una cuenta',
+    saved: 'Guardamos tu cuenta para cobrar.',
     replaceHint: 'Ingresa otra cuenta para reemplazarla. Un retiro en camino irá a la anterior.',
     question: '¿Adónde enviamos tus retiros?',
     kind: 'Tipo de cuenta',

@@ -1,7 +1,7 @@
 export default {
   period: 'Período',
   lastDays: 'Últimos {{days}} días',
-  previousDays: '{{days}} días antes: {{value}}',
+  previousDays: '{{days}} días previos: {{value}}',
   completedTrips: 'Viajes finalizados',
   onlineHours: 'Horas en línea',
   rating: {

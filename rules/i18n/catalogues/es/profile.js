@@ -70,7 +70,7 @@ export default {
     night: 'Noche',
     mapsApp: 'Tu app de mapas',
     mapsAppHint:
-      'Se abre con la flecha amarilla del viaje. Flagfall deja de anunciar los giros hasta la próxima parada.',
+      'Se abre con la flecha amarilla del viaje. Flagfall deja de anunciar los giros hasta que llegues.',
   },
   password: {
     changed: 'Tu contraseña se cambió.',

@@ -36,14 +36,14 @@ export default {
   tooFarFromPickup: 'Primero acércate a menos de 200 m del origen.',
   noGps: 'Para esto necesitas señal de GPS en el origen.',
   wrongPin: 'PIN incorrecto. Pídeselo de nuevo al pasajero.',
-  pinLocked: 'Demasiados PIN incorrectos. El inicio queda bloqueado por 60 segundos.',
+  pinLocked: 'Demasiados PIN incorrectos. Inténtalo de nuevo en 60 segundos.',
   noShowTooEarly:
     'Espera cinco minutos en el origen antes de avisar que el pasajero no se presentó.',
   extrasOverLimit: 'Eso supera el máximo de peajes y estacionamiento por viaje.',
   chatClosed: 'El chat se cerró porque el viaje terminó.',
   balanceBelowMinimum: 'Tu saldo no llega al retiro mínimo.',
   balanceChanged: 'Tu saldo cambió. Revisa el monto nuevo y confirma otra vez.',
-  payoutMethodMissing: 'Primero agrega una cuenta de retiro.',
+  payoutMethodMissing: 'Primero agrega una cuenta para cobrar.',
   payoutPending: 'Tu último retiro todavía está en camino.',
   minimumPayout: 'El retiro mínimo es de {{amount}}.',
 };

@@ -37,8 +37,8 @@ export default {
     wrong_one: 'PIN incorrecto. Queda {{count}} intento.',
     wrong_many: 'PIN incorrecto. Quedan {{count}} de intentos.',
     wrong_other: 'PIN incorrecto. Quedan {{count}} intentos.',
-    locked: 'Tres PIN incorrectos. Inicio bloqueado.',
-    lockedFor: 'Tres PIN incorrectos. Inicio bloqueado por {{secondsLeft}} s.',
+    locked: 'Tres PIN incorrectos. Espera un minuto.',
+    lockedFor: 'Tres PIN incorrectos. Espera {{secondsLeft}} s.',
   },
   missingPin: {
     reportNote: 'El pasajero está junto al auto y no tiene PIN.',
@@ -46,7 +46,7 @@ export default {
     title: 'El pasajero no tiene PIN',
     message:
       'El PIN llegó con la reserva, así que lo tiene quien pidió el viaje. La central puede verificar al pasajero y dárselo de nuevo.',
-    messageDispatch: 'Avisar a la central',
+    messageDispatch: 'Avisar por mensaje',
   },
   refusedPin: {
     banner: 'Este viaje necesita el PIN correcto.',

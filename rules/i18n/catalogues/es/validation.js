@@ -26,7 +26,8 @@ export default {
     kind: 'Elige banco o billetera.',
     account: 'Ingresa completo el número de cuenta o el ID de la billetera.',
     accountIsName: 'Ingresa el número o el ID de la cuenta, no un nombre.',
-    accountCharacters: 'Usa solo las letras, los números y los signos de la cuenta.',
+    accountCharacters:
+      'Usa solo las letras, los números y los signos de la cuenta, sin tildes ni eñes.',
     iban: 'Este IBAN tiene un error. Revisa cada carácter.',
   },
   trip: {

@@ -4,7 +4,7 @@ export default {
     tripSaved: 'Sem sinal. Sua corrida está salva.',
     reconnecting: 'Sem sinal. Reconectando…',
     slowSync: 'Enviando. Salvo neste celular.',
-    syncing: 'Enviando',
+    syncing: 'A enviar',
   },
   contacts: {
     confirmEmail: 'Confirme seu e-mail',

@@ -27,7 +27,7 @@ export default {
   figures: {
     fares: 'Tarifas',
     commission: 'Comissão',
-    fees: 'Taxas',
+    fees: 'Esperas e cancelamentos',
     tips: 'Gorjetas',
     bonuses: 'Bônus',
     trips_one: 'Corrida',

@@ -79,8 +79,8 @@ export default {
       invalid: 'Confira o nome para continuar.',
     },
     phone: {
-      missing: 'Informe o celular para continuar.',
-      invalid: 'Confira o celular para continuar.',
+      missing: 'Informe o número do celular para continuar.',
+      invalid: 'Confira o número do celular para continuar.',
     },
     email: {
       missing: 'Informe o e-mail para continuar.',

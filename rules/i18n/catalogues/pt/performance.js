@@ -1,7 +1,7 @@
 export default {
   period: 'Período',
   lastDays: 'Últimos {{days}} dias',
-  previousDays: '{{days}} dias antes: {{value}}',
+  previousDays: '{{days}} dias anteriores: {{value}}',
   completedTrips: 'Corridas finalizadas',
   onlineHours: 'Horas online',
   rating: {

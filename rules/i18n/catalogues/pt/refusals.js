@@ -37,7 +37,7 @@ export default {
   tooFarFromPickup: 'Primeiro chegue a menos de 200 m do embarque.',
   noGps: 'Para isso é preciso ter sinal de GPS no embarque.',
   wrongPin: 'PIN errado. Pergunte de novo ao passageiro.',
-  pinLocked: 'Muitos PINs errados. O início fica bloqueado por 60 segundos.',
+  pinLocked: 'Muitos PINs errados. Tente de novo em 60 segundos.',
   noShowTooEarly:
     'Espere cinco minutos no embarque antes de informar que o passageiro não apareceu.',
   extrasOverLimit: 'Isso passa do limite de pedágios e estacionamento por corrida.',

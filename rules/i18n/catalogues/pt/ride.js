@@ -40,8 +40,8 @@ export default {
     wrong_zero: 'PIN errado. Restam {{count}} tentativas.',
     wrong_many: 'PIN errado. Restam {{count}} de tentativas.',
     wrong_other: 'PIN errado. Restam {{count}} tentativas.',
-    locked: 'Três PINs errados. Início bloqueado.',
-    lockedFor: 'Três PINs errados. Início bloqueado por {{secondsLeft}} s.',
+    locked: 'Três PINs errados. Aguarde um minuto.',
+    lockedFor: 'Três PINs errados. Aguarde {{secondsLeft}} s.',
   },
   missingPin: {
     reportNote: 'O passageiro está ao lado do carro e não tem o PIN.',
@@ -49,7 +49,7 @@ export default {
     title: 'O passageiro não tem o PIN',
     message:
       'O PIN veio com a reserva, então está com quem pediu a corrida. A central pode confirmar quem é o passageiro e passar o PIN de novo.',
-    messageDispatch: 'Avisar a central',
+    messageDispatch: 'Avisar por mensagem',
   },
   refusedPin: {
     banner: 'Esta corrida precisa do PIN certo.',

@@ -26,7 +26,7 @@ export default {
     kind: 'Escolha banco ou carteira.',
     account: 'Digite o número completo da conta ou o ID da carteira.',
     accountIsName: 'Digite o número ou o ID da conta, não um nome.',
-    accountCharacters: 'Use apenas as letras, os números e os sinais da conta.',
+    accountCharacters: 'Use apenas as letras, os números e os sinais da conta, sem acentos.',
     iban: 'Este IBAN tem um erro de digitação. Confira cada caractere.',
   },
   trip: {

@@ -18,7 +18,7 @@ export default {
     nextSteps: 'Qué pasa después',
     signOut: 'Se cierra tu sesión y no podrás volver a iniciarla.',
     erasedData:
-      'Tus datos personales, vehículo, documentos, cuenta de retiro, ubicaciones y chats se borran cuando se resuelvan tu saldo y los problemas reportados, o a los 30 días. Si hay un retiro en camino, primero se completa.',
+      'Tus datos personales, vehículo, documentos, cuenta para cobrar, ubicaciones y chats se borran cuando se resuelvan tu saldo y los problemas reportados, o a los 30 días. Si hay un retiro en camino, primero se completa.',
     keptData:
       'La empresa guarda los horarios y montos de tus viajes, turnos y retiros para su contabilidad, sin tu nombre.',
     forgotPassword: '¿Olvidaste tu contraseña?',
