@@ -18,7 +18,9 @@ function Chip({ icon, value, caption, ...props }) {
   return (
     <Row gap={6} style={styles.chip} {...props}>
       <Icon name={icon} size={18} />
-      <Text variant="strong">{value}</Text>
+      <Text variant="strong" style={styles.value}>
+        {value}
+      </Text>
       {caption && (
         <Text variant="caption" color="muted">
           {caption}
@@ -52,7 +54,10 @@ export function ShiftChips() {
   const dataAge = useDataAge(query);
   return (
     <Row gap={8} style={styles.chips}>
-      <Touchable onPress={() => navigation.navigate('Earnings', { period: 'day', offset: 0 })}>
+      <Touchable
+        style={styles.shrinking}
+        onPress={() => navigation.navigate('Earnings', { period: 'day', offset: 0 })}
+      >
         <Chip
           icon="wallet"
           value={query.data ? formatMoney(query.data.totals.earnings, city) : NO_DATA}
@@ -66,6 +71,9 @@ export function ShiftChips() {
 
 const styles = StyleSheet.create({
   chips: { flexWrap: 'wrap', pointerEvents: 'box-none' },
+  shrinking: { flexShrink: 1 },
+  // The caption wraps instead.
+  value: { flexShrink: 0 },
   chip: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: 13,
