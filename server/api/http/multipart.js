@@ -27,7 +27,14 @@ async function writeTemporaryFile(request, { stream }) {
 }
 
 async function readTemporaryFile({ handle, size }) {
-  return (await handle.read(Buffer.alloc(size), { position: 0 })).buffer;
+  const buffer = Buffer.from(new ArrayBuffer(size, { maxByteLength: size }));
+  await handle.read(buffer, { position: 0 });
+  return buffer;
+}
+
+/** Left to the garbage collector, a queue of uploads accumulates over 100 MB of these buffers. */
+function freeFileBuffers(files) {
+  for (const file of Object.values(files)) file.buffer.resize(0);
 }
 
 const temporaryFileStorage = {
@@ -74,7 +81,7 @@ export function queueUploads(handleRequest) {
       const readEntry = async ([name, [file]]) => [name, await readTemporaryFile(file)];
       const entries = await Promise.all(Object.entries(request.files ?? {}).map(readEntry));
       request.files = Object.fromEntries(entries);
-      await handleRequest(request, response).finally(() => delete request.files);
+      await handleRequest(request, response).finally(() => freeFileBuffers(request.files));
     });
   };
 }

@@ -1,6 +1,5 @@
-// The entry point of a child process that encodes one image.
+// The entry point of a child process that encodes the image on its standard input.
 import { encodeImage } from './imageEncoding.js';
 
-process.once('message', async (buffer) => {
-  process.send({ image: await encodeImage(buffer) });
-});
+const buffer = Buffer.concat(await process.stdin.toArray());
+process.send({ image: await encodeImage(buffer) });

@@ -26,6 +26,7 @@ function findSizeProblem({ width, height, isProgressive }, maxMegapixels) {
 function encodeInChildProcess(buffer) {
   const child = fork(new URL('./imageProcess.js', import.meta.url), {
     execArgv: [],
+    stdio: ['pipe', 'inherit', 'inherit', 'ipc'],
     serialization: 'advanced',
     timeout: CHILD_PROCESS_TIMEOUT_MS,
   });
@@ -35,7 +36,8 @@ function encodeInChildProcess(buffer) {
     child.on('close', (code, signal) => {
       reject(new Error(`The image process ended with ${signal ?? code} before it answered`));
     });
-    child.send(buffer);
+    // `child.send` would copy the buffer.
+    child.stdin.on('error', reject).end(buffer);
   });
 }
 
