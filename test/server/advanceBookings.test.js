@@ -75,6 +75,12 @@ test('a pickup time of an hour ago is refused, except in a repeated booking', as
   assert.equal((await bookTrip(server, { ...booking, reference })).id, id);
 });
 
+test('a pickup time in the year 0, which PostgreSQL cannot store, is invalid input', async () => {
+  const booking = { city: await createCity(server), pickupAt: '0000-01-01T00:00:00Z' };
+
+  await assert.rejects(bookTrip(server, booking), { code: 'invalid_input' });
+});
+
 test('five passengers are not offered to a car with four seats', async () => {
   const driver = await createOnlineDriver(server);
 

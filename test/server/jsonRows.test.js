@@ -31,3 +31,19 @@ test('a column’s name tells whether it holds a timestamp', async () => {
   assert.ok(columns.length > 0);
   assert.deepEqual(misnamedColumns, []);
 });
+
+for (const time of ['0001-01-01T00:00:00Z', '1900-01-01T00:00:00Z', '9999-12-31T23:59:59-08:00']) {
+  test(`${time} reads the same as JSON and as a column, in a local time zone`, async () => {
+    const selectTime = sql`select ${time}::timestamptz as ended_at`;
+
+    const [jsonRow, row] = await server.db.runTransaction((txDb) => {
+      txDb.enqueue(sql`set local time zone 'America/Montevideo'`);
+      return Promise.all([
+        txDb.queryJsonRow(sql`select to_json(sample) from (${selectTime}) as sample`),
+        txDb.queryRow(selectTime),
+      ]);
+    });
+
+    assert.deepEqual(jsonRow, row);
+  });
+}

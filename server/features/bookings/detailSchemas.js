@@ -23,6 +23,7 @@ const languageSchema = z
 /** The optional fields of a booking that say when, for whom and how the car is to come. */
 export const detailFields = {
   pickupAt: timestampSchema
+    .regex(/^[12]/, 'The year is out of range.')
     .transform((time) => toIsoString(time))
     .nullish()
     .describe('Matching starts 15 minutes before it'),

@@ -1,4 +1,3 @@
-import { toIsoString } from '@flagfall/rules/time.js';
 import pg from 'pg';
 import sql, { join, raw } from 'sql-template-tag';
 
@@ -54,11 +53,16 @@ export function toRowObjects({ fields, rows }) {
   return rows.map((values) => createRow(shape, values));
 }
 
+/** `Date` is twice as fast as pg's parser, but rejects offsets with seconds and years BC or past 9999. */
+function parseJsonTimestamp(text) {
+  return new Date(text).toJSON() ?? parseTimestamp(text.replace('T', ' ')).toISOString();
+}
+
 /** Converts a value of `to_json(table)` to the object that `toRowObjects` makes of that row. */
 export function parseJsonRow(jsonRow) {
   const shape = getRowShape(Object.keys(jsonRow));
   const row = createRow(shape, Object.values(jsonRow));
-  for (const key of shape.timestampKeys) row[key] &&= toIsoString(row[key]);
+  for (const key of shape.timestampKeys) row[key] &&= parseJsonTimestamp(row[key]);
   return row;
 }
 
