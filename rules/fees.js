@@ -37,3 +37,7 @@ export function billCancellation(trip, cancelledBy, time) {
 export function getRemainingExtrasLimit({ fees }, extras) {
   return fees.maxExtras - sumAmounts(extras);
 }
+
+export function areExtrasOverLimit(trip, extras) {
+  return extras.length > MAX_EXTRA_COUNT || getRemainingExtrasLimit(trip, extras) < 0;
+}

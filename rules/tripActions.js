@@ -1,7 +1,7 @@
 import { billFare, totalBill } from './bill.js';
 import { getRestoredDropOff, getTypedDestinationChanges, hasEndedEarly } from './destinations.js';
 import { priceTrip } from './fare.js';
-import { billCancellation, billWaiting, getRemainingExtrasLimit } from './fees.js';
+import { areExtrasOverLimit, billCancellation, billWaiting } from './fees.js';
 import {
   findPreviousArrival,
   findPreviousPickup,
@@ -142,7 +142,7 @@ export const TRIP_ACTIONS = {
     bodySchema: setExtrasSchema,
     isAllowed: isTripActive,
     findRefusalCode: (trip, { extras }) =>
-      getRemainingExtrasLimit(trip, extras) < 0 ? 'extras_over_limit' : null,
+      areExtrasOverLimit(trip, extras) ? 'extras_over_limit' : null,
     getChanges: (trip, { extras }) => ({ extras }),
     getLateChanges: (trip, { extras }) => ({ unbilledExtras: extras }),
     rebillsCancellation: true,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { CITY, CITY_OPTIONS } from '@flagfall/dev/seed/network.js';
+import { MAX_EXTRA_COUNT } from '@flagfall/rules/fees.js';
 import { MINUTE_MS, SECOND_MS } from '@flagfall/rules/time.js';
 import { listFlagReasons } from '../support/flags.js';
 import { getEarnings } from '../support/money.js';
@@ -68,4 +69,14 @@ test('a toll added before Start, when no total shows it, is confirmed', async (t
   await phone.actions.addExtra(TOLL);
 
   assert.equal(phone.runtime.store.getState().notice?.message, '$42 was added to the bill.');
+});
+
+test('the phone refuses an extra beyond the count that the server accepts', async (t) => {
+  const { phone } = await arriveWithoutSignal(t);
+  const extras = Array(MAX_EXTRA_COUNT).fill({ kind: 'toll', amount: 100 });
+  for (const extra of extras) await phone.actions.addExtra(extra);
+
+  await phone.actions.addExtra(PARKING);
+
+  assert.deepEqual(phone.state.trip.extras, extras);
 });
