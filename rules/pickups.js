@@ -56,6 +56,13 @@ export function getRestoredPickup(trip, startedAt) {
   return { ...restorePickup(trip, pickup), arrivedAt: toIsoString(arrivedMs) };
 }
 
+/** Like `getRestoredPickup` after a refused start. A `start-here` was where `pings` put the car. */
+export function getDrivenPickup(trip, pings, startedAt) {
+  if (trip.arrivedAt || findPreviousArrival(trip)) return getRestoredPickup(trip, startedAt);
+  const startFix = parseAccurateFixes(pings).findLast((fix) => fix.timeMs <= toEpochMs(startedAt));
+  return startFix && restorePickup(trip, findPreviousPickup(trip, startFix));
+}
+
 /** Returns whether `pings` end with a standstill within walking distance of the pickup. */
 export function hasStoodNearPickup(trip, pings) {
   const fixes = parseAccurateFixes(pings.slice(-RECENT_PING_COUNT));

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getDropOff, getPickup, toCoordinate } from '@flagfall/rules/geo.js';
+import { MINUTE_MS } from '@flagfall/rules/time.js';
 import { assertProperties } from '../support/assertProperties.js';
 import { startSharedTestServer } from '../support/testServer.js';
-import { offsetPosition, ORIGIN } from '../support/tracks.js';
+import { createStraightTrack, offsetPosition, ORIGIN } from '../support/tracks.js';
 import { moveDropOff, movePickup } from '../support/tripEdits.js';
 import {
   createArrivedRide,
@@ -15,9 +16,14 @@ import {
 
 const server = await startSharedTestServer();
 
-const ROAD_ROUTE = [{}, { eastM: 5000, northM: 300 }, { eastM: 10_000 }].map((offset) =>
-  toCoordinate(offsetPosition(ORIGIN, offset)),
-);
+function createRouteVia(midpointOffset) {
+  return [{}, midpointOffset, { eastM: 10_000 }].map((offset) =>
+    toCoordinate(offsetPosition(ORIGIN, offset)),
+  );
+}
+
+const ROAD_ROUTE = createRouteVia({ eastM: 5000, northM: 300 });
+const DETOUR_ROUTE = createRouteVia({ eastM: 5000, northM: -4000 });
 
 function pickItinerary({ pickupAddress, dropAddress, route, estFare }) {
   return { pickupAddress, dropAddress, route, estFare };
@@ -37,6 +43,17 @@ async function createRideWithMovedPickup(booking) {
 async function startAtBookedPickup(ride, pin = ride.trip.pin) {
   await performAction(server, ride, 'arrive', ORIGIN);
   return performAction(server, ride, 'start', { pin });
+}
+
+function startHereAtBookedPickup(ride, pin = ride.trip.pin) {
+  return performAction(server, ride, 'start-here', { pin, ...ORIGIN });
+}
+
+/** Sends only the first and the last ping of the standard track. */
+async function driveWithGpsGap({ driver }) {
+  const pings = createStraightTrack({ startTime: server.clock.now() });
+  server.clock.advance(20 * MINUTE_MS);
+  await driver.api.post('/pings', { pings: [pings[0], pings.at(-1)] });
 }
 
 test('Start restores a previous pickup with its route and estimate', async () => {
@@ -99,6 +116,22 @@ test('an abandoned trip gets back the stops and the fixed fare that it was drive
   const trip = await performAction(server, ride, 'abandon');
 
   assertProperties(trip, { ...pickItinerary(ride.trip), meteredFare: 15_000 });
+});
+
+test('a trip abandoned after a refused start-here is metered like one that started', async () => {
+  const startedRide = await createRideWithMovedPickup({ route: DETOUR_ROUTE });
+  await startHereAtBookedPickup(startedRide);
+  await driveWithGpsGap(startedRide);
+  const { finalFare } = await performAction(server, startedRide, 'complete');
+  const ride = await createRideWithMovedPickup({ route: DETOUR_ROUTE });
+  await assert.rejects(startHereAtBookedPickup(ride, getWrongPin(ride.trip)), {
+    code: 'wrong_pin',
+  });
+  await driveWithGpsGap(ride);
+
+  const trip = await performAction(server, ride, 'abandon');
+
+  assertProperties(trip, { ...pickItinerary(ride.trip), meteredFare: finalFare });
 });
 
 test('a destination is refused before any start', async () => {

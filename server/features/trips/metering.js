@@ -3,7 +3,7 @@ import { getRestoredDropOff, getTypedDestinationChanges } from '@flagfall/rules/
 import { priceTrip } from '@flagfall/rules/fare.js';
 import { toCoordinate } from '@flagfall/rules/geo.js';
 import { getTrackStartTime } from '@flagfall/rules/meter.js';
-import { getRestoredPickup } from '@flagfall/rules/pickups.js';
+import { getDrivenPickup } from '@flagfall/rules/pickups.js';
 import { applyTripAction } from '@flagfall/rules/tripActions.js';
 import { simplify } from '@turf/simplify';
 import { min } from 'date-fns/min';
@@ -53,8 +53,8 @@ export async function findRefusedStartTimes(db, trip) {
 }
 
 /** Returns `trip` with the stops that its Start and a typed destination would have given it. */
-async function applyDrivenStops(db, trip, startedAt) {
-  const startedTrip = { ...trip, ...getRestoredPickup(trip, startedAt) };
+async function applyDrivenStops(db, trip, pings, startedAt) {
+  const startedTrip = { ...trip, ...getDrivenPickup(trip, pings, startedAt) };
   const destination = await findLatestDestination(db, trip.id);
   if (!destination?.address) return startedTrip;
   const { performedAt: at, address } = destination;
@@ -68,7 +68,7 @@ export async function meterUnstartedTrip(db, storedTrip, action) {
   const { startedAt } = times;
   const { at, isAtDropOff } = action;
   const pings = await listMeterPings(db, { ...storedTrip, startedAt }, at);
-  const startedTrip = await applyDrivenStops(db, storedTrip, startedAt);
+  const startedTrip = await applyDrivenStops(db, storedTrip, pings, startedAt);
   const trip = { ...startedTrip, ...getRestoredDropOff(startedTrip, pings, action) };
   const drivenTrip = { ...trip, startedAt, isAtDropOff, isPickupUnknown: !trip.arrivedAt };
   const { fare, path, ...measurement } = priceTrip(drivenTrip, pings, at);
