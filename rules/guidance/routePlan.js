@@ -1,3 +1,4 @@
+import { findFloorIndex } from '../bisection.js';
 import { createRuler } from '../geo.js';
 import { getManeuver } from './maneuvers.js';
 
@@ -37,14 +38,8 @@ export function createRoutePlan(route) {
 
 /** Returns the index of the coordinate that starts the segment containing `offsetM`. */
 export function findSegmentIndex({ offsetsM }, offsetM) {
-  let low = 0;
-  let high = offsetsM.length - 2;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (offsetsM[middle] <= offsetM) low = middle;
-    else high = middle - 1;
-  }
-  return low;
+  const lastSegmentIndex = Math.max(0, offsetsM.length - 2);
+  return Math.min(findFloorIndex(offsetsM, offsetM), lastSegmentIndex);
 }
 
 /** An offset beyond an end of the route gives that end. */

@@ -1,3 +1,4 @@
+import { findFloorIndex } from '../bisection.js';
 import { getPickup, toPosition } from '../geo.js';
 import { ARRIVAL_RADIUS_M } from '../stages.js';
 import { createHop, getDotProduct, getHop, interpolateFix, toPoint } from './hops.js';
@@ -25,18 +26,6 @@ export function createRouteLine(trip) {
   return { pickup: toPoint(getPickup(trip)), positions, offsetsM, lengthM, durationS, paceMps };
 }
 
-/** Returns the last index from `minIndex` on whose offset is at most `offsetM`, by bisection. */
-function findVertexIndex(offsetsM, offsetM, minIndex) {
-  let low = minIndex;
-  let high = offsetsM.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (offsetsM[middle] <= offsetM) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
-
 // The ratio along a leg of length 0 is NaN.
 function clampRatio(ratio) {
   return Math.min(Math.max(ratio || 0, 0), 1);
@@ -50,7 +39,7 @@ function projectOntoLeg(hop, leg) {
 }
 
 function isNearOffset({ positions, offsetsM }, position, offsetM) {
-  const index = Math.min(findVertexIndex(offsetsM, offsetM, 0), positions.length - 2);
+  const index = Math.min(findFloorIndex(offsetsM, offsetM), positions.length - 2);
   const ratio = clampRatio((offsetM - offsetsM[index]) / (offsetsM[index + 1] - offsetsM[index]));
   const routePosition = interpolateFix(positions[index], positions[index + 1], ratio);
   return getHop(routePosition, position).distanceM <= MAX_DEVIATION_M;
@@ -63,7 +52,7 @@ function isNearOffset({ positions, offsetsM }, position, offsetM) {
 export function locateOnRoute(line, position, { probes, expectedM, minM = 0, maxM = Infinity }) {
   const { positions, offsetsM } = line;
   let best = { offsetM: null, costM: Infinity };
-  let index = findVertexIndex(offsetsM, minM, 0);
+  let index = findFloorIndex(offsetsM, minM);
   while (index < positions.length - 1 && offsetsM[index] <= maxM) {
     const hop = getHop(positions[index], position);
     const leg = getHop(positions[index], positions[index + 1]);
@@ -77,7 +66,7 @@ export function locateOnRoute(line, position, { probes, expectedM, minM = 0, max
       if (costM < best.costM) best = { offsetM, costM };
     }
     // The road needs at least the straight distance to get near, so the legs until then are skipped.
-    index = findVertexIndex(offsetsM, offsetsM[index] + hop.distanceM - MAX_DEVIATION_M, index + 1);
+    index = findFloorIndex(offsetsM, offsetsM[index] + hop.distanceM - MAX_DEVIATION_M, index + 1);
   }
   return best.offsetM;
 }
