@@ -18,7 +18,7 @@ export function confirmContact(context, driverId, channel, expectedContact) {
     const contact = requireFound(await lockDriver(tx.db, driverId))[channel];
     if (!contact) throw new Refusal('contact_missing');
     if (expectedContact && contact !== expectedContact) throw new Refusal('wrong_code');
-    await publishEvent(tx, driverId, 'state.changed');
+    publishEvent(tx, driverId, 'state.changed');
     return markContactConfirmed(tx.db, driverId, channel);
   });
 }

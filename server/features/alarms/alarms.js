@@ -38,7 +38,7 @@ export function acknowledgeAlarm(context, alarmId) {
   return context.runTransaction(async (tx) => {
     await markAlarmAcknowledged(tx.db, alarmId, tx.now);
     const alarm = requireFound(await findAlarm(tx.db, alarmId));
-    await publishEvent(tx, alarm.driverId, 'state.changed');
+    publishEvent(tx, alarm.driverId, 'state.changed');
     return alarm;
   });
 }

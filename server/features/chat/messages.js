@@ -9,13 +9,14 @@ import { countMessages, findMessage, insertMessage } from './queries.js';
 
 const MAX_MESSAGES_PER_TRIP = 500;
 
-function deliverMessage(tx, trip, { id, tripId, sender, body }) {
+async function deliverMessage(tx, trip, { id, tripId, sender, body }) {
   const { driverId, reference } = trip;
   if (sender === 'passenger') {
-    return publishEvent(tx, driverId, 'message.new', { tripId, messageId: id });
+    publishEvent(tx, driverId, 'message.new', { tripId, messageId: id });
+    return;
   }
   const data = { messageId: id, tripId, reference, body };
-  return queueWebhook(tx, 'message.created', data, { personalDataOwnerId: driverId });
+  await queueWebhook(tx, 'message.created', data, { personalDataOwnerId: driverId });
 }
 
 /** Stores and delivers a message once per id, even if the chat has closed since the first try. */

@@ -88,7 +88,7 @@ export function reviewDocument(context, documentId, { state, rejectReason, expir
         values: { type: document.type, state, rejectReason },
       });
     }
-    await publishEvent(tx, driverId, 'state.changed');
+    publishEvent(tx, driverId, 'state.changed');
     return reviewedDocument;
   });
 }

@@ -16,7 +16,7 @@ async function warnOfExpiry(tx, { id, driverId, type, daysUntilExpiry, hasRenewa
     template: 'documentExpiry',
     values: { type, daysUntilExpiry, hasRenewal },
   });
-  await publishEvent(tx, driverId, 'state.changed');
+  publishEvent(tx, driverId, 'state.changed');
 }
 
 export async function warnOfExpiringDocuments(context) {

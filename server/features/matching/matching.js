@@ -54,7 +54,7 @@ async function offerToNearestDriver(tx, trip, city) {
 
   const offer = createOffer(trip, driver, now);
   insertOffer(db, offer);
-  await publishEvent(tx, driver.id, 'offer.new', offer.id, { ...trip, ...offer });
+  publishEvent(tx, driver.id, 'offer.new', offer.id, { ...trip, ...offer });
   const currency = { currencySymbol: city.currencySymbol, currencyDecimals: city.currencyDecimals };
   await notifyDriver(tx, driver.id, {
     kind: 'offer',

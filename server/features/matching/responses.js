@@ -18,7 +18,7 @@ export function acceptOffer(context, driverId, offerId) {
     const trip = await lockOfferedTrip(tx, driverId, offerId);
     if (trip.driverId === driverId && isTripActive(trip)) {
       // The phone repeats an accept when it did not receive the result.
-      await publishEvent(tx, driverId, 'trip.updated', trip.id);
+      publishEvent(tx, driverId, 'trip.updated', trip.id);
       return;
     }
     const offer = await closeDriverOffer(tx, driverId, 'accepted', { offerId, isAnswered: true });

@@ -19,7 +19,7 @@ export async function notifyDriver(tx, driverId, content) {
     template,
     values,
   });
-  if (!read) await publishEvent(tx, driverId, 'notification.new', id);
+  if (!read) publishEvent(tx, driverId, 'notification.new', id);
   if (pushToken && isAlertEnabled(alertSettings, notification)) {
     const push = { id, ...notification, ...renderTemplate(template, values, language), pushToken };
     await queueWebhook(tx, 'notification.created', push, { personalDataOwnerId: driverId });

@@ -15,7 +15,7 @@ import {
 export async function closeDriverOffer(tx, driverId, response, options = {}) {
   const offer = await updatePendingOffer(tx.db, driverId, response, { ...options, now: tx.now });
   if (offer?.response === 'expired' || offer?.response === 'withdrawn') {
-    await publishEvent(tx, driverId, 'offer.expired', offer.id, offer);
+    publishEvent(tx, driverId, 'offer.expired', offer.id, offer);
   }
   return offer;
 }

@@ -36,9 +36,9 @@ export function getValidationOptions({ clock, smsGateway }, city) {
 }
 
 export function changePreferences(context, driverId, preferences) {
-  return context.runTransaction(async (tx) => {
+  return context.runTransaction((tx) => {
     const { language } = preferences;
-    if (language) await publishEvent(tx, driverId, 'language.changed', language);
+    if (language) publishEvent(tx, driverId, 'language.changed', language);
     return updatePreferences(tx.db, driverId, preferences);
   });
 }

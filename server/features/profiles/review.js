@@ -34,7 +34,7 @@ export function setDriverStatus(context, driverId, { status, reason }) {
       const values = { status, reason };
       await notifyDriver(tx, driverId, { kind: 'document', template: 'statusChanged', values });
     }
-    await publishEvent(tx, driverId, 'state.changed');
+    publishEvent(tx, driverId, 'state.changed');
     return updateDriverStatus(tx.db, driverId, status, reason);
   });
 }

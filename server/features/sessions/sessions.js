@@ -32,7 +32,7 @@ export async function endSession(tx, driverId, reason) {
   const session = await deleteSession(tx.db, driverId);
   if (!session) return;
   if (reason) await insertEndedSession(tx.db, { ...session, reason, endedAt: tx.now });
-  await publishEvent(tx, driverId, 'session.ended', session.id);
+  publishEvent(tx, driverId, 'session.ended', session.id);
 }
 
 /** Replaces the driver's session. The shift and the trip carry over to the new phone. */

@@ -44,7 +44,7 @@ export async function closeShift(tx, driverId, { endedAt = tx.now, keepsAcceptin
   const trackingEndedAt = driver.trackingEndedAt ?? shift?.endedAt ?? endedAt;
   updateOnlineState(tx.db, driverId, 'offline', keepsAcceptingPings ? null : trackingEndedAt);
   await deleteDriverPosition(tx.db, driverId);
-  if (shift) await publishEvent(tx, driverId, 'state.changed');
+  if (shift) publishEvent(tx, driverId, 'state.changed');
   return shift;
 }
 

@@ -92,7 +92,7 @@ export function recordRating(context, tripId, rating) {
       template: 'tripRated',
       values: { name: getFirstName(trip.passengerName), rating, dropAddress: trip.dropAddress },
     });
-    await publishEvent(tx, trip.driverId, 'state.changed');
+    publishEvent(tx, trip.driverId, 'state.changed');
     return saveTransition(tx, trip, { ...trip, ratingByPassenger: rating });
   });
 }

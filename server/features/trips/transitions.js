@@ -55,7 +55,7 @@ export async function saveTransition(tx, previousTrip, changedTrip, options = {}
   const billedTrip = await markLateBooking(tx, previousTrip, totalBill(changedTrip));
   const trip = await updateTrip(tx.db, previousTrip, billedTrip);
   if (trip.driverId && !options.skipsEvent) {
-    await publishEvent(tx, trip.driverId, 'trip.updated', trip.id, trip);
+    publishEvent(tx, trip.driverId, 'trip.updated', trip.id, trip);
   }
   if (trip.status !== previousTrip.status) {
     await applyStatusEffects(tx, previousTrip, trip, options);

@@ -7,7 +7,7 @@ export const EVENTS_LOST_TYPE = 'events.lost';
  * `id`, because NOTIFY is limited to 8,000 bytes; eventFrames.js loads the rest, unless this
  * process holds the socket and `record` is given.
  */
-export async function publishEvent(tx, driverId, type, id = null, record = undefined) {
+export function publishEvent(tx, driverId, type, id = null, record = undefined) {
   const recordKey = record && `${tx.id}/${id}`;
   if (record) tx.eventRecords.setRecord(recordKey, record);
   tx.db.notifyAfterCommit({
