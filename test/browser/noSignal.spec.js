@@ -68,6 +68,8 @@ test('the PIN lock survives a restart without signal', async ({ app, page, stack
     await app.submitPin(getWrongPin(trip));
     await expect(app.getText(expectedMessage)).toBeVisible();
   }
+  // `trip.updated` can show the lock before the refusal, which clears the field, has arrived.
+  await expect(app.getField(app.t('ride.pin.label'))).toHaveValue('');
   setSignal(stack, 'off');
 
   await page.reload();
