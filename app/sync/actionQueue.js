@@ -3,9 +3,9 @@ import { measureTrack } from '@flagfall/rules/meter.js';
 import { isBeforeStart, isTripActive } from '@flagfall/rules/stages.js';
 import { toIsoString } from '@flagfall/rules/time.js';
 import { describeAction } from '@flagfall/rules/tripActions.js';
+import { PIN_REFUSAL_CODES } from './actionSender.js';
 import { createOutboxSender } from './outboxSender.js';
 
-const PIN_REFUSAL_CODES = ['wrong_pin', 'pin_locked'];
 const MIN_UNBILLED_DISTANCE_KM = 0.15;
 
 /** Queues actions, and applies the server's answers to the outbox and the driver's state. */

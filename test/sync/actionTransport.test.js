@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startSharedTestServer } from '../support/testServer.js';
+import { getWrongPin } from '../support/trips.js';
 import { FAULTS } from './support/faultyNetwork.js';
-import { createStartedPhone } from './support/phones.js';
+import { createArrivedPhone, createStartedPhone } from './support/phones.js';
 
 const server = await startSharedTestServer();
 
@@ -50,6 +51,14 @@ test('an action that gets an error frame is sent again over HTTP', async (t) => 
   await completeTrip(phone);
 
   assert.deepEqual([phone.state.queuedActionCount, listHttpActions()], [0, ['complete']]);
+});
+
+test('a wrong PIN is refused from the socket’s answer alone', async (t) => {
+  const { phone, trip } = await createArrivedPhone(t, server);
+
+  await assert.rejects(phone.actions.startTrip(getWrongPin(trip)), { code: 'wrong_pin' });
+
+  assert.equal(phone.network.requests.filter(({ path }) => path.endsWith('/start')).length, 1);
 });
 
 test('after one unanswered frame, the next action does not wait for the silent socket', async (t) => {
