@@ -57,7 +57,10 @@ test('dispatch’s answer alerts although every switch is off', async (t) => {
     server.dispatchApi.patch(`/dispatch/flags/${flag.id}`, { answer: 'Use the side gate' }),
   );
 
-  assert.equal(phone.notices.at(-1), 'Dispatch reviewed your trip. Use the side gate');
+  assert.deepEqual(phone.notices, [
+    'Reported. Dispatch will answer in your inbox.',
+    'Dispatch reviewed your trip. Use the side gate',
+  ]);
 });
 
 test('a cancellation stays silent when its switch is off', async (t) => {
